@@ -1,0 +1,72 @@
+/** Where reading stopped, with enough about the page to show and to find it again offline. */
+export interface ReadingPosition {
+  pageId: string;
+  title: string;
+  order: number;
+  /** A place within the page, in the reader's own notation; empty for its top. */
+  anchor: string;
+  /** The pages around it, nearest first, for when it is gone. */
+  neighbourIds: string[];
+}
+
+/** What each kind of progress stores, and under which id. */
+export interface ProgressValues {
+  /** By marker id. */
+  found: true;
+  /** By page id. */
+  bookmark: true;
+  /** By page id: the revision that was read. */
+  read: string;
+  /** By guide id. */
+  position: ReadingPosition;
+  /** By guide id: downloaded on one of the player's devices. */
+  download: true;
+}
+export type ProgressKind = keyof ProgressValues;
+
+/** A null value records a removal, so that an untick can win over an older tick. */
+export interface ProgressRecord<Kind extends ProgressKind = ProgressKind> {
+  kind: Kind;
+  id: string;
+  /** Milliseconds since 1970. */
+  updatedAt: number;
+  value: ProgressValues[Kind] | null;
+}
+
+type Stamped = Pick<ProgressRecord, "updatedAt" | "value">;
+
+/** The latest wins. A tie goes by value, so that every copy picks the same winner. */
+export function supersedes(challenger: Stamped, holder: Stamped): boolean {
+  if (challenger.updatedAt !== holder.updatedAt) return challenger.updatedAt > holder.updatedAt;
+  return JSON.stringify(challenger.value) > JSON.stringify(holder.value);
+}
+
+function isPosition(value: unknown): boolean {
+  const position = value as Partial<ReadingPosition>;
+  return (
+    typeof position.pageId === "string" &&
+    typeof position.title === "string" &&
+    typeof position.order === "number" &&
+    typeof position.anchor === "string" &&
+    Array.isArray(position.neighbourIds) &&
+    position.neighbourIds.every((id) => typeof id === "string")
+  );
+}
+
+// Written without zod, which the app does not load before its first screen.
+const VALUE_CHECKS: Record<ProgressKind, (value: unknown) => boolean> = {
+  found: (value) => value === true,
+  bookmark: (value) => value === true,
+  read: (value) => typeof value === "string",
+  position: isPosition,
+  download: (value) => value === true,
+};
+
+export const PROGRESS_KINDS = Object.keys(VALUE_CHECKS) as ProgressKind[];
+
+export function isProgressValue(
+  kind: ProgressKind,
+  value: unknown,
+): value is ProgressRecord["value"] {
+  return value === null || (value !== undefined && VALUE_CHECKS[kind](value));
+}

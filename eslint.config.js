@@ -1,0 +1,77 @@
+import reactHooks from "eslint-plugin-react-hooks";
+import tseslint from "typescript-eslint";
+
+const TESTS = ["**/__tests__/**", "**/testing/**", "e2e/**"];
+
+/** Imports go screens → components → data → platform and domain, never back. */
+function layer(files, above, packages = []) {
+  const patterns = [
+    {
+      regex: `^(\\.\\./)+(${above.join("|")})/`,
+      allowTypeImports: true,
+      message: "Imports go screens → components → data → platform and domain.",
+    },
+    ...packages,
+  ];
+  return {
+    files,
+    ignores: TESTS,
+    rules: { "@typescript-eslint/no-restricted-imports": ["error", { patterns }] },
+  };
+}
+
+const NO_STORAGE = {
+  group: ["@react-native-async-storage/*", "axios"],
+  message: "Go through data/.",
+};
+
+export default tseslint.config(
+  {
+    ignores: [
+      "**/dist",
+      "**/.expo",
+      "data",
+      "**/coverage",
+      "test-results",
+      "frontend/{ios,android}",
+    ],
+  },
+  tseslint.configs.recommended,
+  {
+    rules: {
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { argsIgnorePattern: "^_", ignoreRestSiblings: true },
+      ],
+      eqeqeq: ["error", "always", { null: "ignore" }],
+    },
+  },
+  {
+    files: ["frontend/**/*.{ts,tsx}"],
+    plugins: { "react-hooks": reactHooks },
+    rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
+  },
+  {
+    files: ["frontend/src/**/*.{ts,tsx}"],
+    ignores: ["**/*.web.*", ...TESTS],
+    rules: { "no-restricted-globals": ["error", "window", "document", "localStorage"] },
+  },
+  layer(["frontend/src/screens/**"], ["navigation"], [NO_STORAGE]),
+  layer(["frontend/src/components/**"], ["navigation", "screens"], [NO_STORAGE]),
+  layer(["frontend/src/data/**"], ["navigation", "screens", "components"]),
+  layer(["frontend/src/{platform,theme}/**"], ["navigation", "screens", "components", "data"]),
+  layer(
+    ["domain/src/**"],
+    ["backend", "frontend"],
+    [
+      {
+        group: ["node:*", "react", "react-native"],
+        message: "The domain has no React and no I/O.",
+      },
+    ],
+  ),
+  {
+    files: ["frontend/*.js", "**/*.cjs", ...TESTS],
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+);
