@@ -1,0 +1,23 @@
+import { Command } from "commander";
+import { VERSION } from "../packageFiles";
+import { OperatorError } from "../settings";
+
+const program = new Command("game-guide-reader")
+  .description("Publishes game guides, and serves their API and website.")
+  .version(VERSION)
+  .showHelpAfterError();
+
+// Each command loads its own code, so that none waits for another's libraries.
+program
+  .command("serve")
+  .description("serve the API and the website")
+  .option("--demo", "publish the samples, print sign-in codes and accept pretend purchases")
+  .action(async (options: { demo?: boolean }) => (await import("./serve")).serve(options));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof OperatorError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

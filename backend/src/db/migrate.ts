@@ -1,0 +1,30 @@
+import { type Kysely, type Migration, Migrator, SqliteAdapter } from "kysely";
+import * as content from "./migrations/001_content";
+import * as accounts from "./migrations/002_accounts";
+import * as community from "./migrations/003_community";
+import * as players from "./migrations/004_players";
+import * as billing from "./migrations/005_billing";
+import * as rateLimits from "./migrations/006_rate_limits";
+
+/** A released migration never changes; add another. */
+const MIGRATIONS: Record<string, Migration> = {
+  "001_content": content,
+  "002_accounts": accounts,
+  "003_community": community,
+  "004_players": players,
+  "005_billing": billing,
+  "006_rate_limits": rateLimits,
+};
+
+export async function migrate<Tables>(db: Kysely<Tables>): Promise<void> {
+  // Kysely locks and wraps migrations on PostgreSQL only. On SQLite our own transaction makes
+  // them whole after a kill, and lets two processes start at once.
+  if (db.getExecutor().adapter instanceof SqliteAdapter) await db.transaction().execute(run);
+  else await run(db);
+}
+
+async function run<Tables>(db: Kysely<Tables>): Promise<void> {
+  const provider = { getMigrations: async () => MIGRATIONS };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,71 @@
+import type { Achievement } from "@ggr/domain/content/achievement";
+import type { Article } from "@ggr/domain/content/article";
+import type { Creature, Item } from "@ggr/domain/content/database";
+import type { Change, Guide } from "@ggr/domain/content/guide";
+import type { Checklist, GameMap, MapShapes, Marker } from "@ggr/domain/content/map";
+import type { Json } from "../json";
+
+/** A published record as the API returns it, and its place in the editor's order, from 1. */
+interface Published<Value> {
+  id: string;
+  gameId: string;
+  position: number;
+  record: Json<Value>;
+}
+
+/**
+ * Only publishing writes these. Players' rows name content by id without a foreign key, so that
+ * they outlive content that vanishes.
+ */
+export interface ContentTables {
+  /** One row. Every publish raises `revision` in its transaction; caches hang on it. */
+  catalogue: { id: number; revision: number };
+  games: {
+    id: string;
+    /** 0 once unpublished: its rows stay, and no route shows them. */
+    listed: number;
+    pageCount: number;
+    achievementCount: number;
+    releaseDate: string | null;
+    contentUpdatedAt: string;
+    steamAppId: number | null;
+    /** The page with the achievement roadmap. */
+    roadmapPageId: string | null;
+    /** `searchKey(title, publisher)`. */
+    searchKey: string;
+    /** `sortKey(title)`. */
+    titleKey: string;
+    /** `sortKey(publisher)`. */
+    publisherKey: string;
+    record: Json<Guide>;
+  };
+  contentUpdates: { gameId: string; at: string; changes: Json<Change[]> };
+  pages: {
+    id: string;
+    gameId: string;
+    position: number;
+    depth: number;
+    title: string;
+    revision: string;
+    imageUrls: Json<string[]>;
+    html: string;
+    /** What a player reads, with a line break between blocks. */
+    text: string;
+  };
+  /** Which pages link to a marker, item or checklist. */
+  pageMentions: { gameId: string; pageId: string; targetId: string };
+  maps: Published<GameMap> & {
+    /** `searchKey(name, game's title, publisher)`. */
+    searchKey: string;
+    /** Ids of markers that were published once and are not now. */
+    removedMarkerIds: Json<string[]>;
+    shapes: Json<MapShapes>;
+  };
+  markers: Omit<Marker, "status" | "authorId" | "rejectReason"> & { position: number };
+  checklists: Published<Checklist>;
+  items: Published<Item>;
+  creatures: Published<Creature>;
+  /** `searchKey` is `searchKey(name, requirement)`. */
+  achievements: Published<Achievement> & { searchKey: string };
+  articles: Published<Article> & { kind: Article["kind"]; date: string };
+}

@@ -1,0 +1,1 @@
+export type PlayerTables = Record<never, never>;

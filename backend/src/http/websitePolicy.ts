@@ -1,0 +1,21 @@
+import type { Context } from "../context";
+
+/** The website's content security policy. The reader's frame inherits it. */
+export function websitePolicy(_context: Context): string {
+  return [
+    "default-src 'none'",
+    // The map draws with Skia, which is WebAssembly.
+    "script-src 'self' 'wasm-unsafe-eval'",
+    // React Native for Web and Tamagui write their style sheets as they run.
+    "style-src 'self' 'unsafe-inline'",
+    "img-src 'self' data: blob:",
+    "font-src 'self' data: blob:",
+    "connect-src 'self' data: blob:",
+    "frame-src 'self'",
+    "worker-src 'self'",
+    "manifest-src 'self'",
+    "base-uri 'self'",
+    "form-action 'none'",
+    "frame-ancestors 'self'",
+  ].join("; ");
+}

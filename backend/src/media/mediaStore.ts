@@ -1,0 +1,49 @@
+import { createHash } from "node:crypto";
+import { join } from "node:path";
+import type { Environment } from "../settings";
+import { diskStore } from "./diskStore";
+
+/**
+ * Files that never change once written. `public/` is served to anyone as `/media/…`; `tiles/` and
+ * `uploads/` are served only by routes that check who asks.
+ */
+export interface MediaStore {
+  /** Durable and whole when it resolves; a reader never sees part of a file. */
+  put(key: string, bytes: Buffer): Promise<void>;
+  get(key: string): Promise<Buffer | null>;
+  /** The size in bytes, or null when there is no such file. */
+  size(key: string): Promise<number | null>;
+  delete(key: string): Promise<void>;
+}
+
+export const MEDIA_FOLDER = "media";
+const PUBLIC_URL = "/media/";
+
+export async function openMediaStore(dataDir: string, env: Environment): Promise<MediaStore> {
+  if (!env.S3_BUCKET) return diskStore(join(dataDir, MEDIA_FOLDER));
+  const { s3Store } = await import("./s3Store");
+  return s3Store(env);
+}
+
+export function contentHash(bytes: Buffer | string): string {
+  return createHash("sha256").update(bytes).digest("hex").slice(0, 32);
+}
+
+/** `name` is a content hash and an extension. */
+export function publicUrl(name: string): string {
+  return PUBLIC_URL + name;
+}
+
+export function publicKey(url: string): string {
+  return `public/${url.slice(PUBLIC_URL.length)}`;
+}
+
+/** `set` is the hash of the floor's picture. */
+export function tileKey(set: string, z: number, x: number, y: number): string {
+  return `tiles/${set}/${z}/${x}/${y}.webp`;
+}
+
+/** The address of the route that serves `tileKey(set, …)` to those who may see the map. */
+export function tileUrlTemplate(mapId: string, set: string): string {
+  return `/api/maps/${encodeURIComponent(mapId)}/tiles/${set}/{z}/{x}/{y}`;
+}

@@ -1,0 +1,10 @@
+import type { Context } from "../context";
+import type { Router } from "../http/router";
+import { getPage, listPages } from "./service";
+
+export function pageRoutes(router: Router, { db }: Context): void {
+  router.handle("GET /api/guides/:id/pages", async ({ params }) => ({
+    items: await listPages(db, params.id),
+  }));
+  router.handle("GET /api/pages/:id", ({ params }) => getPage(db, params.id));
+}

@@ -1,0 +1,32 @@
+import { whenStale } from "./whenStale";
+
+// `npm run build -- server` builds only that part.
+const wanted = (name: string): boolean => process.argv.length < 3 || process.argv.includes(name);
+
+if (wanted("server")) {
+  await whenStale(
+    "server",
+    ["backend/src", "domain/src", "scripts/buildServer.ts"],
+    async (folder) => (await import("./buildServer")).buildServer(folder),
+  );
+}
+
+if (wanted("website")) {
+  const app = [
+    "src",
+    "public",
+    "App.tsx",
+    "index.ts",
+    "app.config.ts",
+    "babel.config.js",
+    "metro.config.js",
+  ];
+  const sources = [
+    ...app.map((path) => `frontend/${path}`),
+    "domain/src",
+    "scripts/buildWebsite.ts",
+  ];
+  await whenStale("website", sources, async (folder) =>
+    (await import("./buildWebsite")).buildWebsite(folder),
+  );
+}
