@@ -1,0 +1,26 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { CrashBoundary } from "./src/components/shell/CrashBoundary";
+import { NoticeHost } from "./src/components/shell/NoticeHost";
+import { Themed } from "./src/components/shell/Themed";
+import { queryClient } from "./src/data/api/queryClient";
+import { useDeviceState } from "./src/data/deviceState";
+import "./src/i18n/i18n";
+import { RootNavigator } from "./src/navigation/RootNavigator";
+
+export default function App(): ReactElement | null {
+  if (!useDeviceState()) return null;
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <QueryClientProvider client={queryClient}>
+        <Themed>
+          <CrashBoundary>
+            <RootNavigator />
+          </CrashBoundary>
+          <NoticeHost />
+        </Themed>
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,5 @@
+import "./src/platform/startUp";
+import { registerRootComponent } from "expo";
+import App from "./App";
+
+registerRootComponent(App);

@@ -1,0 +1,138 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+} from "@gorhom/bottom-sheet";
+import { type ReactElement, type ReactNode, useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useDismiss } from "../../platform/useDismiss";
+import { COLUMN_WIDTH, GUTTER, RADIUS } from "../../theme/metrics";
+import { usePalette } from "../../theme/usePalette";
+import { IconButton } from "./IconButton";
+import { Column, Row } from "./Stack";
+import { Text } from "./Text";
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Takes most of the screen and leaves scrolling to the children, for a long list. */
+  tall?: boolean;
+  /** Leaves what is behind it visible and usable, as a map should be. */
+  seeThrough?: boolean;
+  /** In place of the title's text. */
+  heading?: ReactNode;
+}
+
+const TALL = ["85%"];
+const SLIDE = { duration: 180 };
+
+/** The app's one bottom sheet. It is open while it is rendered; put it in a screen's `overlay`. */
+export function Sheet({
+  title,
+  onClose,
+  children,
+  tall,
+  seeThrough,
+  heading,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  useDismiss(onClose);
+
+  const backdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel=""
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+      />
+    ),
+    [],
+  );
+  const top = (
+    <Row paddingLeft="gutter" paddingRight={6} gap={8}>
+      <Column flex={1}>
+        {heading ?? (
+          <Text type="title" heading={2}>
+            {title}
+          </Text>
+        )}
+      </Column>
+      <IconButton icon="close" color="muted" label={t("close")} onPress={onClose} />
+    </Row>
+  );
+
+  return (
+    <GestureHandlerRootView style={styles.layer}>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        snapPoints={tall ? TALL : undefined}
+        enableDynamicSizing={!tall}
+        maxDynamicContentSize={height * (seeThrough ? 0.6 : 0.85)}
+        enablePanDownToClose
+        topInset={insets.top}
+        keyboardBlurBehavior="restore"
+        animationConfigs={SLIDE}
+        onClose={onClose}
+        backdropComponent={seeThrough ? undefined : backdrop}
+        backgroundComponent={null}
+        handleComponent={Grip}
+        style={[
+          styles.sheet,
+          {
+            backgroundColor: palette.surface,
+            marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2),
+          },
+        ]}
+      >
+        {tall ? (
+          <View role="dialog" aria-label={title} accessibilityViewIsModal style={styles.fill}>
+            {top}
+            {children}
+          </View>
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View role="dialog" aria-label={title} accessibilityViewIsModal={!seeThrough}>
+              {top}
+              <View style={[styles.body, { paddingBottom: insets.bottom + GUTTER }]}>
+                {children}
+              </View>
+            </View>
+          </BottomSheetScrollView>
+        )}
+      </BottomSheet>
+    </GestureHandlerRootView>
+  );
+}
+
+function Grip(): ReactElement {
+  return (
+    <Column
+      alignSelf="center"
+      width={40}
+      height={4}
+      marginVertical={8}
+      borderRadius="pill"
+      backgroundColor="muted"
+      opacity={0.5}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: "absolute", inset: 0, zIndex: 2, pointerEvents: "box-none" },
+  sheet: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  fill: { flex: 1 },
+  body: { paddingHorizontal: GUTTER, paddingTop: 8, gap: 12 },
+});

@@ -1,0 +1,5 @@
+import { styled, View } from "@tamagui/core";
+
+/** Style props take the theme's tokens by name: `backgroundColor="card"`, `padding="gutter"`. */
+export const Column = styled(View, { flexDirection: "column" });
+export const Row = styled(View, { flexDirection: "row", alignItems: "center" });

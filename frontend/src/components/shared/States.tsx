@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+import { isOffline } from "../../data/api/client";
+import { usePalette } from "../../theme/usePalette";
+import { Button } from "./Button";
+import { Icon, type IconName } from "./Icon";
+import { Column } from "./Stack";
+import { Text } from "./Text";
+
+export function Loading(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column flexGrow={1} justifyContent="center" padding={32}>
+      <ActivityIndicator aria-label={t("loading")} size="large" color={usePalette().cyanText} />
+    </Column>
+  );
+}
+
+interface EmptyProps {
+  icon: IconName;
+  title: string;
+  /** What to do next. */
+  message?: string;
+  children?: ReactNode;
+}
+
+export function Empty({ icon, title, message, children }: EmptyProps): ReactElement {
+  return (
+    <Column
+      aria-live="polite"
+      flexGrow={1}
+      alignItems="center"
+      justifyContent="center"
+      gap={12}
+      padding={32}
+    >
+      <Column padding={18} borderRadius="pill" backgroundColor="tile">
+        <Icon name={icon} size={32} color="cyanText" />
+      </Column>
+      <Text type="title" center>
+        {title}
+      </Text>
+      {!!message && (
+        <Text color="muted" center style={{ maxWidth: 420 }}>
+          {message}
+        </Text>
+      )}
+      {children}
+    </Column>
+  );
+}
+
+export function Failure({ error, onRetry }: { error: Error; onRetry: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const words: EmptyProps = isOffline(error)
+    ? { icon: "cloud-off", title: t("offlineTitle"), message: t("offlineMessage") }
+    : { icon: "error-outline", title: t("failedTitle"), message: error.message };
+  return (
+    <Empty {...words}>
+      <Button label={t("retry")} onPress={onRetry} />
+    </Empty>
+  );
+}
+
+interface LoadedProps<Data> {
+  query: { data: Data | undefined; error: Error | null; refetch: () => unknown };
+  children: (data: Data) => ReactNode;
+}
+
+/** Draws a query's data, even when that is only cached; otherwise its failure or a spinner. */
+export function Loaded<Data>({
+  query: { data, error, refetch },
+  children,
+}: LoadedProps<Data>): ReactNode {
+  const gone = (error as { status?: number } | null)?.status === 404;
+  if (data !== undefined && !gone) return children(data);
+  return error ? <Failure error={error} onRetry={() => void refetch()} /> : <Loading />;
+}

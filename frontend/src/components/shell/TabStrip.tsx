@@ -1,0 +1,101 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { RADIUS, TAB_BAR_HEIGHT } from "../../theme/metrics";
+import { usePalette } from "../../theme/usePalette";
+import { AccentFill } from "../shared/AccentFill";
+import { Frosted } from "../shared/Frosted";
+import { Icon, type IconName } from "../shared/Icon";
+import { Text } from "../shared/Text";
+import { Touch } from "../shared/Touch";
+
+const ICONS = {
+  Guides: "menu-book",
+  Maps: "map",
+  Achievements: "emoji-events",
+  Updates: "newspaper",
+  MyGames: "sports-esports",
+} satisfies Record<string, IconName>;
+
+export function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  return (
+    <View
+      role="navigation"
+      aria-label={t("tabs.label")}
+      style={[
+        styles.frame,
+        { paddingBottom: insets.bottom, boxShadow: `0 -4px 20px ${palette.glow}` },
+      ]}
+    >
+      <Frosted />
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof typeof ICONS;
+          const active = index === state.index;
+          const open = (): void => {
+            // Pressing the active tab scrolls its list to the top.
+            navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
+            navigation.navigate(name);
+          };
+          return (
+            <Touch
+              key={route.key}
+              role="tab"
+              aria-selected={active}
+              onPress={open}
+              style={styles.tab}
+            >
+              <View style={styles.pill}>
+                {active && <AccentFill />}
+                <Icon name={ICONS[name]} color={active ? "onFill" : "muted"} />
+              </View>
+              <Text
+                type="label"
+                color={active ? "text" : "muted"}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.15}
+                style={styles.label}
+              >
+                {t(`tabs.${name}`)}
+              </Text>
+            </Touch>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    alignItems: "center",
+    borderTopLeftRadius: RADIUS.bar,
+    borderTopRightRadius: RADIUS.bar,
+    overflow: "hidden",
+  },
+  tabs: {
+    height: TAB_BAR_HEIGHT,
+    width: "100%",
+    maxWidth: 640,
+    flexDirection: "row",
+    paddingHorizontal: 4,
+  },
+  // Each tab is as wide as its label needs, which is what lets five fit in 320 px.
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: "center", justifyContent: "center", gap: 3 },
+  pill: {
+    width: 52,
+    height: 30,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.pill,
+    overflow: "hidden",
+  },
+  label: { letterSpacing: -0.1 },
+});

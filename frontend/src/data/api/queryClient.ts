@@ -1,0 +1,23 @@
+import { QueryClient } from "@tanstack/react-query";
+import { session$ } from "../session/session";
+import { online$ } from "./connection";
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // A call fails at once instead of pausing or retrying, and runs again when the server is back.
+    queries: { networkMode: "always", retry: false, staleTime: 15_000 },
+    mutations: { networkMode: "always" },
+  },
+});
+
+online$.onChange(({ value: online }) => {
+  if (online) void queryClient.invalidateQueries();
+});
+
+// One account's answers are not kept for the next person to hold the device.
+session$.onChange(({ value: session }) => {
+  queryClient.removeQueries({
+    predicate: ({ queryKey: [, , userId] }) =>
+      typeof userId === "string" && userId !== session?.userId,
+  });
+});

@@ -1,0 +1,20 @@
+import { observable } from "@legendapp/state";
+
+export interface Notice {
+  message: string;
+  action?: { label: string; run: () => void };
+}
+
+let current: Notice | null = null;
+/** Counts notices, so that the same words twice are announced twice. */
+export const noticeCount$ = observable(0);
+
+/** Shows a short message over any screen, with an action such as Undo. Null takes it away. */
+export function showNotice(notice: Notice | null): void {
+  current = notice;
+  noticeCount$.set((count) => count + 1);
+}
+
+export function currentNotice(): Notice | null {
+  return current;
+}

@@ -1,0 +1,15 @@
+import type { ComponentType } from "react";
+
+export interface ScreenEntry {
+  /** Its web address and deep link; other params travel in the query string. */
+  path: string;
+  load: () => Promise<{ default: ComponentType<never> }>;
+}
+
+/** An area's screens, by route name. Params are strings, so that every screen has an address. */
+export type ScreenTable<Params> = { [Name in keyof Params]?: ScreenEntry };
+
+/** What a screen's component is given. It navigates with `useNavigation()`. */
+export interface RouteProps<Name extends keyof ReactNavigation.RootParamList> {
+  route: { params: ReactNavigation.RootParamList[Name] };
+}

@@ -1,0 +1,10 @@
+// Browsers have no keychain. The content security policy keeps other scripts away from these.
+
+export async function readSecret(name: string): Promise<string | null> {
+  return localStorage.getItem(name);
+}
+
+export async function writeSecret(name: string, value: string | null): Promise<void> {
+  if (value === null) localStorage.removeItem(name);
+  else localStorage.setItem(name, value);
+}

@@ -1,0 +1,4 @@
+import "react-native-gesture-handler";
+import { startCrashReports } from "./crashReports";
+
+startCrashReports();

@@ -1,0 +1,11 @@
+import type { ScreenTable } from "../../navigation/screenTable";
+
+export type CommunityParams = {
+  Comments: { pageId: string };
+  /** `x` and `y` run from 0 to 1. */
+  AddMarker: { mapId: string; floorId: string; x: string; y: string };
+  Submissions: undefined;
+  ReviewQueue: undefined;
+};
+
+export const communityScreens: ScreenTable<CommunityParams> = {};

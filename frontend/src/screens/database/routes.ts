@@ -1,0 +1,10 @@
+import type { ScreenTable } from "../../navigation/screenTable";
+
+export type DatabaseParams = {
+  /** `id` is the game's. */
+  Database: { id: string };
+  Item: { id: string };
+  Creature: { id: string };
+};
+
+export const databaseScreens: ScreenTable<DatabaseParams> = {};

@@ -1,0 +1,7 @@
+import type { ScreenTable } from "../../navigation/screenTable";
+
+export type DownloadParams = {
+  Downloads: undefined;
+};
+
+export const downloadScreens: ScreenTable<DownloadParams> = {};

@@ -1,0 +1,12 @@
+import type { ScreenTable } from "../../navigation/screenTable";
+
+export type GuideParams = {
+  Guides: undefined;
+  Maps: undefined;
+  GuideOverview: { id: string };
+  GameMaps: { id: string };
+};
+
+export const guideScreens: ScreenTable<GuideParams> = {
+  Guides: { path: "guides", load: () => import("./GuidesScreen") },
+};

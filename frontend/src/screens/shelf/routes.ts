@@ -1,0 +1,7 @@
+import type { ScreenTable } from "../../navigation/screenTable";
+
+export type ShelfParams = {
+  MyGames: undefined;
+};
+
+export const shelfScreens: ScreenTable<ShelfParams> = {};

@@ -1,0 +1,9 @@
+import type { ScreenTable } from "../../navigation/screenTable";
+
+export type UpdateParams = {
+  Updates: undefined;
+  GameUpdates: { id: string; kind?: "news" | "review" | "preview" | "video" };
+  Article: { id: string };
+};
+
+export const updateScreens: ScreenTable<UpdateParams> = {};
