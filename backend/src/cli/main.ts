@@ -12,7 +12,10 @@ program
   .command("serve")
   .description("serve the API and the website")
   .option("--demo", "publish the samples, print sign-in codes and accept pretend purchases")
-  .action(async (options: { demo?: boolean }) => (await import("./serve")).serve(options));
+  .option("--no-samples", "with --demo, leave the samples out")
+  .action(async (options: { demo?: boolean; samples: boolean }) =>
+    (await import("./serve")).serve(options),
+  );
 
 try {
   await program.parseAsync();

@@ -1,4 +1,4 @@
-import { type Kysely, type Migration, Migrator, SqliteAdapter } from "kysely";
+import { type Kysely, type Migration, Migrator, sql, SqliteAdapter } from "kysely";
 import * as content from "./migrations/001_content";
 import * as accounts from "./migrations/002_accounts";
 import * as community from "./migrations/003_community";
@@ -17,10 +17,17 @@ const MIGRATIONS: Record<string, Migration> = {
 };
 
 export async function migrate<Tables>(db: Kysely<Tables>): Promise<void> {
-  // Kysely locks and wraps migrations on PostgreSQL only. On SQLite our own transaction makes
-  // them whole after a kill, and lets two processes start at once.
-  if (db.getExecutor().adapter instanceof SqliteAdapter) await db.transaction().execute(run);
-  else await run(db);
+  if (!(db.getExecutor().adapter instanceof SqliteAdapter)) return run(db);
+  // Kysely locks and wraps migrations on PostgreSQL only. On SQLite, which has one connection,
+  // our own transaction keeps them whole after a kill and lets two processes start at once.
+  await sql`begin`.execute(db);
+  try {
+    await run(db);
+  } catch (error) {
+    await sql`rollback`.execute(db);
+    throw error;
+  }
+  await sql`commit`.execute(db);
 }
 
 async function run<Tables>(db: Kysely<Tables>): Promise<void> {

@@ -1,0 +1,2 @@
+export * from "./guideFolder";
+export * from "./testServer";

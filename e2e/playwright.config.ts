@@ -1,0 +1,19 @@
+import { defineConfig } from "@playwright/test";
+import { browserOptions } from "./support/browser";
+import { PHONE } from "./support/devices";
+
+export default defineConfig({
+  testDir: "tests",
+  outputDir: "../test-results",
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  workers: process.env.CI ? 2 : 1,
+  forbidOnly: !!process.env.CI,
+  reporter: "list",
+  use: {
+    ...PHONE,
+    launchOptions: browserOptions(),
+    screenshot: "only-on-failure",
+    actionTimeout: 20_000,
+  },
+});

@@ -1,0 +1,46 @@
+import AxeBuilder from "@axe-core/playwright";
+import { expect, type Page } from "@playwright/test";
+
+const CONTROLS =
+  "[role=button],[role=tab],[role=checkbox],[role=radio],[role=switch],[role=slider],[role=link],[role=combobox],button,input,textarea";
+const PREFS_KEY = "v1/prefs";
+
+/** Changes the theme under whatever is on screen, as choosing it in another tab does. */
+export async function setTheme(page: Page, theme: "dark" | "light"): Promise<void> {
+  await page.evaluate(
+    ([key, theme]) => {
+      const newValue = JSON.stringify({ ...JSON.parse(localStorage.getItem(key) ?? "{}"), theme });
+      localStorage.setItem(key, newValue);
+      dispatchEvent(new StorageEvent("storage", { key, newValue }));
+    },
+    [PREFS_KEY, theme] as const,
+  );
+  await expect(page.locator("html")).toHaveClass(new RegExp(`t_${theme}`));
+}
+
+function smallTargets(page: Page): Promise<string[]> {
+  return page.locator(CONTROLS).evaluateAll((controls) =>
+    controls.flatMap((control) => {
+      const { width, height } = control.getBoundingClientRect();
+      const hidden = width === 0 || control.closest("[aria-hidden=true],[inert]");
+      const name = control.ariaLabel ?? control.textContent;
+      return hidden || Math.min(width, height) >= 43.5 ? [] : [`${name}: ${width} x ${height}`];
+    }),
+  );
+}
+
+/** What is on screen passes axe in both themes, and every control is at least 44 px. */
+export async function expectAccessible(page: Page): Promise<void> {
+  for (const theme of ["light", "dark"] as const) {
+    await setTheme(page, theme);
+    const axe = new AxeBuilder({ page })
+      .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"])
+      .setLegacyMode();
+    const { violations } = await axe.analyze();
+    const found = violations.flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${theme}, ${id}: ${html.slice(0, 300)}`),
+    );
+    expect(found).toEqual([]);
+  }
+  expect(await smallTargets(page)).toEqual([]);
+}

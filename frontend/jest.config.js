@@ -1,0 +1,31 @@
+const ES_MODULES =
+  "react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|tamagui|@tamagui|@shopify|@gorhom|uuid|open-dyslexic|kdbush|flatbush|flatqueue";
+
+/** Every test runs once as an iPhone and once as an Android phone. */
+function phone(platform) {
+  const { watchPlugins: _watch, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const babel = preset.transform["\\.[jt]sx?$"];
+  return {
+    ...preset,
+    displayName: platform,
+    rootDir: __dirname,
+    roots: ["<rootDir>/src"],
+    testMatch: ["**/__tests__/*.test.ts?(x)"],
+    testEnvironment: "<rootDir>/src/testing/environment.cjs",
+    setupFiles: [...preset.setupFiles, "<rootDir>/src/testing/nativeModules.js"],
+    setupFilesAfterEnv: ["<rootDir>/src/testing/eachTest.ts"],
+    resolver: "react-native-worklets/jest/resolver.js",
+    transform: { ...preset.transform, "\\.mjs$": babel },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/mock",
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${ES_MODULES}))`,
+      "/node_modules/react-native-reanimated/plugin/",
+      "/node_modules/@react-native/babel-preset/",
+    ],
+  };
+}
+
+module.exports = { projects: [phone("ios"), phone("android")], testTimeout: 120_000 };

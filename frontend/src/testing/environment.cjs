@@ -1,0 +1,21 @@
+const { pathToFileURL } = require("node:url");
+const PhoneEnvironment = require(require("jest-expo/jest-preset").testEnvironment);
+
+let backendModules;
+let canvasKit;
+
+/** The backend is ordinary Node code, so it is loaded out here, beyond Jest's mocks and presets. */
+function loadBackend() {
+  backendModules ??= import("tsx/esm/api").then(({ tsImport }) =>
+    tsImport("@ggr/backend/testing/index", pathToFileURL(__filename).href),
+  );
+  return backendModules;
+}
+
+module.exports = class extends PhoneEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.loadBackend = loadBackend;
+    this.global.CanvasKit = await (canvasKit ??= require("canvaskit-wasm/bin/full/canvaskit")());
+  }
+};

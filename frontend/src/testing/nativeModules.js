@@ -1,0 +1,42 @@
+// Stands in for the native half of each library, which Jest does not have.
+require("react-native-gesture-handler/jestSetup");
+require("@shopify/react-native-skia/jestSetup");
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+// FlashList draws nothing until it has measured itself.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: sized(844),
+    measureFirstChildLayout: sized(844),
+    measureItemLayout: sized(60),
+  };
+});
+
+jest.mock("expo-secure-store", () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
+    deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),
+  };
+});
+
+jest.mock("expo-linking", () => ({
+  createURL: (path) => `gameguidereader:/${path}`,
+  openURL: jest.fn(async () => true),
+  openSettings: jest.fn(async () => {}),
+}));
+
+jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
