@@ -3,6 +3,7 @@ import { expect, type Page } from "@playwright/test";
 
 const CONTROLS =
   "[role=button],[role=tab],[role=checkbox],[role=radio],[role=switch],[role=slider],[role=link],[role=combobox],button,input,textarea";
+const PAGE_COLORS = { dark: "rgb(14, 14, 19)", light: "rgb(245, 236, 215)" };
 const PREFS_KEY = "v1/prefs";
 
 /** Changes the theme under whatever is on screen, as choosing it in another tab does. */
@@ -15,7 +16,7 @@ export async function setTheme(page: Page, theme: "dark" | "light"): Promise<voi
     },
     [PREFS_KEY, theme] as const,
   );
-  await expect(page.locator("html")).toHaveClass(new RegExp(`t_${theme}`));
+  await expect(page.locator("body")).toHaveCSS("background-color", PAGE_COLORS[theme]);
 }
 
 function smallTargets(page: Page): Promise<string[]> {

@@ -11,7 +11,17 @@ import type { ScreenEntry } from "./screenTable";
 const loaded = new Map<ScreenEntry, ComponentType>();
 
 export async function preload(entry: ScreenEntry): Promise<void> {
-  loaded.set(entry, (await entry.load()).default as ComponentType);
+  const [screen, { default: TokenProvider }] = await Promise.all([
+    entry.load(),
+    import("../theme/TokenProvider"),
+  ]);
+  const Content = screen.default as ComponentType;
+  if (loaded.has(entry)) return;
+  loaded.set(entry, (props) => (
+    <TokenProvider>
+      <Content {...props} />
+    </TokenProvider>
+  ));
 }
 
 /** For a screen that is in the first bundle, so that it draws without a spinner. */

@@ -1,18 +1,13 @@
-import { useThemeName } from "@tamagui/core";
 import { BlurView } from "expo-blur";
-import type { ReactElement } from "react";
+import { type ReactElement, use } from "react";
 import { StyleSheet, View } from "react-native";
-import { usePalette } from "../../theme/usePalette";
+import { ChosenTheme, usePalette } from "../../theme/usePalette";
 
 /** The translucent, blurred ground of the top bar and the tab bar. */
 export function Frosted(): ReactElement {
   const palette = usePalette();
   return (
-    <BlurView
-      intensity={40}
-      tint={useThemeName() === "light" ? "light" : "dark"}
-      style={StyleSheet.absoluteFill}
-    >
+    <BlurView intensity={40} tint={use(ChosenTheme)} style={StyleSheet.absoluteFill}>
       <View style={[StyleSheet.absoluteFill, { backgroundColor: palette.chrome }]} />
     </BlurView>
   );

@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useLayoutEffect } from "react";
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN_WIDTH, GUTTER } from "../../theme/metrics";
-import { Column } from "./Stack";
+import { usePalette } from "../../theme/usePalette";
 import { StatusBanners } from "./StatusBanners";
 import { TopBar, type TopBarProps } from "./TopBar";
 import { useBottomSpace } from "./useBottomSpace";
@@ -18,12 +18,13 @@ export interface ScreenProps extends TopBarProps {
 
 export function Screen({ children, scroll, overlay, ...bar }: ScreenProps): ReactElement {
   const navigation = useNavigation();
+  const palette = usePalette();
   const focused = useIsFocused();
   const { left, right } = useSafeAreaInsets();
   // The browser's tab and history show it.
   useLayoutEffect(() => navigation.setOptions({ title: bar.title }), [navigation, bar.title]);
   return (
-    <Column flex={1} backgroundColor="page">
+    <View style={[styles.fill, { backgroundColor: palette.page }]}>
       <TopBar {...bar} />
       {focused && <StatusBanners />}
       <KeyboardAvoidingView
@@ -34,7 +35,7 @@ export function Screen({ children, scroll, overlay, ...bar }: ScreenProps): Reac
         {scroll ? <ScrollColumn>{children}</ScrollColumn> : children}
       </KeyboardAvoidingView>
       {overlay}
-    </Column>
+    </View>
   );
 }
 

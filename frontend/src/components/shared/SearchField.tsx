@@ -1,12 +1,11 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
-import { TARGET } from "../../theme/metrics";
+import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import { RADIUS, TARGET } from "../../theme/metrics";
 import { TYPE } from "../../theme/typography";
 import { usePalette } from "../../theme/usePalette";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
-import { Row } from "./Stack";
 
 interface Props extends TextInputProps {
   /** What a screen reader calls it. */
@@ -22,16 +21,11 @@ export function SearchField({ label, Input = TextInput, ...input }: Props): Reac
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   return (
-    <Row
-      flexShrink={1}
-      flexGrow={0}
-      width="100%"
-      gap={8}
-      paddingLeft={14}
-      borderRadius="pill"
-      borderWidth={1}
-      borderColor={focused ? "cyanText" : "border"}
-      backgroundColor="tile"
+    <View
+      style={[
+        styles.pill,
+        { backgroundColor: palette.tile, borderColor: focused ? palette.cyanText : palette.border },
+      ]}
     >
       <Icon name="search" color="muted" />
       <Input
@@ -56,11 +50,21 @@ export function SearchField({ label, Input = TextInput, ...input }: Props): Reac
           onPress={() => input.onChangeText("")}
         />
       )}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  pill: {
+    width: "100%",
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingLeft: 14,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+  },
   // The pill's border shows the focus.
   input: { flex: 1, minWidth: 0, minHeight: TARGET, outlineStyle: "solid", outlineWidth: 0 },
 });

@@ -1,19 +1,19 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { isOffline } from "../../data/api/client";
+import { RADIUS } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
-import { Column } from "./Stack";
 import { Text } from "./Text";
 
 export function Loading(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Column flexGrow={1} justifyContent="center" padding={32}>
+    <View style={styles.middle}>
       <ActivityIndicator aria-label={t("loading")} size="large" color={usePalette().cyanText} />
-    </Column>
+    </View>
   );
 }
 
@@ -27,17 +27,10 @@ interface EmptyProps {
 
 export function Empty({ icon, title, message, children }: EmptyProps): ReactElement {
   return (
-    <Column
-      aria-live="polite"
-      flexGrow={1}
-      alignItems="center"
-      justifyContent="center"
-      gap={12}
-      padding={32}
-    >
-      <Column padding={18} borderRadius="pill" backgroundColor="tile">
+    <View aria-live="polite" style={styles.middle}>
+      <View style={[styles.disc, { backgroundColor: usePalette().tile }]}>
         <Icon name={icon} size={32} color="cyanText" />
-      </Column>
+      </View>
       <Text type="title" center>
         {title}
       </Text>
@@ -47,7 +40,7 @@ export function Empty({ icon, title, message, children }: EmptyProps): ReactElem
         </Text>
       )}
       {children}
-    </Column>
+    </View>
   );
 }
 
@@ -77,3 +70,8 @@ export function Loaded<Data>({
   if (data !== undefined && !gone) return children(data);
   return error ? <Failure error={error} onRetry={() => void refetch()} /> : <Loading />;
 }
+
+const styles = StyleSheet.create({
+  middle: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 12, padding: 32 },
+  disc: { padding: 18, borderRadius: RADIUS.pill },
+});

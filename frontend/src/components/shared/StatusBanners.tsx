@@ -1,11 +1,13 @@
 import { useSelector } from "@legendapp/state/react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { useOnline } from "../../data/api/connection";
 import { hasUnsaved$, retrySaves } from "../../data/storage/deviceStorage";
+import { GUTTER } from "../../theme/metrics";
+import { usePalette } from "../../theme/usePalette";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
-import { Row } from "./Stack";
 import { Text } from "./Text";
 
 /** Under every top bar: that the app is offline, and that a save has failed. */
@@ -13,33 +15,38 @@ export function StatusBanners(): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const unsaved = useSelector(hasUnsaved$);
+  const ground = { backgroundColor: usePalette().tile };
   return (
     <>
       {!online && (
-        <Row
-          role="status"
-          aria-live="polite"
-          backgroundColor="tile"
-          justifyContent="center"
-          flexWrap="wrap"
-          columnGap={8}
-          padding={6}
-        >
+        <View role="status" aria-live="polite" style={[styles.offline, ground]}>
           <Icon name="cloud-off" size={16} color="limeText" />
           <Text type="label">{t("offline")}</Text>
           <Text type="caption" color="muted">
             {t("offlineDetail")}
           </Text>
-        </Row>
+        </View>
       )}
       {unsaved && (
-        <Row role="alert" aria-live="assertive" backgroundColor="tile" paddingLeft="gutter">
+        <View role="alert" aria-live="assertive" style={[styles.unsaved, ground]}>
           <Text type="caption" color="error" style={{ flex: 1 }}>
             {t("saveFailed")}
           </Text>
           <Button look="quiet" label={t("retry")} onPress={() => void retrySaves()} />
-        </Row>
+        </View>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  offline: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    columnGap: 8,
+    padding: 6,
+  },
+  unsaved: { flexDirection: "row", alignItems: "center", paddingLeft: GUTTER },
+});

@@ -2,7 +2,6 @@ import i18next from "i18next";
 import { Component, type ReactNode } from "react";
 import { reportFault } from "../../platform/crashReports";
 import { Button } from "../shared/Button";
-import { Column } from "../shared/Stack";
 import { Empty } from "../shared/States";
 
 interface Props {
@@ -27,20 +26,18 @@ export class CrashBoundary extends Component<Props, { crashed: boolean }> {
     const { children, onBack } = this.props;
     if (!this.state.crashed) return children;
     return (
-      <Column flex={1} backgroundColor="page">
-        <Empty
-          icon="error-outline"
-          title={i18next.t("crashTitle")}
-          message={i18next.t("crashMessage")}
-        >
-          <Button
-            look="primary"
-            label={i18next.t("retry")}
-            onPress={() => this.setState({ crashed: false })}
-          />
-          {onBack && <Button label={i18next.t("back")} onPress={onBack} />}
-        </Empty>
-      </Column>
+      <Empty
+        icon="error-outline"
+        title={i18next.t("crashTitle")}
+        message={i18next.t("crashMessage")}
+      >
+        <Button
+          look="primary"
+          label={i18next.t("retry")}
+          onPress={() => this.setState({ crashed: false })}
+        />
+        {onBack && <Button label={i18next.t("back")} onPress={onBack} />}
+      </Empty>
     );
   }
 }

@@ -3,9 +3,9 @@ import { type ReactElement, useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { currentNotice, noticeCount$, showNotice } from "../../data/notices";
-import { GUTTER, TOP_BAR_HEIGHT } from "../../theme/metrics";
+import { GUTTER, RADIUS, TOP_BAR_HEIGHT } from "../../theme/metrics";
+import { usePalette } from "../../theme/usePalette";
 import { Button } from "../shared/Button";
-import { Row } from "../shared/Stack";
 import { Text } from "../shared/Text";
 
 const SHOWN_MS = { plain: 4000, withAction: 8000 };
@@ -14,6 +14,7 @@ const SHOWN_MS = { plain: 4000, withAction: 8000 };
 export function NoticeHost(): ReactElement {
   useSelector(noticeCount$);
   const notice = currentNotice();
+  const palette = usePalette();
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {
@@ -34,22 +35,14 @@ export function NoticeHost(): ReactElement {
   return (
     <View role="status" style={[styles.layer, { top: top + TOP_BAR_HEIGHT + 64 }]}>
       {notice && (
-        <Row
-          flexShrink={1}
-          maxWidth={480}
-          minHeight={48}
-          paddingLeft="gutter"
-          paddingRight={notice.action ? 0 : "gutter"}
-          borderRadius="tile"
-          borderWidth={1}
-          borderColor="cyanText"
-          backgroundColor="card"
+        <View
+          style={[styles.notice, { backgroundColor: palette.card, borderColor: palette.cyanText }]}
         >
           <Text type="strong" style={styles.message}>
             {notice.message}
           </Text>
           {notice.action && <Button look="quiet" label={notice.action.label} onPress={act} />}
-        </Row>
+        </View>
       )}
     </View>
   );
@@ -64,5 +57,14 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     pointerEvents: "box-none",
   },
-  message: { flexShrink: 1, paddingVertical: 8 },
+  notice: {
+    flexShrink: 1,
+    maxWidth: 480,
+    minHeight: 48,
+    flexDirection: "row",
+    alignItems: "center",
+    borderRadius: RADIUS.tile,
+    borderWidth: 1,
+  },
+  message: { flexShrink: 1, paddingVertical: 8, paddingHorizontal: GUTTER },
 });

@@ -1,15 +1,18 @@
-import { TamaguiProvider } from "@tamagui/core";
 import { StatusBar } from "expo-status-bar";
-import type { ReactElement, ReactNode } from "react";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 import { prefs } from "../../data/prefs/prefs";
-import { tamaguiConfig } from "../../theme/tamagui";
+import { PALETTES } from "../../theme/palettes";
+import { ChosenTheme } from "../../theme/usePalette";
 
 export function Themed({ children }: { children: ReactNode }): ReactElement {
   const { theme } = prefs.useValue();
+  // What shows behind the app while it rotates or is pulled past its edge.
+  useEffect(() => void setBackgroundColorAsync(PALETTES[theme].page), [theme]);
   return (
-    <TamaguiProvider config={tamaguiConfig} defaultTheme={theme}>
+    <ChosenTheme value={theme}>
       <StatusBar style={theme === "dark" ? "light" : "dark"} />
       {children}
-    </TamaguiProvider>
+    </ChosenTheme>
   );
 }
