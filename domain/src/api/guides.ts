@@ -1,11 +1,72 @@
-import { Guide } from "../content/guide";
-import type { Endpoints } from "./endpoint";
+import { z } from "zod";
+import { ContentUpdate, Guide } from "../content/guide";
+import { GUIDE_SORTS } from "../guides/guideOrder";
+import { type Endpoints, listOf, PageQuery, SearchText } from "./endpoint";
+
+export const BrowseQuery = PageQuery.extend({ q: SearchText.default("") });
+export type BrowseQuery = z.output<typeof BrowseQuery>;
+
+export const GuideQuery = BrowseQuery.extend({ sort: z.enum(GUIDE_SORTS).default("updated") });
+export type GuideQuery = z.output<typeof GuideQuery>;
+
+/** One page of a searchable list. */
+export function browsePageOf<Row extends z.ZodType>(row: Row) {
+  return listOf(row).extend({
+    /** How many rows match, on every page together. */
+    total: z.int(),
+    /** When nothing matches: a near spelling that does. */
+    suggestion: z.string().optional(),
+  });
+}
+export type BrowsePage<Row> = z.output<ReturnType<typeof browsePageOf<z.ZodType<Row>>>>;
+
+/** What a browse row says of a map. */
+export const MapRow = z.object({
+  id: z.string(),
+  gameId: z.string(),
+  name: z.string(),
+  gameTitle: z.string(),
+  publisher: z.string(),
+  coverUrl: z.string().nullable(),
+  isExtra: z.boolean(),
+  markerCount: z.int(),
+  floorCount: z.int(),
+  regionCount: z.int(),
+});
+export type MapRow = z.infer<typeof MapRow>;
 
 export const guideEndpoints = {
+  "GET /api/guides": {
+    summary: "Games that have pages, searched by title and publisher",
+    access: "public",
+    catalogue: true,
+    query: GuideQuery,
+    response: browsePageOf(Guide),
+  },
   "GET /api/guides/:id": {
     summary: "One guide; its id is its game's id",
     access: "public",
     catalogue: true,
     response: Guide,
+  },
+  "GET /api/guides/:id/changes": {
+    summary: "What each content update changed, newest first",
+    access: "public",
+    catalogue: true,
+    query: PageQuery,
+    response: listOf(ContentUpdate),
+  },
+  "GET /api/maps": {
+    summary: "Every game's maps, searched by name, game and publisher",
+    access: "public",
+    catalogue: true,
+    query: BrowseQuery,
+    response: browsePageOf(MapRow),
+  },
+  "GET /api/maps/:id/removed-markers": {
+    summary: "Ids of markers that were published once and are not now",
+    access: "public",
+    catalogue: true,
+    response: listOf(z.string()),
   },
 } as const satisfies Endpoints;

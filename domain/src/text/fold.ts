@@ -1,6 +1,8 @@
 const PLAIN_ASCII = /^[ -~\t\r\n]*$/;
 const ACCENTS = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f\ufe00-\ufe0f]/g;
 const NOT_WORD_OR_SPACE = /[^\p{L}\p{N}\p{M}\s]/gu;
+/** Unicode would spell these as letters or spaces, or counts them as letters already. */
+const MARKS_AND_APOSTROPHES = /[™®©´ʼ]/g;
 /** Letters that Unicode does not take apart, spelled as people type them. */
 const TYPED_AS: Record<string, string> = {
   ß: "ss",
@@ -20,7 +22,7 @@ const UNDECOMPOSED = new RegExp(`[${Object.keys(TYPED_AS).join("")}]`, "g");
 export function foldLetters(text: string): string {
   if (PLAIN_ASCII.test(text)) return text.toLowerCase();
   return text
-    .replace(/[™®©]/g, "")
+    .replace(MARKS_AND_APOSTROPHES, "")
     .normalize("NFKD")
     .toLowerCase()
     .replace(ACCENTS, "")

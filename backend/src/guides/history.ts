@@ -1,0 +1,73 @@
+import type { Parsed, ResponseOf } from "@ggr/domain/api/index";
+import type { Change } from "@ggr/domain/content/guide";
+import type { Db } from "../db/database";
+import { fromJson } from "../db/json";
+import { notFound } from "../http/refusal";
+import { readCursor, writeCursor } from "./cursor";
+import { getGuide } from "./service";
+
+type Route = "GET /api/guides/:id/changes";
+
+const TABLE_OF_TARGET = {
+  page: "pages",
+  map: "maps",
+  marker: "maps",
+  route: "maps",
+  checklist: "checklists",
+  item: "items",
+  creature: "creatures",
+  achievement: "achievements",
+} as const satisfies Record<Change["subject"], string>;
+
+/** Tells whether what a change names is still published. */
+async function targetTest(
+  db: Db,
+  gameId: string,
+  changes: Change[],
+): Promise<(change: Change) => boolean> {
+  const linked = changes.filter(({ targetId }) => targetId !== null);
+  const present = new Set<string>();
+  for (const table of new Set(linked.map(({ subject }) => TABLE_OF_TARGET[subject]))) {
+    const rows = await db.selectFrom(table).select("id").where("gameId", "=", gameId).execute();
+    for (const { id } of rows) present.add(`${table} ${id}`);
+  }
+  return ({ subject, targetId }) => present.has(`${TABLE_OF_TARGET[subject]} ${targetId}`);
+}
+
+/** A line whose target a later update removed keeps its words and loses its link. */
+export async function listUpdates(
+  db: Db,
+  gameId: string,
+  { cursor, limit }: Parsed<Route, "query">,
+): Promise<ResponseOf<Route>> {
+  await getGuide(db, gameId);
+  const before = readCursor("changes", cursor);
+  const rows = await db
+    .selectFrom("contentUpdates")
+    .select(["at", "changes"])
+    .where("gameId", "=", gameId)
+    .$if(before !== "", (query) => query.where("at", "<", before.replaceAll("\0", "")))
+    .orderBy("at", "desc")
+    .limit(limit + 1)
+    .execute();
+  const updates = rows
+    .slice(0, limit)
+    .map(({ at, changes }) => ({ at, changes: fromJson(changes) }));
+  const changes = updates.flatMap((update) => update.changes);
+  const isPresent = await targetTest(db, gameId, changes);
+  for (const change of changes) if (!isPresent(change)) change.targetId = null;
+  const last = rows.length > limit ? updates.at(-1) : undefined;
+  return { items: updates, nextCursor: last && writeCursor("changes", last.at) };
+}
+
+export async function listRemovedMarkers(db: Db, mapId: string): Promise<string[]> {
+  const row = await db
+    .selectFrom("maps")
+    .innerJoin("games", "games.id", "maps.gameId")
+    .select("removedMarkerIds")
+    .where("maps.id", "=", mapId)
+    .where("listed", "=", 1)
+    .executeTakeFirst();
+  if (!row) throw notFound("map");
+  return fromJson(row.removedMarkerIds);
+}

@@ -1,0 +1,42 @@
+import type { MapRow } from "../api/guides";
+import type { Guide } from "../content/guide";
+import type { GameMap } from "../content/map";
+import { searchKey } from "../text/search";
+import { sortKey } from "../text/sortKey";
+import { placeOf } from "./guideOrder";
+import type { Entry } from "./listing";
+
+export function toMapRow(map: GameMap, game: Guide): MapRow {
+  return {
+    id: map.id,
+    gameId: game.id,
+    name: map.name,
+    gameTitle: game.title,
+    publisher: game.publisher,
+    coverUrl: game.coverUrl,
+    isExtra: map.isExtra,
+    markerCount: map.markerCount,
+    floorCount: map.floors.length,
+    regionCount: map.regions.length,
+  };
+}
+
+/** Maps go by their game's title, with a game's free maps before its extras, and then by name. */
+export function mapEntry(row: MapRow, storedSearchKey?: string): Entry<MapRow> {
+  const texts = [row.name, row.gameTitle, row.publisher];
+  const order = [sortKey(row.gameTitle), row.gameId, row.isExtra ? "1" : "0", sortKey(row.name)];
+  return {
+    row,
+    texts,
+    searchKey: storedSearchKey ?? searchKey(...texts),
+    place: placeOf(order, row.id),
+  };
+}
+
+/** A player's ticks outlive their markers, and those of markers that have gone do not count. */
+export function countFound(
+  ticks: ReadonlyMap<string, unknown>,
+  removedIds: readonly string[],
+): number {
+  return ticks.size - removedIds.filter((id) => ticks.has(id)).length;
+}
