@@ -1,0 +1,81 @@
+import type { MarkerDetail, PackedMarkers } from "@ggr/domain/api/maps";
+import type { GameMap, Marker } from "@ggr/domain/content/map";
+import { ownerOf } from "@ggr/domain/ids";
+import { packMarkers } from "@ggr/domain/map/markerTable";
+import type { Viewer } from "../accounts/sessions";
+import type { Context } from "../context";
+import type { Db } from "../db/database";
+import { notFound } from "../http/refusal";
+import { contentHash } from "../media/mediaStore";
+import { locked, withheldCategories } from "./access";
+import { playerMarkers } from "./playerMarkers";
+import { getMap } from "./service";
+
+const DRAWN = ["id", "floorId", "x", "y", "categoryId", "title"] as const;
+const WHOLE = [...DRAWN, "mapId", "description", "imageUrl", "itemId", "checklistId"] as const;
+const BY_EDITORS = { status: "approved", authorId: null, rejectReason: null } as const;
+
+/** What decides which of a map's markers one viewer sees. */
+export interface Sight {
+  map: GameMap;
+  withheld: string[];
+  added: Marker[];
+}
+
+export async function sightOf(
+  context: Context,
+  viewer: Viewer | null,
+  mapId: string,
+): Promise<Sight> {
+  const map = await getMap(context.db, mapId);
+  const withheld = await withheldCategories(context, viewer, map);
+  return { map, withheld, added: await playerMarkers(context, viewer, mapId) };
+}
+
+/** Equal for viewers who get the same answer, so that they share its cached bytes. */
+export function variantOf({ withheld, added }: Sight): string {
+  return contentHash(JSON.stringify([withheld, added]));
+}
+
+function visible<Row extends Pick<Marker, "categoryId">>(rows: Row[], { withheld }: Sight): Row[] {
+  const hidden = new Set(withheld);
+  return rows.filter(({ categoryId }) => !hidden.has(categoryId));
+}
+
+function markersOf(db: Db, mapId: string) {
+  return db.selectFrom("markers").where("mapId", "=", mapId).orderBy("position");
+}
+
+export async function listMarkers(db: Db, sight: Sight): Promise<Marker[]> {
+  const rows = await markersOf(db, sight.map.id).select(WHOLE).execute();
+  const published: Marker[] = rows.map((row) => Object.assign(row, BY_EDITORS));
+  return visible(published.concat(sight.added), sight);
+}
+
+export async function packedMarkers(db: Db, sight: Sight): Promise<PackedMarkers> {
+  const rows = await markersOf(db, sight.map.id).select(DRAWN).execute();
+  const markers = visible(rows.concat(sight.added), sight);
+  return packMarkers(sight.map, markers, sight.withheld.length === 0);
+}
+
+export async function getMarker(
+  context: Context,
+  viewer: Viewer | null,
+  id: string,
+): Promise<MarkerDetail> {
+  const { db } = context;
+  const { map, withheld, added } = await sightOf(context, viewer, ownerOf(id));
+  const row = await db.selectFrom("markers").select(WHOLE).where("id", "=", id).executeTakeFirst();
+  const marker = row ? { ...row, ...BY_EDITORS } : added.find((marker) => marker.id === id);
+  if (!marker) throw notFound("marker");
+  if (withheld.includes(marker.categoryId)) throw locked();
+  const pages = await db
+    .selectFrom("pageMentions")
+    .innerJoin("pages", "pages.id", "pageMentions.pageId")
+    .select(["pages.id", "position as order", "title"])
+    .where("pageMentions.gameId", "=", map.gameId)
+    .where("targetId", "=", id)
+    .orderBy("position")
+    .execute();
+  return { ...marker, pages };
+}

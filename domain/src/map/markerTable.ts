@@ -1,0 +1,138 @@
+import type { PackedMarkers } from "../api/maps";
+import type { GameMap, Marker, Point } from "../content/map";
+import { hashText } from "../hash";
+import { childId, nameOf, ownerOf } from "../ids";
+
+const UNITS = 10_000_000;
+
+export type TableRow = Pick<Marker, "id" | "title" | "floorId" | "categoryId" | "x" | "y">;
+
+/** Markers on a floor or in a category that the map does not have are left out. */
+export function packMarkers(
+  map: Pick<GameMap, "id"> & Record<"floors" | "categories", readonly { id: string }[]>,
+  markers: readonly TableRow[],
+  includesExtras: boolean,
+): PackedMarkers {
+  const floors = new Map(map.floors.map(({ id }, place) => [id, place]));
+  const categories = new Map(map.categories.map(({ id }, place) => [id, place]));
+  const rows = markers.filter((row) => floors.has(row.floorId) && categories.has(row.categoryId));
+  const names = rows.map((row) => nameOf(row.id));
+  return {
+    mapId: map.id,
+    includesExtras,
+    floorIds: [...floors.keys()],
+    categoryIds: [...categories.keys()],
+    names: names.join(""),
+    nameLengths: names.map((name) => name.length),
+    titles: rows.map((row) => row.title).join(""),
+    titleLengths: rows.map((row) => row.title.length),
+    x: rows.map((row) => Math.round(row.x * UNITS)),
+    y: rows.map((row) => Math.round(row.y * UNITS)),
+    floor: rows.map((row) => floors.get(row.floorId)!),
+    category: rows.map((row) => categories.get(row.categoryId)!),
+  };
+}
+
+/** Many short strings held as one, which saves an object for each. */
+class TextColumn {
+  private starts?: Uint32Array;
+
+  constructor(
+    private readonly text: string,
+    private readonly lengths: readonly number[],
+  ) {}
+
+  at(index: number): string {
+    const starts = (this.starts ??= runningTotals(this.lengths));
+    return this.text.slice(starts[index], starts[index + 1]);
+  }
+}
+
+function runningTotals(lengths: readonly number[]): Uint32Array {
+  const totals = new Uint32Array(lengths.length + 1);
+  for (let index = 0; index < lengths.length; index++) {
+    totals[index + 1] = totals[index]! + lengths[index]!;
+  }
+  return totals;
+}
+
+function fractions(units: readonly number[]): Float32Array {
+  const column = new Float32Array(units.length);
+  for (let index = 0; index < units.length; index++) column[index] = units[index]! / UNITS;
+  return column;
+}
+
+/** A map's markers by index, from 0 to `count`, in the editor's order. An index lasts as long as its table. */
+export class MarkerTable {
+  readonly mapId: string;
+  readonly count: number;
+  readonly includesExtras: boolean;
+  readonly floorIds: readonly string[];
+  readonly categoryIds: readonly string[];
+  /** From 0 to 1 across the floor. */
+  readonly x: Float32Array;
+  readonly y: Float32Array;
+  /** Places in `floorIds` and `categoryIds`. */
+  readonly floor: Uint16Array;
+  readonly category: Uint16Array;
+  private readonly names: TextColumn;
+  private readonly titles: TextColumn;
+  private slots?: Int32Array;
+
+  constructor(packed: PackedMarkers) {
+    this.mapId = packed.mapId;
+    this.count = packed.x.length;
+    this.includesExtras = packed.includesExtras;
+    this.floorIds = packed.floorIds;
+    this.categoryIds = packed.categoryIds;
+    this.x = fractions(packed.x);
+    this.y = fractions(packed.y);
+    this.floor = new Uint16Array(packed.floor);
+    this.category = new Uint16Array(packed.category);
+    this.names = new TextColumn(packed.names, packed.nameLengths);
+    this.titles = new TextColumn(packed.titles, packed.titleLengths);
+  }
+
+  id(index: number): string {
+    return childId(this.mapId, this.names.at(index));
+  }
+
+  title(index: number): string {
+    return this.titles.at(index);
+  }
+
+  floorId(index: number): string {
+    return this.floorIds[this.floor[index]!]!;
+  }
+
+  categoryId(index: number): string {
+    return this.categoryIds[this.category[index]!]!;
+  }
+
+  point(index: number): Point {
+    return [this.x[index]!, this.y[index]!];
+  }
+
+  /** -1 for a marker that is not in the table. */
+  indexOf(id: string): number {
+    if (ownerOf(id) !== this.mapId) return -1;
+    const slots = (this.slots ??= this.hashNames());
+    const name = nameOf(id);
+    let slot = hashText(name) % slots.length;
+    while (slots[slot]! >= 0 && this.names.at(slots[slot]!) !== name) {
+      slot = (slot + 1) % slots.length;
+    }
+    return slots[slot]!;
+  }
+
+  /** A Map of 100,000 ids would take several times the memory of the whole table. */
+  private hashNames(): Int32Array {
+    const slots = new Int32Array(this.count * 2 + 1).fill(-1);
+    for (let index = 0; index < this.count; index++) {
+      let slot = hashText(this.names.at(index)) % slots.length;
+      while (slots[slot]! >= 0) slot = (slot + 1) % slots.length;
+      slots[slot] = index;
+    }
+    return slots;
+  }
+}
