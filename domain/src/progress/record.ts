@@ -41,6 +41,11 @@ export function supersedes(challenger: Stamped, holder: Stamped): boolean {
   return JSON.stringify(challenger.value) > JSON.stringify(holder.value);
 }
 
+/** A time that a date can hold, so that there is always a later one. */
+export function isTime(value: unknown): value is number {
+  return typeof value === "number" && value >= 0 && value <= 8.64e15;
+}
+
 function isPosition(value: unknown): boolean {
   const position = value as Partial<ReadingPosition>;
   return (

@@ -7,11 +7,11 @@ import { ProgressBook, type ProgressListener } from "./progressBook";
 const GUEST = "guest";
 
 /**
- * Accounts that have synced on this device, first one first. Each has a book of its own; everyone
- * else, signed in or not, writes in the guest's book.
+ * The first account that synced on this device. Until there is one, progress belongs to the device,
+ * and everyone writes in the guest's book. From then on each account has a book of its own.
  */
-const syncedAccounts = storedValue<string[]>("syncedAccounts", (stored) =>
-  Array.isArray(stored) ? stored.filter((id) => typeof id === "string") : [],
+const firstSynced = storedValue("firstSyncedAccount", (stored) =>
+  typeof stored === "string" ? stored : null,
 );
 
 const books = new Map<string, { book: ProgressBook; loaded: Promise<void> }>();
@@ -29,7 +29,7 @@ function open(owner: string): { book: ProgressBook; loaded: Promise<void> } {
 
 function currentOwner(): string {
   const userId = session$.peek()?.userId;
-  return userId && syncedAccounts.get().includes(userId) ? userId : GUEST;
+  return userId && firstSynced.get() ? userId : GUEST;
 }
 
 function announce(changed: Parameters<ProgressListener>[0]): void {
@@ -42,7 +42,7 @@ export function progress(): ProgressBook {
 }
 
 export async function loadProgress(): Promise<void> {
-  await syncedAccounts.loaded;
+  await firstSynced.loaded;
   await open(currentOwner()).loaded;
 }
 
@@ -58,23 +58,27 @@ export function onProgress(listener: ProgressListener): () => void {
  */
 export async function bookForSync(userId: string): Promise<ProgressBook> {
   const [own, guest] = [open(userId), open(GUEST)];
-  await Promise.all([syncedAccounts.loaded, own.loaded, guest.loaded]);
-  const accounts = syncedAccounts.get();
-  if ((accounts[0] ?? userId) === userId) await own.book.merge(guest.book.records());
-  if (!accounts.includes(userId)) await syncedAccounts.set([...accounts, userId]);
+  await Promise.all([firstSynced.loaded, own.loaded, guest.loaded]);
+  if ((firstSynced.get() ?? userId) === userId) {
+    // Together, so that no tick falls between the copy and the change of book.
+    await Promise.all([
+      own.book.merge(guest.book.records()),
+      firstSynced.get() ?? firstSynced.set(userId),
+    ]);
+  }
   return own.book;
 }
 
 /** Removes a deleted account's book from the device. */
 export async function dropBook(userId: string): Promise<void> {
-  const rows = await deviceStorage.readAll(open(userId).book.prefix);
-  await syncedAccounts.set(syncedAccounts.get().filter((id) => id !== userId));
-  await deviceStorage.remove(rows.map(([key]) => key));
-  books.delete(userId);
+  const { book, loaded } = open(userId);
+  await loaded;
+  await book.erase();
+  announce([]);
 }
 
 session$.onChange(() => announce([]));
-syncedAccounts.onChange(() => announce([]));
+firstSynced.onChange(() => announce([]));
 
 onStoredElsewhere((key, text) => {
   for (const { book } of books.values()) {

@@ -1,6 +1,5 @@
 import { childId, nameOf, ownerOf } from "@ggr/domain/ids";
 import {
-  PROGRESS_KINDS,
   type ProgressKind,
   type ProgressRecord,
   type ProgressValues,
@@ -27,6 +26,8 @@ export class ProgressBook {
   private readonly shards = new Map<string, Shard>();
   /** What is set now, by kind and owner, for counts that need no scan. */
   private readonly present = new Map<string, Map<string, unknown>>();
+  /** Each shard's text as last read or written, so that a save parses only another tab's work. */
+  private readonly knownText = new Map<string, string>();
   private readonly saving = new Map<string, Promise<void>>();
   private readonly listeners = new Set<ProgressListener>();
 
@@ -38,9 +39,7 @@ export class ProgressBook {
 
   async load(): Promise<void> {
     const rows = await this.storage.readAll(this.prefix);
-    this.apply(
-      rows.flatMap(([key, text]) => this.laterThanOurs(key.slice(this.prefix.length), text)),
-    );
+    this.announce(rows.flatMap(([key, text]) => this.take(key.slice(this.prefix.length), text)));
   }
 
   get<Kind extends ProgressKind>(kind: Kind, id: string): ProgressValues[Kind] | undefined {
@@ -122,9 +121,17 @@ export class ProgressBook {
   absorb(key: string, text: string): void {
     const name = key.slice(this.prefix.length);
     const theirs = decodeShard(parseShardName(name).kind, text);
-    this.apply(this.laterThanOurs(name, text));
+    this.announce(this.take(name, text, theirs));
     const ours = [...(this.shards.get(name) ?? [])];
     if (ours.some(([last, entry]) => isLater(entry, theirs.get(last)))) void this.save(name);
+  }
+
+  /** Forgets everything, in memory and on the device, and records no removals. */
+  async erase(): Promise<void> {
+    await Promise.all(this.saving.values());
+    for (const held of [this.shards, this.present, this.knownText]) held.clear();
+    const rows = await this.storage.readAll(this.prefix);
+    await this.storage.remove(rows.map(([key]) => key));
   }
 
   onChange(listener: ProgressListener): () => void {
@@ -146,44 +153,62 @@ export class ProgressBook {
     return Math.max(this.now(), writtenAt + 1, syncedAt + 1);
   }
 
-  private laterThanOurs(name: string, text: string | null): Write[] {
+  /** Takes a stored shard's entries that are later than ours, and gives them as records. */
+  private take(name: string, text: string, decoded?: Shard): ProgressRecord[] {
     const { kind, ownerId } = parseShardName(name);
-    if (!PROGRESS_KINDS.includes(kind)) return [];
-    const ours = this.shards.get(name);
-    return [...decodeShard(kind, text)]
-      .filter(([last, entry]) => isLater(entry, ours?.get(last)))
-      .map(([last, entry]) => [kind, fullId(ownerId, last), entry]);
+    const ours = mapAt(this.shards, name);
+    const present = this.presentIn(kind, ownerId);
+    const taken: ProgressRecord[] = [];
+    for (const [last, entry] of decoded ?? decodeShard(kind, text)) {
+      if (!isLater(entry, ours.get(last))) continue;
+      const id = fullId(ownerId, last);
+      ours.set(last, entry);
+      setPresent(present, id, entry);
+      taken.push(toRecord(kind, id, entry));
+    }
+    this.knownText.set(name, text);
+    return taken;
   }
 
-  private apply(writes: Write[]): void {
-    for (const [kind, id, entry] of writes) {
-      mapAt(this.shards, shardName(kind, id)).set(nameOf(id), entry);
-      const present = this.presentIn(kind, ownerOf(id));
-      if (entry[1] === null) present.delete(id);
-      else present.set(id, entry[1]);
-    }
-    if (writes.length === 0) return;
-    const changed = writes.map((write) => toRecord(...write));
-    for (const listener of this.listeners) listener(changed);
+  private announce(changed: ProgressRecord[]): void {
+    if (changed.length > 0) for (const listener of this.listeners) listener(changed);
   }
 
   private async commit(writes: Write[]): Promise<void> {
-    this.apply(writes);
-    const names = new Set(writes.map(([kind, id]) => shardName(kind, id)));
-    await Promise.all([...names].map((name) => this.save(name)));
+    const names = new Set<string>();
+    for (const [kind, id, entry] of writes) {
+      const name = shardName(kind, id);
+      names.add(name);
+      mapAt(this.shards, name).set(nameOf(id), entry);
+      setPresent(this.presentIn(kind, ownerOf(id)), id, entry);
+    }
+    // Queued before any listener runs, so that a faulty one cannot stop a save.
+    const saves = [...names].map((name) => this.save(name));
+    this.announce(writes.map((write) => toRecord(...write)));
+    await Promise.all(saves);
   }
 
   /** Merges with what is stored before writing, so that no entry of another tab is overwritten. */
   private save(name: string): Promise<void> {
     const key = this.prefix + name;
     const write = async (): Promise<void> => {
-      this.apply(this.laterThanOurs(name, await this.storage.read(key)));
-      await this.storage.write(key, encodeShard(mapAt(this.shards, name)));
+      const stored = await this.storage.read(key);
+      if (stored !== null && stored !== this.knownText.get(name)) {
+        this.announce(this.take(name, stored));
+      }
+      const text = encodeShard(mapAt(this.shards, name));
+      await this.storage.write(key, text);
+      this.knownText.set(name, text);
     };
     const saved = (this.saving.get(name) ?? Promise.resolve()).then(() => trySave(key, write));
     this.saving.set(name, saved);
     return saved;
   }
+}
+
+function setPresent(present: Map<string, unknown>, id: string, [, value]: Entry): void {
+  if (value === null) present.delete(id);
+  else present.set(id, value);
 }
 
 function fullId(ownerId: string, last: string): string {

@@ -2,6 +2,8 @@ import { hashText } from "@ggr/domain/hash";
 import { nameOf, ownerOf } from "@ggr/domain/ids";
 import {
   isProgressValue,
+  isTime,
+  PROGRESS_KINDS,
   type ProgressKind,
   type ProgressRecord,
   supersedes,
@@ -31,19 +33,23 @@ export function parseShardName(name: string): { kind: ProgressKind; ownerId: str
   return { kind: kind as ProgressKind, ownerId: owner.join("/") };
 }
 
+/** Rows of `[name, ...entry]`, which parse several times faster than an object of many keys. */
 export function encodeShard(shard: Shard): string {
-  return JSON.stringify(Object.fromEntries(shard));
+  return JSON.stringify(Array.from(shard, ([last, entry]) => [last, ...entry]));
 }
 
-/** Keeps every entry that is whole. */
-export function decodeShard(kind: ProgressKind, text: string | null): Shard {
-  const rows = Object.entries(Object(parseStored(text)) as Record<string, unknown>);
-  return new Map(
-    rows.filter(
-      (row): row is [string, Entry] =>
-        Array.isArray(row[1]) && Number.isFinite(row[1][0]) && isProgressValue(kind, row[1][1]),
-    ),
-  );
+/** Keeps every entry that is whole. A kind that this release does not know has none. */
+export function decodeShard(kind: ProgressKind, text: string): Shard {
+  const shard: Shard = new Map();
+  const rows = parseStored(text);
+  if (!Array.isArray(rows) || !PROGRESS_KINDS.includes(kind)) return shard;
+  for (const row of rows) {
+    if (!Array.isArray(row)) continue;
+    const [last, writtenAt, value, syncedAt] = row as unknown[];
+    if (typeof last !== "string" || !isTime(writtenAt) || !isProgressValue(kind, value)) continue;
+    shard.set(last, isTime(syncedAt) ? [writtenAt, value, syncedAt] : [writtenAt, value]);
+  }
+  return shard;
 }
 
 export function isLater(entry: Entry, other: Entry | undefined): boolean {

@@ -24,11 +24,23 @@ async function keysUnder(prefix: string): Promise<string[]> {
     .map((key) => key.slice(FORMAT.length));
 }
 
+/** One value that cannot be read fails its whole batch, and must not hide the others. */
+async function readMany(keys: string[]): Promise<readonly (readonly [string, string | null])[]> {
+  try {
+    return await AsyncStorage.multiGet(keys);
+  } catch (error) {
+    reportFault(error);
+    return Promise.all(
+      keys.map(async (key) => [key, await AsyncStorage.getItem(key).catch(() => null)] as const),
+    );
+  }
+}
+
 export const deviceStorage: DeviceStorage = {
   read: (key) => AsyncStorage.getItem(FORMAT + key),
   async readAll(prefix) {
     const keys = await keysUnder(prefix);
-    const rows = await AsyncStorage.multiGet(keys.map((key) => FORMAT + key));
+    const rows = await readMany(keys.map((key) => FORMAT + key));
     return rows.flatMap(([key, value]) =>
       value === null ? [] : [[key.slice(FORMAT.length), value]],
     );
@@ -66,8 +78,7 @@ const failedSaves = new Map<string, () => Promise<void>>();
 /** True while something that the player did is held only in memory. */
 export const hasUnsaved$ = observable(false);
 
-/** Runs a save. One that fails is shown to the player, and kept until it or a later one succeeds. */
-export async function trySave(name: string, save: () => Promise<void>): Promise<void> {
+async function attempt(name: string, save: () => Promise<void>): Promise<boolean> {
   try {
     await save();
     failedSaves.delete(name);
@@ -76,8 +87,18 @@ export async function trySave(name: string, save: () => Promise<void>): Promise<
     failedSaves.set(name, save);
   }
   hasUnsaved$.set(failedSaves.size > 0);
+  return !failedSaves.has(name);
 }
 
+/** Runs a save. One that fails is shown to the player, and tried again when another succeeds. */
+export async function trySave(name: string, save: () => Promise<void>): Promise<void> {
+  if ((await attempt(name, save)) && failedSaves.size > 0) await retrySaves();
+}
+
+let retrying: Promise<unknown> | null = null;
+
 export async function retrySaves(): Promise<void> {
-  await Promise.all([...failedSaves].map(([name, save]) => trySave(name, save)));
+  retrying ??= Promise.all([...failedSaves].map(([name, save]) => attempt(name, save)));
+  await retrying;
+  retrying = null;
 }
