@@ -1,13 +1,12 @@
-import { existsSync } from "node:fs";
 import type { ExpoConfig } from "expo/config";
+import { AndroidConfig, withAndroidManifest } from "expo/config-plugins";
+import { ANDROID_FIREBASE, hasFirebase, IOS_FIREBASE } from "./firebaseFiles";
 
 const APP_ID = "app.gameguidereader";
 const PAGE_COLOR = "#0e0e13";
-const ANDROID_FIREBASE = "./google-services.json";
-const IOS_FIREBASE = "./GoogleService-Info.plist";
-
-/** Crashlytics is built in only when both of Firebase's files are here. */
-const hasFirebase = existsSync(ANDROID_FIREBASE) && existsSync(IOS_FIREBASE);
+const MARK = "./assets/mark.png";
+/** Android refuses plain HTTP outside debug builds unless the app asks for it. */
+const usesCleartextTraffic = process.env.EXPO_PUBLIC_API_URL?.startsWith("http:") ?? false;
 
 const INTERFACE_FONTS = [
   {
@@ -35,6 +34,7 @@ const config: ExpoConfig = {
   slug: "game-guide-reader",
   version: "0.1.0",
   scheme: "gameguidereader",
+  icon: "./assets/icon.png",
   orientation: "default",
   userInterfaceStyle: "automatic",
   backgroundColor: PAGE_COLOR,
@@ -45,11 +45,16 @@ const config: ExpoConfig = {
     infoPlist: { FirebaseSessionsEnabled: false },
     ...(hasFirebase && { googleServicesFile: IOS_FIREBASE }),
   },
-  android: { package: APP_ID, ...(hasFirebase && { googleServicesFile: ANDROID_FIREBASE }) },
-  web: { bundler: "metro", output: "single" },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: MARK, backgroundColor: PAGE_COLOR },
+    ...(hasFirebase && { googleServicesFile: ANDROID_FIREBASE }),
+  },
+  web: { bundler: "metro", output: "single", favicon: "./assets/icon.png" },
   extra: { hasFirebase },
   plugins: [
     "expo-secure-store",
+    ["expo-splash-screen", { image: MARK, imageWidth: 220, backgroundColor: PAGE_COLOR }],
     "expo-apple-authentication",
     [
       "expo-font",
@@ -68,9 +73,21 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    ["expo-build-properties", { ios: hasFirebase ? { useFrameworks: "dynamic" } : {} }],
+    [
+      "expo-build-properties",
+      { android: { usesCleartextTraffic }, ios: hasFirebase ? { useFrameworks: "dynamic" } : {} },
+    ],
     ...(hasFirebase ? ["@react-native-firebase/app", "@react-native-firebase/crashlytics"] : []),
   ],
 };
 
-export default config;
+// Crashlytics would also send an event for every session; iOS has the same switch above.
+export default withAndroidManifest(config, (android) => {
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(android.modResults);
+  AndroidConfig.Manifest.addMetaDataItemToMainApplication(
+    application,
+    "firebase_sessions_enabled",
+    "false",
+  );
+  return android;
+});

@@ -15,6 +15,7 @@ if (wanted("website")) {
   const app = [
     "src",
     "public",
+    "assets",
     "App.tsx",
     "index.ts",
     "app.config.ts",

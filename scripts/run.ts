@@ -1,6 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { delimiter, join } from "node:path";
+import { delimiter, join, resolve } from "node:path";
 import { fileURLToPath } from "node:url";
 
 export const ROOT = fileURLToPath(new URL("..", import.meta.url));
@@ -18,7 +18,7 @@ export async function run(
 ): Promise<void> {
   const PATH = join(ROOT, "node_modules", ".bin") + delimiter + process.env.PATH;
   const child = spawn(command, args, {
-    cwd: join(ROOT, cwd),
+    cwd: resolve(ROOT, cwd),
     stdio: "inherit",
     shell: process.platform === "win32",
     env: { ...process.env, PATH, EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1", ...env },

@@ -15,6 +15,8 @@ export interface SiteOptions {
   /** `--demo`, with them. */
   samples?: boolean;
   env?: Record<string, string>;
+  /** An installed `game-guide-reader`, in place of the checkout's. */
+  program?: string;
 }
 
 /** The built server, run as an operator runs it, on a free port and scratch data. */
@@ -37,6 +39,7 @@ export async function startSite({
   demo = false,
   samples = false,
   env: extra,
+  program = COMMAND,
 }: SiteOptions = {}): Promise<Site> {
   const scratch = await mkdtemp(join(tmpdir(), "guide-site-"));
   const env = {
@@ -49,7 +52,7 @@ export async function startSite({
     ...extra,
   };
   const flags = demo || samples ? ["--demo", ...(samples ? [] : ["--no-samples"])] : [];
-  const server = spawn(process.execPath, [COMMAND, "serve", ...flags], { env });
+  const server = spawn(process.execPath, [program, "serve", ...flags], { env });
   const exited = once(server, "exit");
   let output = "";
 
@@ -70,7 +73,7 @@ export async function startSite({
     dataDir: env.DATA_DIR,
     output: () => output,
     async command(...args) {
-      const { stdout } = await promisify(execFile)(process.execPath, [COMMAND, ...args], {
+      const { stdout } = await promisify(execFile)(process.execPath, [program, ...args], {
         env,
         maxBuffer: 2 ** 26,
       });

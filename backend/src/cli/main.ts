@@ -17,6 +17,12 @@ program
     (await import("./serve")).serve(options),
   );
 
+program
+  .command("backup")
+  .description("copy the embedded database and media to a new folder, .tar or .tar.gz file")
+  .argument("<file-or-folder>")
+  .action(async (destination: string) => (await import("./backup")).backup(destination));
+
 try {
   await program.parseAsync();
 } catch (error) {
