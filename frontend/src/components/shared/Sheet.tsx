@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { holdFocus } from "../../platform/holdFocus";
 import { useDismiss } from "../../platform/useDismiss";
 import { COLUMN_WIDTH, GUTTER, RADIUS } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
@@ -19,15 +20,18 @@ interface Props {
   title: string;
   onClose: () => void;
   children: ReactNode;
-  /** Takes most of the screen and leaves scrolling to the children, for a long list. */
+  /** Takes most of the screen and leaves scrolling to the children, for any plain list. */
   tall?: boolean;
   /** Leaves what is behind it visible and usable, as a map should be. */
   seeThrough?: boolean;
   /** In place of the title's text. */
   heading?: ReactNode;
+  /** Hears how much of the screen a sheet that is not tall covers. */
+  onHeight?: (height: number) => void;
 }
 
 const TALL = ["85%"];
+const GRIP_HEIGHT = 20;
 const SLIDE = { duration: 180 };
 
 /** The app's one bottom sheet. It is open while it is rendered; put it in a screen's `overlay`. */
@@ -38,11 +42,19 @@ export function Sheet({
   tall,
   seeThrough,
   heading,
+  onHeight,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const tallest = height * (seeThrough ? 0.6 : 0.85);
+  const dialog = {
+    ref: holdFocus,
+    role: "dialog",
+    "aria-label": title,
+    "aria-modal": !seeThrough,
+  } as const;
   useDismiss(onClose);
 
   const backdrop = useCallback(
@@ -72,15 +84,17 @@ export function Sheet({
   );
 
   return (
-    <GestureHandlerRootView style={styles.layer}>
+    <GestureHandlerRootView accessibilityViewIsModal={!seeThrough} style={styles.layer}>
       <BottomSheet
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
         snapPoints={tall ? TALL : undefined}
         enableDynamicSizing={!tall}
-        maxDynamicContentSize={height * (seeThrough ? 0.6 : 0.85)}
+        maxDynamicContentSize={tallest}
         enablePanDownToClose
+        // Otherwise the sheet takes the drags that should scroll a plain list.
+        enableContentPanningGesture={!tall}
         topInset={insets.top}
         keyboardBlurBehavior="restore"
         animationConfigs={SLIDE}
@@ -97,13 +111,18 @@ export function Sheet({
         ]}
       >
         {tall ? (
-          <View role="dialog" aria-label={title} accessibilityViewIsModal style={styles.fill}>
+          <View {...dialog} style={styles.fill}>
             {top}
             {children}
           </View>
         ) : (
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View role="dialog" aria-label={title} accessibilityViewIsModal={!seeThrough}>
+            <View
+              {...dialog}
+              onLayout={({ nativeEvent }) =>
+                onHeight?.(Math.min(tallest, nativeEvent.layout.height + GRIP_HEIGHT))
+              }
+            >
               {top}
               <View style={[styles.body, { paddingBottom: insets.bottom + GUTTER }]}>
                 {children}
@@ -122,7 +141,7 @@ function Grip(): ReactElement {
       alignSelf="center"
       width={40}
       height={4}
-      marginVertical={8}
+      marginVertical={(GRIP_HEIGHT - 4) / 2}
       borderRadius="pill"
       backgroundColor="muted"
       opacity={0.5}

@@ -1,5 +1,6 @@
 import type { ReactElement, Ref } from "react";
 import {
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -8,6 +9,8 @@ import {
   type ViewStyle,
 } from "react-native";
 import { TARGET } from "../../theme/metrics";
+
+const CHECKABLE: unknown[] = ["checkbox", "radio", "switch"];
 
 export interface TouchProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
@@ -19,6 +22,7 @@ export function Touch({ style, disabled, ...rest }: TouchProps): ReactElement {
   return (
     <Pressable
       role="button"
+      {...(CHECKABLE.includes(rest.role) && !disabled && pressOnSpace(rest.onPress))}
       disabled={disabled}
       style={({ pressed }) => [
         styles.target,
@@ -29,6 +33,17 @@ export function Touch({ style, disabled, ...rest }: TouchProps): ReactElement {
       {...rest}
     />
   );
+}
+
+/** In a browser, Space presses only buttons; it should also work a tick, a switch or a choice. */
+function pressOnSpace(onPress: TouchProps["onPress"]): object {
+  return {
+    onKeyDown(event: GestureResponderEvent & { key: string; repeat: boolean }): void {
+      if (event.key !== " ") return;
+      event.preventDefault();
+      if (!event.repeat) onPress?.(event);
+    },
+  };
 }
 
 const styles = StyleSheet.create({
