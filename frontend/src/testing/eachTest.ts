@@ -1,10 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { cleanup, configure } from "@testing-library/react-native";
 import fc from "fast-check";
-import { serverAnswers$ } from "../data/api/connection";
-import { queryClient } from "../data/api/queryClient";
-import { showNotice } from "../data/notices";
-import { setSession } from "../data/session/session";
 import "../i18n/i18n";
 
 fc.configureGlobal({ seed: 20270106 });
@@ -15,6 +11,11 @@ configure({ asyncUtilTimeout: 30_000 });
 // game of its own.
 afterEach(async () => {
   cleanup();
+  // Loaded late, so that a test file can mock what these import.
+  const { serverAnswers$ } = await import("../data/api/connection");
+  const { queryClient } = await import("../data/api/queryClient");
+  const { showNotice } = await import("../data/notices");
+  const { setSession } = await import("../data/session/session");
   showNotice(null);
   await setSession(null);
   queryClient.clear();
