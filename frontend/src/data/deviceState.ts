@@ -3,6 +3,7 @@ import { reportFault } from "../platform/crashReports";
 import { api } from "./api/client";
 import { watchConnection } from "./api/connection";
 import { restoreAnswers } from "./api/keptAnswers";
+import { prefetchGuides } from "./guides/sources";
 import { prefs } from "./prefs/prefs";
 import { loadProgress } from "./progress/progress";
 import { loadSession } from "./session/session";
@@ -10,6 +11,7 @@ import { loadSession } from "./session/session";
 async function loadDeviceState(): Promise<void> {
   await Promise.all([prefs.loaded, loadSession()]);
   await Promise.all([restoreAnswers(), loadProgress()]);
+  prefetchGuides();
 }
 
 /** True once what the device has stored is in memory. The first screen waits for nothing else. */

@@ -10,16 +10,19 @@ import { type ReactElement, useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { TabStrip } from "../components/shell/TabStrip";
 import { signInWanted } from "../data/session/session";
+import GuidesScreen from "../screens/guides/GuidesScreen";
 import { PALETTES } from "../theme/palettes";
 import { usePalette } from "../theme/usePalette";
-import { lazyScreen } from "./lazyScreen";
+import { lazyScreen, preloaded } from "./lazyScreen";
 import { linking } from "./linking";
-import { STACK_SCREENS, type StackParams, TAB_SCREENS } from "./routes";
+import { SCREENS, STACK_SCREENS, type StackParams, TAB_SCREENS } from "./routes";
 import { useWarmUp } from "./useWarmUp";
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 const OPTIONS = { headerShown: false };
+
+preloaded(SCREENS.Guides!, GuidesScreen);
 
 const tabScreens = TAB_SCREENS.map(([name, entry]) => (
   <Tabs.Screen key={name} name={name} component={lazyScreen(entry)} />

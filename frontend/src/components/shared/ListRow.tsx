@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import type { ColorName } from "../../theme/palettes";
 import { usePalette } from "../../theme/usePalette";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -8,6 +9,7 @@ import { Touch } from "./Touch";
 interface Props {
   title: string;
   detail?: string;
+  detailColor?: ColorName;
   icon?: IconName;
   /** In place of an icon, such as a picture. */
   leading?: ReactNode;
@@ -16,7 +18,15 @@ interface Props {
   onPress?: () => void;
 }
 
-export function ListRow({ title, detail, icon, leading, trailing, onPress }: Props): ReactElement {
+export function ListRow({
+  title,
+  detail,
+  detailColor = "muted",
+  icon,
+  leading,
+  trailing,
+  onPress,
+}: Props): ReactElement {
   const palette = usePalette();
   const Frame = onPress ? Touch : View;
   return (
@@ -25,7 +35,7 @@ export function ListRow({ title, detail, icon, leading, trailing, onPress }: Pro
       <View style={styles.words}>
         <Text type="strong">{title}</Text>
         {!!detail && (
-          <Text type="caption" color="muted">
+          <Text type="caption" color={detailColor}>
             {detail}
           </Text>
         )}

@@ -1,5 +1,5 @@
 import { hashText } from "@ggr/domain/hash";
-import type { Query, QueryKey } from "@tanstack/react-query";
+import type { InfiniteData, Query, QueryKey } from "@tanstack/react-query";
 import Constants from "expo-constants";
 import { session$ } from "../session/session";
 import { CACHE_PREFIX, deviceStorage, parseStored } from "../storage/deviceStorage";
@@ -8,6 +8,8 @@ import { queryClient } from "./queryClient";
 /** In characters. It leaves three quarters of the smallest platform's storage to progress. */
 const BUDGET = 1_200_000;
 const LARGEST_ENTRY = 600_000;
+/** Of a paged list, only the first pages are kept. */
+export const KEPT_PAGES = 4;
 /** Answers kept by another release may have another shape. */
 const RELEASE = Constants.expoConfig?.version;
 
@@ -35,14 +37,21 @@ function keysOfOthers(): string[] {
   );
 }
 
+function keptPart(data: unknown): unknown {
+  const { pages, pageParams } = Object(data) as Partial<InfiniteData<unknown>>;
+  if (!pages || !pageParams) return data;
+  return { pages: pages.slice(0, KEPT_PAGES), pageParams: pageParams.slice(0, KEPT_PAGES) };
+}
+
 async function keep({ queryKey, queryHash, state }: Query): Promise<void> {
   const key = CACHE_PREFIX + queryHash;
-  const check = hashText(JSON.stringify(state.data));
+  const data = keptPart(state.data);
+  const check = hashText(JSON.stringify(data));
   const entry: Entry = {
     release: RELEASE,
     queryKey,
     at: state.dataUpdatedAt,
-    data: state.data,
+    data,
     check,
   };
   const text = JSON.stringify(entry);

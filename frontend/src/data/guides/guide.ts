@@ -1,7 +1,14 @@
 import type { Guide } from "@ggr/domain/content/guide";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { publicQuery } from "../api/queries";
+import { latestRows, savedPages } from "./rowSource";
 
+/** Starts from the guide's browse row where there is one, so it shows at once and offline. */
 export function useGuide(id: string): UseQueryResult<Guide> {
-  return useQuery(publicQuery("GET /api/guides/:id", { params: { id } }, { keep: true }));
+  return useQuery({
+    ...publicQuery("GET /api/guides/:id", { params: { id } }, { keep: true }),
+    initialData: () =>
+      latestRows(savedPages<Guide>("GET /api/guides")).find((row) => row.id === id),
+    initialDataUpdatedAt: 0,
+  });
 }

@@ -9,4 +9,7 @@ export type GuideParams = {
 
 export const guideScreens: ScreenTable<GuideParams> = {
   Guides: { path: "guides", load: () => import("./GuidesScreen") },
+  Maps: { path: "maps", load: () => import("./MapsScreen") },
+  GuideOverview: { path: "guides/:id", load: () => import("./GuideOverviewScreen") },
+  GameMaps: { path: "guides/:id/maps", load: () => import("./GameMapsScreen") },
 };

@@ -1,0 +1,126 @@
+import { matchRanges } from "@ggr/domain/text/search";
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { RADIUS } from "../../theme/metrics";
+import { Card } from "../shared/Card";
+import { Icon, type IconName } from "../shared/Icon";
+import { Marked } from "../shared/Marked";
+import { Text } from "../shared/Text";
+import { Touch } from "../shared/Touch";
+import { Cover, type CoverProps } from "./Cover";
+import { ProgressBar } from "./ProgressBar";
+
+/** One thing that a row's subject holds, such as "48 pages". */
+export interface Fact {
+  icon: IconName;
+  text: string;
+  /** For a screen reader, where `text` is too terse. */
+  spoken?: string;
+}
+
+/** What a list tells each of its rows. */
+export interface RowPlace {
+  index: number;
+  /** The search terms to highlight. */
+  terms: readonly string[];
+}
+
+interface Props extends RowPlace {
+  testID?: string;
+  game: CoverProps["game"];
+  title: string;
+  /** Under the title; empty parts are left out. */
+  byline: (string | false | null | undefined)[];
+  facts: Fact[];
+  progress?: { share: number; text: string };
+  footnote?: string;
+  onPress: () => void;
+}
+
+const NARROW_BELOW = 360;
+/** With less room than this beside the cover, as with large text, the words go under it. */
+const LEAST_WORDS_WIDTH = 140;
+
+/** A card of a browse list: one target, which a screen reader reads as one sentence. */
+export function BrowseRow(props: Props): ReactElement {
+  const { game, title, facts, progress, footnote, terms } = props;
+  const { width, fontScale } = useWindowDimensions();
+  const byline = props.byline.filter(Boolean).join(" · ");
+  const spokenFacts = facts.map((fact) => fact.spoken ?? fact.text);
+  const sentence = [title, byline, ...spokenFacts, progress?.text, footnote]
+    .filter(Boolean)
+    .join(", ")
+    .replaceAll(" · ", ", ");
+  return (
+    <Touch
+      testID={props.testID}
+      aria-label={sentence}
+      onPress={props.onPress}
+      style={styles.target}
+    >
+      <Card stripe={props.index} style={styles.card}>
+        <Cover game={game} width={width < NARROW_BELOW ? 88 : 108} />
+        <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * fontScale }]}>
+          <View>
+            <Text type="title" numberOfLines={3}>
+              <Marked text={title} ranges={matchRanges(title, terms)} />
+            </Text>
+            {byline !== "" && (
+              <Text type="caption" color="muted" numberOfLines={2}>
+                <Marked text={byline} ranges={matchRanges(byline, terms)} />
+              </Text>
+            )}
+          </View>
+          <View style={styles.facts}>
+            {facts.map(({ icon, text }) => (
+              <View key={icon} style={styles.fact}>
+                <Icon name={icon} size={15} color="cyanText" />
+                <Text type="label" style={styles.factText}>
+                  {text}
+                </Text>
+              </View>
+            ))}
+          </View>
+          {progress && (
+            <View style={styles.progress}>
+              <Text type="label" color="cyanText">
+                {progress.text}
+              </Text>
+              <ProgressBar share={progress.share} />
+            </View>
+          )}
+          {!!footnote && (
+            <Text type="caption" color="muted" style={styles.footnote}>
+              {footnote}
+            </Text>
+          )}
+        </View>
+      </Card>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { flexGrow: 1, borderRadius: RADIUS.card },
+  card: {
+    flexGrow: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    padding: 12,
+    paddingTop: 15,
+    gap: 14,
+  },
+  words: { flexGrow: 1, flexShrink: 1, minWidth: 0, gap: 8 },
+  facts: {
+    flexGrow: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "flex-start",
+    columnGap: 12,
+    rowGap: 6,
+  },
+  fact: { flexDirection: "row", alignItems: "center", gap: 4, maxWidth: "100%" },
+  factText: { flexShrink: 1 },
+  progress: { gap: 4 },
+  footnote: { fontSize: 12, lineHeight: 16 },
+});

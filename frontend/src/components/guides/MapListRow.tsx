@@ -1,0 +1,37 @@
+import type { MapRow } from "@ggr/domain/api/guides";
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useFoundCount } from "../../data/guides/foundCount";
+import type { RowProps } from "./BrowseList";
+import { BrowseRow, type Fact } from "./BrowseRow";
+
+export const MapListRow = memo(function MapListRow({
+  row: map,
+  ...place
+}: RowProps<MapRow>): ReactElement {
+  const { t } = useTranslation("guides");
+  const navigation = useNavigation();
+  const total = map.markerCount;
+  const found = Math.min(useFoundCount(map.id), total);
+  const facts: (Fact | false)[] = [
+    total > 0 && { icon: "place", text: t("count.marker", { count: total }) },
+    map.floorCount > 1 && { icon: "layers", text: t("count.floor", { count: map.floorCount }) },
+    map.regionCount > 0 && { icon: "public", text: t("count.region", { count: map.regionCount }) },
+    map.isExtra && { icon: "workspace-premium", text: t("mapExtra") },
+  ];
+  return (
+    <BrowseRow
+      {...place}
+      testID="map-row"
+      game={{ id: map.gameId, title: map.gameTitle, coverUrl: map.coverUrl }}
+      title={map.name}
+      byline={[map.gameTitle, map.publisher]}
+      facts={facts.filter((fact) => fact !== false)}
+      progress={
+        found > 0 ? { share: found / total, text: t("foundOf", { found, total }) } : undefined
+      }
+      onPress={() => navigation.navigate("Map", { id: map.id })}
+    />
+  );
+});

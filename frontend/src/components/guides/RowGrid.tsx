@@ -1,0 +1,80 @@
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useLayoutEffect, useRef, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { PullToRefresh } from "../../platform/PullToRefresh";
+import { GUTTER } from "../../theme/metrics";
+import { usePalette } from "../../theme/usePalette";
+import { useBottomSpace } from "../shared/useBottomSpace";
+
+const LEAST_COLUMN_WIDTH = 360;
+const GAP = 12;
+/** How many screens before its end a list asks for more. */
+const LOAD_AHEAD = 6;
+/** A refreshed list shows its new first rows, instead of holding the old ones in place. */
+const FROM_THE_TOP = { disabled: true };
+
+interface Props<Row> extends Pick<
+  FlashListProps<Row>,
+  "ListHeaderComponent" | "ListFooterComponent" | "ListEmptyComponent" | "onEndReached"
+> {
+  rows: readonly Row[];
+  renderRow: (row: Row, index: number) => ReactElement;
+  /** The list goes back to its top when this changes. */
+  showing?: string;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** Cards in as many columns as fit, recycled as they scroll, with pull to refresh. */
+export function RowGrid<Row extends { id: string }>({
+  rows,
+  renderRow,
+  showing,
+  onRefresh,
+  ...rest
+}: Props<Row>): ReactElement {
+  const palette = usePalette();
+  const { width, fontScale } = useWindowDimensions();
+  const paddingBottom = useBottomSpace();
+  const list = useRef<FlashListRef<Row>>(null);
+  const [refreshing, setRefreshing] = useState(false);
+  useScrollToTop(list);
+  useLayoutEffect(() => {
+    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop({ animated: false });
+  }, [showing]);
+
+  const refresh = (): void => {
+    setRefreshing(true);
+    void onRefresh().finally(() => setRefreshing(false));
+  };
+  return (
+    <FlashList
+      ref={list}
+      data={rows}
+      numColumns={Math.max(1, Math.floor(width / (LEAST_COLUMN_WIDTH * Math.max(1, fontScale))))}
+      keyExtractor={(row) => row.id}
+      renderItem={({ item, index }) => <View style={styles.cell}>{renderRow(item, index)}</View>}
+      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: GUTTER - GAP / 2, paddingBottom }}
+      ListHeaderComponentStyle={styles.header}
+      maintainVisibleContentPosition={FROM_THE_TOP}
+      onEndReachedThreshold={LOAD_AHEAD}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      refreshControl={
+        <PullToRefresh
+          refreshing={refreshing}
+          onRefresh={refresh}
+          tintColor={palette.cyanText}
+          colors={[palette.cyanText]}
+          progressBackgroundColor={palette.card}
+        />
+      }
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, padding: GAP / 2 },
+  header: { paddingHorizontal: GAP / 2 },
+});

@@ -1,0 +1,90 @@
+import type { Change, Guide } from "@ggr/domain/content/guide";
+import { type ChangeLine, changeLines } from "@ggr/domain/guides/changeLines";
+import { changedSinceRead } from "@ggr/domain/reader/readState";
+import { useNavigation } from "@react-navigation/native";
+import { format } from "date-fns/format";
+import { isThisYear } from "date-fns/isThisYear";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useContentUpdates } from "../../data/guides/changes";
+import { progress } from "../../data/progress/progress";
+import { useProgressVersion } from "../../data/progress/useProgress";
+import { useContents } from "../../data/reader/contents";
+import { Button } from "../shared/Button";
+import { ListRow } from "../shared/ListRow";
+import { Section } from "../shared/Section";
+import { Text } from "../shared/Text";
+import { updatedWords } from "./guideWords";
+
+const FIRST_LINES = 6;
+const MORE_LINES = 30;
+/** The most that the API sends at once. */
+const MOST_UPDATES = 200;
+
+function useOpener(guideId: string): (subject: Change["subject"], id: string) => void {
+  const navigation = useNavigation();
+  const SCREEN = {
+    map: "Map",
+    marker: "Map",
+    route: "Map",
+    checklist: "Checklist",
+    item: "Item",
+    creature: "Creature",
+    achievement: "Achievement",
+  } as const;
+  return (subject, id) =>
+    subject === "page"
+      ? navigation.navigate("Reader", { id: guideId, pageId: id, peek: "1" })
+      : navigation.navigate(SCREEN[subject], { id });
+}
+
+function Line({ guideId, line }: { guideId: string; line: ChangeLine }): ReactElement {
+  const { t } = useTranslation("guides");
+  const open = useOpener(guideId);
+  const { subject, action, targetId, title, count, at } = line;
+  const counted = t(`change.${action}`, { things: t(`count.${subject}`, { count }) });
+  const onMap = subject === "marker" || subject === "route";
+  const detail = onMap ? counted : t(`change.${action}`, { things: t(`subject.${subject}`) });
+  return (
+    <ListRow
+      title={title || counted}
+      detail={line.unseen ? t("editedSinceRead") : title && detail}
+      detailColor={line.unseen ? "limeText" : undefined}
+      trailing={
+        at && (
+          <Text type="caption" color="muted">
+            {format(at, t(isThisYear(at) ? "dateFormat.day" : "dateFormat.short"))}
+          </Text>
+        )
+      }
+      onPress={targetId ? () => open(subject, targetId) : undefined}
+    />
+  );
+}
+
+export function WhatChanged({ guide }: { guide: Guide }): ReactElement {
+  const { t } = useTranslation("guides");
+  const [shown, setShown] = useState(FIRST_LINES);
+  // An update has at least one line, so this many updates fill the list.
+  const { data: updates } = useContentUpdates(guide.id, Math.min(shown, MOST_UPDATES));
+  const contents = useContents(guide.id).data ?? [];
+  useProgressVersion();
+  const unseen = changedSinceRead(contents, progress().within("read", guide.id));
+  const lines = changeLines(updates?.items ?? [], unseen);
+  const hasMore = lines.length > shown || (!!updates?.nextCursor && shown < MOST_UPDATES);
+  return (
+    <Section title={t("whatChanged")}>
+      {lines.length === 0 && <Text color="muted">{updatedWords(t, guide)}</Text>}
+      {lines.slice(0, shown).map((line, index) => (
+        <Line key={index} guideId={guide.id} line={line} />
+      ))}
+      {hasMore && (
+        <Button
+          look="quiet"
+          label={t("moreChanges")}
+          onPress={() => setShown(shown + MORE_LINES)}
+        />
+      )}
+    </Section>
+  );
+}

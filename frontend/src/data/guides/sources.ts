@@ -1,0 +1,36 @@
+import type { MapRow } from "@ggr/domain/api/guides";
+import type { Guide } from "@ggr/domain/content/guide";
+import { guideEntry, type GuideSort } from "@ggr/domain/guides/guideOrder";
+import { mapEntry } from "@ggr/domain/guides/mapRow";
+import { queryClient } from "../api/queryClient";
+import { prefs } from "../prefs/prefs";
+import { pagesQuery, type RowSource, type SavedRows } from "./rowSource";
+
+/** Guides that the player has opened are found offline, however far down the list they are. */
+function openedGuides(): SavedRows<Guide>[] {
+  const queries = queryClient.getQueryCache().findAll({ queryKey: ["GET /api/guides/:id"] });
+  return queries.flatMap(({ state }) => {
+    const guide = state.data as Guide | undefined;
+    const gone = (state.error as { status?: number } | null)?.status === 404;
+    return guide?.pageCount && !gone ? [{ at: state.dataUpdatedAt, rows: [guide] }] : [];
+  });
+}
+
+export function guideSource(sort: GuideSort): RowSource<Guide> {
+  return {
+    route: "GET /api/guides",
+    sort,
+    entryOf: (guide) => guideEntry(guide, sort),
+    alsoSaved: openedGuides,
+  };
+}
+
+export const MAP_SOURCE: RowSource<MapRow> = {
+  route: "GET /api/maps",
+  entryOf: (row) => mapEntry(row),
+};
+
+/** Asks for the first screen's rows, so that they travel while the screen is being built. */
+export function prefetchGuides(): void {
+  void queryClient.prefetchInfiniteQuery(pagesQuery(guideSource(prefs.get().guideSort)));
+}
