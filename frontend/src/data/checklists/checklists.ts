@@ -1,7 +1,8 @@
 import type { ChecklistDetail, ChecklistSummary } from "@ggr/domain/api/checklists";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useMemo } from "react";
 import { publicQuery } from "../api/queries";
-import { useProgress } from "../progress/useProgress";
+import { useFoundCount } from "../progress/ticks";
 
 export function useChecklists(
   gameId: string,
@@ -20,12 +21,6 @@ export function useChecklistProgress(checklists: readonly ChecklistSummary[]): {
   found: number;
   total: number;
 } {
-  const found = useProgress((book) => {
-    let count = 0;
-    for (const { locationIds } of checklists) {
-      for (const id of locationIds) if (book.get("found", id)) count++;
-    }
-    return count;
-  });
-  return { found, total: checklists.reduce((sum, list) => sum + list.locationIds.length, 0) };
+  const ids = useMemo(() => checklists.flatMap(({ locationIds }) => locationIds), [checklists]);
+  return { found: useFoundCount(ids), total: ids.length };
 }

@@ -8,20 +8,20 @@ import type { ProgressRecord } from "@ggr/domain/progress/record";
 import { offerJsonFile, pickFile } from "../../platform/jsonFiles";
 import { progress } from "./progress";
 
-export interface Tally {
+export interface ProgressCounts {
   found: number;
   bookmark: number;
   position: number;
 }
 
 export interface Imported {
-  added: Tally;
+  added: ProgressRecord[];
   /** Ticks and bookmarks of the file that were removed on this device after it was written. */
   removedSince: ProgressRecord[];
 }
 
-export function tally(records: readonly ProgressRecord[]): Tally {
-  const count = (kind: keyof Tally): number =>
+export function countProgress(records: readonly ProgressRecord[]): ProgressCounts {
+  const count = (kind: keyof ProgressCounts): number =>
     records.filter((record) => record.kind === kind && record.value !== null).length;
   return { found: count("found"), bookmark: count("bookmark"), position: count("position") };
 }
@@ -48,7 +48,7 @@ export async function importProgress(): Promise<Imported | null> {
   const news = records.filter(isNews);
   await book.merge(records);
   return {
-    added: tally(news.filter(isSet)),
+    added: news.filter(isSet),
     removedSince: news.filter((record) => record.value === true && !isSet(record)),
   };
 }

@@ -4,27 +4,44 @@ import { showNotice } from "../notices";
 import { progress } from "./progress";
 import { useProgress } from "./useProgress";
 
+type Undo = () => void;
+
+export function isFound(markerId: string): boolean {
+  return progress().get("found", markerId) === true;
+}
+
 export function useFound(markerId: string): boolean {
-  return useProgress((book) => book.get("found", markerId) === true);
+  return useProgress(() => isFound(markerId));
+}
+
+export function useFoundCount(markerIds: readonly string[]): number {
+  return useProgress(() => markerIds.reduce((count, id) => count + Number(isFound(id)), 0));
 }
 
 /** Ticks or unticks a marker. With its title, a notice offers to undo that. */
 export function setFound(markerId: string, found: boolean, title?: string): void {
-  change([markerId], found, title && i18next.t(found ? "map:ticked" : "map:unticked", { title }));
+  const undo = change([markerId], found);
   feelTick(found);
+  if (title === undefined) return;
+  offerUndo(i18next.t(found ? "map:ticked" : "map:unticked", { title }), undo);
 }
 
 /** Unticks whichever of these markers are ticked, and offers to undo that. */
-export function resetFound(markerIds: readonly string[]): void {
-  const ticked = markerIds.filter((id) => progress().get("found", id));
-  change(ticked, false, i18next.t("map:resetDone", { count: ticked.length }));
+export function resetFound(markerIds: readonly string[]): Undo {
+  const ticked = [...new Set(markerIds)].filter(isFound);
+  const undo = change(ticked, false);
+  offerUndo(i18next.t("map:resetDone", { count: ticked.length }), undo);
+  return undo;
 }
 
-function change(markerIds: readonly string[], found: boolean, message?: string): void {
+function change(markerIds: readonly string[], found: boolean): Undo {
   // Held, so that Undo reaches this book even if another account has signed in by then.
   const book = progress();
   const write = (value: boolean): void => void book.set("found", markerIds, value || null);
   write(found);
-  if (!message) return;
-  showNotice({ message, action: { label: i18next.t("undo"), run: () => write(!found) } });
+  return () => write(!found);
+}
+
+function offerUndo(message: string, run: Undo): void {
+  showNotice({ message, action: { label: i18next.t("undo"), run } });
 }

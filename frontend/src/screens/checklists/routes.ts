@@ -7,4 +7,8 @@ export type ChecklistParams = {
   ProgressFile: undefined;
 };
 
-export const checklistScreens: ScreenTable<ChecklistParams> = {};
+export const checklistScreens: ScreenTable<ChecklistParams> = {
+  Checklists: { path: "guides/:id/checklists", load: () => import("./ChecklistsScreen") },
+  Checklist: { path: "checklists/:id", load: () => import("./ChecklistScreen") },
+  ProgressFile: { path: "settings/progress", load: () => import("./ProgressFileScreen") },
+};

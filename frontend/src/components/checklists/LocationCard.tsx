@@ -1,0 +1,92 @@
+import type { ChecklistLocation } from "@ggr/domain/api/checklists";
+import type { ScreenshotGroup } from "@ggr/domain/checklists/screenshotGroups";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { setFound, useFound } from "../../data/progress/ticks";
+import { RADIUS } from "../../theme/metrics";
+import { Button } from "../shared/Button";
+import { Card } from "../shared/Card";
+import { Column, Row } from "../shared/Stack";
+import { Text } from "../shared/Text";
+import { Tick } from "../shared/Tick";
+import { Screenshot } from "./Screenshot";
+
+interface RowProps {
+  /** The location that the player came for. */
+  currentId: string | undefined;
+  hideFound: boolean;
+  onShow: (markerId: string) => void;
+}
+
+interface Props extends RowProps {
+  group: ScreenshotGroup<ChecklistLocation>;
+  stripe: number;
+}
+
+/** One screenshot and every location in it, each with its own tick. */
+export function LocationCard({ group, stripe, ...row }: Props): ReactElement {
+  const { screenshotUrl, start, locations } = group;
+  return (
+    <View testID="checklist-card" style={styles.spaced}>
+      <Card stripe={stripe} style={styles.card}>
+        {screenshotUrl && <Screenshot url={screenshotUrl} title={locations[0]?.title ?? ""} />}
+        {locations.map((location, offset) => (
+          <LocationRow key={offset} location={location} number={start + offset + 1} {...row} />
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+function LocationRow({
+  location: { markerId, title, text, mapName, floorName },
+  number,
+  currentId,
+  hideFound,
+  onShow,
+}: RowProps & { location: ChecklistLocation; number: number }): ReactElement | null {
+  const { t } = useTranslation("checklists");
+  const found = useFound(markerId);
+  if (found && hideFound) return null;
+  return (
+    <Column
+      borderRadius={RADIUS.tile}
+      backgroundColor={markerId === currentId ? "selected" : undefined}
+    >
+      <Tick
+        label={title}
+        checked={found}
+        // A row that vanishes when it is ticked needs a way back.
+        onChange={(ticked) => setFound(markerId, ticked, hideFound ? title : undefined)}
+      >
+        <Text type="strong" color={found ? "muted" : "text"} style={styles.grow}>
+          {t("numbered", { number, title })}
+        </Text>
+      </Tick>
+      <Column paddingLeft={46}>
+        {!!text && <Text color={found ? "muted" : "text"}>{text}</Text>}
+        <Row>
+          <Text type="caption" color="muted" style={styles.grow}>
+            {[mapName, floorName].filter(Boolean).join(" · ")}
+          </Text>
+          <Button
+            look="quiet"
+            icon="place"
+            label={t("showOnMap")}
+            aria-label={t("showNamed", { title })}
+            onPress={() => onShow(markerId)}
+            style={styles.show}
+          />
+        </Row>
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  spaced: { paddingTop: 12 },
+  card: { padding: 12, paddingBottom: 6, gap: 4 },
+  grow: { flex: 1 },
+  show: { minHeight: 44, paddingHorizontal: 8, gap: 4 },
+});
