@@ -7,8 +7,8 @@ export interface Viewer {
   role: "user" | "staff";
 }
 
-function hashToken(token: string): string {
-  return createHash("sha256").update(token).digest("hex");
+export function sha256(text: string): string {
+  return createHash("sha256").update(text).digest("hex");
 }
 
 /** Returns the token; only its hash is stored. */
@@ -16,7 +16,7 @@ export async function startSession({ db, now }: Context, userId: string): Promis
   const token = randomBytes(32).toString("base64url");
   await db
     .insertInto("sessions")
-    .values({ tokenHash: hashToken(token), userId, createdAt: now().toISOString() })
+    .values({ tokenHash: sha256(token), userId, createdAt: now().toISOString() })
     .execute();
   return token;
 }
@@ -26,7 +26,11 @@ export async function findViewer({ db }: Context, token: string): Promise<Viewer
     .selectFrom("sessions")
     .innerJoin("users", "users.id", "sessions.userId")
     .select(["users.id", "users.role"])
-    .where("tokenHash", "=", hashToken(token))
+    .where("tokenHash", "=", sha256(token))
     .executeTakeFirst();
   return viewer ?? null;
+}
+
+export async function endSession({ db }: Context, token: string): Promise<void> {
+  await db.deleteFrom("sessions").where("tokenHash", "=", sha256(token)).execute();
 }

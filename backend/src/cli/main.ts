@@ -18,6 +18,15 @@ program
   );
 
 program
+  .command("staff")
+  .description("make an account a reviewer")
+  .argument("<e-mail>")
+  .option("--remove", "make it an ordinary account again")
+  .action(async (email: string, options: { remove?: boolean }) =>
+    (await import("./staff")).staff(email, options),
+  );
+
+program
   .command("backup")
   .description("copy the embedded database and media to a new folder, .tar or .tar.gz file")
   .argument("<file-or-folder>")

@@ -8,4 +8,6 @@ export type AccountParams = {
   Info: { name: "about" | "team" | "privacy" | "terms" };
 };
 
-export const accountScreens: ScreenTable<AccountParams> = {};
+export const accountScreens: ScreenTable<AccountParams> = {
+  SignIn: { path: "sign-in", load: () => import("./SignInScreen") },
+};

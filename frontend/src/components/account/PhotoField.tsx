@@ -1,0 +1,61 @@
+import { openSettings } from "expo-linking";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { choosePhoto, useGalleryDenied } from "../../data/account/gallery";
+import { Button } from "../shared/Button";
+import { ErrorText } from "../shared/ErrorText";
+import { Column, Row } from "../shared/Stack";
+import { Text } from "../shared/Text";
+import { PrivatePicture } from "./PrivatePicture";
+
+interface Props {
+  label: string;
+  /** A stored picture's address, or one on this device that is ready for `uploadPhoto`. */
+  value: string | null;
+  onChange: (value: string | null) => void;
+  disabled?: boolean;
+}
+
+export function PhotoField({ label, value, onChange, disabled }: Props): ReactElement {
+  const { t } = useTranslation("account", { keyPrefix: "photo" });
+  const denied = useGalleryDenied();
+  const [failed, setFailed] = useState(false);
+  const choose = (): void => {
+    setFailed(false);
+    choosePhoto().then(
+      (uri) => uri && onChange(uri),
+      () => setFailed(true),
+    );
+  };
+  return (
+    <Column gap={8}>
+      <Text type="strong">{label}</Text>
+      {value && <PrivatePicture url={value} alt={label} />}
+      <Row gap={8} flexWrap="wrap">
+        <Button
+          icon="add-photo-alternate"
+          label={t(value ? "change" : "choose")}
+          disabled={disabled || denied}
+          onPress={choose}
+        />
+        {value && (
+          <Button
+            look="quiet"
+            label={t("remove")}
+            disabled={disabled}
+            onPress={() => onChange(null)}
+          />
+        )}
+        {denied && (
+          <Button look="quiet" label={t("settings")} onPress={() => void openSettings()} />
+        )}
+      </Row>
+      {denied && (
+        <Text type="caption" color="muted">
+          {t("denied")}
+        </Text>
+      )}
+      {failed && <ErrorText error={{ message: t("unreadable") }} />}
+    </Column>
+  );
+}
