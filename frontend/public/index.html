@@ -20,6 +20,14 @@
       #root {
         display: flex;
       }
+      /*
+       * The navigator takes a covered screen out of the layout. Its lists would then measure every
+       * row as 0 high and lose their place, so it keeps its size and is only hidden.
+       */
+      #root [aria-hidden="true"][style*="display: none"]:has([role="banner"]) {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -20,7 +20,7 @@ import { SearchField } from "../shared/SearchField";
 import { Empty, Failure, Loaded, Loading } from "../shared/States";
 import { Text } from "../shared/Text";
 import { useDebounced } from "../shared/useDebounced";
-import type { RowPlace } from "./BrowseRow";
+import { NARROW_BELOW, type RowPlace } from "./BrowseRow";
 import { RowGrid } from "./RowGrid";
 
 export interface RowProps<Row> extends RowPlace {
@@ -55,8 +55,9 @@ const LEAST_FIELD_WIDTH = 130;
 /** A searchable, paged list of cards that also works offline, over the rows the device has. */
 export function BrowseList<Row extends { id: string }>(props: Props<Row>): ReactElement {
   const { source, words, control } = props;
+  const { t } = useTranslation("guides");
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const [text, setText] = useState("");
   const typed = text.trim();
   const browse = useBrowse(source, typed, useDebounced(typed));
@@ -67,7 +68,9 @@ export function BrowseList<Row extends { id: string }>(props: Props<Row>): React
         <View style={[styles.field, { flexBasis: LEAST_FIELD_WIDTH * fontScale }]}>
           <SearchField
             label={words.search}
-            placeholder={words.placeholder}
+            placeholder={
+              control && width / fontScale < NARROW_BELOW ? t("search") : words.placeholder
+            }
             value={text}
             onChangeText={setText}
           />

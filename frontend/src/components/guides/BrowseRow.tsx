@@ -37,9 +37,17 @@ interface Props extends RowPlace {
   onPress: () => void;
 }
 
-const NARROW_BELOW = 360;
+export const NARROW_BELOW = 360;
 /** With less room than this beside the cover, as with large text, the words go under it. */
 const LEAST_WORDS_WIDTH = 140;
+
+/** A footnote that needs two lines breaks at its dot, where the part after that is short. */
+function keepLastClauseWhole(text: string): string {
+  return text.replace(
+    / · ([^·]{1,22})$/,
+    (_, clause: string) => ` · ${clause.replaceAll(" ", "\u00a0")}`,
+  );
+}
 
 /** A card of a browse list: one target, which a screen reader reads as one sentence. */
 export function BrowseRow(props: Props): ReactElement {
@@ -91,7 +99,7 @@ export function BrowseRow(props: Props): ReactElement {
           )}
           {!!footnote && (
             <Text type="caption" color="muted" style={styles.footnote}>
-              {footnote}
+              {keepLastClauseWhole(footnote)}
             </Text>
           )}
         </View>

@@ -1,7 +1,7 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useLayoutEffect, useRef, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { PullToRefresh } from "../../platform/PullToRefresh";
 import { GUTTER } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
@@ -58,7 +58,8 @@ export function RowGrid<Row extends { id: string }>({
       ListHeaderComponentStyle={styles.header}
       maintainVisibleContentPosition={FROM_THE_TOP}
       onEndReachedThreshold={LOAD_AHEAD}
-      keyboardDismissMode="on-drag"
+      // On the web any scroll counts as a drag, even the one to the top of new results.
+      keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
       keyboardShouldPersistTaps="handled"
       refreshControl={
         <PullToRefresh
