@@ -1,5 +1,8 @@
 module.exports = (api) => ({
   presets: ["babel-preset-expo"],
-  // Jest has no `import()`, so lazy screens are required instead.
-  plugins: api.env("test") ? ["@babel/plugin-transform-dynamic-import"] : [],
+  plugins: [
+    "./babel.inlineGlyphs.js",
+    // Jest has no `import()`, so lazy screens are required instead.
+    ...(api.env("test") ? ["@babel/plugin-transform-dynamic-import"] : []),
+  ],
 });

@@ -2,6 +2,9 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 
+// The website serves CanvasKit itself, under a hashed name.
+config.resolver.assetExts.push("wasm");
+
 // A module runs when it is first used, so a screen pays only for the code it needs.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

@@ -1,0 +1,93 @@
+import { type Stage, stageFor } from "@ggr/domain/map/camera";
+import type { Move } from "@ggr/domain/map/flight";
+import { type ReactElement, useCallback, useMemo, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import {
+  Gesture,
+  GestureDetector,
+  GestureHandlerRootView,
+  type ManualGesture,
+} from "react-native-gesture-handler";
+import { scheduleOnUI } from "react-native-worklets";
+import { useMapDesk } from "../../platform/useMapDesk";
+import { mapInkFor } from "../../theme/mapInk";
+import { usePalette } from "../../theme/usePalette";
+import type { HitTester } from "./MapPainter";
+import { PainterHost } from "./PainterHost";
+import type { Rig } from "./rig";
+import type { MapCanvasProps } from "./types";
+import { useCamera } from "./useCamera";
+import { useRig } from "./useRig";
+
+function touchesFor({ down, moved, up, cancel }: Rig): ManualGesture {
+  return Gesture.Manual()
+    .withTestId("map-touches")
+    .onTouchesDown((event, gesture) => {
+      "worklet";
+      gesture.begin();
+      down(event.changedTouches, event.numberOfTouches);
+    })
+    .onTouchesMove((event, gesture) => {
+      "worklet";
+      gesture.activate();
+      moved(event.changedTouches);
+    })
+    .onTouchesUp((event, gesture) => {
+      "worklet";
+      up(event.changedTouches);
+      if (event.numberOfTouches === 0) gesture.end();
+    })
+    .onTouchesCancelled(() => {
+      "worklet";
+      cancel();
+    });
+}
+
+/** The map itself. It fills its parent, and renders nothing in React while the camera moves. */
+export function MapCanvas(props: MapCanvasProps): ReactElement {
+  const { map, floor, topInset = 0, bottomInset = 0 } = props;
+  const { t } = useTranslation("mapCanvas");
+  const ink = mapInkFor(usePalette());
+  const surface = useRef<View>(null);
+  const hitTester = useRef<HitTester>(null);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+
+  const stage = useMemo<Stage | null>(
+    () =>
+      width > 0 ? stageFor(floor, map.markerCount, { width, height, topInset, bottomInset }) : null,
+    [floor, map.markerCount, width, height, topInset, bottomInset],
+  );
+  const rig = useRig(props, hitTester);
+  useCamera(rig, stage, props);
+  const touches = useMemo(() => touchesFor(rig), [rig]);
+  const move = useCallback(
+    (asked: Move, animate: boolean) => scheduleOnUI(rig.move, asked, animate),
+    [rig],
+  );
+  useMapDesk(surface, move, t("keys"));
+
+  // A screen that is covered by another measures nothing on the web.
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    if (layout.width > 0 && layout.height > 0) setSize(layout);
+  };
+
+  return (
+    <GestureHandlerRootView style={[StyleSheet.absoluteFill, { backgroundColor: ink.backdrop }]}>
+      <GestureDetector gesture={touches}>
+        <View
+          ref={surface}
+          testID="map-canvas"
+          aria-label={t("label", { name: map.name })}
+          collapsable={false}
+          onLayout={measure}
+          style={StyleSheet.absoluteFill}
+        >
+          {stage && (
+            <PainterHost ref={hitTester} content={props} stage={stage} ink={ink} rig={rig} />
+          )}
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
+  );
+}

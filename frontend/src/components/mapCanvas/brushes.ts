@@ -1,0 +1,109 @@
+import type { Point } from "@ggr/domain/content/map";
+import { strokeStrip } from "@ggr/domain/map/plane";
+import {
+  BlendMode,
+  FillType,
+  type SkCanvas,
+  type SkColor,
+  Skia,
+  type SkPaint,
+  type SkPicture,
+  TileMode,
+} from "@shopify/react-native-skia";
+import { makeStrip } from "../../platform/skiaBatches";
+
+/** Points over which a stroke's edge fades out. */
+const FEATHER = 0.9;
+/** A recording leaves out what lies outside its bounds, and a plane reaches far in any direction. */
+const EVERYWHERE = { x: -1e6, y: -1e6, width: 2e6, height: 2e6 };
+
+export interface Stroke {
+  color: string;
+  width: number;
+  /** An outline along both edges. */
+  casing?: string;
+}
+
+function colorOf(color: string, opacity: number): SkColor {
+  const [red = 0, green = 0, blue = 0, alpha = 1] = Skia.Color(color);
+  return Float32Array.of(red, green, blue, alpha * opacity);
+}
+
+/** Skia's objects are not all collected, so a paint lasts only for the job. */
+export function withPaint(color: string, job: (paint: SkPaint) => void, opacity = 1): void {
+  const paint = Skia.Paint();
+  paint.setColor(colorOf(color, opacity));
+  job(paint);
+  paint.dispose();
+}
+
+export function record(draw: (canvas: SkCanvas) => void): SkPicture {
+  const recorder = Skia.PictureRecorder();
+  draw(recorder.beginRecording(EVERYWHERE));
+  const picture = recorder.finishRecordingAsPicture();
+  recorder.dispose();
+  return picture;
+}
+
+/** Its edges are left rough, for a stroke to cover: smooth ones are drawn in software. */
+export function fillPolygon(
+  canvas: SkCanvas,
+  polygon: readonly Point[],
+  color: string,
+  opacity = 1,
+): void {
+  if (polygon.length < 3) return;
+  const builder = Skia.PathBuilder.Make().setFillType(FillType.EvenOdd);
+  const corners = polygon.map(([x, y]) => ({ x, y }));
+  const path = builder.addPoly(corners, true).detach();
+  const fill = (paint: SkPaint): void => {
+    paint.setAntiAlias(false);
+    canvas.drawPath(path, paint);
+  };
+  withPaint(color, fill, opacity);
+  path.dispose();
+  builder.dispose();
+}
+
+/** All the lines in one call. A gradient across the strip gives it its casing and smooth edges. */
+export function strokeLines(
+  canvas: SkCanvas,
+  lines: readonly (readonly Point[])[],
+  { color, width, casing }: Stroke,
+): void {
+  const rim = casing ? FEATHER + 1 : FEATHER;
+  const whole = width + 2 * rim - FEATHER;
+  const strip = strokeStrip(lines, whole);
+  if (strip.length === 0) return;
+  const outer = casing ?? color;
+  const half = [colorOf(outer, 0), colorOf(outer, casing ? 0.7 : 0.5), colorOf(color, 1)];
+  const stops = [0, (casing ? FEATHER : FEATHER / 2) / whole, rim / whole];
+  const shader = Skia.Shader.MakeLinearGradient(
+    { x: 0, y: 0 },
+    { x: 1, y: 0 },
+    [...half, ...[...half].reverse()],
+    [...stops, ...stops.map((stop) => 1 - stop).reverse()],
+    TileMode.Clamp,
+  );
+  const vertices = makeStrip(strip);
+  withPaint(color, (paint) => {
+    paint.setShader(shader);
+    canvas.drawVertices(vertices, BlendMode.Modulate, paint);
+  });
+  vertices.dispose();
+  shader.dispose();
+}
+
+/** Lines of many colours, in one call for each colour. */
+export function strokeByColor(
+  canvas: SkCanvas,
+  shapes: readonly { color: string; runs: Point[][] }[],
+  stroke: Omit<Stroke, "color">,
+): void {
+  const byColor = new Map<string, Point[][]>();
+  for (const { color, runs } of shapes) {
+    if (!byColor.has(color)) byColor.set(color, []);
+    for (const run of runs) byColor.get(color)!.push(run);
+  }
+  for (const [color, runs] of byColor) strokeLines(canvas, runs, { ...stroke, color });
+}

@@ -1,0 +1,129 @@
+import type { Label, Point, Zone } from "@ggr/domain/content/map";
+import type { View } from "@ggr/domain/map/camera";
+import {
+  type Caption,
+  CAPTION_WIDEST,
+  captionWidth,
+  placeCaptions,
+} from "@ggr/domain/map/captions";
+import { between, distance } from "@ggr/domain/map/geometry";
+import { chevron, marksAlong, type Patch, toPlane } from "@ggr/domain/map/plane";
+import { areaOf, clipSegment, innerPoint } from "@ggr/domain/map/shapes";
+import type { SkCanvas, SkImage, SkPaint } from "@shopify/react-native-skia";
+import { LRUCache } from "lru-cache";
+import { textImage } from "../../../platform/skiaImages";
+import { MAP_TYPE, type MapInk } from "../../../theme/mapInk";
+import { strokeLines } from "../brushes";
+import { addSprite, type Batch, type Disposable, SCENE_MARGIN, wholeImage } from "../scene";
+
+const DASH = 6;
+const DASH_PERIOD = 11;
+const HEAD = 8;
+/** An arrow stops at the edge of the pin that it may be pointing at. */
+const TIP_GAP = 15;
+const TEXT_HALF_HEIGHT = 12;
+/** A zone smaller than this many points across gets its title when the player comes nearer. */
+const SMALLEST_TITLED = 22;
+const TEXTS_KEPT = 240;
+
+export interface FloorCaption extends Caption {
+  label?: Label;
+  /** Its zone's share of the floor. */
+  area?: number;
+}
+
+/** Labels first, then the titles of zones from the largest down: the order in which they get room. */
+export function captionsOf(labels: readonly Label[], zones: readonly Zone[]): FloorCaption[] {
+  const titles = zones.flatMap(({ title, showTitle, polygon }) =>
+    title && showTitle ? [{ text: title, point: innerPoint(polygon), area: areaOf(polygon) }] : [],
+  );
+  return [
+    ...labels.map((label): FloorCaption => ({
+      text: label.text,
+      point: [label.x, label.y],
+      label,
+    })),
+    ...titles.sort((a, b) => b.area - a.area),
+  ];
+}
+
+export function shownCaptions(
+  all: readonly FloorCaption[],
+  view: View,
+  patch: Patch,
+): FloorCaption[] {
+  const smallest = SMALLEST_TITLED ** 2 / (patch.scaleX * patch.scaleY);
+  const roomy = all.filter(({ area = Infinity }) => area >= smallest);
+  return placeCaptions(roomy, view, SCENE_MARGIN);
+}
+
+function arrowOf(label: Label, target: Point, view: View, patch: Patch): Point[][] {
+  // It is measured from its tip, so that the head always has a whole dash.
+  const back: [Point, Point] = [toPlane(patch, target), toPlane(patch, [label.x, label.y])];
+  const length = distance(...back);
+  const angle = Math.atan2(back[1][1] - back[0][1], back[1][0] - back[0][0]) + view.camera.bearing;
+  const underText = Math.min(
+    captionWidth(label.text) / 2 / Math.abs(Math.cos(angle)),
+    TEXT_HALF_HEIGHT / Math.abs(Math.sin(angle) * Math.cos(view.camera.pitch)),
+  );
+  const end = length - underText;
+  const tip = Math.min(TIP_GAP, end / 5);
+  if (end - tip < HEAD) return [];
+  const at = (mark: number): Point => between(...back, mark / length);
+  const dashes = marksAlong(back, tip, DASH_PERIOD, patch.frame)
+    .filter((mark) => mark < end)
+    .map((mark) => [at(mark), at(Math.min(end, mark + DASH))]);
+  const tipShows = clipSegment(at(tip), at(tip + HEAD), patch.frame);
+  return tipShows ? [...dashes, chevron(at(tip), [back[1], back[0]], HEAD)] : dashes;
+}
+
+/** A label that is off the screen keeps its arrow; one that found no room on it does not. */
+export function drawArrows(
+  canvas: SkCanvas,
+  all: readonly FloorCaption[],
+  shown: readonly FloorCaption[],
+  { view, patch, ink }: { view: View; patch: Patch; ink: MapInk },
+): void {
+  const { left, top, right, bottom } = patch.bounds;
+  const arrows = all.flatMap((caption) => {
+    const { label } = caption;
+    if (!label?.arrowTo) return [];
+    const away = label.x < left || label.x > right || label.y < top || label.y > bottom;
+    return away || shown.includes(caption) ? arrowOf(label, label.arrowTo, view, patch) : [];
+  });
+  strokeLines(canvas, arrows, { color: ink.text, width: 2, casing: ink.casing });
+}
+
+/** Sets captions in type, and keeps the recent ones. */
+export class Typesetter {
+  private readonly images: LRUCache<string, SkImage>;
+
+  constructor(
+    private readonly ink: MapInk,
+    private readonly density: number,
+    retire: (image: Disposable) => void,
+  ) {
+    this.images = new LRUCache({ max: TEXTS_KEPT, dispose: (image) => retire(image) });
+  }
+
+  batchFor({ text, point: [x, y] }: Caption, paint: SkPaint): Batch {
+    const { ink, density } = this;
+    const image =
+      this.images.get(text) ??
+      textImage(text.replace(/\s+/g, " "), {
+        size: MAP_TYPE.caption * density,
+        widest: CAPTION_WIDEST * density,
+        color: ink.text,
+        halo: ink.casing,
+        haloWidth: 2 * density,
+      });
+    this.images.set(text, image);
+    const batch: Batch = { image, paint, sprites: [] };
+    addSprite(batch, { x, y }, wholeImage(image));
+    return batch;
+  }
+
+  dispose(): void {
+    this.images.clear();
+  }
+}

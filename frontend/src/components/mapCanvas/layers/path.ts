@@ -1,0 +1,42 @@
+import type { Point } from "@ggr/domain/content/map";
+import { between, distance } from "@ggr/domain/map/geometry";
+import { chevron, marksAlong, type Patch, toPlane } from "@ggr/domain/map/plane";
+import { clipLine } from "@ggr/domain/map/shapes";
+import type { SkCanvas } from "@shopify/react-native-skia";
+import type { MapInk } from "../../../theme/mapInk";
+import { strokeLines } from "../brushes";
+
+const ARROW_SPACING = 110;
+const ARROW_SIZE = 8;
+/** On a shorter leg, the pins at its ends would hide an arrow. */
+const SHORTEST_ARROWED = 40;
+
+function arrowsOn(leg: [Point, Point], frame: readonly Point[]): Point[][] {
+  const length = distance(...leg);
+  if (length < SHORTEST_ARROWED) return [];
+  const spacing = length / Math.max(1, Math.round(length / ARROW_SPACING));
+  return marksAlong(leg, (spacing + ARROW_SIZE) / 2, spacing, frame).map((mark) =>
+    chevron(between(...leg, mark / length), leg, ARROW_SIZE),
+  );
+}
+
+/** A route or checklist. A stop is null when it is on another floor. */
+export function drawPath(
+  canvas: SkCanvas,
+  stops: readonly (Point | null)[],
+  current: number | null,
+  patch: Patch,
+  ink: MapInk,
+): void {
+  const done: Point[][] = [];
+  const ahead: Point[][] = [];
+  stops.forEach((to, place) => {
+    const from = stops[place - 1];
+    if (!from || !to) return;
+    const leg: [Point, Point] = [toPlane(patch, from), toPlane(patch, to)];
+    const lines = place <= (current ?? 0) ? done : ahead;
+    lines.push(...arrowsOn(leg, patch.frame), ...clipLine(leg, patch.frame));
+  });
+  strokeLines(canvas, done, { color: ink.pathDone, width: 3, casing: ink.casing });
+  strokeLines(canvas, ahead, { color: ink.path, width: 3.5, casing: ink.casing });
+}

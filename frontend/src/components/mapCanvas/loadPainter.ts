@@ -1,0 +1,23 @@
+import type { ComponentType } from "react";
+import { loadSkia } from "../../platform/loadSkia";
+import type { PainterProps } from "./MapPainter";
+
+export type Painter = ComponentType<PainterProps>;
+
+let painter: Painter | undefined;
+let loading: Promise<Painter> | undefined;
+
+export function loadedPainter(): Painter | undefined {
+  return painter;
+}
+
+/** Fetches Skia and the code that draws with it, side by side. After a failure it tries again. */
+export function loadPainter(): Promise<Painter> {
+  return (loading ??= Promise.all([import("./painterChunk"), loadSkia()]).then(
+    ([chunk]) => (painter = chunk.startPainter()),
+    (error: unknown) => {
+      loading = undefined;
+      throw error;
+    },
+  ));
+}

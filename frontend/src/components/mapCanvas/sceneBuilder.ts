@@ -1,0 +1,251 @@
+import type { Line, Point, Zone } from "@ggr/domain/content/map";
+import type { Camera, Stage, View } from "@ggr/domain/map/camera";
+import { type Patch, patchFor } from "@ggr/domain/map/plane";
+import { ShapeIndex } from "@ggr/domain/map/shapes";
+import type { Tile } from "@ggr/domain/map/tiles";
+import { Skia, type SkImage, type SkPicture } from "@shopify/react-native-skia";
+import { PixelRatio } from "react-native";
+import { onProgress } from "../../data/progress/progress";
+import type { MapInk } from "../../theme/mapInk";
+import { record } from "./brushes";
+import { type Hit, hitTest, type Targets } from "./hitTest";
+import { Kept } from "./kept";
+import { drawGrid } from "./layers/grid";
+import {
+  captionsOf,
+  drawArrows,
+  type FloorCaption,
+  shownCaptions,
+  Typesetter,
+} from "./layers/labels";
+import { drawLines } from "./layers/lines";
+import { drawPath } from "./layers/path";
+import { overlayBatch, pinBatches, type PinStyle, selectedBatches } from "./layers/pins";
+import { TileLayer } from "./layers/tiles";
+import { drawZones } from "./layers/zones";
+import { MarkerField } from "./markerField";
+import { type Batch, type Disposable, type Scene, SCENE_MARGIN } from "./scene";
+import { makeSpriteSheet, selectedPinImage, type SpriteSheet } from "./spriteSheet";
+import type { MapContent } from "./types";
+
+const FADED_OPACITY = 0.38;
+/** Tiles that arrive within this time are shown together. */
+const TILE_BATCH_MS = 16;
+
+type Subject = MapContent & { stage: Stage; ink: MapInk };
+
+const DRAWN = [
+  "map",
+  "floor",
+  "markers",
+  "shapes",
+  "hiddenCategories",
+  "foundMode",
+  "selectedMarkerId",
+  "selectedZoneId",
+  "path",
+  "pins",
+  "stage",
+  "ink",
+] as const satisfies (keyof Subject)[];
+
+interface FloorShapes {
+  zones: ShapeIndex<Zone>;
+  lines: ShapeIndex<Line>;
+  captions: FloorCaption[];
+}
+
+/** One build's inputs. */
+type Draft = Subject & { view: View; patch: Patch; density: number };
+
+/** Turns the map's content into scenes, on the JavaScript thread, redoing only what has changed. */
+export class SceneBuilder {
+  private subject: Subject | null = null;
+  private camera: Camera | null = null;
+  private targets: Targets | null = null;
+  private closed = false;
+  private tilesArrived = 0;
+  private tileTimer?: ReturnType<typeof setTimeout>;
+
+  /** Skia objects that the UI thread may still be drawing. It disposes of them with the next scene. */
+  private readonly spent: Disposable[] = [];
+  private readonly retire = (thing: Disposable): void => void this.spent.push(thing);
+  private readonly solid = Skia.Paint();
+  private readonly faded = Skia.Paint();
+  private readonly kept = {
+    sight: new Kept<{ view: View; patch: Patch }>(),
+    tileLayer: new Kept<TileLayer | null>((layer) => layer?.dispose()),
+    tiles: new Kept<Tile[] | undefined>(),
+    ground: new Kept<SkPicture>(this.retire),
+    floorShapes: new Kept<FloorShapes>(),
+    captions: new Kept<FloorCaption[]>(),
+    shapes: new Kept<SkPicture>(this.retire),
+    field: new Kept<MarkerField | null>(),
+    typesetter: new Kept<Typesetter>((typesetter) => typesetter.dispose()),
+    sheet: new Kept<SpriteSheet>(({ image }) => this.retire(image)),
+    selected: new Kept<SkImage[]>((images) => images.forEach(this.retire)),
+  };
+
+  private readonly stopListening = onProgress((changed) => {
+    if (this.kept.field.value?.tick(changed)) this.build();
+  });
+
+  constructor(
+    private readonly present: (scene: Scene | null, spent: Disposable[]) => void,
+    private readonly onFault: (fault: unknown) => void,
+  ) {
+    this.faded.setAlphaf(FADED_OPACITY);
+  }
+
+  show(subject: Subject): void {
+    if (DRAWN.every((name) => this.subject?.[name] === subject[name])) return;
+    this.subject = subject;
+    this.build();
+  }
+
+  lookFrom(camera: Camera): void {
+    this.camera = camera;
+    this.build();
+  }
+
+  hit(at: Point, view: View): Hit | undefined {
+    return this.targets ? hitTest(this.targets, at, view) : undefined;
+  }
+
+  close(): void {
+    this.closed = true;
+    this.stopListening();
+    clearTimeout(this.tileTimer);
+    for (const kept of Object.values(this.kept)) kept.clear();
+    this.present(null, [...this.spent.splice(0), this.solid, this.faded]);
+  }
+
+  private build(): void {
+    const { subject, camera } = this;
+    if (!subject || !camera || this.closed) return;
+    try {
+      const scene = this.compose(subject, camera);
+      this.present(scene, this.spent.splice(0));
+    } catch (fault) {
+      this.onFault(fault);
+    }
+  }
+
+  private compose(subject: Subject, camera: Camera): Scene {
+    const { stage, markers, ink } = subject;
+    const { view, patch } = this.kept.sight.from([camera, stage], () => {
+      const view = { camera, stage };
+      return { view, patch: patchFor(view, SCENE_MARGIN) };
+    });
+    const draft = { ...subject, view, patch, density: PixelRatio.get() };
+    const field = this.kept.field.from([markers], () =>
+      markers ? new MarkerField(markers) : null,
+    );
+    const shapes = this.floorShapes(draft);
+    const captions = this.kept.captions.from([shapes, view], () =>
+      shownCaptions(shapes.captions, view, patch),
+    );
+    const pins = this.pins(draft, field);
+    this.targets = { pins: pins.targets, field, zones: shapes.zones };
+    return {
+      view,
+      density: draft.density,
+      backdrop: [...Skia.Color(ink.backdrop)],
+      plane: { x: patch.x, y: patch.y, scaleX: patch.scaleX, scaleY: patch.scaleY },
+      flats: [this.ground(draft), this.shapes(draft, shapes, captions, field)],
+      batches: [...this.lettering(draft, captions), ...pins.batches],
+    };
+  }
+
+  private ground({ floor, view, patch, ink, density }: Draft): SkPicture {
+    const template = floor.tileUrlTemplate;
+    const layer = this.kept.tileLayer.from([template], () =>
+      template ? new TileLayer(floor, template, () => this.tileArrived()) : null,
+    );
+    const tiles = this.kept.tiles.from([layer, view], () => layer?.choose(view, density));
+    return this.kept.ground.from([layer, view, ink, this.tilesArrived], () =>
+      record((canvas) =>
+        layer && tiles ? layer.draw(canvas, tiles, patch, ink) : drawGrid(canvas, patch, ink),
+      ),
+    );
+  }
+
+  private tileArrived(): void {
+    this.tilesArrived++;
+    this.tileTimer ??= setTimeout(() => {
+      this.tileTimer = undefined;
+      this.build();
+    }, TILE_BATCH_MS);
+  }
+
+  private floorShapes({ shapes, floor }: Draft): FloorShapes {
+    return this.kept.floorShapes.from([shapes, floor.id], () => {
+      const here = <Shape extends { floorId: string }>(all: Shape[] = []): Shape[] =>
+        all.filter(({ floorId }) => floorId === floor.id);
+      const zones = here(shapes?.zones);
+      return {
+        zones: new ShapeIndex(zones, (zone) => zone.polygon),
+        lines: new ShapeIndex(here(shapes?.lines), (line) => line.points),
+        captions: captionsOf(here(shapes?.labels), zones),
+      };
+    });
+  }
+
+  private shapes(
+    draft: Draft,
+    shapes: FloorShapes,
+    captions: FloorCaption[],
+    field: MarkerField | null,
+  ): SkPicture {
+    const { view, patch, ink, path, selectedZoneId } = draft;
+    return this.kept.shapes.from([shapes, view, ink, selectedZoneId, path, path && field], () =>
+      record((canvas) => {
+        drawZones(canvas, shapes.zones.touching(patch.bounds), selectedZoneId, patch, ink);
+        drawLines(canvas, shapes.lines.touching(patch.bounds), patch, ink);
+        if (field) drawPath(canvas, field.stops(draft), field.currentStop(draft), patch, ink);
+        drawArrows(canvas, shapes.captions, captions, draft);
+      }),
+    );
+  }
+
+  private lettering({ ink, density }: Draft, captions: FloorCaption[]): Batch[] {
+    const typesetter = this.kept.typesetter.from(
+      [ink, density],
+      () => new Typesetter(ink, density, this.retire),
+    );
+    return captions.map((caption) => typesetter.batchFor(caption, this.solid));
+  }
+
+  private pins(
+    draft: Draft,
+    field: MarkerField | null,
+  ): { batches: Batch[]; targets: Targets["pins"] } {
+    const { map, floor, density, foundMode } = draft;
+    const sheet = this.kept.sheet.from([map.categories, density], () =>
+      makeSpriteSheet(map.categories, density),
+    );
+    const style: PinStyle = { sheet, density, foundMode, solid: this.solid, faded: this.faded };
+    const overlays = draft.pins?.filter(({ floorId }) => floorId === floor.id) ?? [];
+    const overlaid = overlayBatch(overlays, style);
+    if (!field) return { batches: [overlaid], targets: overlays };
+
+    const { pins, selected } = field.arrange(draft, draft.view);
+    const categoryIds = selected.map(({ marker }) => field.table.categoryId(marker));
+    const images = this.kept.selected.from([sheet, categoryIds.join("\n")], () =>
+      categoryIds.map((categoryId) =>
+        selectedPinImage(
+          map.categories.find(({ id }) => id === categoryId),
+          density,
+        ),
+      ),
+    );
+    return {
+      batches: [
+        ...pinBatches(pins, field.table, style),
+        overlaid,
+        ...selected.flatMap((pin, place) => selectedBatches(pin, images[place]!, style)),
+      ],
+      targets: [...selected, ...overlays, ...pins],
+    };
+  }
+}

@@ -1,0 +1,10 @@
+import type { Move } from "@ggr/domain/map/flight";
+import type { RefObject } from "react";
+import type { View } from "react-native";
+
+/** A phone moves the map by touch and by buttons alone. */
+export function useMapDesk(
+  _view: RefObject<View | null>,
+  _move: (move: Move, animate: boolean) => void,
+  _keysHint: string,
+): void {}

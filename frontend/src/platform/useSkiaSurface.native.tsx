@@ -1,0 +1,38 @@
+import { Canvas, Picture, type SkCanvas, Skia, type SkPicture } from "@shopify/react-native-skia";
+import { useMemo } from "react";
+import { StyleSheet } from "react-native";
+import { makeMutable } from "react-native-reanimated";
+import type { SkiaSurface } from "./skiaTypes";
+
+function record(draw: (canvas: SkCanvas) => void): SkPicture {
+  "worklet";
+  const recorder = Skia.PictureRecorder();
+  draw(recorder.beginRecording());
+  const picture = recorder.finishRecordingAsPicture();
+  recorder.dispose();
+  return picture;
+}
+
+/** The view draws its last picture again by itself, so `onBlank` is never needed here. */
+export function useSkiaSurface(
+  _size: { width: number; height: number },
+  _onBlank: () => void,
+): SkiaSurface {
+  return useMemo(() => {
+    const picture = makeMutable(record(() => {}));
+    return {
+      element: (
+        <Canvas style={StyleSheet.absoluteFill} pointerEvents="none">
+          <Picture picture={picture} />
+        </Canvas>
+      ),
+      paint: (draw) => {
+        "worklet";
+        const shown = picture.get();
+        picture.set(record(draw));
+        // It holds on to its tiles, and the collector does not know how large those are.
+        shown.dispose();
+      },
+    };
+  }, []);
+}
