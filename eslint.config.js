@@ -53,7 +53,7 @@ export default tseslint.config(
   },
   {
     files: ["frontend/src/**/*.{ts,tsx}"],
-    ignores: ["**/*.web.*", ...TESTS],
+    ignores: ["**/*.web.*", "frontend/src/bridge/**", ...TESTS],
     rules: { "no-restricted-globals": ["error", "window", "document", "localStorage"] },
   },
   layer(["frontend/src/screens/**"], ["navigation"], [NO_STORAGE]),

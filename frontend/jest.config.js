@@ -1,3 +1,5 @@
+require("./buildBridge")();
+
 const ES_MODULES =
   "react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|tamagui|@tamagui|@shopify|@gorhom|uuid|open-dyslexic|kdbush|flatbush|flatqueue";
 

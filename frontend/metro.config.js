@@ -1,5 +1,7 @@
 const { getDefaultConfig } = require("expo/metro-config");
 
+require("./buildBridge")();
+
 const config = getDefaultConfig(__dirname);
 
 // The website serves CanvasKit itself, under a hashed name.

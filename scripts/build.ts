@@ -20,6 +20,7 @@ if (wanted("website")) {
     "index.ts",
     "app.config.ts",
     "babel.config.js",
+    "buildBridge.js",
     "babel.inlineGlyphs.js",
     "metro.config.js",
   ];

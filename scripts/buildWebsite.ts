@@ -2,7 +2,7 @@ import { readdir, readFile, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
-import { run } from "./run";
+import { ROOT, run } from "./run";
 
 const COMPRESSIBLE = /\.(js|css|html|json|wasm|ttf|otf|svg)$/;
 const SHARED_CHUNK = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/;
@@ -12,7 +12,14 @@ export async function buildWebsite(folder: string): Promise<void> {
   await rm(folder, { recursive: true, force: true });
   await run("expo", ["export", "--platform", "web", "--output-dir", folder], { cwd: "frontend" });
   await deferSharedChunk(join(folder, "index.html"));
+  await nameBridgeScript(folder);
   await precompress(folder);
+}
+
+/** The reader's frame has one inline script, which the server's policy allows by its hash. */
+async function nameBridgeScript(folder: string): Promise<void> {
+  const bridge = await readFile(join(ROOT, "frontend/generated/page.bridge.json"), "utf8");
+  await writeFile(join(folder, "bridge-hash.txt"), (JSON.parse(bridge) as { hash: string }).hash);
 }
 
 /** See `startUp.web.ts`, which loads the chunk when a lazy screen first needs it. */

@@ -7,3 +7,9 @@ declare module "*.wasm" {
   const asset: number;
   export default asset;
 }
+
+/** Written by buildBridge.js. */
+declare module "*.bridge.json" {
+  const bridge: { code: string; hash: string };
+  export default bridge;
+}

@@ -1,3 +1,5 @@
+import { readFile } from "node:fs/promises";
+import { join } from "node:path";
 import staticFiles from "@fastify/static";
 import type { FastifyInstance } from "fastify";
 import type { Context } from "../context";
@@ -14,7 +16,7 @@ export async function serveWebsite(
   root?: string,
 ): Promise<void> {
   if (root) {
-    const policy = websitePolicy(context);
+    const policy = websitePolicy(context, await readFile(join(root, "bridge-hash.txt"), "utf8"));
     await app.register(staticFiles, {
       root,
       preCompressed: true,

@@ -16,6 +16,7 @@ module.exports = class extends PhoneEnvironment {
   async setup() {
     await super.setup();
     this.global.loadBackend = loadBackend;
+    this.global.loadJsdom = () => require("jsdom");
     this.global.CanvasKit = await (canvasKit ??= require("canvaskit-wasm/bin/full/canvaskit")());
   }
 };

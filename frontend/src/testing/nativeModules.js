@@ -39,4 +39,6 @@ jest.mock("expo-linking", () => ({
   openSettings: jest.fn(async () => {}),
 }));
 
+jest.mock("react-native-webview", () => require("./webView"));
+
 jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));

@@ -1,0 +1,16 @@
+export type PageLink =
+  /** `pageId` is null for a link within the page. */
+  | { kind: "page"; pageId: string | null; fragment: string }
+  | { kind: "marker" | "item" | "checklist"; id: string }
+  | { kind: "outside"; url: string };
+
+/** Reads a link of a published page. Null for anything that publishing would not have written. */
+export function parseLink(href: string): PageLink | null {
+  if (/^(https?:\/\/|mailto:)/i.test(href)) return { kind: "outside", url: href };
+  const [, pageId = null, fragment] = /^(?:page:([^#]+))?(?:#(.*))?$/s.exec(href) ?? [];
+  if (pageId !== null || fragment !== undefined) {
+    return { kind: "page", pageId, fragment: fragment ?? "" };
+  }
+  const [, kind, id] = /^(marker|item|checklist):(.+)$/.exec(href) ?? [];
+  return id ? { kind: kind as "marker" | "item" | "checklist", id } : null;
+}

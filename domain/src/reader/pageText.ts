@@ -1,0 +1,49 @@
+import { decode } from "html-entities";
+import type { TextRange } from "../text/search";
+import { breakAt } from "./textBreaks";
+
+/** Publishing escapes every `<` and `>` that is not part of a tag, so no parser is needed. */
+const TAG_OR_TEXT = /<(\/?)([a-z0-9]+)([^<>]*)>|[^<]+/g;
+
+export interface PageText {
+  /** One line for each block. */
+  text: string;
+  /** What is hidden until it is tapped, in order. */
+  spoilers: TextRange[];
+}
+
+/** What a player reads on a published page. */
+export function pageText(html: string): PageText {
+  const parts: string[] = [];
+  const spoilers: TextRange[] = [];
+  /** For each open `span`, `details` and `summary`: whether what is directly in it is hidden. */
+  const open: boolean[] = [];
+  let length = 0;
+  let gap = "";
+
+  for (const [token, closing, tag, attributes = ""] of html.matchAll(TAG_OR_TEXT)) {
+    if (tag) {
+      if (gap !== "\n") gap = breakAt(tag) ?? gap;
+      if (tag !== "span" && tag !== "details" && tag !== "summary") continue;
+      if (closing) open.pop();
+      else if (tag === "summary") open.push(open.at(-2) ?? false);
+      else open.push(!!open.at(-1) || tag === "details" || attributes.includes('class="spoiler"'));
+      continue;
+    }
+    const spaced = decode(token).replace(/\s{2,}|[^\S ]/g, " ");
+    const words = spaced.trim();
+    if (spaced.startsWith(" ")) gap ||= " ";
+    if (words === "") continue;
+    const lead = length > 0 ? gap : "";
+    const end = length + lead.length + words.length;
+    if (open.at(-1)) {
+      const last = spoilers.at(-1);
+      if (last?.[1] === length) last[1] = end;
+      else spoilers.push([length + lead.length, end]);
+    }
+    parts.push(lead, words);
+    length = end;
+    gap = spaced.endsWith(" ") ? " " : "";
+  }
+  return { text: parts.join(""), spoilers };
+}

@@ -1,0 +1,162 @@
+import { anchorOf, type Spot, spotOf } from "@ggr/domain/reader/anchor";
+import type { FramePage, PageTarget } from "@ggr/domain/reader/frameMessages";
+import { PageBlocks } from "./blocks";
+import { tell } from "./channel";
+import { drawPage, markWhatFits } from "./drawPage";
+import { markMatches, removeMarks, visiblePartOf } from "./marks";
+
+const REPORT_EVERY_MS = 100;
+/** A match is shown this far down the window, so that what leads up to it can be read. */
+const MATCH_AT = 0.3;
+const HEADING_GAP = 12;
+
+/** One page, in a scroller of its own, which holds its place through any change of layout. */
+export class Leaf {
+  private readonly scroller = document.createElement("div");
+  private readonly article: HTMLElement;
+  private readonly blocks: PageBlocks;
+  private readonly release: () => void;
+  private readonly resizes = new ResizeObserver(() => {
+    markWhatFits(this.article);
+    this.returnToPlace();
+  });
+  private visit: number | null = null;
+  /** Null at the top. Only the player moves it, never a layout, so it cannot drift. */
+  private spot: Spot | null = null;
+  /** The scroll offset and the sizes under which `spot` was last at the top of the window. */
+  private settled = { top: 0, layout: "" };
+  private reporting: ReturnType<typeof setTimeout> | undefined;
+  private marks: HTMLElement[][] = [];
+
+  constructor(page: FramePage) {
+    ({ article: this.article, release: this.release } = drawPage(page));
+    this.blocks = new PageBlocks(this.article);
+    this.scroller.className = "leaf";
+    this.scroller.tabIndex = 0;
+    this.scroller.append(this.article);
+    this.scroller.addEventListener("scroll", () => this.notePlace(), { passive: true });
+    this.hide();
+    document.body.append(this.scroller);
+    this.resizes.observe(this.article);
+    this.resizes.observe(this.scroller);
+  }
+
+  show({ anchor, fragment, find }: PageTarget, visit: number): void {
+    this.stopReporting();
+    this.visit = visit;
+    this.scroller.classList.add("open");
+    this.unmark();
+    this.spot = anchor ? spotOf(this.blocks, anchor) : null;
+    this.returnToPlace();
+
+    const named = anchor === undefined && fragment ? this.elementNamed(fragment) : undefined;
+    if (named) this.bringIntoView(named, HEADING_GAP);
+    if (!find) return;
+    const { marks, best } = markMatches(this.article, find.query);
+    this.marks = marks;
+    const index = { best, first: 0, last: Math.max(0, marks.length - 1) }[find.at];
+    this.goToMatch(index, anchor === undefined);
+  }
+
+  hide(): void {
+    this.stopReporting();
+    this.visit = null;
+    this.scroller.classList.remove("open");
+  }
+
+  remove(): void {
+    this.hide();
+    this.resizes.disconnect();
+    this.scroller.remove();
+    this.release();
+  }
+
+  focus(): void {
+    this.scroller.focus({ preventScroll: true });
+  }
+
+  goToMatch(index: number, scroll = true): void {
+    if (this.visit === null) return;
+    for (const mark of this.article.querySelectorAll(".current")) mark.classList.remove("current");
+    const shown = (this.marks[index] ?? []).map(visiblePartOf);
+    for (const mark of shown) mark.classList.add("current");
+    if (shown[0] && scroll) this.bringIntoView(shown[0], this.scroller.clientHeight * MATCH_AT);
+    tell({ type: "matches", visit: this.visit, index, count: this.marks.length });
+  }
+
+  unmark(): void {
+    removeMarks(this.article, this.marks);
+    this.marks = [];
+  }
+
+  /** Takes the scroll offset as the place, if it is the player who changed it. */
+  notePlace(): void {
+    const { top, layout } = this.settled;
+    // After a change of layout, the offset is the browser's doing.
+    if (this.visit === null || layout !== this.layout()) return;
+    if (Math.abs(this.scroller.scrollTop - top) < 1) return;
+    this.adoptPlace();
+    this.reporting ??= setTimeout(() => this.report(true), REPORT_EVERY_MS);
+  }
+
+  /** Takes what is on screen as the place, as after a spoiler has opened under the finger. */
+  adoptPlace(): void {
+    const { scrollTop } = this.scroller;
+    this.spot =
+      scrollTop > 0 ? this.blocks.spotAt(this.scroller.getBoundingClientRect().top) : null;
+    this.settled = { top: scrollTop, layout: this.layout() };
+  }
+
+  returnToPlace(): void {
+    // A frame under another screen has no size.
+    if (this.visit === null || this.scroller.clientHeight === 0) return;
+    this.notePlace();
+    if (this.spot) this.scrollTo(this.blocks.heightOf(this.spot));
+    else this.scroller.scrollTop = 0;
+    this.settled = { top: this.scroller.scrollTop, layout: this.layout() };
+  }
+
+  /** Says at once where the player is, before something that may lead away from here. */
+  flush(): void {
+    this.notePlace();
+    if (this.reporting) this.report(true);
+  }
+
+  private report(byHand: boolean): void {
+    this.stopReporting();
+    if (this.visit === null) return;
+    const anchor = this.spot ? anchorOf(this.blocks, this.spot) : "";
+    tell({ type: "place", visit: this.visit, anchor, byHand });
+  }
+
+  private stopReporting(): void {
+    clearTimeout(this.reporting);
+    this.reporting = undefined;
+  }
+
+  private layout(): string {
+    const { clientWidth, clientHeight, scrollHeight } = this.scroller;
+    return `${clientWidth} ${clientHeight} ${scrollHeight}`;
+  }
+
+  /** Brings what is now at this height in the window to its top. */
+  private scrollTo(height: number): void {
+    this.scroller.scrollTop += height - this.scroller.getBoundingClientRect().top;
+  }
+
+  private bringIntoView(element: Element, gap: number): void {
+    const { top, left, right } = element.getBoundingClientRect();
+    const wide = element.closest(".wide");
+    if (wide && (left < 0 || right > innerWidth)) wide.scrollLeft += left - innerWidth / 3;
+    this.scrollTo(top - gap);
+    this.adoptPlace();
+    this.report(false);
+  }
+
+  private elementNamed(fragment: string): Element | undefined {
+    const named = [...this.article.querySelectorAll("[id]")].find(
+      ({ id }) => id === fragment || encodeURIComponent(id) === fragment,
+    );
+    return named && visiblePartOf(named);
+  }
+}

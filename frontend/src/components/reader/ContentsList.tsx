@@ -1,0 +1,87 @@
+import type { PageEntry } from "@ggr/domain/content/page";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useBottomSpace } from "../shared/useBottomSpace";
+import { ContentsRow } from "./ContentsRow";
+
+/** Rows are all this high, so that where any of a thousand is can be worked out at once. */
+const ROW_HEIGHT = 48;
+/** A list that was scrolled by hand stays put for this long. */
+const STAYS_PUT_MS = 3000;
+/** Scroll events this soon after we moved the list may still be about that. */
+const OWN_SCROLL_MS = 400;
+const NO_ANCHORING = { disabled: true };
+
+interface Props {
+  pages: readonly PageEntry[];
+  /** The list follows this page. */
+  highlightedId: string | undefined;
+  onOpen: (entry: PageEntry) => void;
+}
+
+export function ContentsList({ pages, highlightedId, onOpen }: Props): ReactElement {
+  const list = useRef<FlashListRef<PageEntry>>(null);
+  const rowHeight = Math.round(ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale));
+  const paddingBottom = useBottomSpace();
+  const [height, setHeight] = useState(0);
+  const [drawn, setDrawn] = useState(false);
+  const scrolling = useRef({ offset: 0, wanted: 0, movedAt: 0, handAt: -Infinity });
+  const byHand = (): void => void (scrolling.current.handAt = Date.now());
+
+  const follow = useEffectEvent(() => {
+    const state = scrolling.current;
+    const index = pages.findIndex(({ id }) => id === highlightedId);
+    if (index < 0 || height === 0 || Date.now() - state.handAt < STAYS_PUT_MS) return;
+    const top = index * rowHeight;
+    const margin = Math.min(rowHeight, top);
+    const inView = top - margin >= state.offset && top + 2 * rowHeight <= state.offset + height;
+    if (inView) return;
+    const furthest = pages.length * rowHeight + paddingBottom - height;
+    const offset = Math.max(0, Math.min(furthest, top - (height - rowHeight) / 2));
+    Object.assign(state, { offset, wanted: offset, movedAt: Date.now() });
+    list.current?.scrollToOffset({ offset, animated: false });
+  });
+  useEffect(() => void (drawn && follow()), [highlightedId, pages, height, drawn]);
+
+  // Rows keep one handler, so that a moving highlight redraws two of them and not all.
+  const latestOpen = useRef(onOpen);
+  useEffect(() => void (latestOpen.current = onOpen));
+  const open = useCallback((entry: PageEntry) => latestOpen.current(entry), []);
+
+  return (
+    <View
+      style={styles.fill}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      {...{ onWheel: byHand }}
+    >
+      <FlashList
+        ref={list}
+        data={pages}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={NO_ANCHORING}
+        contentContainerStyle={{ paddingBottom }}
+        onLoad={() => setDrawn(true)}
+        onScrollBeginDrag={byHand}
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          const state = scrolling.current;
+          state.offset = contentOffset.y;
+          // The web does not say who scrolled.
+          const ours = Math.abs(state.offset - state.wanted) < 2;
+          if (!ours && Date.now() - state.movedAt > OWN_SCROLL_MS) byHand();
+        }}
+        renderItem={({ item, index }) => (
+          <ContentsRow
+            entry={item}
+            highlighted={item.id === highlightedId}
+            heads={(pages[index + 1]?.depth ?? 0) > item.depth}
+            height={rowHeight}
+            onOpen={open}
+          />
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

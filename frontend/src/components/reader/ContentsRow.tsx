@@ -1,0 +1,80 @@
+import type { PageEntry } from "@ggr/domain/content/page";
+import { readState } from "@ggr/domain/reader/readState";
+import { ownerOf } from "@ggr/domain/ids";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useProgress } from "../../data/progress/useProgress";
+import { useIsBookmarked } from "../../data/reader/bookmarks";
+import { RADIUS } from "../../theme/metrics";
+import { usePalette } from "../../theme/usePalette";
+import { Icon } from "../shared/Icon";
+import { Text } from "../shared/Text";
+import { Touch } from "../shared/Touch";
+
+const INDENT = 14;
+const DEEPEST_INDENT = 4;
+
+interface Props {
+  entry: PageEntry;
+  /** The open page, or the one under the scrubber. */
+  highlighted: boolean;
+  /** It has pages nested under it. */
+  heads: boolean;
+  height: number;
+  onOpen: (entry: PageEntry) => void;
+}
+
+export const ContentsRow = memo(function ContentsRow(props: Props): ReactElement {
+  const { entry, highlighted, heads, height, onOpen } = props;
+  const { t } = useTranslation("reader");
+  const { selected } = usePalette();
+  const bookmarked = useIsBookmarked(entry.id);
+  const state = useProgress((book) => readState(entry, book.within("read", ownerOf(entry.id))));
+  const marks = [
+    state !== "unread" && t(`contents.${state}`),
+    bookmarked && t("contents.bookmarked"),
+  ];
+
+  return (
+    <Touch
+      aria-label={[`${entry.order} ${entry.title}`, ...marks].filter(Boolean).join(", ")}
+      aria-current={highlighted ? "page" : undefined}
+      accessibilityState={{ selected: highlighted }}
+      onPress={() => onOpen(entry)}
+      style={[styles.row, { height }, highlighted && { backgroundColor: selected }]}
+    >
+      <Text type="label" color={highlighted ? "cyanText" : "muted"} style={styles.number}>
+        {entry.order}
+      </Text>
+      <Text
+        type={highlighted || heads ? "strong" : "body"}
+        color={highlighted ? "cyanText" : "text"}
+        numberOfLines={2}
+        style={[styles.title, { marginLeft: INDENT * Math.min(entry.depth, DEEPEST_INDENT) }]}
+      >
+        {entry.title}
+      </Text>
+      {bookmarked && <Icon name="bookmark" size={18} color="cyanText" />}
+      {state === "read" && <Icon name="check" size={16} color="muted" />}
+      {state === "changed" && (
+        <Text type="label" color="limeText">
+          {t("contents.changed")}
+        </Text>
+      )}
+    </Touch>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    marginHorizontal: 8,
+    paddingHorizontal: 10,
+    borderRadius: RADIUS.small,
+  },
+  number: { minWidth: 30 },
+  title: { flex: 1, lineHeight: 20 },
+});

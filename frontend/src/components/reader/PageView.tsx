@@ -1,0 +1,81 @@
+import type { FrameEvent, FramePage, PageTarget } from "@ggr/domain/reader/frameMessages";
+import {
+  type ReactElement,
+  type RefObject,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { PageFrame } from "../../platform/PageFrame";
+import type { PageFrameHandle } from "../../platform/pageFrameProps";
+import { PictureViewer } from "../shared/PictureViewer";
+import { PAGE_DOCUMENT } from "./pageDocument";
+import { type Send, useFrameLook } from "./useFrameLook";
+import { usePaper } from "./usePaper";
+
+interface Props {
+  /** While there is none, the frame gets ready and stays as it was. */
+  page: FramePage | undefined;
+  /** A new number shows the page afresh, at `target`. */
+  visit: number;
+  target: () => PageTarget;
+  onEvent: (event: FrameEvent) => void;
+  /** Pages to have ready. Only a view that has them can be turned. */
+  neighbours?: FramePage[];
+  frameRef?: RefObject<PageFrameHandle | null>;
+}
+
+const NO_PAGES: FramePage[] = [];
+
+/** Draws pages on the chosen paper, and opens their pictures at full screen. */
+export function PageView({
+  page,
+  visit,
+  target,
+  onEvent,
+  neighbours,
+  frameRef,
+}: Props): ReactElement {
+  const { t } = useTranslation("reader");
+  const ownRef = useRef<PageFrameHandle>(null);
+  const frame = frameRef ?? ownRef;
+  const [send, setSend] = useState<Send | null>(null);
+  const [picture, setPicture] = useState<{ source: string | Blob; alt: string } | null>(null);
+  useFrameLook(send, !!neighbours);
+
+  const show = useEffectEvent(
+    () => page && send?.({ type: "show", visit, page, target: target() }),
+  );
+  useLayoutEffect(() => void show(), [send, page?.key, visit]);
+  useEffect(
+    () => send?.({ type: "prepare", pages: neighbours ?? NO_PAGES }),
+    [send, neighbours, page?.key, visit],
+  );
+
+  function hear(event: FrameEvent): void {
+    if (event.type === "ready") setSend((): Send => (command) => frame.current?.send(command));
+    if (event.type === "picture") {
+      const source = page?.images[event.url];
+      if (source) setPicture({ source, alt: event.alt });
+    }
+    onEvent(event);
+  }
+
+  return (
+    <View style={[styles.fill, { backgroundColor: usePaper().ground }]}>
+      <PageFrame
+        ref={frame}
+        html={PAGE_DOCUMENT}
+        label={page?.title || t("frame")}
+        onEvent={hear}
+      />
+      {picture && <PictureViewer {...picture} onClose={() => setPicture(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

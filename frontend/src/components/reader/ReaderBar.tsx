@@ -1,0 +1,80 @@
+import type { PageEntry } from "@ggr/domain/content/page";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { setBookmark, useIsBookmarked } from "../../data/reader/bookmarks";
+import { TOP_BAR_HEIGHT } from "../../theme/metrics";
+import { IconButton } from "../shared/IconButton";
+import { Text } from "../shared/Text";
+import { useGoBack } from "../shared/useGoBack";
+import { usePaper } from "./usePaper";
+
+interface Props {
+  guideTitle: string | undefined;
+  entry: PageEntry | undefined;
+  onSearch: () => void;
+  onPreferences: () => void;
+}
+
+/** The reader's title bar. It takes the paper's colours, so that only the page stands out. */
+export function ReaderBar({ guideTitle, entry, onSearch, onPreferences }: Props): ReactElement {
+  const { t } = useTranslation(["reader", "common"]);
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const { top } = useSafeAreaInsets();
+  const { ink, muted, link, rule } = usePaper();
+  const bookmarked = useIsBookmarked(entry?.id);
+  const line = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
+
+  return (
+    <View role="banner" style={[styles.bar, { marginTop: top, borderColor: rule }]}>
+      <IconButton icon="arrow-back" tint={ink} label={t("common:back")} onPress={goBack} />
+      <View style={styles.titles}>
+        {!!guideTitle && (
+          <Text type="label" {...line} style={{ color: muted }}>
+            {guideTitle}
+          </Text>
+        )}
+        {entry && (
+          <Text testID="reader-title" type="button" heading={1} {...line} style={{ color: ink }}>
+            {entry.title}
+          </Text>
+        )}
+      </View>
+      <IconButton icon="search" tint={ink} label={t("search.title")} onPress={onSearch} />
+      <IconButton
+        icon={bookmarked ? "bookmark" : "bookmark-border"}
+        tint={bookmarked ? link : ink}
+        label={t(bookmarked ? "bookmarks.remove" : "bookmarks.add")}
+        disabled={!entry}
+        onPress={() => entry && setBookmark(entry.id, !bookmarked)}
+      />
+      <IconButton
+        icon="chat-bubble-outline"
+        tint={ink}
+        label={t("comments")}
+        disabled={!entry}
+        onPress={() => entry && navigation.navigate("Comments", { pageId: entry.id })}
+      />
+      <IconButton
+        icon="text-fields"
+        tint={ink}
+        label={t("preferences.title")}
+        onPress={onPreferences}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    height: TOP_BAR_HEIGHT,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: 4,
+    borderBottomWidth: 1,
+  },
+  titles: { flex: 1, paddingHorizontal: 2 },
+});

@@ -1,0 +1,149 @@
+import type { PageEntry } from "@ggr/domain/content/page";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { prefs, setPrefs } from "../../data/prefs/prefs";
+import { GUTTER, RADIUS } from "../../theme/metrics";
+import { IconButton } from "../shared/IconButton";
+import { Text } from "../shared/Text";
+import { Touch } from "../shared/Touch";
+import { type Landing, Scrubber } from "./Scrubber";
+import { usePaper } from "./usePaper";
+
+interface Props {
+  contents: readonly PageEntry[];
+  index: number;
+  onTurn: (by: 1 | -1) => void;
+  onJump: (entry: PageEntry) => void;
+  /** The index of the page under the scrubber's thumb, or null when it is let go. */
+  onScrub: (index: number | null) => void;
+  /** Absent while the contents are pinned. */
+  onContents?: () => void;
+  /** Strips above the scrubber. */
+  children: ReactNode;
+}
+
+export function ReaderFooter(props: Props): ReactElement {
+  const { contents, index, onTurn, onJump, onScrub, onContents, children } = props;
+  const { t } = useTranslation("reader");
+  const { ink, ground, rule } = usePaper();
+  const { bottom } = useSafeAreaInsets();
+  const [landing, setLanding] = useState<Landing | null>(null);
+  const [hinting, endHint] = useFirstRunHint(contents.length > 1 ? index : -1);
+  const [from, to] = [contents[index], landing && contents[landing.index]];
+  const onInk = { color: ground };
+
+  function scrub(next: Landing | null): void {
+    endHint();
+    setLanding((last) =>
+      last?.index === next?.index && last?.coarse === next?.coarse ? last : next,
+    );
+    onScrub(next?.index ?? null);
+  }
+
+  return (
+    <View role="navigation" style={{ paddingBottom: bottom }}>
+      <View style={styles.above}>
+        {to && (
+          <View testID="scrubber-bubble" style={[styles.bubble, { backgroundColor: ink }]}>
+            {from && (
+              <Text type="caption" numberOfLines={1} style={onInk}>
+                {t("scrubber.from", from)}
+              </Text>
+            )}
+            <Text type="title" numberOfLines={2} style={onInk}>
+              {t("numbered", to)}
+            </Text>
+            {landing?.coarse && (
+              <Text type="label" style={onInk}>
+                {t("scrubber.finer")}
+              </Text>
+            )}
+          </View>
+        )}
+      </View>
+      {hinting && (
+        <View style={[styles.hint, { backgroundColor: ink }]}>
+          <Text type="caption" style={[styles.hintText, onInk]}>
+            {t("scrubber.hint")}
+          </Text>
+          <Touch onPress={endHint} style={styles.gotIt}>
+            <Text type="button" style={onInk}>
+              {t("scrubber.gotIt")}
+            </Text>
+          </Touch>
+        </View>
+      )}
+      {children}
+      <View style={[styles.bar, { borderColor: rule }]}>
+        {onContents && (
+          <IconButton
+            icon="format-list-bulleted"
+            tint={ink}
+            label={t("contents.title")}
+            onPress={onContents}
+          />
+        )}
+        <IconButton
+          icon="chevron-left"
+          tint={ink}
+          label={t("previous")}
+          disabled={index <= 0}
+          onPress={() => onTurn(-1)}
+        />
+        <Scrubber
+          contents={contents}
+          index={index}
+          onScrub={scrub}
+          onTurn={onTurn}
+          onRelease={(at) => contents[at] && onJump(contents[at])}
+        />
+        <IconButton
+          icon="chevron-right"
+          tint={ink}
+          label={t("next")}
+          disabled={index < 0 || index >= contents.length - 1}
+          onPress={() => onTurn(1)}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** True on the first page ever opened that has another to scrub to, until it is left. */
+function useFirstRunHint(index: number): [shown: boolean, end: () => void] {
+  const [shownAt, setShownAt] = useState<number | null>(null);
+  useEffect(() => {
+    const first = index >= 0 && !prefs.get().hintSeen;
+    setShownAt(first ? index : null);
+    if (first) setPrefs({ hintSeen: true });
+  }, [index]);
+  return [shownAt === index, () => setShownAt(null)];
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: "row", alignItems: "center", paddingHorizontal: 4, borderTopWidth: 1 },
+  above: { height: 0, zIndex: 1, alignItems: "center", pointerEvents: "none" },
+  // High enough to be read above a thumb that has slid up.
+  bubble: {
+    position: "absolute",
+    bottom: 56,
+    width: 288,
+    gap: 2,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 10,
+    borderRadius: RADIUS.tile,
+  },
+  hint: {
+    flexDirection: "row",
+    alignItems: "center",
+    alignSelf: "center",
+    maxWidth: 480,
+    margin: 8,
+    paddingLeft: GUTTER,
+    borderRadius: RADIUS.tile,
+  },
+  hintText: { flexShrink: 1, paddingVertical: 10 },
+  gotIt: { justifyContent: "center", paddingHorizontal: GUTTER },
+});

@@ -1,0 +1,26 @@
+import bridge from "../../../generated/page.bridge.json";
+import { SERVER_ADDRESS } from "../../platform/serverAddress";
+import { PAGE_CSS } from "../../theme/pageCss";
+
+/** The bridge is the only script that may run, and only our own pictures may load. */
+const POLICY = [
+  "default-src 'none'",
+  `script-src '${bridge.hash}'`,
+  "style-src 'unsafe-inline'",
+  `img-src ${SERVER_ADDRESS}/ file: blob: data:`,
+  "font-src data:",
+  "base-uri 'none'",
+  "form-action 'none'",
+].join("; ");
+
+/** The document in every page frame. It holds no content: pages are sent to its bridge script. */
+export const PAGE_DOCUMENT = `<!doctype html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="${POLICY}">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<style>${PAGE_CSS}</style>
+</head>
+<body><script>${bridge.code}</script></body>
+</html>`;

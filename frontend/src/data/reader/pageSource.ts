@@ -1,0 +1,45 @@
+import type { Page, PageEntry } from "@ggr/domain/content/page";
+import type { FramePage } from "@ggr/domain/reader/frameMessages";
+import type { SearchResults } from "@ggr/domain/reader/guideSearch";
+import type { UseQueryOptions } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { absoluteUrl, api } from "../api/client";
+import { publicQuery } from "../api/queries";
+
+/** A page with the pictures it needs, ready for the frame. */
+export type ReadyPage = Page & FramePage;
+
+/**
+ * Where a guide's pages come from, as options for `useQuery`. A page that the guide does not have
+ * fails with an `ApiError` of status 404, and one that is out of reach with the code `offline`.
+ */
+export interface PageSource {
+  contents: UseQueryOptions<{ items: PageEntry[] }>;
+  page(id: string): UseQueryOptions<ReadyPage>;
+  search(query: string): UseQueryOptions<SearchResults>;
+}
+
+/** Pictures that the server sends as the page comes to them. */
+export function servedImages(urls: readonly string[]): FramePage["images"] {
+  return Object.fromEntries(urls.map((url) => [url, absoluteUrl(url)]));
+}
+
+function serverSource(guideId: string): PageSource {
+  const params = { id: guideId };
+  return {
+    contents: publicQuery("GET /api/guides/:id/pages", { params }, { keep: true }),
+    page: (id) => ({
+      queryKey: ["page from the server", id],
+      async queryFn({ signal }) {
+        const page = await api("GET /api/pages/:id", { params: { id } }, { signal });
+        const key = `${id} ${page.revision} ${page.title}`;
+        return { ...page, key, images: servedImages(page.imageUrls) };
+      },
+    }),
+    search: (q) => publicQuery("GET /api/guides/:id/search", { params, query: { q } }),
+  };
+}
+
+export function usePageSource(guideId: string): PageSource {
+  return useMemo(() => serverSource(guideId), [guideId]);
+}

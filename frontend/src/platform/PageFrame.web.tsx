@@ -1,0 +1,36 @@
+import type { FrameEvent } from "@ggr/domain/reader/frameMessages";
+import {
+  type ReactElement,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+} from "react";
+import type { PageFrameProps } from "./pageFrameProps";
+
+/** Without `allow-same-origin`, nothing in the frame can reach the site or its storage. */
+const SANDBOX = "allow-scripts";
+const FILL = { position: "absolute", width: "100%", height: "100%", border: 0 } as const;
+
+export function PageFrame({ ref, html, label, onEvent }: PageFrameProps): ReactElement {
+  const frame = useRef<HTMLIFrameElement>(null);
+  useImperativeHandle(
+    ref,
+    () => ({
+      send: (command) => frame.current?.contentWindow?.postMessage(command, "*"),
+      focus: () => frame.current?.contentWindow?.focus(),
+    }),
+    [],
+  );
+
+  const hear = useEffectEvent(({ source, data }: MessageEvent<FrameEvent>) => {
+    if (source && source === frame.current?.contentWindow) onEvent(data);
+  });
+  useLayoutEffect(() => {
+    const listener = (message: MessageEvent<FrameEvent>): void => hear(message);
+    window.addEventListener("message", listener);
+    return () => window.removeEventListener("message", listener);
+  }, []);
+
+  return <iframe ref={frame} title={label} sandbox={SANDBOX} srcDoc={html} style={FILL} />;
+}

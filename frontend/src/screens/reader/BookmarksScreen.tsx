@@ -1,0 +1,96 @@
+import type { PageEntry } from "@ggr/domain/content/page";
+import { useNavigation } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Button } from "../../components/shared/Button";
+import { IconButton } from "../../components/shared/IconButton";
+import { Screen } from "../../components/shared/Screen";
+import { Row } from "../../components/shared/Stack";
+import { Empty, Loaded } from "../../components/shared/States";
+import { Text } from "../../components/shared/Text";
+import { Touch } from "../../components/shared/Touch";
+import { useBottomSpace } from "../../components/shared/useBottomSpace";
+import { showNotice } from "../../data/notices";
+import { setBookmark, useBookmarkedPages } from "../../data/reader/bookmarks";
+import { useContents } from "../../data/reader/contents";
+import type { RouteProps } from "../../navigation/screenTable";
+import { COLUMN_WIDTH, GUTTER } from "../../theme/metrics";
+
+export default function BookmarksScreen({ route }: RouteProps<"Bookmarks">): ReactElement {
+  const { t } = useTranslation("reader");
+  const { id } = route.params;
+  return (
+    <Screen title={t("bookmarks.title")}>
+      <Loaded query={useContents(id)}>
+        {(contents) => <BookmarkList guideId={id} contents={contents} />}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function BookmarkList({
+  guideId,
+  contents,
+}: {
+  guideId: string;
+  contents: PageEntry[];
+}): ReactElement {
+  const { t } = useTranslation(["reader", "common"]);
+  const navigation = useNavigation();
+  const pages = useBookmarkedPages(contents);
+  const paddingBottom = useBottomSpace();
+  const read = (pageId?: string): void => navigation.navigate("Reader", { id: guideId, pageId });
+
+  function remove(pageId: string): void {
+    setBookmark(pageId, false);
+    showNotice({
+      message: t("bookmarks.removed"),
+      action: { label: t("common:undo"), run: () => setBookmark(pageId, true) },
+    });
+  }
+
+  if (pages.length === 0) {
+    return (
+      <Empty
+        icon="bookmark-border"
+        title={t("bookmarks.empty")}
+        message={t("bookmarks.emptyDetail")}
+      >
+        <Button look="primary" label={t("bookmarks.openGuide")} onPress={() => read()} />
+      </Empty>
+    );
+  }
+  return (
+    <FlashList
+      data={pages}
+      keyExtractor={({ id }) => id}
+      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+      renderItem={({ item }) => (
+        <Row
+          width="100%"
+          maxWidth={COLUMN_WIDTH}
+          alignSelf="center"
+          borderBottomWidth={1}
+          borderColor="border"
+        >
+          <Touch onPress={() => read(item.id)} style={styles.page}>
+            <Text type="strong">{item.title}</Text>
+            <Text type="caption" color="muted">
+              {t("bookmarks.page", item)}
+            </Text>
+          </Touch>
+          <IconButton
+            icon="bookmark-remove"
+            color="cyanText"
+            label={t("bookmarks.removeNamed", item)}
+            onPress={() => remove(item.id)}
+          />
+        </Row>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1, paddingVertical: 12 } });
