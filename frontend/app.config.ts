@@ -7,6 +7,11 @@ const PAGE_COLOR = "#0e0e13";
 const MARK = "./assets/mark.png";
 /** Android refuses plain HTTP outside debug builds unless the app asks for it. */
 const usesCleartextTraffic = process.env.EXPO_PUBLIC_API_URL?.startsWith("http:") ?? false;
+/** Google's iOS library is called back at its client's id, reversed. */
+const iosUrlScheme = process.env.EXPO_PUBLIC_GOOGLE_IOS_ID?.split(".").reverse().join(".");
+const googlePlugin: ExpoConfig["plugins"] = iosUrlScheme
+  ? [["react-native-nitro-google-signin", { iosUrlScheme }]]
+  : [];
 
 const INTERFACE_FONTS = [
   {
@@ -56,6 +61,7 @@ const config: ExpoConfig = {
     "expo-secure-store",
     ["expo-splash-screen", { image: MARK, imageWidth: 220, backgroundColor: PAGE_COLOR }],
     "expo-apple-authentication",
+    ...googlePlugin,
     [
       "expo-font",
       {

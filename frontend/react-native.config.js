@@ -4,7 +4,14 @@ const { hasFirebase } = require("./firebaseFiles");
 const UNLINKED = { platforms: { ios: null, android: null } };
 
 module.exports = {
-  dependencies: hasFirebase
-    ? {}
-    : { "@react-native-firebase/app": UNLINKED, "@react-native-firebase/crashlytics": UNLINKED },
+  dependencies: {
+    ...(!hasFirebase && {
+      "@react-native-firebase/app": UNLINKED,
+      "@react-native-firebase/crashlytics": UNLINKED,
+    }),
+    // Without a client of its own, an iPhone signs in to Google through the browser.
+    ...(!process.env.EXPO_PUBLIC_GOOGLE_IOS_ID && {
+      "react-native-nitro-google-signin": { platforms: { ios: null } },
+    }),
+  },
 };
