@@ -1,0 +1,7 @@
+title: Galewright
+publisher: Harrow & Finch
+releaseDate: 2026-10-15
+updated: 2027-01-05
+cover: cover.webp
+sample: true
+roadmap: achievements/roadmap.md
