@@ -9,7 +9,7 @@ import { fromJson } from "../db/json";
 import { readCursor, writeCursor } from "./cursor";
 
 /** Works a value out when it is first asked for, and again after a publish in any process. */
-function perRevision<Value>(load: (db: Db) => Promise<Value>): (db: Db) => Promise<Value> {
+export function perRevision<Value>(load: (db: Db) => Promise<Value>): (db: Db) => Promise<Value> {
   const held = new WeakMap<Db, { revision: number; value: Promise<Value> }>();
   return async (db) => {
     const revision = await catalogueRevision(db);
@@ -23,7 +23,7 @@ function perRevision<Value>(load: (db: Db) => Promise<Value>): (db: Db) => Promi
 }
 
 // Rows are searched in memory, by the code that the app runs offline, so the two cannot disagree.
-const listedGames = perRevision(async (db) => {
+export const listedGames = perRevision(async (db) => {
   const rows = await db
     .selectFrom("games")
     .select(["record", "searchKey", "titleKey", "publisherKey"])
@@ -43,7 +43,12 @@ const mapListing = perRevision(async (db) => {
   );
 });
 
-function pageOf<Row>(listing: Listing<Row>, order: string, query: BrowseQuery): BrowsePage<Row> {
+/** `order` names the listing in its cursors. */
+export function pageOf<Row>(
+  listing: Listing<Row>,
+  order: string,
+  query: BrowseQuery,
+): BrowsePage<Row> {
   const { nextAfter, ...page } = listing.find(
     query.q,
     readCursor(order, query.cursor),

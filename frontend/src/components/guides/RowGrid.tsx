@@ -22,6 +22,7 @@ interface Props<Row> extends Pick<
   renderRow: (row: Row, index: number) => ReactElement;
   /** The list goes back to its top when this changes. */
   showing?: string;
+  leastColumnWidth?: number;
   onRefresh: () => Promise<unknown>;
 }
 
@@ -30,6 +31,7 @@ export function RowGrid<Row extends { id: string }>({
   rows,
   renderRow,
   showing,
+  leastColumnWidth = LEAST_COLUMN_WIDTH,
   onRefresh,
   ...rest
 }: Props<Row>): ReactElement {
@@ -51,7 +53,7 @@ export function RowGrid<Row extends { id: string }>({
     <FlashList
       ref={list}
       data={rows}
-      numColumns={Math.max(1, Math.floor(width / (LEAST_COLUMN_WIDTH * Math.max(1, fontScale))))}
+      numColumns={Math.max(1, Math.floor(width / (leastColumnWidth * Math.max(1, fontScale))))}
       keyExtractor={(row) => row.id}
       renderItem={({ item, index }) => <View style={styles.cell}>{renderRow(item, index)}</View>}
       contentContainerStyle={{ flexGrow: 1, paddingHorizontal: GUTTER - GAP / 2, paddingBottom }}

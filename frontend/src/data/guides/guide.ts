@@ -8,7 +8,7 @@ export function useGuide(id: string): UseQueryResult<Guide> {
   return useQuery({
     ...publicQuery("GET /api/guides/:id", { params: { id } }, { keep: true }),
     initialData: () =>
-      latestRows(savedPages<Guide>("GET /api/guides")).find((row) => row.id === id),
+      latestRows(savedPages<Guide>({ route: "GET /api/guides" })).find((row) => row.id === id),
     initialDataUpdatedAt: 0,
   });
 }

@@ -26,6 +26,8 @@ export interface RowSource<Row> {
   sort?: string;
   /** The same search and order as the server's, for rows on the device. */
   entryOf(row: Row): Entry<Row>;
+  /** For a list whose search also finds rows that it does not otherwise show. */
+  searchOnly?(row: Row): boolean;
   /** Rows that the device holds from other routes. */
   alsoSaved?(): SavedRows<Row>[];
 }
@@ -59,13 +61,16 @@ export function rowsOf<Row>({ pages }: Pages<Row>): Row[] {
 }
 
 /** What the cache holds of a route, under any sort or search. */
-export function savedPages<Row>(route: RouteOf<Row>): SavedRows<Row>[] {
+export function savedPages<Row>({
+  route,
+  searchOnly,
+}: Pick<RowSource<Row>, "route" | "searchOnly">): SavedRows<Row>[] {
   const queries = queryClient.getQueryCache().findAll({ queryKey: [route] });
   return queries.flatMap(({ queryKey, state }) => {
     const data = state.data as Pages<Row> | undefined;
     if (!data?.pages) return [];
     const { query } = queryKey[1] as { query: { q: string } };
-    const whole = !query.q && !data.pages.at(-1)?.nextCursor;
+    const whole = !query.q && !searchOnly && !data.pages.at(-1)?.nextCursor;
     return [{ at: state.dataUpdatedAt, rows: rowsOf(data), whole }];
   });
 }

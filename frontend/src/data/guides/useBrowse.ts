@@ -43,10 +43,11 @@ function useSavedListing<Row extends { id: string }>(
 ): () => Listing<Row> | undefined {
   return useMemo(() => {
     const build = (): Listing<Row> | undefined => {
-      const whole = unsearched && !unsearched.pages.at(-1)?.nextCursor ? rowsOf(unsearched) : [];
+      const isWhole = unsearched && !source.searchOnly && !unsearched.pages.at(-1)?.nextCursor;
+      const whole = isWhole ? rowsOf(unsearched) : [];
       const rows = online
         ? whole
-        : latestRows([...savedPages<Row>(source.route), ...(source.alsoSaved?.() ?? [])]);
+        : latestRows([...savedPages(source), ...(source.alsoSaved?.() ?? [])]);
       return rows.length > 0 ? new Listing(rows.map(source.entryOf)) : undefined;
     };
     let listing: Listing<Row> | undefined;
@@ -72,9 +73,10 @@ export function useBrowse<Row extends { id: string }>(
   const current = asked === typed ? live.data : undefined;
   const answer = useMemo(() => {
     const found = online && current ? undefined : saved()?.find(typed);
+    if (found && !typed) found.items = found.items.filter((row) => !source.searchOnly?.(row));
     if (found) return { ...found, query: typed, sort: source.sort };
     return current && answerOf(current, typed, source.sort);
-  }, [online, current, saved, typed, source.sort]);
+  }, [online, current, saved, typed, source]);
 
   // The last rows stay up while the next are on their way.
   const last = useRef(answer);
