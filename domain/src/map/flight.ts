@@ -53,7 +53,11 @@ function revealing(camera: Camera, stage: Stage, point: Point): Camera {
     clamp(x, REVEAL_MARGIN, stage.width - REVEAL_MARGIN),
     clamp(y, stage.topInset + REVEAL_MARGIN, lowest),
   ];
-  return confine(holding(camera, stage, point, at), stage);
+  const nudged = holding(camera, stage, point, at);
+  const [focusX, focusY] = unproject(nudged, stage, focusOf(stage));
+  const onFloor = Math.max(Math.abs(focusX - 0.5), Math.abs(focusY - 0.5)) < 0.5 + 1e-9;
+  // Confining it could push the point back under a sheet, where centring it cannot.
+  return onFloor ? nudged : holding(camera, stage, point, focusOf(stage));
 }
 
 function target(camera: Camera, stage: Stage, move: Move, pivot: Point): Camera {
