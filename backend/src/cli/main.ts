@@ -32,6 +32,27 @@ program
   .argument("<file-or-folder>")
   .action(async (destination: string) => (await import("./backup")).backup(destination));
 
+program
+  .command("publish")
+  .description("check guide folders and publish them; a running server shows them at once")
+  .argument("<folder...>", "folders that hold a guide.yaml")
+  .option("--force", "read a folder even if no file changed, which restores missing pictures")
+  .action(async (folders: string[], options: { force?: boolean }) =>
+    (await import("./publish")).publish(folders, options),
+  );
+
+program
+  .command("check")
+  .description("check guide folders and list what would change, without writing")
+  .argument("<folder...>", "folders that hold a guide.yaml")
+  .action(async (folders: string[]) => (await import("./publish")).check(folders));
+
+program
+  .command("unpublish")
+  .description("hide a game, and keep every player's progress in it")
+  .argument("<id>", "the game's id")
+  .action(async (id: string) => (await import("./publish")).unpublish(id));
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -1,11 +1,21 @@
+import { fork } from "node:child_process";
+import { once } from "node:events";
 import { existsSync } from "node:fs";
-import { openContext } from "../context";
-import { WEBSITE_DIR } from "../packageFiles";
+import { type Context, openContext } from "../context";
+import { SAMPLES_DIR, WEBSITE_DIR } from "../packageFiles";
+import { staleSamples } from "../publish/samples";
 import { createServer } from "../server";
 import { OperatorError } from "../settings";
 
-export async function serve({ demo = false }: { demo?: boolean }): Promise<void> {
+export async function serve({
+  demo = false,
+  samples = true,
+}: {
+  demo?: boolean;
+  samples?: boolean;
+}): Promise<void> {
   const context = await openContext(process.env, { demo });
+  if (demo && samples) await publishSamples(context);
   const app = await createServer(context, existsSync(WEBSITE_DIR) ? WEBSITE_DIR : undefined);
   app.addHook("onClose", () => context.db.destroy());
   const { PORT: port, HOST: host } = context.settings;
@@ -21,4 +31,13 @@ export async function serve({ demo = false }: { demo?: boolean }): Promise<void>
     );
   }
   for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => void app.close());
+}
+
+/** In a process of its own, so that the server never holds the publishing libraries. */
+async function publishSamples({ db }: Context): Promise<void> {
+  const folders = await staleSamples(db, SAMPLES_DIR);
+  if (folders.length === 0) return;
+  console.log("Publishing the samples…");
+  const [code] = await once(fork(process.argv[1] ?? "", ["publish", ...folders]), "exit");
+  if (code !== 0) console.error("Some samples were not published.");
 }

@@ -1,2 +1,3 @@
 export * from "./guideFolder";
 export * from "./testServer";
+export * from "./publishFiles";

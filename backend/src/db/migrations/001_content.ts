@@ -35,6 +35,20 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .execute();
 
   await schema
+    .createTable("publications")
+    .addColumn("gameId", sorted, (column) => ownedBy("games.id")(column).primaryKey())
+    .addColumn("serial", "integer", required)
+    .addColumn("folderName", "text", required)
+    .addColumn("receipt", "text", required)
+    .addColumn("ledger", "text", required)
+    .execute();
+  await schema
+    .createIndex("publicationsByFolder")
+    .on("publications")
+    .column("folderName")
+    .execute();
+
+  await schema
     .createTable("contentUpdates")
     .addColumn("gameId", sorted, ownedBy("games.id"))
     .addColumn("at", sorted, required)
@@ -48,7 +62,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn("revision", "text", required)
     .addColumn("imageUrls", "text", required)
     .addColumn("html", "text", required)
-    .addColumn("text", "text", required)
     .execute();
 
   await schema

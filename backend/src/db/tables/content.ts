@@ -39,6 +39,18 @@ export interface ContentTables {
     publisherKey: string;
     record: Json<Guide>;
   };
+  /** Publishing's own memory of a game. No route reads it. */
+  publications: {
+    gameId: string;
+    /** Counts the game's publishes, so that two at once cannot both build on the same ids. */
+    serial: number;
+    folderName: string;
+    /** See publish/receipt.ts. */
+    receipt: Json<unknown>;
+    /** See publish/identity/ledger.ts. */
+    ledger: Json<unknown>;
+  };
+  /** A first publish has no row. */
   contentUpdates: { gameId: string; at: string; changes: Json<Change[]> };
   pages: {
     id: string;
@@ -49,8 +61,6 @@ export interface ContentTables {
     revision: string;
     imageUrls: Json<string[]>;
     html: string;
-    /** What a player reads, with a line break between blocks. */
-    text: string;
   };
   /** Which pages link to a marker, item or checklist. */
   pageMentions: { gameId: string; pageId: string; targetId: string };

@@ -1,0 +1,62 @@
+import { existsSync } from "node:fs";
+import { join } from "node:path";
+import { type Context, openContext } from "../context";
+import { DATABASE_FILE } from "../db/database";
+import { describeProblems, describeResult } from "../publish/describe";
+import { publishFolder } from "../publish/publishFolder";
+import type { PublishOptions } from "../publish/report";
+import { unpublishGame } from "../publish/unpublish";
+import { OperatorError, readSettings, ServerSettings } from "../settings";
+import { withContext } from "./withContext";
+
+export function publish(folders: string[], { force }: { force?: boolean }): Promise<void> {
+  return withContext((context) => publishEach(context, folders, { force }));
+}
+
+export async function check(folders: string[]): Promise<void> {
+  // Checking must not even create the database.
+  const { DATA_DIR } = readSettings(ServerSettings, process.env);
+  const inMemory = !existsSync(join(DATA_DIR, DATABASE_FILE));
+  const context = await openContext(process.env, { inMemory });
+  try {
+    await publishEach(context, folders, { dryRun: true });
+  } finally {
+    await context.db.destroy();
+  }
+}
+
+export function unpublish(id: string): Promise<void> {
+  return withContext(async ({ db }) => {
+    if (!(await unpublishGame(db, id))) throw new OperatorError(`No game has the id "${id}".`);
+    console.log(`${id} is hidden. Players' progress is kept; publish its folder to bring it back.`);
+  });
+}
+
+/** Each folder stands alone: one that is refused does not hold back the others. */
+async function publishEach(
+  context: Context,
+  folders: string[],
+  options: PublishOptions,
+): Promise<void> {
+  let refused = 0;
+  for (const [index, folder] of folders.entries()) {
+    const prefix = folders.length > 1 ? `[${index + 1}/${folders.length}] ` : "";
+    const onProgress = (step: string): void => showStatus(`${prefix}${folder}: ${step}…`);
+    const report = await publishFolder(context, folder, { ...options, onProgress });
+    showStatus("");
+    for (const line of describeProblems(folder, report)) console.error(line);
+    console.log(prefix + describeResult(folder, report, options.dryRun ?? false).join("\n"));
+    if (report.outcome === "refused") refused++;
+  }
+  if (folders.length > 1) {
+    const good = `${folders.length - refused} of ${folders.length} guides`;
+    console.log(`${good} ${options.dryRun ? "can be published" : "are published"}.`);
+  }
+  if (refused > 0) process.exitCode = 1;
+}
+
+/** One line that is rewritten in place, on a terminal only. */
+function showStatus(text: string): void {
+  if (process.stderr.isTTY)
+    process.stderr.write(`\r\x1b[K${text.slice(1 - process.stderr.columns)}`);
+}

@@ -1,0 +1,66 @@
+import { looseName } from "./names";
+import { Fault, type Place, placeInWords, quote } from "./problems";
+
+/** Finds what an editor refers to: by id first, then by name in any letter case. */
+export class Directory<Value> {
+  private readonly byId = new Map<string, Value[]>();
+  private readonly named: [string, Value][] = [];
+  private byName: Map<string, Value[]> | undefined;
+
+  /** `subject` names the kind of thing in messages. */
+  constructor(private readonly subject: string) {}
+
+  add(value: Value, id: string | undefined, ...names: string[]): void {
+    if (id) append(this.byId, id, value);
+    for (const name of names) this.named.push([name, value]);
+    this.byName = undefined;
+  }
+
+  all(reference: string): Value[] {
+    return this.byId.get(reference) ?? [...new Set(this.names().get(looseName(reference)))];
+  }
+
+  /** The one thing meant, or the reason why there is none. */
+  find(reference: string): { value: Value } | { value?: undefined; cause: string } {
+    const [value, ...others] = this.all(reference);
+    if (value === undefined) return { cause: `There is no ${this.subject} ${quote(reference)}.` };
+    if (others.length === 0) return { value };
+    return { cause: `${quote(reference)} fits more than one ${this.subject}. Use a unique id.` };
+  }
+
+  require(reference: string, place: Place): Value {
+    const found = this.find(reference);
+    if ("cause" in found) throw new Fault(place, found.cause);
+    return found.value;
+  }
+
+  /** Built on first use, as most references are ids. */
+  private names(): Map<string, Value[]> {
+    if (this.byName) return this.byName;
+    const byName = new Map<string, Value[]>();
+    for (const [id, values] of this.byId) {
+      for (const value of values) append(byName, looseName(id), value);
+    }
+    for (const [name, value] of this.named) append(byName, looseName(name), value);
+    return (this.byName = byName);
+  }
+}
+
+export function append<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value): void {
+  const list = lists.get(key);
+  if (list) list.push(value);
+  else lists.set(key, [value]);
+}
+
+/** A check that throws when it is given an id for the second time. */
+export function uniqueIds(): (id: string | undefined, place: Place, scope?: string) => void {
+  const seen = new Map<string, Place>();
+  return (id, place, scope = "") => {
+    if (!id) return;
+    const first = seen.get(scope + id);
+    if (first) {
+      throw new Fault(place, `The id ${quote(id)} is already used at ${placeInWords(first)}.`);
+    }
+    seen.set(scope + id, place);
+  };
+}

@@ -1,0 +1,152 @@
+import { readdirSync, readFileSync, realpathSync, statSync } from "node:fs";
+import { basename, join, posix, resolve, sep } from "node:path";
+import { compareKeys } from "@ggr/domain/text/sortKey";
+import { contentHash } from "../../media/mediaStore";
+import { countInWords, LIMITS, sizeInWords } from "../limits";
+import { Fault, type Place, quote } from "../problems";
+
+/** What operating systems, editors and tools leave beside a guide's own files. */
+const LITTER = /^(\.|~\$|__MACOSX$|node_modules$|Thumbs\.db$|desktop\.ini$)/i;
+const NATURAL_ORDER = new Intl.Collator("en", { numeric: true });
+
+/**
+ * The only door to the editor's files. It lists the folder once and reads nothing that is not in
+ * that list, so no path can lead outside. Paths are relative, with forward slashes.
+ */
+export class GuideFolder {
+  readonly name: string;
+  private readonly root: string;
+  /** Each path, and where it is on disk. */
+  private readonly files = new Map<string, string>();
+  private readonly byLooseCase = new Map<string, string>();
+  private readonly hashes = new Map<string, string>();
+
+  constructor(location: string) {
+    this.name = basename(resolve(location)).normalize();
+    this.root = onDisk("", () => realpathSync(location));
+    this.list(this.root, "", 0);
+  }
+
+  /** The file at `path`, forgiving letter case as Windows and macOS do. */
+  find(path: string): string | undefined {
+    return this.files.has(path) ? path : this.byLooseCase.get(path.toLowerCase());
+  }
+
+  /** The first file that `reference` names, tried from each of the `bases`. */
+  resolve(reference: string, bases: string[]): string | undefined {
+    for (const base of bases) {
+      const file = this.find(joinPath(base, reference));
+      if (file) return file;
+    }
+    return undefined;
+  }
+
+  /** Why `resolve` found nothing. */
+  whyMissing(reference: string, bases: string[]): string {
+    return bases.every((base) => leavesFolder(joinPath(base, reference)))
+      ? `${quote(reference)} is outside the guide folder, so it is not read.`
+      : `${quote(reference)} is not in the guide folder.`;
+  }
+
+  /** Like `resolve`, for a file that the guide cannot do without. */
+  require(reference: string, bases: string[], place: Place): string {
+    const file = this.resolve(reference, bases);
+    if (!file) throw new Fault(place, this.whyMissing(reference, bases));
+    return file;
+  }
+
+  /** The files at any depth under a folder whose paths from there match, in natural order. */
+  under(folder: string, pattern: RegExp): string[] {
+    const prefix = folder === "." ? "" : `${folder.toLowerCase()}/`;
+    return [...this.files.keys()]
+      .filter((path) => path.toLowerCase().startsWith(prefix))
+      .filter((path) => pattern.test(path.slice(prefix.length)))
+      .sort(naturalOrder);
+  }
+
+  bytes(file: string, limit: number): Buffer {
+    const location = this.files.get(file);
+    if (!location) throw new Fault({ file }, "There is no such file.");
+    const { size } = onDisk(file, () => statSync(location));
+    if (size > limit) {
+      throw new Fault({ file }, `It is ${sizeInWords(size)}; the limit is ${sizeInWords(limit)}.`);
+    }
+    const bytes = onDisk(file, () => readFileSync(location));
+    const hash = contentHash(bytes);
+    if ((this.hashes.get(file) ?? hash) !== hash) {
+      throw new Fault({ file }, "It changed while it was being read. Publish again.");
+    }
+    this.hashes.set(file, hash);
+    return bytes;
+  }
+
+  hashOf(file: string, limit: number = LIMITS.mapPictureBytes): string {
+    return this.hashes.get(file) ?? contentHash(this.bytes(file, limit));
+  }
+
+  filesRead(): string[] {
+    return [...this.hashes.keys()];
+  }
+
+  /** Changes when any file comes or goes, or one of `sources` is edited. */
+  fingerprint(sources: string[]): string {
+    const hashes = sources.map((file) => this.files.has(file) && this.hashOf(file));
+    return contentHash(JSON.stringify([[...this.files.keys()].sort(), hashes]));
+  }
+
+  private list(location: string, prefix: string, depth: number): void {
+    if (depth > LIMITS.folderDepth) {
+      throw new Fault({ file: prefix }, `Folders may nest ${LIMITS.folderDepth} deep.`);
+    }
+    for (const entry of onDisk(prefix, () => readdirSync(location, { withFileTypes: true }))) {
+      if (LITTER.test(entry.name)) continue;
+      const path = prefix + entry.name.normalize();
+      const child = join(location, entry.name);
+      if (entry.isDirectory()) this.list(child, `${path}/`, depth + 1);
+      else if (entry.isSymbolicLink()) this.add(path, this.followLink(path, child));
+      else if (entry.isFile()) this.add(path, child);
+    }
+  }
+
+  private add(path: string, location: string): void {
+    if (this.files.size >= LIMITS.files) {
+      throw new Fault({ file: "" }, `A guide may have ${countInWords(LIMITS.files)} files.`);
+    }
+    this.files.set(path, location);
+    this.byLooseCase.set(path.toLowerCase(), path);
+  }
+
+  private followLink(file: string, location: string): string {
+    const target = onDisk(file, () => realpathSync(location));
+    if (target.startsWith(this.root + sep) && statSync(target).isFile()) return target;
+    throw new Fault({ file }, "A symbolic link must lead to a file inside the guide folder.");
+  }
+}
+
+/** A reference that starts with a slash is read from `base` too, as from a site's root. */
+export function joinPath(base: string, reference: string): string {
+  return posix.join(base, reference.normalize().replaceAll("\\", "/")).replace(/\/$/, "");
+}
+
+export function leavesFolder(path: string): boolean {
+  return path === ".." || path.startsWith("../");
+}
+
+export function naturalOrder(a: string, b: string): number {
+  return NATURAL_ORDER.compare(a, b) || compareKeys(a, b);
+}
+
+const CAUSES: Record<string, string> = {
+  ENOENT: "It does not exist.",
+  ENOTDIR: "It is not a folder. Name the folder that holds guide.yaml.",
+  EACCES: "There is no permission to read it.",
+};
+
+function onDisk<Result>(file: string, action: () => Result): Result {
+  try {
+    return action();
+  } catch (error) {
+    const { code = "" } = error as NodeJS.ErrnoException;
+    throw new Fault({ file }, CAUSES[code] ?? `It cannot be read (${code}).`);
+  }
+}

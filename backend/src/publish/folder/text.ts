@@ -1,0 +1,32 @@
+import { isUtf8 } from "node:buffer";
+import { decodeBuffer } from "encoding-sniffer";
+import { Fault, lineAt } from "../problems";
+import type { GuideFolder } from "./guideFolder";
+
+const BYTE_ORDER_MARK_LENGTH = 3;
+
+export function isHtml(file: string): boolean {
+  return /\.x?html?$/i.test(file);
+}
+
+/** UTF-8 unless a byte-order mark or an HTML page says otherwise. Lines end in `\n`. */
+export function readText(folder: GuideFolder, file: string, limit: number): string {
+  const bytes = folder.bytes(file, limit);
+  const text = decodeBuffer(bytes, {
+    defaultEncoding: "utf-8",
+    maxBytes: isHtml(file) ? undefined : BYTE_ORDER_MARK_LENGTH,
+  }).replace(/\r\n?/g, "\n");
+  const damage = text.search(isUtf8(bytes) ? /\0/ : /[\0\ufffd]/);
+  if (damage >= 0) {
+    throw new Fault(
+      { file, line: lineAt(text, damage) },
+      'This is not UTF-8 text. Save the file as UTF-8 (in a spreadsheet, "CSV UTF-8").',
+    );
+  }
+  return text.normalize();
+}
+
+/** Drops what JSON and YAML escapes can spell but a database cannot store. */
+export function storable(text: string): string {
+  return text.replace(/[\0\p{Surrogate}]/gu, "");
+}

@@ -1,0 +1,86 @@
+import { childId } from "@ggr/domain/ids";
+import { nameDealer } from "../names";
+import { Matching, type Rule } from "./matching";
+
+/** An id that was given out, and what its holder looked like when last published. */
+export interface Holder<Traits> {
+  /** The part of the id after its owner's. */
+  name: string;
+  editorId?: string;
+  traits: Traits;
+  gone?: true;
+}
+
+/** Something in the folder that needs an id. */
+export interface Claimant<Traits> {
+  editorId?: string;
+  traits: Traits;
+  /** The name to give it if it is new. */
+  wanted(): string;
+}
+
+export const LEDGER_VERSION = 1;
+
+export interface StoredLedger {
+  version: typeof LEDGER_VERSION;
+  scopes: Record<string, Holder<unknown>[]>;
+}
+
+/**
+ * Every id that a game has ever given out. Nothing is struck from it, so an id returns with its
+ * content and is never given to anything else.
+ */
+export class Ledger {
+  private readonly updated = new Map<string, Holder<unknown>[]>();
+
+  constructor(private readonly stored: StoredLedger = { version: LEDGER_VERSION, scopes: {} }) {}
+
+  /**
+   * The claimants with their ids. An editor's own id decides first, then each rule in turn.
+   * Call it once for each owner and kind.
+   */
+  assign<Traits, Thing extends Claimant<Traits>>(
+    ownerId: string,
+    kind: string,
+    claimants: Thing[],
+    rules: Rule<Traits>[],
+  ): [id: string, claimant: Thing][] {
+    const holders = (this.stored.scopes[scopeOf(ownerId, kind)] ?? []) as Holder<Traits>[];
+    const matching = new Matching(holders, claimants);
+    for (const rule of rules) if (!matching.settled) rule(matching);
+
+    const deal = nameDealer(holders.map(({ name }) => name));
+    const names = claimants.map((claimant) => matching.holderOf(claimant)?.name);
+    // An editor's id that is already a fit name must not lose it to a slug or a generated one.
+    claimants.forEach((claimant, index) => {
+      if (claimant.editorId && !names[index] && claimant.wanted() === claimant.editorId) {
+        names[index] = deal(claimant.editorId);
+      }
+    });
+    const present: Holder<Traits>[] = [];
+    const assigned = claimants.map((claimant, index): [string, Thing] => {
+      const name = names[index] ?? deal(claimant.wanted());
+      present.push({ name, editorId: claimant.editorId, traits: claimant.traits });
+      return [childId(ownerId, name), claimant];
+    });
+    const gone = matching.freeHolders().map((holder) => ({ ...holder, gone: true as const }));
+    this.updated.set(scopeOf(ownerId, kind), [...present, ...gone]);
+    return assigned;
+  }
+
+  /** After `assign`: the ids that were published once and are not now. */
+  goneIds(ownerId: string, kind: string): string[] {
+    return (this.updated.get(scopeOf(ownerId, kind)) ?? [])
+      .filter(({ gone }) => gone)
+      .map(({ name }) => childId(ownerId, name));
+  }
+
+  toStored(): StoredLedger {
+    const scopes = { ...this.stored.scopes, ...Object.fromEntries(this.updated) };
+    return { version: LEDGER_VERSION, scopes };
+  }
+}
+
+function scopeOf(ownerId: string, kind: string): string {
+  return `${ownerId} ${kind}`;
+}

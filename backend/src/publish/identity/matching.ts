@@ -1,0 +1,101 @@
+import { append } from "../directory";
+import type { Claimant, Holder } from "./ledger";
+
+/** One way to recognise that a claimant is an earlier holder. */
+export type Rule<Traits> = (matching: Matching<Traits>) => void;
+
+export interface Candidate<Traits> {
+  holder: Holder<Traits>;
+  claimant: Claimant<Traits>;
+  score: number;
+}
+
+/** Pairs what is in the folder with what was published before, one to one. */
+export class Matching<Traits> {
+  private readonly pairs = new Map<Claimant<Traits>, Holder<Traits>>();
+  private readonly taken = new Set<Holder<Traits>>();
+
+  /** Holders that are still published come first, so that they win a tie. */
+  constructor(
+    readonly holders: Holder<Traits>[],
+    readonly claimants: Claimant<Traits>[],
+  ) {
+    const byEditorId = new Map(holders.map((holder) => [holder.editorId, holder]));
+    for (const claimant of claimants) {
+      const holder = claimant.editorId && byEditorId.get(claimant.editorId);
+      if (holder) this.pair(holder, claimant);
+    }
+  }
+
+  get settled(): boolean {
+    return this.pairs.size === Math.min(this.holders.length, this.claimants.length);
+  }
+
+  holderOf(claimant: Claimant<Traits>): Holder<Traits> | undefined {
+    return this.pairs.get(claimant);
+  }
+
+  freeHolders(): Holder<Traits>[] {
+    return this.holders.filter((holder) => !this.taken.has(holder));
+  }
+
+  freeClaimants(): Claimant<Traits>[] {
+    return this.claimants.filter((claimant) => !this.pairs.has(claimant));
+  }
+
+  /** False when either is spoken for, or the editor's ids say that they are two things. */
+  pair(holder: Holder<Traits>, claimant: Claimant<Traits>): boolean {
+    if (this.taken.has(holder) || this.pairs.has(claimant)) return false;
+    if (holder.editorId && claimant.editorId && holder.editorId !== claimant.editorId) return false;
+    this.pairs.set(claimant, holder);
+    this.taken.add(holder);
+    return true;
+  }
+
+  /** Pairs the highest scores first, and returns how many it paired. */
+  pairBest(candidates: Candidate<Traits>[]): number {
+    return candidates
+      .sort((a, b) => b.score - a.score)
+      .filter(({ holder, claimant }) => this.pair(holder, claimant)).length;
+  }
+}
+
+/** An empty key says that the rule does not apply to these traits. */
+type KeyOf<Traits> = (traits: Traits) => string;
+
+/** Things with equal keys are the same; several are paired in their order. */
+export function same<Traits>(keyOf: KeyOf<Traits>): Rule<Traits> {
+  return (matching) => {
+    const holders = groupBy(matching.freeHolders().reverse(), keyOf);
+    for (const claimant of matching.freeClaimants()) {
+      const equals = holders.get(keyOf(claimant.traits));
+      const next = equals?.at(-1);
+      if (next && matching.pair(next, claimant)) equals?.pop();
+    }
+  };
+}
+
+/** Things with equal keys are the same only if nothing else had that key, then or now. */
+export function sameAndUnique<Traits>(keyOf: KeyOf<Traits>): Rule<Traits> {
+  return (matching) => {
+    const published = matching.holders.filter(({ gone }) => !gone);
+    const holders = groupBy(published, keyOf);
+    const everHeld = groupBy(matching.freeHolders(), keyOf);
+    for (const [key, [claimant, rival]] of groupBy(matching.claimants, keyOf)) {
+      const [holder, other] = holders.get(key) ?? everHeld.get(key) ?? [];
+      if (holder && claimant && !other && !rival) matching.pair(holder, claimant);
+    }
+  };
+}
+
+export function groupBy<Traits, Thing extends { traits: Traits }>(
+  things: Thing[],
+  keyOf: KeyOf<Traits>,
+): Map<string, Thing[]> {
+  const groups = new Map<string, Thing[]>();
+  for (const thing of things) {
+    const key = keyOf(thing.traits);
+    if (key) append(groups, key, thing);
+  }
+  return groups;
+}

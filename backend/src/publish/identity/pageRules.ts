@@ -1,0 +1,87 @@
+import { posix } from "node:path";
+import { hashText } from "@ggr/domain/hash";
+import { append } from "../directory";
+import { looseName, shortHash } from "../names";
+import type { Holder } from "./ledger";
+import { type Candidate, type Matching, type Rule, same, sameAndUnique } from "./matching";
+
+export interface PageTraits {
+  /** Its file, followed by its heading when it is a part of one. */
+  path: string;
+  title: string;
+  /** A hash of its words; empty when it has none. */
+  body: string;
+  /** A sample of its phrases' hashes. Pages that share text share about as much of this. */
+  sketch: number[];
+}
+
+const SKETCH_SIZE = 48;
+const WORD = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]|[\p{L}\p{N}]+/gu;
+/** A phrase on more pages than this is boilerplate, and says nothing about which page it is. */
+const MOST_SHARERS = 2;
+/** Reached by that share of the text alone, or by an unchanged path. */
+const ENOUGH = 0.4;
+
+export function pageTraits(path: string, title: string, text: string): PageTraits {
+  const words = text.toLowerCase().match(WORD) ?? [];
+  const hashes = words.map(hashText);
+  const phrases = Uint32Array.from(hashes.slice(1), (hash, index) =>
+    Math.imul(hash ^ Math.imul(hashes[index] ?? 0, 31), 0x9e3779b1),
+  ).sort();
+  const sketch = new Set<number>();
+  for (const phrase of phrases) if (sketch.add(phrase).size === SKETCH_SIZE) break;
+  return {
+    path,
+    title: looseName(title),
+    body: words.length > 0 ? shortHash(words.join(" "), 12) : "",
+    sketch: [...sketch],
+  };
+}
+
+/** Text counts for more than path, so that renumbered files take their ids with them. */
+export const PAGE_RULES: Rule<PageTraits>[] = [
+  same(({ path, title, body }) => [path, title, body].join("\n")),
+  sameAndUnique(({ body }) => body),
+  same(({ title, body }) => `${title}\n${body}`),
+  mostAlike,
+];
+
+function mostAlike(matching: Matching<PageTraits>): void {
+  const byPhrase = new Map<number, Holder<PageTraits>[]>();
+  for (const holder of matching.holders) {
+    for (const phrase of holder.traits.sketch) append(byPhrase, phrase, holder);
+  }
+  const telling = ({ sketch }: PageTraits): number[] =>
+    sketch.filter((phrase) => (byPhrase.get(phrase)?.length ?? 0) <= MOST_SHARERS);
+  const byPath = new Map<string, Holder<PageTraits>[]>();
+  const byTitle = new Map<string, Holder<PageTraits>>();
+  for (const holder of matching.freeHolders().reverse()) {
+    append(byPath, holder.traits.path, holder);
+    byTitle.set(holder.traits.title, holder);
+  }
+
+  const candidates: Candidate<PageTraits>[] = [];
+  for (const claimant of matching.freeClaimants()) {
+    const { traits } = claimant;
+    const phrases = telling(traits);
+    const shared = new Map(byPath.get(traits.path)?.map((holder) => [holder, 0]));
+    const namesake = byTitle.get(traits.title);
+    if (namesake) shared.set(namesake, 0);
+    for (const holder of phrases.flatMap((phrase) => byPhrase.get(phrase) ?? [])) {
+      shared.set(holder, (shared.get(holder) ?? 0) + 1);
+    }
+    for (const [holder, count] of shared) {
+      const text = count / Math.max(phrases.length, telling(holder.traits).length, 4);
+      const score = text + likeness(holder, traits);
+      if (score >= ENOUGH) candidates.push({ holder, claimant, score });
+    }
+  }
+  matching.pairBest(candidates);
+}
+
+/** A page that was removed must show more than its old path to have its id back. */
+function likeness({ traits, gone }: Holder<PageTraits>, other: PageTraits): number {
+  const title = traits.title === other.title ? 0.3 : 0;
+  if (traits.path === other.path) return title + (gone ? 0.15 : ENOUGH);
+  return title + (!gone && posix.basename(traits.path) === posix.basename(other.path) ? 0.1 : 0);
+}

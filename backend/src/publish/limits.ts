@@ -1,0 +1,36 @@
+const KB = 1024;
+const MB = 1024 * KB;
+
+/** What one guide folder may hold. docs/writing-a-guide.md lists them for editors. */
+export const LIMITS = {
+  files: 200_000,
+  folderDepth: 32,
+  yamlBytes: 512 * KB,
+  yamlAliases: 100,
+  pageBytes: 8 * MB,
+  allPagesBytes: 128 * MB,
+  pages: 10_000,
+  /** Of HTML elements, and of YAML and GeoJSON values. */
+  nesting: 100,
+  tableBytes: 48 * MB,
+  rows: 250_000,
+  columns: 200,
+  markersPerMap: 250_000,
+  categoriesPerMap: 500,
+  types: 200,
+  pictureBytes: 64 * MB,
+  picturePixels: 8192 * 8192,
+  mapPictureBytes: 256 * MB,
+  mapPicturePixels: 16_384 * 16_384,
+  pictureSeconds: 300,
+  titleLength: 500,
+  idLength: 60,
+} as const;
+
+export function sizeInWords(bytes: number): string {
+  return bytes >= MB ? `${Math.ceil(bytes / MB)} MB` : `${Math.ceil(bytes / KB)} KB`;
+}
+
+export function countInWords(count: number): string {
+  return count.toLocaleString("en-US");
+}

@@ -1,0 +1,126 @@
+import type { Floor, Point } from "@ggr/domain/content/map";
+import { tileUrlTemplate } from "../../media/mediaStore";
+import type { Build } from "../build";
+import { Directory, uniqueIds } from "../directory";
+import { TILE_SIZE, type TileSet, tilesFromFolder, tilesFromPicture } from "../media/tiles";
+import { nameDealer, readable, safeName, slug } from "../names";
+import type { Place } from "../problems";
+import type { Bounds, MapSettings } from "./mapSettings";
+
+const GRID_ZOOM = 4;
+/** Finer than a pixel of the largest map, and coarse enough to hide rounding in a spreadsheet. */
+const STEPS = 1e7;
+
+/** A floor, and the editor's units on it. */
+export class Plane {
+  constructor(
+    readonly id: string,
+    readonly name: string,
+    readonly bounds: Bounds,
+    readonly tiles: TileSet | undefined,
+  ) {}
+
+  /** From the editor's units to 0 to 1. */
+  project([x, y]: Point): Point {
+    const { left, top, right, bottom } = this.bounds;
+    const share = (part: number, whole: number): number =>
+      Math.round((part / whole) * STEPS) / STEPS + 0;
+    return [share(x - left, right - left), share(y - top, bottom - top)];
+  }
+
+  toFloor(mapId: string): Floor {
+    const { id, name, tiles, bounds } = this;
+    if (tiles) {
+      const { set, ...geometry } = tiles;
+      return { id, name, ...geometry, tileUrlTemplate: tileUrlTemplate(mapId, set) };
+    }
+    const [across, down] = [
+      Math.abs(bounds.right - bounds.left),
+      Math.abs(bounds.bottom - bounds.top),
+    ];
+    const pixels = (side: number): number =>
+      Math.max(1, Math.round((side / Math.max(across, down)) * TILE_SIZE * 2 ** GRID_ZOOM));
+    return {
+      id,
+      name,
+      width: pixels(across),
+      height: pixels(down),
+      tileSize: TILE_SIZE,
+      maxZoom: GRID_ZOOM,
+      tileUrlTemplate: null,
+    };
+  }
+}
+
+export interface Floors {
+  all: Plane[];
+  /** The first floor when `reference` is empty. */
+  get(reference: string | undefined, place: Place): Plane;
+}
+
+/** `positions` give the bounds of a map that has neither bounds nor a picture. */
+export async function readFloors(
+  build: Build,
+  folder: string,
+  { value, at }: MapSettings,
+  positions: () => Point[],
+): Promise<Floors> {
+  const listed = value.floors.length > 0 ? value.floors : [{ ...value, id: "main", name: "Main" }];
+  const bases = [folder, "."];
+  const tileSets: (TileSet | undefined)[] = [];
+  for (const [index, { image, tiles }] of listed.entries()) {
+    const place = at("floors", index, image ? "image" : "tiles");
+    if (image)
+      tileSets.push(await tilesFromPicture(build, build.folder.require(image, bases, place)));
+    else tileSets.push(tiles ? await tilesFromFolder(build, tiles, bases, place) : undefined);
+  }
+
+  let guessed: Bounds | undefined;
+  const defaultBounds = (own: TileSet | undefined): Bounds => {
+    const picture = own ?? tileSets.find(Boolean);
+    if (picture) return { left: 0, top: 0, right: picture.width, bottom: picture.height };
+    if (!guessed) {
+      build.problems.warn(
+        at(),
+        'With no picture and no "bounds", the edges follow the markers. Set "bounds", so that ' +
+          "players' notes stay in place when markers are added.",
+      );
+    }
+    return (guessed ??= boundsAround(positions()));
+  };
+
+  const directory = new Directory<Plane>("floor");
+  const checkId = uniqueIds();
+  const deal = nameDealer();
+  const all = listed.map(({ id, name, bounds }, index) => {
+    checkId(id, at("floors", index));
+    const plane = new Plane(
+      deal(id ? safeName(id.replace(/^-/, "minus-")) : slug(name ?? `floor ${index + 1}`)),
+      name ?? readable(id ?? `floor ${index + 1}`),
+      bounds ?? value.bounds ?? defaultBounds(tileSets[index]),
+      tileSets[index],
+    );
+    directory.add(plane, id, plane.name);
+    return plane;
+  });
+  return {
+    all,
+    get: (reference, place) =>
+      // Spreadsheets may write floor 1 as 1.0.
+      (!reference && all[0]) ||
+      directory.require(withoutDecimals(reference ?? "", directory), place),
+  };
+}
+
+function withoutDecimals(reference: string, floors: Directory<Plane>): string {
+  return floors.all(reference).length > 0 ? reference : reference.replace(/(?<=\d)[.,]0+$/, "");
+}
+
+/** The smallest square with round edges that holds the origin and every position. */
+function boundsAround(points: Point[]): Bounds {
+  const values = points.flat();
+  const round = (reach: number): number => (reach > 0 ? 10 ** Math.ceil(Math.log10(reach)) : 0);
+  const low = -round(values.reduce((most, value) => Math.max(most, -value), 0));
+  const high = round(values.reduce((most, value) => Math.max(most, value), low ? 0 : 1));
+  return { left: low, top: low, right: high, bottom: high };
+}

@@ -1,0 +1,126 @@
+import type { Point } from "@ggr/domain/content/map";
+import type { Build } from "../build";
+import type { Cells } from "../folder/table";
+import { readText, storable } from "../folder/text";
+import { countInWords, LIMITS } from "../limits";
+import { fieldKey } from "../names";
+import { Fault, lineAt } from "../problems";
+
+export type Property =
+  "id" | "title" | "category" | "floor" | "description" | "image" | "item" | "color" | "showTitle";
+
+export interface Feature {
+  kind: "point" | "line" | "polygon";
+  /** In the editor's units. A polygon has its outer ring only. */
+  points: Point[];
+  cells: Cells<Property>;
+}
+
+type Json = Record<string, unknown>;
+
+/** Names that drawing tools give to our properties. */
+const ALIASES: Partial<Record<Property, string[]>> = {
+  title: ["name"],
+  color: ["colour", "fill", "stroke"],
+};
+const KINDS = new Map<unknown, Feature["kind"]>([
+  ["Point", "point"],
+  ["LineString", "line"],
+  ["Polygon", "polygon"],
+]);
+
+export function readGeoJson({ folder }: Build, file: string): Feature[] {
+  const text = readText(folder, file, LIMITS.tableBytes);
+  const lines = scan(text, file);
+  const root = objectOf(parseJson(text, file));
+  const features = Array.isArray(root.features) ? root.features : [root];
+  if (features.length > LIMITS.rows) {
+    throw new Fault({ file }, `A file may have ${countInWords(LIMITS.rows)} features.`);
+  }
+  return features.flatMap((value: unknown, index) => {
+    const feature = objectOf(value);
+    const fail = (cause: string): never => {
+      throw new Fault({ file, line: lines[index] }, `Feature ${index + 1} ${cause}`);
+    };
+    if (feature.geometry === null) return [];
+    const properties = new Map(
+      [["id", feature.id] as const, ...Object.entries(objectOf(feature.properties))]
+        .filter(([, each]) => each != null && typeof each !== "object")
+        .map(([key, each]) => [fieldKey(key), storable(String(each)).trim()]),
+    );
+    return shapesOf(objectOf(feature.geometry ?? feature), fail).map((shape, part) => ({
+      ...shape,
+      cells: {
+        file,
+        line: lines[index],
+        text(name: Property) {
+          const keys = [fieldKey(name), ...(ALIASES[name] ?? [])];
+          const found = keys.map((key) => properties.get(key)).find(Boolean) ?? "";
+          return name === "id" && found && part > 0 ? `${found}-${part + 1}` : found;
+        },
+      },
+    }));
+  });
+}
+
+function objectOf(value: unknown): Json {
+  return typeof value === "object" && value ? (value as Json) : {};
+}
+
+function shapesOf(geometry: Json, fail: (cause: string) => never): Omit<Feature, "cells">[] {
+  const listOf = (value: unknown): unknown[] =>
+    Array.isArray(value) ? value : fail("has coordinates that are not lists.");
+  const pointOf = (value: unknown): Point => {
+    const [x, y] = listOf(value);
+    const isPoint = Number.isFinite(x) && Number.isFinite(y);
+    return isPoint ? ([x, y] as Point) : fail("has a position that is not two numbers.");
+  };
+  if (geometry.type === "GeometryCollection") {
+    return listOf(geometry.geometries).flatMap((part) => shapesOf(objectOf(part), fail));
+  }
+  const type = typeof geometry.type === "string" ? geometry.type : "";
+  const kind = KINDS.get(type.replace(/^Multi/, "")) ?? fail("is not a point, line or polygon.");
+  const parts = type.startsWith("Multi") ? listOf(geometry.coordinates) : [geometry.coordinates];
+  return parts.map((part) => {
+    const positions = kind === "point" ? [part] : listOf(kind === "line" ? part : listOf(part)[0]);
+    return { kind, points: positions.map(pointOf) };
+  });
+}
+
+function parseJson(text: string, file: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    const { message } = error as Error;
+    const offset = /position (\d+)/.exec(message)?.[1];
+    const line = offset ? lineAt(text, Number(offset)) : undefined;
+    throw new Fault({ file, line }, `This is not valid JSON: ${message}`);
+  }
+}
+
+/** Refuses deep nesting before it is parsed, and finds the line where each feature starts. */
+function scan(text: string, file: string): number[] {
+  const lines: number[] = [];
+  let line = 1;
+  let depth = 0;
+  let inString = false;
+  let inFeatures = false;
+  for (let at = 0; at < text.length; at++) {
+    const character = text[at];
+    if (character === "\n") line++;
+    else if (inString) {
+      if (character === "\\") at++;
+      else if (character === '"') inString = false;
+    } else if (character === '"') {
+      inString = true;
+      if (depth === 1) inFeatures = text.startsWith('"features"', at);
+    } else if (character === "}" || character === "]") depth--;
+    else if (character === "{" || character === "[") {
+      if (++depth === 3 && inFeatures) lines.push(line);
+      if (depth > LIMITS.nesting) {
+        throw new Fault({ file, line }, `Values may nest ${LIMITS.nesting} deep.`);
+      }
+    }
+  }
+  return lines;
+}

@@ -1,0 +1,133 @@
+import type { Category, Point } from "@ggr/domain/content/map";
+import { hashText } from "@ggr/domain/hash";
+import type { Tables } from "../../db/tables";
+import type { Build } from "../build";
+import { type Directory, uniqueIds } from "../directory";
+import { type Cells, titleIn } from "../folder/table";
+import { MARKER_RULES } from "../identity/markerRules";
+import { oneLine, readable, safeName, shortHash, stemOf } from "../names";
+import { Fault } from "../problems";
+import { pictureIn, proseIn, readRows } from "../tables/common";
+import type { Database } from "../tables/readDatabase";
+import type { Floors, Plane } from "./floors";
+
+export type BuiltMarker = Tables["markers"];
+
+type Column = "id" | "title" | "category" | "floor" | "description" | "image" | "item";
+
+/** A marker as its table or GeoJSON file gives it. */
+export interface MarkerSource {
+  cells: Cells<Column>;
+  /** In the editor's units. */
+  point: Point;
+}
+
+/** A marker this far past an edge, as a share of the side, is on the edge. */
+const OVERHANG = 0.01;
+const GENERATED_ID_LENGTH = 5;
+
+export async function readMarkerTables(build: Build, files: string[]): Promise<MarkerSource[]> {
+  const rows = await readRows<Column | "x" | "y">(build, files, {
+    required: ["x", "y"],
+    optional: ["id", "title", "category", "floor", "description", "image", "item"],
+    numeric: ["x", "y"],
+    aliases: { name: "title" },
+  });
+  return build.problems.each(rows, (row) => ({
+    cells: row,
+    point: [row.requiredNumber("x"), row.requiredNumber("y")] as Point,
+  }));
+}
+
+export function categoryNameOf({ cells }: MarkerSource): string {
+  return titleIn(cells, "category") || readable(stemOf(cells.file));
+}
+
+/** Also counts each marker in its category, and lists it on its item. */
+export async function buildMarkers(
+  build: Build,
+  mapId: string,
+  sources: MarkerSource[],
+  { floors, categories, entries }: Surroundings,
+): Promise<[marker: BuiltMarker, editorId: string | undefined][]> {
+  const checkId = uniqueIds();
+  const categoryByName = new Map<string, Category>();
+  const claimants = await build.problems.each(sources, (source) => {
+    const { cells, point } = source;
+    const editorId = cells.text("id") || undefined;
+    checkId(editorId, cells);
+    const floor = floors.get(cells.text("floor"), cells);
+    const [x, y] = positionOn(floor, source);
+    const categoryName = categoryNameOf(source);
+    const category = categoryByName.get(categoryName) ?? categories.require(categoryName, cells);
+    categoryByName.set(categoryName, category);
+    category.markerCount++;
+    const entry = entryOf(build, cells, entries);
+    const title = titleIn(cells, "title") || entry?.name || category.name;
+    const description = proseIn(cells, "description");
+    const traits = {
+      floor: floor.id,
+      x,
+      y,
+      typed: point.join(),
+      category: category.id,
+      title: title.toLowerCase(),
+      note: description ? hashText(oneLine(description)) : 0,
+    };
+    const wanted = (): string =>
+      editorId ? safeName(editorId) : shortHash(Object.values(traits).join(), GENERATED_ID_LENGTH);
+    return { editorId, traits, wanted, cells, entry, title, description };
+  });
+
+  const assigned = build.ledger.assign(mapId, "markers", claimants, MARKER_RULES);
+  const markers: [BuiltMarker, string | undefined][] = [];
+  for (const [id, { editorId, traits, cells, entry, title, description }] of assigned) {
+    entry?.markerIds.push(id);
+    const marker = {
+      id,
+      mapId,
+      position: markers.length + 1,
+      floorId: traits.floor,
+      x: traits.x,
+      y: traits.y,
+      categoryId: traits.category,
+      title,
+      description,
+      imageUrl: cells.text("image") ? await pictureIn(build, cells, "image") : null,
+      itemId: entry?.id ?? null,
+      checklistId: null,
+    };
+    markers.push([marker, editorId]);
+  }
+  return markers;
+}
+
+interface Surroundings {
+  floors: Floors;
+  categories: Directory<Category>;
+  entries: Database["entries"];
+}
+
+function positionOn(floor: Plane, { cells, point }: MarkerSource): Point {
+  const position = floor.project(point);
+  if (position.every((share) => share >= -OVERHANG && share <= 1 + OVERHANG)) {
+    return position.map((share) => Math.min(1, Math.max(0, share))) as Point;
+  }
+  const { left, top, right, bottom } = floor.bounds;
+  throw new Fault(
+    cells,
+    `(${point.join(", ")}) is off the map, where x runs from ${left} to ${right} and y from ` +
+      `${top} to ${bottom}. Mend the position, or set "bounds" in map.yaml.`,
+  );
+}
+
+function entryOf(
+  { problems }: Build,
+  cells: Cells<Column>,
+  entries: Database["entries"],
+): Database["items" | "creatures"][number] | undefined {
+  if (!cells.text("item")) return undefined;
+  const found = entries.find(cells.text("item"));
+  if ("cause" in found) problems.warn(cells, `Broken link. ${found.cause}`);
+  return found.value;
+}

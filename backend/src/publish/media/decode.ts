@@ -1,0 +1,78 @@
+import sharp, { type Sharp } from "sharp";
+import { contentHash } from "../../media/mediaStore";
+import type { GuideFolder } from "../folder/guideFolder";
+import { countInWords, LIMITS } from "../limits";
+import { Fault } from "../problems";
+
+export interface PictureLimits {
+  bytes: number;
+  pixels: number;
+}
+
+/** A picture whose header has been read. */
+export interface Source {
+  file: string;
+  hash: string;
+  format: string;
+  width: number;
+  height: number;
+  isAnimated: boolean;
+  open(animated?: boolean): Sharp;
+}
+
+/** A file that is not a picture at all, as opposed to one past a limit. */
+export class NotAPicture extends Fault {}
+
+const FORMATS = new Set(["png", "jpeg", "webp", "gif", "svg", "heif", "tiff"]);
+
+/** The decoder gets bytes and never a path, so an SVG has nothing to resolve other files from. */
+export async function inspect(
+  folder: GuideFolder,
+  file: string,
+  limits: PictureLimits,
+): Promise<Source> {
+  const bytes = folder.bytes(file, limits.bytes);
+  const header = await Promise.resolve()
+    .then(() => sharp(bytes, { limitInputPixels: false }).metadata())
+    .catch(() => undefined);
+  if (!header || !FORMATS.has(header.format)) {
+    throw new NotAPicture({ file }, "It is not a PNG, JPEG, WebP, GIF, AVIF, TIFF or SVG picture.");
+  }
+  const { width, height } = header.autoOrient;
+  const frames = header.delay ? (header.pages ?? 1) : 1;
+  if (width * height * frames > limits.pixels) {
+    const size = `${width} x ${height} pixels${frames > 1 ? ` in ${frames} frames` : ""}`;
+    throw new Fault({ file }, `It has ${size}; the limit is ${countInWords(limits.pixels)}.`);
+  }
+  return {
+    file,
+    // An SVG is text, and other line ends do not make it another picture.
+    hash:
+      header.format === "svg"
+        ? contentHash(bytes.toString("latin1").replaceAll("\r\n", "\n"))
+        : folder.hashOf(file),
+    format: header.format,
+    width,
+    height,
+    isAnimated: frames > 1,
+    open: reopener(folder, file, limits),
+  };
+}
+
+/** Reads the file anew, so that a guide's pictures are never all in memory. */
+function reopener(folder: GuideFolder, file: string, limits: PictureLimits): Source["open"] {
+  return (animated = false) =>
+    sharp(folder.bytes(file, limits.bytes), {
+      animated,
+      autoOrient: true,
+      failOn: "error",
+      limitInputPixels: limits.pixels,
+    }).timeout({ seconds: LIMITS.pictureSeconds });
+}
+
+/** Turns a decoder's failure into an error about the editor's file. */
+export function decoding<Result>({ file }: Source, work: Promise<Result>): Promise<Result> {
+  return work.catch((error: Error) => {
+    throw new Fault({ file }, `The picture cannot be decoded: ${error.message.split("\n")[0]}`);
+  });
+}

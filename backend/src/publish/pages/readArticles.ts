@@ -1,0 +1,82 @@
+import { Article } from "@ggr/domain/content/article";
+import type { Build } from "../build";
+import * as field from "../folder/fields";
+import { readText, storable } from "../folder/text";
+import { readFrontMatter } from "../folder/yaml";
+import { FILE_RULES, namedTraits } from "../identity/namedRules";
+import { LIMITS } from "../limits";
+import { oneLine, readable, slug, stemOf } from "../names";
+import { Fault } from "../problems";
+import { parseDocument } from "./document";
+import { Linker, type Targets } from "./links";
+import { plainText, safeHtml } from "./render";
+import { PAGE_FILE, type SiteMap } from "./siteMap";
+import { openingPart, titleOf } from "./split";
+import { type Element, elementsIn } from "./tree";
+
+const SUMMARY_LENGTH = 200;
+
+const FrontMatter = field.group(
+  {
+    kind: field.oneOf(Article.shape.kind.options).default("news"),
+    title: field.title.optional(),
+    date: field.date.optional(),
+    score: field.number
+      .refine((score) => score >= 0 && score <= 10, "must be from 0 to 10.")
+      .optional(),
+    url: field.webAddress.optional(),
+  },
+  true,
+);
+
+export async function readArticles(
+  build: Build,
+  siteMap: SiteMap,
+  targets: Targets,
+): Promise<Article[]> {
+  const { folder, problems, gameId } = build;
+  const linker = new Linker(build, siteMap, targets);
+  const claimants = await problems.each(folder.under("updates", PAGE_FILE), async (file) => {
+    const source = readText(folder, file, LIMITS.pageBytes);
+    const { value, at, body } = readFrontMatter(source, file, FrontMatter, problems);
+    const date = value.date ?? field.date.safeParse(stemOf(file).slice(0, 10)).data;
+    if (!date) throw new Fault(at(), 'An update needs a "date", such as 2024-03-09.');
+    if (value.kind === "video" && !value.url) throw new Fault(at(), 'A video needs a "url".');
+
+    const document = parseDocument(file, source, body);
+    const opening = openingPart(document.blocks);
+    const title = value.title || titleOf(opening.heading) || readable(stemOf(file));
+    const blocks = titleOf(opening.heading) === title ? opening.blocks : document.blocks;
+    siteMap.add(file, "", [], blocks);
+    await linker.link(document, "", blocks);
+    const text = oneLine(plainText(blocks));
+    return {
+      traits: namedTraits(value.kind, title, file, text),
+      wanted: () => slug(stemOf(file)),
+      article: {
+        kind: value.kind,
+        title,
+        date,
+        score: value.score ?? null,
+        url: value.url ?? null,
+        summary: summaryOf(blocks),
+        html: safeHtml(blocks),
+      },
+    };
+  });
+  return build.ledger
+    .assign(gameId, "articles", claimants, FILE_RULES)
+    .map(([id, { article }]) => ({ id, gameId, ...article }));
+}
+
+/** The opening paragraphs, cut at a word. A list shows it, so it gives away no spoiler. */
+function summaryOf(blocks: Element[]): string {
+  const open = blocks.filter(
+    (block) =>
+      block.tag === "p" &&
+      !elementsIn([block]).some(({ attributes }) => attributes.class === "spoiler"),
+  );
+  const text = oneLine(plainText(open));
+  if (text.length <= SUMMARY_LENGTH) return text;
+  return `${storable(text.slice(0, SUMMARY_LENGTH)).replace(/ \S*$/, "")}…`;
+}

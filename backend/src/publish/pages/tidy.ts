@@ -1,0 +1,195 @@
+import { arrange } from "./flow";
+import {
+  addNode,
+  classesOf,
+  type Element,
+  element,
+  elementsIn,
+  headingLevel,
+  isElement,
+  type Node,
+} from "./tree";
+import {
+  ATTRIBUTES,
+  BLOCKS,
+  CALLOUT_KINDS,
+  DROPPED,
+  FRAMES,
+  INLINES,
+  MEDIA,
+  SECTIONS,
+  SYNONYMS,
+  WRAPPERS,
+} from "./vocabulary";
+
+/** Reduces any HTML to a flat list of blocks in the reader's vocabulary. Links are not resolved. */
+export function tidy(root: Element): Element[] {
+  return arrange(tidyNode(root, false), "section").filter((node) => isElement(node));
+}
+
+function tidyChildren(parent: Element, verbatim: boolean): Node[] {
+  const nodes: Node[] = [];
+  for (const child of parent.children) {
+    if (!isElement(child)) addNode(nodes, child);
+    else for (const node of tidyNode(child, verbatim)) addNode(nodes, node);
+  }
+  return nodes;
+}
+
+/** `verbatim` is true inside `pre`, where white space is content. */
+function tidyNode(node: Element, verbatim: boolean): Node[] {
+  if (isFurniture(node)) return [];
+  if (MEDIA.has(node.tag)) return linkToMedia(node);
+  const kept = keptForm(node);
+  const children = tidyChildren(node, verbatim || node.tag === "pre");
+  const anchors = anchorsOf(node);
+
+  // An inline element cannot hold blocks, and unclosed ones often do.
+  if (!kept || (INLINES.has(kept.tag) && children.some(isBlock))) {
+    const content = anchors.length > 0 ? [{ ...element("span"), anchors }, ...children] : children;
+    if (kept?.attributes.class === "spoiler") return [spoilerBlock(element("details", content))];
+    if (kept) return spread(kept, content);
+    if (verbatim) return WRAPPERS.has(node.tag) ? [...content, "\n"] : content;
+    return WRAPPERS.has(node.tag) ? dissolve(node, content) : content;
+  }
+
+  kept.anchors = anchors;
+  kept.children = children;
+  if (kept.tag === "pre") return [trimmedPre(kept)];
+  if (verbatim || INLINES.has(kept.tag)) return [kept];
+  if (kept.tag === "p") return dissolve(node, children, anchors);
+  if (kept.tag === "details") return [spoilerBlock(kept)];
+  if (headingLevel(kept)) kept.children = children.flatMap(asInline);
+  const kind = SECTIONS.has(kept.tag) ? "section" : FRAMES.has(kept.tag) ? "frame" : "line";
+  kept.children = arrange(kept.children, kind);
+  return [kept];
+}
+
+function isBlock(node: Node): boolean {
+  return isElement(node) && BLOCKS.has(node.tag);
+}
+
+function asInline(node: Node): Node[] {
+  return isElement(node) && isBlock(node) ? [...node.children.flatMap(asInline), " "] : [node];
+}
+
+/** Applies an inline element to the text inside each block that it was wrapped around. */
+function spread(inline: Element, nodes: Node[]): Node[] {
+  return arrange(nodes, "section").map((node) =>
+    isElement(node) && (node.tag === "p" || headingLevel(node))
+      ? { ...node, children: [element(inline.tag, node.children, { ...inline.attributes })] }
+      : node,
+  );
+}
+
+/** Scripts, and the controls and menus of the site that a page was saved from. */
+function isFurniture(node: Element): boolean {
+  const { role, href = "#" } = node.attributes;
+  if (DROPPED.has(node.tag) || role === "dialog" || role === "navigation") return true;
+  const classes = classesOf(node);
+  if (classes.includes("modal") || classes.includes("headerlink")) return true;
+  const looksLikeButton = role === "button" || classes.includes("btn");
+  return looksLikeButton && (node.tag !== "a" || href.startsWith("#"));
+}
+
+/** The element as the reader knows it, or undefined when only its content is kept. */
+function keptForm(node: Element): Element | undefined {
+  const classes = classesOf(node);
+  const tag = SYNONYMS.get(node.tag) ?? node.tag;
+  const attributes = languageOf(node);
+  const isBox = WRAPPERS.has(tag) || tag === "aside" || tag === "blockquote";
+  const callout = classes
+    .map((name) => CALLOUT_KINDS.get(name.replace(/^(callout|alert)-/, "")))
+    .find(Boolean);
+  if (tag === "aside" || (isBox && callout)) {
+    return element("aside", [], { ...attributes, class: `callout callout-${callout ?? "note"}` });
+  }
+  if (tag === "spoiler" || classes.includes("spoiler")) {
+    if (isBox || tag === "p") return element("details", [], attributes);
+    if (tag !== "img" && tag !== "a" && !BLOCKS.has(tag)) {
+      return element("span", [], { ...attributes, class: "spoiler" });
+    }
+  }
+  if (!BLOCKS.has(tag) && !INLINES.has(tag)) return undefined;
+  if (tag === "a" && !node.attributes.href?.trim()) return undefined;
+  if (tag === "span" && Object.keys(attributes).length === 0) return undefined;
+
+  for (const name of ATTRIBUTES[tag] ?? []) {
+    const value = name === "align" ? alignmentOf(node) : node.attributes[name];
+    if (value !== undefined) attributes[name] = value;
+  }
+  const task = tag === "li" && taskClass(node, classes);
+  return element(tag, [], task ? { ...attributes, class: task } : attributes);
+}
+
+function languageOf({ attributes }: Element): Record<string, string> {
+  const kept: Record<string, string> = {};
+  const { dir, lang } = attributes;
+  if (dir && /^(ltr|rtl|auto)$/i.test(dir)) kept.dir = dir.toLowerCase();
+  if (lang && /^[a-z]{2,3}(-[a-z0-9]{1,8}){0,4}$/i.test(lang)) kept.lang = lang;
+  return kept;
+}
+
+function alignmentOf({ attributes }: Element): string | undefined {
+  const { align, style } = attributes;
+  return /text-align: ?(center|right)/.exec(style ?? `text-align:${align}`)?.[1];
+}
+
+function taskClass(item: Element, classes: string[]): string | undefined {
+  if (classes.includes("task")) return classes.includes("task-done") ? "task task-done" : "task";
+  let first = item.children.find((child) => isElement(child) || child.trim());
+  while (isElement(first) && ["p", "label"].includes(first.tag)) {
+    first = first.children.find((child) => isElement(child) || child.trim());
+  }
+  if (!isElement(first, "input") || first.attributes.type !== "checkbox") return undefined;
+  return "checked" in first.attributes ? "task task-done" : "task";
+}
+
+function anchorsOf({ tag, attributes: { id, name } }: Element): string[] {
+  return [id, tag === "a" ? name : undefined].filter((anchor): anchor is string => !!anchor);
+}
+
+/** A wrapper's content as blocks, which inherit its language and direction. */
+function dissolve(wrapper: Element, content: Node[], anchors: string[] = []): Node[] {
+  const marked = anchors.length > 0 ? [{ ...element("span"), anchors }, ...content] : content;
+  const blocks = arrange(marked, "section");
+  const language = languageOf(wrapper);
+  if (language.dir || language.lang) {
+    for (const block of blocks) {
+      if (isElement(block)) block.attributes = { ...language, ...block.attributes };
+    }
+  }
+  return blocks;
+}
+
+function spoilerBlock(details: Element): Element {
+  const content = arrange(details.children, "section");
+  const summary = content.find((node) => isElement(node, "summary"));
+  const rest = content.filter((node) => node !== summary);
+  return { ...details, children: [summary ?? element("summary", ["Spoiler"]), ...rest] };
+}
+
+/** Browsers ignore a line break that opens a `pre`, and one that closes it shows nothing. */
+function trimmedPre(pre: Element): Element {
+  if (typeof pre.children[0] === "string") pre.children[0] = pre.children[0].replace(/^\n/, "");
+  const [only] = pre.children;
+  const { children } = pre.children.length === 1 && isElement(only, "code") ? only : pre;
+  const last = children.at(-1);
+  if (typeof last === "string") children[children.length - 1] = last.trimEnd();
+  return pre;
+}
+
+function linkToMedia(node: Element): Node[] {
+  const address = elementsIn([node])
+    .map(({ attributes }) => attributes.src ?? attributes.data)
+    .find(Boolean);
+  if (!address) return [];
+  const href = address
+    .replace(
+      /^(https?:)?\/\/(www\.)?youtube(-nocookie)?\.com\/embed\/([\w-]+)\??/,
+      (...parts) => `https://www.youtube.com/watch?v=${parts[4]}&`,
+    )
+    .replace(/&$/, "");
+  const label = node.attributes.title || (node.tag === "audio" ? "Listen" : "Watch the video");
+  return [element("a", [label], { href })];
+}

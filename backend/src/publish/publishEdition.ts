@@ -1,0 +1,90 @@
+import type { Change, Guide } from "@ggr/domain/content/guide";
+import type { Context } from "../context";
+import { toJson } from "../db/json";
+import { changesBetween, countBySubject } from "./changes";
+import type { GuideFolder } from "./folder/guideFolder";
+import { readGuideSettings } from "./guideSettings";
+import { Ledger } from "./identity/ledger";
+import type { BuiltMap } from "./maps/readMaps";
+import { Pictures } from "./media/pictures";
+import type { Problems } from "./problems";
+import { type Content, readContent } from "./readContent";
+import { receiptFor } from "./receipt";
+import type { PublishOptions, PublishReport, Totals } from "./report";
+import { loadPrevious } from "./store/load";
+import { gameRowOf, guideOf, rowsOf } from "./store/rows";
+import { saveEdition } from "./store/save";
+
+/**
+ * Folder, then checked content with its ids, then changes, then media, then one transaction.
+ * Media goes first because nothing points at it until the transaction commits. Returns undefined
+ * when another publish of the same game got there first.
+ */
+export async function publishEdition(
+  { db, media, now }: Context,
+  folder: GuideFolder,
+  problems: Problems,
+  { dryRun, onProgress = () => {} }: PublishOptions,
+): Promise<PublishReport | undefined> {
+  onProgress("reading");
+  const settings = readGuideSettings({ folder, problems });
+  const { gameId } = settings;
+  const previous = await loadPrevious(db, gameId);
+  const ledger = new Ledger(previous?.ledger);
+  const pictures = new Pictures(folder, problems);
+  const content = await readContent({ gameId, folder, problems, ledger, pictures }, settings);
+
+  const rows = rowsOf(content);
+  const changes = previous ? changesBetween(previous.rows, rows) : [];
+  if (dryRun) await pictures.verify(media);
+  else await pictures.store(media, (done, total) => onProgress(`pictures ${done} of ${total}`));
+
+  const guide = guideOf(
+    content,
+    freshness(previous?.guide, changes, settings.value.updated, now()),
+  );
+  const totals = totalsOf(content);
+  if (!dryRun) {
+    onProgress("saving");
+    const publication = {
+      gameId,
+      folderName: folder.name,
+      receipt: toJson(receiptFor(folder, totals, problems.list)),
+      ledger: toJson(ledger.toStored()),
+    };
+    const edition = { game: gameRowOf(content, guide), publication, rows, changes };
+    if (!(await saveEdition(db, edition, previous))) return undefined;
+  }
+  const outcome = !previous ? "new" : changes.length > 0 ? "updated" : "refreshed";
+  return { outcome, guide, totals, changes, problems: problems.list };
+}
+
+function freshness(
+  previous: Guide | undefined,
+  changes: Change[],
+  backdated: string | undefined,
+  now: Date,
+): Pick<Guide, "contentUpdatedAt" | "lastChange"> {
+  if (!previous) {
+    const at = Math.min(now.getTime(), backdated ? Date.parse(backdated) : Infinity);
+    return { contentUpdatedAt: new Date(at).toISOString(), lastChange: [] };
+  }
+  const { contentUpdatedAt, lastChange } = previous;
+  if (changes.length === 0) return { contentUpdatedAt, lastChange };
+  // It moves forward even when the clock did not.
+  const at = Math.max(now.getTime(), Date.parse(contentUpdatedAt) + 1);
+  return { contentUpdatedAt: new Date(at).toISOString(), lastChange: countBySubject(changes) };
+}
+
+function totalsOf({ maps, articles }: Content): Totals {
+  const count = (listOf: (map: BuiltMap) => unknown[]): number =>
+    maps.reduce((total, map) => total + listOf(map).length, 0);
+  return {
+    markers: count(({ markers }) => markers),
+    categories: count(({ map }) => map.categories),
+    zones: count(({ shapes }) => shapes.zones),
+    lines: count(({ shapes }) => shapes.lines),
+    routes: count(({ shapes }) => shapes.routes),
+    updates: articles.length,
+  };
+}

@@ -1,0 +1,38 @@
+import type { Context } from "../context";
+import { GuideFolder } from "./folder/guideFolder";
+import { Abandoned, Fault, type Problem, Problems } from "./problems";
+import { reportIfUnchanged } from "./receipt";
+import { NO_TOTALS, type PublishOptions, type PublishReport } from "./report";
+
+/**
+ * Checks a guide folder and publishes it, all or nothing. What is wrong with the folder is in the
+ * report; only a failure of the database or the media store is thrown.
+ */
+export async function publishFolder(
+  context: Context,
+  location: string,
+  options: PublishOptions = {},
+): Promise<PublishReport> {
+  for (;;) {
+    const problems = new Problems();
+    try {
+      const folder = new GuideFolder(location);
+      const unchanged = !options.force && (await reportIfUnchanged(context.db, folder));
+      if (unchanged) return unchanged;
+      // The parsers and the picture library take longer to load than an unchanged guide to check.
+      const { publishEdition } = await import("./publishEdition");
+      const report = await publishEdition(context, new GuideFolder(location), problems, options);
+      // Without a report, another publish of the game won; its ids are the ones to build on.
+      if (report) return report;
+    } catch (error) {
+      if (error instanceof Abandoned) return refusal(problems.list);
+      if (!(error instanceof Fault)) throw error;
+      const { file, line } = error.place;
+      return refusal([...problems.list, { severity: "error", file, line, message: error.message }]);
+    }
+  }
+}
+
+function refusal(problems: Problem[]): PublishReport {
+  return { outcome: "refused", guide: null, totals: NO_TOTALS, changes: [], problems };
+}

@@ -1,0 +1,54 @@
+import type { Achievement } from "@ggr/domain/content/achievement";
+import type { Article } from "@ggr/domain/content/article";
+import type { Creature, Item } from "@ggr/domain/content/database";
+import type { Checklist } from "@ggr/domain/content/map";
+import type { Build } from "./build";
+import type { GuideSettings } from "./guideSettings";
+import { type BuiltMap, readMaps } from "./maps/readMaps";
+import { WIDEST } from "./media/pictures";
+import { readArticles } from "./pages/readArticles";
+import { type BuiltPage, readPages } from "./pages/readPages";
+import { pageAt, readAchievements } from "./tables/readAchievements";
+import { readChecklists } from "./tables/readChecklists";
+import { readDatabase } from "./tables/readDatabase";
+
+/** A guide folder, checked and with its ids. */
+export interface Content {
+  settings: GuideSettings;
+  coverUrl: string | null;
+  roadmapPageId: string | null;
+  pages: BuiltPage[];
+  maps: BuiltMap[];
+  checklists: Checklist[];
+  items: Item[];
+  creatures: Creature[];
+  achievements: Achievement[];
+  articles: Article[];
+}
+
+/** Reads each kind of content after the kinds that it refers to. */
+export async function readContent(build: Build, settings: GuideSettings): Promise<Content> {
+  const { cover, roadmap } = settings.value;
+  const { items, creatures, entries } = await readDatabase(build);
+  const { maps, markers } = await readMaps(build, entries);
+  build.problems.stopIfFailed();
+  const { checklists, directory } = await readChecklists(build, markers);
+  const targets = { marker: markers, item: entries, checklist: directory };
+  const { pages, siteMap } = await readPages(build, settings, targets);
+  const coverPicture =
+    cover && (await build.pictures.find(cover, ["."], settings.at("cover"), WIDEST.cover));
+  const content = {
+    settings,
+    coverUrl: coverPicture ? coverPicture.url : null,
+    roadmapPageId: pageAt(build, siteMap, roadmap, settings.at("roadmap")),
+    pages,
+    maps,
+    checklists,
+    items,
+    creatures,
+    achievements: await readAchievements(build, siteMap),
+    articles: await readArticles(build, siteMap, targets),
+  };
+  build.problems.stopIfFailed();
+  return content;
+}

@@ -1,0 +1,44 @@
+import type { Db } from "../db/database";
+import { fromJson } from "../db/json";
+import { VERSION } from "../packageFiles";
+import type { GuideFolder } from "./folder/guideFolder";
+import type { Problem } from "./problems";
+import type { PublishReport, Totals } from "./report";
+
+/** Raise it when the same folder would now publish differently. */
+const RECIPE = `${VERSION}/1`;
+
+/** What a publish read, so that the next can tell without parsing anything that it has no work. */
+export interface Receipt {
+  recipe: string;
+  sources: string[];
+  fingerprint: string;
+  totals: Totals;
+  warnings: Problem[];
+}
+
+export function receiptFor(folder: GuideFolder, totals: Totals, warnings: Problem[]): Receipt {
+  const sources = folder.filesRead();
+  return { recipe: RECIPE, sources, fingerprint: folder.fingerprint(sources), totals, warnings };
+}
+
+/** The report for a folder that is published exactly as it is now. */
+export async function reportIfUnchanged(
+  db: Db,
+  folder: GuideFolder,
+): Promise<PublishReport | undefined> {
+  const games = await db
+    .selectFrom("publications")
+    .innerJoin("games", "games.id", "publications.gameId")
+    .select(["receipt", "record"])
+    .where("folderName", "=", folder.name)
+    .where("listed", "=", 1)
+    .execute();
+  for (const game of games) {
+    const { recipe, sources, fingerprint, totals, warnings } = fromJson(game.receipt) as Receipt;
+    if (recipe !== RECIPE || fingerprint !== folder.fingerprint(sources)) continue;
+    const guide = fromJson(game.record);
+    return { outcome: "unchanged", guide, totals, changes: [], problems: warnings };
+  }
+  return undefined;
+}

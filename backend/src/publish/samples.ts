@@ -1,0 +1,24 @@
+import { existsSync, readdirSync } from "node:fs";
+import { join } from "node:path";
+import type { Db } from "../db/database";
+import { fromJson } from "../db/json";
+import { GuideFolder } from "./folder/guideFolder";
+import { reportIfUnchanged } from "./receipt";
+
+/** The sample folders that need publishing, but for any unpublished or replaced by a real guide. */
+export async function staleSamples(db: Db, samplesDir: string): Promise<string[]> {
+  const stale: string[] = [];
+  for (const name of existsSync(samplesDir) ? readdirSync(samplesDir).sort() : []) {
+    const location = join(samplesDir, name);
+    if (!existsSync(join(location, "guide.yaml"))) continue;
+    const game = await db
+      .selectFrom("games")
+      .innerJoin("publications", "publications.gameId", "games.id")
+      .select(["listed", "record"])
+      .where(({ or, eb }) => or([eb("id", "=", name), eb("folderName", "=", name)]))
+      .executeTakeFirst();
+    if (game && !(game.listed && fromJson(game.record).isSample)) continue;
+    if (!(await reportIfUnchanged(db, new GuideFolder(location)))) stale.push(location);
+  }
+  return stale;
+}

@@ -1,0 +1,83 @@
+import type { Achievement, Platform } from "@ggr/domain/content/achievement";
+import type { Build } from "../build";
+import { uniqueIds } from "../directory";
+import type { Row } from "../folder/table";
+import { namedTraits, ROW_RULES } from "../identity/namedRules";
+import { safeName, slug } from "../names";
+import { parseAddress } from "../pages/addresses";
+import type { SiteMap } from "../pages/siteMap";
+import { Fault, type Place, quote } from "../problems";
+import { proseIn, readRows, tableFiles } from "./common";
+
+type Column = "name" | "id" | "platform" | "requirement" | "difficulty" | "hours" | "page";
+
+const PLATFORMS: [Platform, RegExp][] = [
+  ["ps", /^(ps|psn|playstation) ?\d?$/i],
+  ["xbox", /^xbox/i],
+  ["pc", /^(pc|steam|windows|)$/i],
+];
+
+export async function readAchievements(build: Build, siteMap: SiteMap): Promise<Achievement[]> {
+  const { gameId, problems } = build;
+  const rows = await readRows<Column>(build, tableFiles(build, "achievements"), {
+    required: ["name"],
+    optional: ["id", "platform", "requirement", "difficulty", "hours", "page"],
+    numeric: ["difficulty", "hours"],
+    aliases: { title: "name", description: "requirement" },
+  });
+  const checkId = uniqueIds();
+  const claimants = await problems.each(rows, (row) => {
+    const [id, name, platform] = [row.text("id"), row.required("name"), platformIn(row)];
+    const requirement = proseIn(row, "requirement");
+    // Each platform has its own set, so an id may be used once in each.
+    checkId(id, row, `${platform} `);
+    return {
+      editorId: id ? `${platform} ${id}` : undefined,
+      traits: namedTraits(platform, name, "", requirement),
+      wanted: () => (id ? safeName(id) : slug(name)),
+      achievement: {
+        platform,
+        name,
+        requirement,
+        ...effortIn(row),
+        guidePageId: pageAt(build, siteMap, row.text("page"), row),
+      },
+    };
+  });
+  return build.ledger
+    .assign(gameId, "achievements", claimants, ROW_RULES)
+    .map(([id, { achievement }]) => ({ id, gameId, ...achievement }));
+}
+
+/** The id of the page at a path in the pages folder. A path that leads nowhere is a warning. */
+export function pageAt(
+  { problems }: Build,
+  siteMap: SiteMap,
+  written: string | undefined,
+  place: Place,
+): string | null {
+  if (!written) return null;
+  const address = parseAddress(written);
+  const found = address.kind === "file" && siteMap.find("", `/${address.path}`, address.anchor);
+  if (found && found.pageId) return found.pageId;
+  problems.warn(place, `Broken link. There is no page ${quote(written)}.`);
+  return null;
+}
+
+function platformIn(row: Row<Column>): Platform {
+  const [platform] = PLATFORMS.find(([, pattern]) => pattern.test(row.text("platform"))) ?? [];
+  if (platform) return platform;
+  throw new Fault(row, `"platform" must be ps, xbox or pc, not ${quote(row.text("platform"))}.`);
+}
+
+function effortIn(row: Row<Column>): Pick<Achievement, "difficulty" | "hours"> {
+  const [difficulty, hours] = [row.number("difficulty"), row.number("hours")];
+  if (
+    difficulty !== null &&
+    !(Number.isInteger(difficulty) && difficulty >= 1 && difficulty <= 10)
+  ) {
+    throw new Fault(row, '"difficulty" must be a whole number from 1 to 10.');
+  }
+  if (hours !== null && hours < 0) throw new Fault(row, '"hours" cannot be negative.');
+  return { difficulty, hours };
+}
