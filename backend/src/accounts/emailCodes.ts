@@ -3,7 +3,7 @@ import { CODE_LENGTH, type CodeInput } from "@ggr/domain/accounts/inputs";
 import type { Context } from "../context";
 import { spend } from "../http/rateLimit";
 import { Refusal } from "../http/refusal";
-import type { SendCode } from "./mailer";
+import type { Mailer } from "./mailer";
 import { sha256 } from "./sessions";
 
 const LIFE_MINUTES = 10;
@@ -17,7 +17,11 @@ function hashCode(code: string, salt: string): Promise<string> {
 }
 
 /** Never looks at accounts, so neither its answer nor its timing says who has one. */
-export async function issueCode(context: Context, send: SendCode, email: string): Promise<void> {
+export async function issueCode(
+  context: Context,
+  mail: Mailer | null,
+  email: string,
+): Promise<void> {
   await spend(context, `codes an hour ${email}`, { max: 10, perSeconds: 3600 });
   await spend(context, `codes a day ${email}`, { max: 30, perSeconds: 86_400 });
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
@@ -33,7 +37,13 @@ export async function issueCode(context: Context, send: SendCode, email: string)
     .values({ emailHash: sha256(email), ...fresh })
     .onConflict((conflict) => conflict.column("emailHash").doUpdateSet(fresh))
     .execute();
-  await send(email, code, LIFE_MINUTES);
+  if (context.demo) console.log(`Sign-in code for ${email}: ${code}`);
+  await mail?.(
+    email,
+    "Your Game Guide Reader code",
+    `Your code is ${code}\n\nIt works once, for ${LIFE_MINUTES} minutes. ` +
+      "If you did not ask for it, you can ignore this message.\n",
+  );
 }
 
 /** Resolves only for the newest code sent to that address, and only once. */

@@ -1,7 +1,6 @@
 import { z } from "zod";
-import type { Context } from "../context";
 import { Refusal } from "../http/refusal";
-import { readSettings } from "../settings";
+import { type Environment, readSettings } from "../settings";
 
 /** Under the app's own timeout, so that the player hears why no code came. */
 const SMTP_TIMEOUT_MS = 8000;
@@ -16,15 +15,13 @@ const MailSettings = z
     error: "Needed with SMTP_URL",
   });
 
-export type SendCode = (email: string, code: string, minutes: number) => Promise<void>;
+export type Mailer = (address: string, subject: string, text: string) => Promise<void>;
 
-/** Null when the server has no way to send a code. */
-export function codeSender({ env, demo }: Context): SendCode | null {
+/** Null when no mail server is set. */
+export function openMailer(env: Environment): Mailer | null {
   const { SMTP_URL: url, MAIL_FROM: from } = readSettings(MailSettings, env);
-  if (!url && !demo) return null;
-  return async (email, code, minutes) => {
-    if (demo) console.log(`Sign-in code for ${email}: ${code}`);
-    if (!url) return;
+  if (!url) return null;
+  return async (address, subject, text) => {
     const { createTransport } = await import("nodemailer");
     const smtp = createTransport({
       url,
@@ -33,19 +30,16 @@ export function codeSender({ env, demo }: Context): SendCode | null {
       socketTimeout: SMTP_TIMEOUT_MS,
     });
     try {
-      await smtp.sendMail({
-        from,
-        to: { name: "", address: email },
-        subject: "Your Game Guide Reader code",
-        text:
-          `Your code is ${code}\n\nIt works once, for ${minutes} minutes. ` +
-          "If you did not ask for it, you can ignore this message.\n",
-      });
+      await smtp.sendMail({ from, to: { name: "", address }, subject, text });
     } catch (error) {
       // The mail server's own words can quote the message or its address.
-      const { code: kind, responseCode = "" } = error as { code?: string; responseCode?: number };
-      console.error(`A sign-in e-mail was not sent: ${kind} ${responseCode}`);
-      throw new Refusal(502, "mail_failed", "The code was not sent. Check the address and retry.");
+      const { code, responseCode = "" } = error as { code?: string; responseCode?: number };
+      console.error(`An e-mail was not sent: ${code} ${responseCode}`);
+      throw new Refusal(
+        502,
+        "mail_failed",
+        "The e-mail was not sent. Check the address and retry.",
+      );
     }
   };
 }

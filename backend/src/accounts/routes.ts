@@ -1,26 +1,73 @@
 import type { Context } from "../context";
 import { Refusal } from "../http/refusal";
+import { repeat } from "../http/repeat";
 import type { Router } from "../http/router";
 import { uploadRoutes } from "../uploads/routes";
+import { changeAccount, deleteAccount, getAccount } from "./account";
+import { revokeTokens } from "./appleTokens";
+import { browserReturnRoute } from "./browserReturn";
 import { issueCode, redeemCode } from "./emailCodes";
-import { codeSender } from "./mailer";
+import { verifyProof } from "./idTokens";
+import { openMailer } from "./mailer";
+import { linkIdentity, removeMethod, setEmail, userWithIdentity } from "./methods";
+import { openProviders } from "./providers";
 import { endSession } from "./sessions";
 import { signIn, userWithEmail } from "./users";
 
-export async function accountRoutes(router: Router, context: Context): Promise<void> {
-  const sendCode = codeSender(context);
+const TIDY_EVERY_MS = 3_600_000;
 
-  router.handle("GET /api/auth/methods", async () => ({ email: sendCode !== null }));
+async function forgetEnded({ db, now }: Context): Promise<void> {
+  for (const table of ["emailCodes", "usedNonces"] as const) {
+    await db.deleteFrom(table).where("endsAt", "<", now().getTime()).execute();
+  }
+}
+
+export async function accountRoutes(router: Router, context: Context): Promise<void> {
+  const { db } = context;
+  const mail = openMailer(context.env);
+  const providers = openProviders(context.env);
+  const methods = {
+    email: mail !== null || context.demo,
+    providers: Object.values(providers).flatMap((provider) => provider?.offer ?? []),
+  };
+  const offered = [
+    ...methods.providers.map(({ name }) => name),
+    ...(methods.email ? ["email"] : []),
+  ];
+
+  router.handle("GET /api/auth/methods", async () => methods);
   router.handle("POST /api/auth/email/code", async ({ body }) => {
-    if (!sendCode) throw new Refusal(404, "not_offered", "This server sends no e-mail codes.");
-    await issueCode(context, sendCode, body.email);
+    if (!methods.email) throw new Refusal(404, "not_offered", "This server sends no e-mail codes.");
+    await issueCode(context, mail, body.email);
   });
   router.handle("POST /api/auth/email/verify", async ({ body }) => {
     await redeemCode(context, body);
     return signIn(context, await userWithEmail(context, body.email));
   });
+  router.handle("POST /api/auth/provider", async ({ body }) => {
+    const verified = await verifyProof(context, providers, body);
+    return signIn(context, await userWithIdentity(context, verified));
+  });
   router.handle("DELETE /api/auth/session", ({ request }) =>
     endSession(context, request.headers.authorization?.split(" ")[1] ?? ""),
   );
+
+  router.handle("GET /api/me", ({ viewer }) => getAccount(db, viewer.id));
+  router.handle("PATCH /api/me", ({ viewer, body }) => changeAccount(db, viewer.id, body));
+  router.handle("DELETE /api/me", ({ viewer }) => deleteAccount(context, providers, viewer.id));
+  router.handle("PUT /api/me/email", async ({ viewer, body }) => {
+    await redeemCode(context, body);
+    await setEmail(db, viewer.id, body.email);
+  });
+  router.handle("POST /api/me/methods", async ({ viewer, body }) => {
+    const { identity } = await verifyProof(context, providers, body);
+    await linkIdentity(db, viewer.id, identity);
+  });
+  router.handle("DELETE /api/me/methods/:name", async ({ viewer, params }) => {
+    await revokeTokens(providers.apple, await removeMethod(db, viewer.id, params.name, offered));
+  });
+
+  browserReturnRoute(router);
   await uploadRoutes(router, context);
+  repeat(router.app, TIDY_EVERY_MS, () => forgetEnded(context));
 }

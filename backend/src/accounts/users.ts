@@ -2,7 +2,9 @@ import { randomInt, randomUUID } from "node:crypto";
 import type { NewSession } from "@ggr/domain/api/accounts";
 import type { Insertable } from "kysely";
 import type { Context } from "../context";
+import type { Db } from "../db/database";
 import type { Tables } from "../db/tables";
+import { Refusal } from "../http/refusal";
 import { startSession } from "./sessions";
 
 /** The default name says nothing of the address, because other players see it. */
@@ -32,4 +34,22 @@ export async function signIn(context: Context, userId: string): Promise<NewSessi
     .where("id", "=", userId)
     .executeTakeFirstOrThrow();
   return { token: await startSession(context, userId), userId, role };
+}
+
+/** Runs a job in a transaction that takes turns with the member's other ones. */
+export function asMember<Result>(
+  db: Db,
+  userId: string,
+  job: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (transaction) => {
+    // An update that changes nothing is the row lock that both databases have.
+    const { numUpdatedRows } = await transaction
+      .updateTable("users")
+      .set((row) => ({ createdAt: row.ref("createdAt") }))
+      .where("id", "=", userId)
+      .executeTakeFirstOrThrow();
+    if (!numUpdatedRows) throw new Refusal(401, "sign_in_required", "Sign in to do this.");
+    return job(transaction);
+  });
 }

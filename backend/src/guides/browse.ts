@@ -3,6 +3,7 @@ import type { Guide } from "@ggr/domain/content/guide";
 import { GUIDE_SORTS, guideEntry } from "@ggr/domain/guides/guideOrder";
 import { Listing } from "@ggr/domain/guides/listing";
 import { mapEntry, toMapRow } from "@ggr/domain/guides/mapRow";
+import { countSubmitted } from "../community/mapMarkers";
 import { catalogueRevision } from "../db/catalogueRevision";
 import type { Db } from "../db/database";
 import { fromJson } from "../db/json";
@@ -34,11 +35,15 @@ export const listedGames = perRevision(async (db) => {
 
 const mapListing = perRevision(async (db) => {
   const games = new Map((await listedGames(db)).map(({ guide }) => [guide.id, guide]));
-  const maps = await db.selectFrom("maps").select(["gameId", "searchKey", "record"]).execute();
+  const rows = await db.selectFrom("maps").select(["searchKey", "record"]).execute();
+  const maps = await countSubmitted(
+    db,
+    rows.map(({ record }) => fromJson(record)),
+  );
   return new Listing(
-    maps.flatMap(({ gameId, searchKey, record }) => {
-      const game = games.get(gameId);
-      return game ? [mapEntry(toMapRow(fromJson(record), game), searchKey)] : [];
+    maps.flatMap((map, place) => {
+      const game = games.get(map.gameId);
+      return game ? [mapEntry(toMapRow(map, game), rows[place]!.searchKey)] : [];
     }),
   );
 });

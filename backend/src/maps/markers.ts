@@ -29,7 +29,7 @@ export async function sightOf(
 ): Promise<Sight> {
   const map = await getMap(context.db, mapId);
   const withheld = await withheldCategories(context, viewer, map);
-  return { map, withheld, added: await playerMarkers(context, viewer, mapId) };
+  return { map, withheld, added: await playerMarkers(context, viewer, map) };
 }
 
 /** Equal for viewers who get the same answer, so that they share its cached bytes. */

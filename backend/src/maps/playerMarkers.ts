@@ -1,5 +1,6 @@
-import type { Marker } from "@ggr/domain/content/map";
+import type { GameMap, Marker } from "@ggr/domain/content/map";
 import type { Viewer } from "../accounts/sessions";
+import { submittedMarkers } from "../community/mapMarkers";
 import type { Context } from "../context";
 
 /**
@@ -7,9 +8,10 @@ import type { Context } from "../context";
  * viewer's own pending ones. Their ids are `childId(mapId, …)`, like any marker's.
  */
 export async function playerMarkers(
-  _context: Context,
-  _viewer: Viewer | null,
-  _mapId: string,
+  { db }: Context,
+  viewer: Viewer | null,
+  map: GameMap,
 ): Promise<Marker[]> {
-  return [];
+  const approved = await submittedMarkers(db, map);
+  return viewer ? approved.concat(await submittedMarkers(db, map, viewer.id)) : approved;
 }

@@ -1,3 +1,4 @@
+import { countSubmitted } from "../community/mapMarkers";
 import type { Context } from "../context";
 import { notFound } from "../http/refusal";
 import type { Router } from "../http/router";
@@ -13,9 +14,13 @@ export function mapRoutes(router: Router, context: Context): void {
   const { db } = context;
 
   router.handle("GET /api/games/:id/maps", async ({ params }) => ({
-    items: await listMaps(db, params.id),
+    items: await countSubmitted(db, await listMaps(db, params.id)),
   }));
-  router.handle("GET /api/maps/:id", ({ params }) => getMap(db, params.id));
+  router.handle("GET /api/maps/:id", async ({ params }) => {
+    const map = await getMap(db, params.id);
+    await countSubmitted(db, [map]);
+    return map;
+  });
   router.handle("GET /api/markers/:id", ({ params, viewer }) =>
     getMarker(context, viewer, params.id),
   );

@@ -1,0 +1,129 @@
+import type { Comment, ReportedComment } from "@ggr/domain/api/community";
+import { asMember } from "../accounts/users";
+import type { Context } from "../context";
+import type { Db } from "../db/database";
+import { notFound, Refusal } from "../http/refusal";
+import { type Listed, pageFrom, type Paging, timedId } from "./paging";
+
+/** A player whose call timed out sends the same text again. */
+const RESEND_WINDOW_MS = 120_000;
+
+/** Comments that are not hidden, on pages that are published. */
+function shown(db: Db) {
+  return db
+    .selectFrom("comments")
+    .innerJoin("pages", "pages.id", "comments.pageId")
+    .innerJoin("games", "games.id", "pages.gameId")
+    .leftJoin("users", "users.id", "comments.userId")
+    .select([
+      "comments.id",
+      "pageId",
+      "userId",
+      "displayName",
+      "comments.text",
+      "comments.createdAt",
+    ])
+    .where("listed", "=", 1)
+    .where("hidden", "=", 0);
+}
+
+async function findComment(db: Db, id: string): Promise<Comment> {
+  const comment = await shown(db).where("comments.id", "=", id).executeTakeFirst();
+  if (!comment) throw notFound("comment");
+  return comment;
+}
+
+async function checkPage(db: Db, pageId: string): Promise<void> {
+  const page = await db
+    .selectFrom("pages")
+    .innerJoin("games", "games.id", "pages.gameId")
+    .select("pages.id")
+    .where("pages.id", "=", pageId)
+    .where("listed", "=", 1)
+    .executeTakeFirst();
+  if (!page) throw notFound("page");
+}
+
+export async function listComments(
+  db: Db,
+  pageId: string,
+  paging: Paging,
+): Promise<Listed<Comment>> {
+  await checkPage(db, pageId);
+  const rows = await shown(db)
+    .where("pageId", "=", pageId)
+    .$if(!!paging.cursor, (query) => query.where("comments.id", "<", paging.cursor!))
+    .orderBy("comments.id", "desc")
+    .limit(paging.limit + 1)
+    .execute();
+  return pageFrom(rows, paging);
+}
+
+export function addComment(
+  { db, now }: Context,
+  userId: string,
+  pageId: string,
+  text: string,
+): Promise<Comment> {
+  return asMember(db, userId, async (db) => {
+    await checkPage(db, pageId);
+    const time = now();
+    const sentBefore = await shown(db)
+      .where((row) => row.and({ userId, pageId, "comments.text": text }))
+      .where("comments.createdAt", ">", new Date(time.getTime() - RESEND_WINDOW_MS).toISOString())
+      .executeTakeFirst();
+    if (sentBefore) return sentBefore;
+    const id = timedId(time);
+    await db
+      .insertInto("comments")
+      .values({ id, pageId, userId, text, hidden: 0, createdAt: time.toISOString() })
+      .execute();
+    return findComment(db, id);
+  });
+}
+
+export async function deleteComment(db: Db, userId: string, id: string): Promise<void> {
+  const { numDeletedRows } = await db
+    .deleteFrom("comments")
+    .where((row) => row.and({ id, userId }))
+    .executeTakeFirstOrThrow();
+  if (numDeletedRows) return;
+  await findComment(db, id);
+  throw new Refusal(403, "not_yours", "You can delete only your own comments.");
+}
+
+export async function reportComment(db: Db, userId: string, commentId: string): Promise<void> {
+  await findComment(db, commentId);
+  await db
+    .insertInto("commentReports")
+    .values({ commentId, userId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function listReported(db: Db, paging: Paging): Promise<Listed<ReportedComment>> {
+  const reports = db
+    .selectFrom("commentReports")
+    .select(({ fn }) => ["commentId", fn.countAll<number>().as("reportCount")])
+    .where("commentId", ">", paging.cursor ?? "")
+    .groupBy("commentId");
+  const rows = await shown(db)
+    .innerJoin(reports.as("reports"), "reports.commentId", "comments.id")
+    .select(["pages.title as pageTitle", "reportCount"])
+    .orderBy("commentId")
+    .limit(paging.limit + 1)
+    .execute();
+  return pageFrom(rows, paging);
+}
+
+export function judgeComment(db: Db, id: string, hidden: boolean): Promise<void> {
+  return db.transaction().execute(async (db) => {
+    const { numUpdatedRows } = await db
+      .updateTable("comments")
+      .set({ hidden: Number(hidden) })
+      .where("id", "=", id)
+      .executeTakeFirstOrThrow();
+    if (!numUpdatedRows) throw notFound("comment");
+    await db.deleteFrom("commentReports").where("commentId", "=", id).execute();
+  });
+}

@@ -1,0 +1,54 @@
+import type { Category, GameMap, Marker } from "@ggr/domain/content/map";
+import { childId } from "@ggr/domain/ids";
+import type { Db } from "../db/database";
+import type { Tables } from "../db/tables";
+
+type Row = Tables["submissions"];
+
+export function toMarker({ createdAt: _, ...row }: Row): Marker {
+  return { ...row, id: childId(row.mapId, row.id), itemId: null, checklistId: null };
+}
+
+/** A marker whose floor or category a publish took away is kept, unseen, until that returns. */
+export function categoryOn(
+  map: GameMap,
+  { floorId, categoryId }: Pick<Row, "floorId" | "categoryId">,
+): Category | undefined {
+  if (!map.floors.some(({ id }) => id === floorId)) return undefined;
+  return map.categories.find(({ id }) => id === categoryId);
+}
+
+/** A map's approved markers or, given an author, that member's pending ones. */
+export async function submittedMarkers(db: Db, map: GameMap, authorId?: string): Promise<Marker[]> {
+  const wanted = authorId
+    ? ({ status: "pending", authorId } as const)
+    : ({ status: "approved" } as const);
+  const rows = await db
+    .selectFrom("submissions")
+    .selectAll()
+    .where((row) => row.and({ mapId: map.id, ...wanted }))
+    .orderBy("id")
+    .execute();
+  return rows.filter((row) => categoryOn(map, row)).map(toMarker);
+}
+
+/** Adds players' approved markers to the counts of these maps, in place. */
+export async function countSubmitted(db: Db, maps: GameMap[]): Promise<GameMap[]> {
+  const byId = new Map(maps.map((map) => [map.id, map]));
+  const groups = await db
+    .selectFrom("submissions")
+    .select(({ fn }) => ["mapId", "floorId", "categoryId", fn.countAll<number>().as("count")])
+    .where("status", "=", "approved")
+    // The whole catalogue has more ids than one query can name.
+    .$if(maps.length <= 100, (query) => query.where("mapId", "in", ["", ...byId.keys()]))
+    .groupBy(["mapId", "floorId", "categoryId"])
+    .execute();
+  for (const group of groups) {
+    const map = byId.get(group.mapId);
+    const category = map && categoryOn(map, group);
+    if (!category) continue;
+    category.markerCount += group.count;
+    map.markerCount += group.count;
+  }
+  return maps;
+}
