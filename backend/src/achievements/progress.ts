@@ -1,0 +1,58 @@
+import type { AchievementProgress, ProgressChange } from "@ggr/domain/api/achievements";
+import type { Db } from "../db/database";
+import type { PlayerTables } from "../db/tables/players";
+import { getGuide } from "../guides/service";
+import { attachUpload, discardUpload } from "../uploads/service";
+import { getAchievement } from "./service";
+
+function toProgress(row: PlayerTables["achievementProgress"]): AchievementProgress {
+  return { ...row, earned: row.earned === 1 };
+}
+
+export async function listProgress(
+  db: Db,
+  userId: string,
+  gameId: string,
+): Promise<AchievementProgress[]> {
+  await getGuide(db, gameId);
+  const rows = await db
+    .selectFrom("achievementProgress")
+    .selectAll()
+    .where((row) => row.and({ userId, gameId }))
+    .execute();
+  return rows.map(toProgress);
+}
+
+export async function changeProgress(
+  db: Db,
+  userId: string,
+  achievementId: string,
+  change: ProgressChange,
+): Promise<AchievementProgress> {
+  const { gameId } = await getAchievement(db, achievementId);
+  const key = { userId, gameId, achievementId };
+  return db.transaction().execute(async (transaction) => {
+    // Writing first locks the row, so that two devices changing different fields both count.
+    const before = await transaction
+      .insertInto("achievementProgress")
+      .values({ ...key, earned: 0 })
+      .onConflict((conflict) =>
+        conflict.columns(["userId", "gameId", "achievementId"]).doUpdateSet({ gameId }),
+      )
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    const after = { ...before, ...change, earned: Number(change.earned ?? before.earned) };
+    if (after.screenshotUrl !== before.screenshotUrl) {
+      if (after.screenshotUrl !== null) {
+        await attachUpload(transaction, userId, after.screenshotUrl, "owner");
+      }
+      if (before.screenshotUrl !== null) await discardUpload(transaction, before.screenshotUrl);
+    }
+    await transaction
+      .updateTable("achievementProgress")
+      .set(after)
+      .where((row) => row.and(key))
+      .execute();
+    return toProgress(after);
+  });
+}

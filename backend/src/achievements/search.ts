@@ -1,0 +1,38 @@
+import { achievementEntry } from "@ggr/domain/achievements/achievementRow";
+import type { AchievementRow } from "@ggr/domain/api/achievements";
+import type { BrowsePage, BrowseQuery } from "@ggr/domain/api/guides";
+import { type Entry, Listing } from "@ggr/domain/guides/listing";
+import type { Db } from "../db/database";
+import { fromJson } from "../db/json";
+import { listedGames, pageOf, perRevision } from "../guides/browse";
+
+const gameEntries = perRevision(async (db) =>
+  (await listedGames(db))
+    .filter(({ guide }) => guide.achievementCount > 0)
+    .map(({ guide, keys }) =>
+      achievementEntry({ id: guide.id, game: guide, achievement: null }, keys.searchKey),
+    ),
+);
+
+const gamesAlone = perRevision(async (db) => new Listing(await gameEntries(db)));
+
+const everything = perRevision(async (db) => {
+  const games = await gameEntries(db);
+  const gameById = new Map(games.map(({ row }) => [row.id, row.game]));
+  const rows = await db.selectFrom("achievements").select(["record", "searchKey"]).execute();
+  const entries: Entry<AchievementRow>[] = [...games];
+  for (const { record, searchKey } of rows) {
+    const achievement = fromJson(record);
+    const game = gameById.get(achievement.gameId);
+    if (game) entries.push(achievementEntry({ id: achievement.id, game, achievement }, searchKey));
+  }
+  return new Listing(entries);
+});
+
+export async function browseAchievements(
+  db: Db,
+  query: BrowseQuery,
+): Promise<BrowsePage<AchievementRow>> {
+  const listing = query.q.trim() ? everything : gamesAlone;
+  return pageOf(await listing(db), "achievements", query);
+}

@@ -1,0 +1,39 @@
+import type { Db } from "../db/database";
+import { fromJson, type Json } from "../db/json";
+import type { ContentTables } from "../db/tables/content";
+import { getGuide } from "../guides/service";
+
+type RecordTable = "items" | "creatures" | "achievements" | "articles";
+type RecordOf<Table extends RecordTable> = NonNullable<ContentTables[Table]["record"]["holds"]>;
+
+/** A game's records in the editor's order. Refuses with 404 when the game is not published. */
+export async function listRecords<Table extends RecordTable>(
+  db: Db,
+  table: Table,
+  gameId: string,
+): Promise<RecordOf<Table>[]> {
+  await getGuide(db, gameId);
+  const rows = await db
+    .selectFrom<RecordTable>(table)
+    .select("record")
+    .where("gameId", "=", gameId)
+    .orderBy("position")
+    .execute();
+  return rows.map(({ record }) => fromJson(record as Json<RecordOf<Table>>));
+}
+
+/** Undefined when there is none, or its game is not published. */
+export async function findRecord<Table extends RecordTable>(
+  db: Db,
+  table: Table,
+  id: string,
+): Promise<RecordOf<Table> | undefined> {
+  const row = await db
+    .selectFrom(`${table as RecordTable} as content`)
+    .innerJoin("games", "games.id", "content.gameId")
+    .select("content.record")
+    .where("content.id", "=", id)
+    .where("listed", "=", 1)
+    .executeTakeFirst();
+  return row && fromJson(row.record as Json<RecordOf<Table>>);
+}
