@@ -1,3 +1,4 @@
+import { gameOf } from "@ggr/domain/ids";
 import type { Db } from "../db/database";
 import { fromJson, type Json } from "../db/json";
 import type { ContentTables } from "../db/tables/content";
@@ -29,11 +30,10 @@ export async function findRecord<Table extends RecordTable>(
   id: string,
 ): Promise<RecordOf<Table> | undefined> {
   const row = await db
-    .selectFrom(`${table as RecordTable} as content`)
-    .innerJoin("games", "games.id", "content.gameId")
-    .select("content.record")
-    .where("content.id", "=", id)
-    .where("listed", "=", 1)
+    .selectFrom<RecordTable>(table)
+    .select("record")
+    .where("id", "=", id)
+    .where("gameId", "in", db.selectFrom("games").select("id").where("id", "=", gameOf(id)).where("listed", "=", 1))
     .executeTakeFirst();
   return row && fromJson(row.record as Json<RecordOf<Table>>);
 }

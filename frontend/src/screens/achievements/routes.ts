@@ -6,4 +6,8 @@ export type AchievementParams = {
   Achievement: { id: string };
 };
 
-export const achievementScreens: ScreenTable<AchievementParams> = {};
+export const achievementScreens: ScreenTable<AchievementParams> = {
+  Achievements: { path: "achievements", load: () => import("./AchievementsScreen") },
+  GameAchievements: { path: "games/:id/achievements", load: () => import("./GameAchievementsScreen") },
+  Achievement: { path: "achievements/:id", load: () => import("./AchievementScreen") },
+};

@@ -7,4 +7,8 @@ export type DatabaseParams = {
   Creature: { id: string };
 };
 
-export const databaseScreens: ScreenTable<DatabaseParams> = {};
+export const databaseScreens: ScreenTable<DatabaseParams> = {
+  Database: { path: "games/:id/database", load: () => import("./DatabaseScreen") },
+  Item: { path: "items/:id", load: () => import("./EntryScreen") },
+  Creature: { path: "creatures/:id", load: () => import("./EntryScreen") },
+};

@@ -6,4 +6,8 @@ export type UpdateParams = {
   Article: { id: string };
 };
 
-export const updateScreens: ScreenTable<UpdateParams> = {};
+export const updateScreens: ScreenTable<UpdateParams> = {
+  Updates: { path: "updates", load: () => import("./UpdatesScreen") },
+  GameUpdates: { path: "games/:id/updates", load: () => import("./GameUpdatesScreen") },
+  Article: { path: "updates/:id", load: () => import("./ArticleScreen") },
+};

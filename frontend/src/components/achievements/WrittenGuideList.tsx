@@ -1,0 +1,40 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useWrittenGuides } from "../../data/achievements/achievements";
+import { Button } from "../shared/Button";
+import { ListRow } from "../shared/ListRow";
+import { Section } from "../shared/Section";
+
+/** Few enough to leave the achievements on a phone's first screen. */
+const SHOWN_AT_FIRST = 2;
+
+export function WrittenGuideList({ gameId }: { gameId: string }): ReactElement | null {
+  const { t } = useTranslation("achievements");
+  const navigation = useNavigation();
+  const [expanded, setExpanded] = useState(false);
+  const { roadmap, pages = [] } = useWrittenGuides(gameId).data ?? {};
+  const all = roadmap ? [roadmap, ...pages] : pages;
+  if (all.length === 0) return null;
+  const shown = expanded || all.length <= SHOWN_AT_FIRST + 1 ? all : all.slice(0, SHOWN_AT_FIRST);
+  return (
+    <Section title={t("guides")}>
+      {shown.map((page) => (
+        <ListRow
+          key={page.id}
+          icon={page === roadmap ? "route" : "menu-book"}
+          title={page.title}
+          detail={page === roadmap && page.title !== t("roadmap") ? t("roadmap") : undefined}
+          onPress={() => navigation.navigate("Reader", { id: gameId, pageId: page.id, peek: "1" })}
+        />
+      ))}
+      {shown !== all && (
+        <Button
+          look="quiet"
+          label={t("allGuides", { total: all.length })}
+          onPress={() => setExpanded(true)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,48 @@
+import { type EntryRow, groupsOf, numberLabel } from "@ggr/domain/database/entryFinder";
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { RADIUS } from "../../theme/metrics";
+import { usePalette } from "../../theme/usePalette";
+import { Text } from "../shared/Text";
+import { Touch } from "../shared/Touch";
+import { Artwork } from "./Artwork";
+
+export const LEAST_TILE_WIDTH = 124;
+
+export const CreatureTile = memo(function CreatureTile({ row }: { row: EntryRow }): ReactElement {
+  const navigation = useNavigation();
+  const palette = usePalette();
+  const number = numberLabel(row);
+  const types = groupsOf(row);
+  return (
+    <Touch
+      aria-label={[row.name, number, ...types].filter(Boolean).join(", ")}
+      onPress={() => navigation.navigate("Creature", { id: row.id })}
+      style={[styles.tile, { backgroundColor: palette.card }]}
+    >
+      <Artwork entry={row} size={80} />
+      <Text type="label" color="cyanText" style={styles.number}>
+        {number}
+      </Text>
+      <Text type="button" center numberOfLines={2} style={styles.words}>
+        {row.name}
+      </Text>
+      <Text type="caption" color="muted" center numberOfLines={2} style={styles.words}>
+        {types.join(" · ")}
+      </Text>
+    </Touch>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    alignItems: "center",
+    paddingHorizontal: 4,
+    paddingVertical: 12,
+    borderRadius: RADIUS.tile,
+  },
+  number: { paddingTop: 6 },
+  words: { alignSelf: "stretch" },
+});

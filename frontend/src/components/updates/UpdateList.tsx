@@ -1,0 +1,77 @@
+import type { ArticleRow } from "@ggr/domain/api/updates";
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactElement, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { type UpdateFilter, useUpdates } from "../../data/updates/updates";
+import { BrowseRow } from "../guides/BrowseRow";
+import { RowGrid } from "../guides/RowGrid";
+import { Picker } from "../shared/Picker";
+import { Row } from "../shared/Stack";
+import { Empty, Failure, Loaded, Loading } from "../shared/States";
+import { articleDate, articleFacts } from "./articleWords";
+
+const KINDS = ["news", "review", "preview", "video"] as const;
+
+const UpdateRow = memo(function UpdateRow(props: { row: ArticleRow; index: number }): ReactElement {
+  const { row, index } = props;
+  const { t } = useTranslation("updates");
+  const navigation = useNavigation();
+  return (
+    <BrowseRow
+      index={index}
+      terms={[]}
+      game={row.game}
+      title={row.title}
+      byline={[row.game.title]}
+      facts={articleFacts(t, row)}
+      footnote={articleDate(row)}
+      onPress={() => navigation.navigate("Article", { id: row.id })}
+    />
+  );
+});
+
+/** One game's updates or every game's, newest first. `kind` is the one chosen at first. */
+export function UpdateList({ gameId, kind: firstKind }: UpdateFilter): ReactElement {
+  const { t } = useTranslation("updates");
+  const navigation = useNavigation();
+  const [kind, setKind] = useState(KINDS.find((kind) => kind === firstKind));
+  const updates = useUpdates({ gameId, kind });
+  const { isStale, refetch, error } = updates;
+  // A tab stays mounted, so coming back to it is when it looks for news.
+  useEffect(
+    () => navigation.addListener("focus", () => isStale && void refetch({ cancelRefetch: false })),
+    [navigation, isStale, refetch],
+  );
+
+  const options = [undefined, ...KINDS].map((value) => ({
+    value,
+    label: t(`kinds.${value ?? "all"}`),
+  }));
+  const loadMore = updates.hasNextPage
+    ? (): void => void updates.fetchNextPage({ cancelRefetch: false })
+    : undefined;
+  return (
+    <>
+      <Row paddingHorizontal="gutter" paddingTop={12} paddingBottom={6}>
+        <Picker label={t("show")} options={options} value={kind} onChange={setKind} />
+      </Row>
+      <Loaded query={updates}>
+        {(rows) => (
+          <RowGrid
+            rows={rows}
+            renderRow={(row, index) => <UpdateRow row={row} index={index} />}
+            showing={kind}
+            onRefresh={refetch}
+            onEndReached={loadMore}
+            ListEmptyComponent={
+              <Empty icon="article" title={t("emptyTitle")} message={t("emptyMessage")} />
+            }
+            ListFooterComponent={
+              loadMore && (error ? <Failure error={error} onRetry={loadMore} /> : <Loading />)
+            }
+          />
+        )}
+      </Loaded>
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ArticleRow } from "@ggr/domain/api/updates";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+import i18next, { type TFunction } from "i18next";
+import type { Fact } from "../guides/BrowseRow";
+
+const ICONS = {
+  news: "article",
+  review: "rate-review",
+  preview: "visibility",
+  video: "play-circle-outline",
+} as const;
+
+export function articleDate({ date }: ArticleRow): string {
+  return format(parseISO(date), i18next.t("guides:dateFormat.short"));
+}
+
+/** Its kind, and its score where it has one. */
+export function articleFacts(t: TFunction<"updates">, { kind, score }: ArticleRow): Fact[] {
+  const facts: Fact[] = [{ icon: ICONS[kind], text: t(`kind.${kind}`) }];
+  if (score === null) return facts;
+  return [...facts, { icon: "star", text: t("score", { score }), spoken: t("scoreSpoken", { score }) }];
+}

@@ -1,0 +1,113 @@
+import type { Achievement, Platform } from "@ggr/domain/content/achievement";
+import { type ReactElement, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { AchievementLine } from "../../components/achievements/AchievementLine";
+import { WrittenGuideList } from "../../components/achievements/WrittenGuideList";
+import { ProgressBar } from "../../components/guides/ProgressBar";
+import { RowGrid } from "../../components/guides/RowGrid";
+import { Choices } from "../../components/shared/Choices";
+import { ErrorText } from "../../components/shared/ErrorText";
+import { Screen } from "../../components/shared/Screen";
+import { Column } from "../../components/shared/Stack";
+import { Empty, Loaded } from "../../components/shared/States";
+import { Text } from "../../components/shared/Text";
+import { Tick } from "../../components/shared/Tick";
+import { useMemberAction } from "../../components/shared/useMemberAction";
+import { GameLink } from "../../components/shelf/GameLink";
+import { useAchievements } from "../../data/achievements/achievements";
+import { useGameProgress } from "../../data/achievements/progress";
+import { useOnline } from "../../data/api/connection";
+import { useGuide } from "../../data/guides/guide";
+import { useUserId } from "../../data/session/session";
+import type { RouteProps } from "../../navigation/screenTable";
+
+const PLATFORMS: Platform[] = ["ps", "xbox", "pc"];
+
+interface Props {
+  gameId: string;
+  achievements: Achievement[];
+  onRefresh: () => Promise<unknown>;
+}
+
+function Sets({ gameId, achievements, onRefresh }: Props): ReactElement {
+  const { t } = useTranslation(["achievements", "guides"]);
+  const game = useGuide(gameId).data;
+  const asMember = useMemberAction();
+  const isMember = useUserId() !== null;
+  const online = useOnline();
+  const { data: progressOf, change, error, refetch } = useGameProgress(gameId);
+  const [chosen, setChosen] = useState<Platform>();
+  const sets = useMemo(
+    () =>
+      PLATFORMS.map((platform) => ({
+        platform,
+        rows: achievements.filter((achievement) => achievement.platform === platform),
+      })).filter(({ rows }) => rows.length > 0),
+    [achievements],
+  );
+  const set = sets.find(({ platform }) => platform === chosen) ?? sets[0];
+  if (!set) return <Empty icon="emoji-events" title={t("noneTitle")} message={t("noneMessage")} />;
+
+  const total = set.rows.length;
+  const earned = set.rows.filter(({ id }) => progressOf?.(id).earned).length;
+  const options = sets.map(({ platform, rows }) => ({
+    value: platform,
+    label: t("counted", { name: t(`platform.${platform}`), total: rows.length }),
+  }));
+  const count = t("guides:count.achievement", { count: achievements.length });
+  const header = (
+    <Column gap={12} paddingTop={4} paddingBottom={6}>
+      {game && <GameLink game={game} detail={count} />}
+      <WrittenGuideList gameId={gameId} />
+      {sets.length > 1 && (
+        <Choices
+          label={t("platform.label")}
+          options={options}
+          value={set.platform}
+          onChange={setChosen}
+        />
+      )}
+      {progressOf ? (
+        <Column gap={4}>
+          <Text type="label" color="cyanText" aria-live="polite">
+            {t("earnedOf", { earned, total })}
+          </Text>
+          <ProgressBar share={earned / total} />
+        </Column>
+      ) : (
+        <ErrorText error={error} />
+      )}
+    </Column>
+  );
+  const tick = ({ id, name }: Achievement): ReactElement => (
+    <Tick
+      label={t("earnedNamed", { name })}
+      checked={progressOf?.(id).earned ?? false}
+      disabled={!online || (isMember && !progressOf)}
+      onChange={(earned) => asMember(() => change({ achievementId: id, earned }))}
+    />
+  );
+  return (
+    <RowGrid
+      rows={set.rows}
+      renderRow={(row) => <AchievementLine achievement={row} tick={tick(row)} />}
+      onRefresh={() => Promise.all([onRefresh(), isMember && refetch()])}
+      ListHeaderComponent={header}
+    />
+  );
+}
+
+export default function GameAchievementsScreen({
+  route,
+}: RouteProps<"GameAchievements">): ReactElement {
+  const { t } = useTranslation("achievements");
+  const { id } = route.params;
+  const query = useAchievements(id);
+  return (
+    <Screen title={t("title")}>
+      <Loaded query={query}>
+        {({ items }) => <Sets gameId={id} achievements={items} onRefresh={query.refetch} />}
+      </Loaded>
+    </Screen>
+  );
+}
