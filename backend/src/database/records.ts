@@ -33,7 +33,11 @@ export async function findRecord<Table extends RecordTable>(
     .selectFrom<RecordTable>(table)
     .select("record")
     .where("id", "=", id)
-    .where("gameId", "in", db.selectFrom("games").select("id").where("id", "=", gameOf(id)).where("listed", "=", 1))
+    .where(
+      "gameId",
+      "in",
+      db.selectFrom("games").select("id").where("id", "=", gameOf(id)).where("listed", "=", 1),
+    )
     .executeTakeFirst();
   return row && fromJson(row.record as Json<RecordOf<Table>>);
 }

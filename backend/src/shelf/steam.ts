@@ -88,7 +88,11 @@ export async function fetchLibrary(
       : profile.steamId;
   if (!steamid) throw refusal("unknown_profile");
   // The game calls cannot tell an unknown profile from a private one, and show the key's owner all.
-  const summaries = await call("ISteamUser/GetPlayerSummaries/v2", { steamids: steamid }, Summaries);
+  const summaries = await call(
+    "ISteamUser/GetPlayerSummaries/v2",
+    { steamids: steamid },
+    Summaries,
+  );
   const [player] = summaries.players;
   if (!player) throw refusal("unknown_profile");
   if (player.communityvisibilitystate !== PUBLIC) throw refusal("private");

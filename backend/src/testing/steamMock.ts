@@ -63,7 +63,9 @@ export async function startSteamMock(profiles: MockProfile[] = []): Promise<Stea
 
   answer("ISteamUser/ResolveVanityURL/v1", ({ vanityurl }) => {
     const profile = mock.profiles.find(({ name }) => name === vanityurl?.toLowerCase());
-    return profile ? { success: 1, steamid: profile.steamId } : { success: 42, message: "No match" };
+    return profile
+      ? { success: 1, steamid: profile.steamId }
+      : { success: 42, message: "No match" };
   });
   answer("ISteamUser/GetPlayerSummaries/v2", ({ steamids }) => {
     const profile = profileOf(steamids);

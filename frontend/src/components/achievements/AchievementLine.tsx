@@ -37,7 +37,10 @@ export function AchievementLine({ achievement, gameTitle, terms = [], tick }: Pr
           <Marked text={name} ranges={matchRanges(name, terms)} />
         </Text>
         <Text type="caption" color="muted" numberOfLines={terms.length > 0 ? undefined : 3}>
-          <Marked text={requirement || t("noRequirement")} ranges={matchRanges(requirement, terms)} />
+          <Marked
+            text={requirement || t("noRequirement")}
+            ranges={matchRanges(requirement, terms)}
+          />
         </Text>
         <Text type="label" color="cyanText">
           {facts}

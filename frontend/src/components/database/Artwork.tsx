@@ -16,7 +16,8 @@ interface Props {
 export function Artwork({ entry, size, alt }: Props): ReactElement {
   const palette = usePalette();
   const frame = { width: size, height: size, borderRadius: Math.min(RADIUS.tile, size / 4) };
-  if (entry.artUrl) return <Picture url={entry.artUrl} alt={alt} contentFit="contain" style={frame} />;
+  if (entry.artUrl)
+    return <Picture url={entry.artUrl} alt={alt} contentFit="contain" style={frame} />;
   return (
     <View style={[styles.blank, frame, { backgroundColor: palette.tile }]}>
       <Icon name={"types" in entry ? "pets" : "inventory-2"} size={size / 2} color="muted" />

@@ -62,7 +62,12 @@ export function EntryBrowser({ kind, rows, onRefresh }: Props): ReactElement {
           </Text>
           {finder.groups.length > 1 && (
             <Column maxWidth="100%">
-              <Picker label={t(`${kind}.group`)} options={groups} value={group} onChange={setChosen} />
+              <Picker
+                label={t(`${kind}.group`)}
+                options={groups}
+                value={group}
+                onChange={setChosen}
+              />
             </Column>
           )}
         </Row>

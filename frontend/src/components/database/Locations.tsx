@@ -29,7 +29,9 @@ export function Locations({ entryId }: { entryId: string }): ReactElement {
                 detail={[floorName, mapName, locked && t("lockedLocation")]
                   .filter(Boolean)
                   .join(" · ")}
-                onPress={() => navigation.navigate("Map", { id: ownerOf(markerId), marker: markerId })}
+                onPress={() =>
+                  navigation.navigate("Map", { id: ownerOf(markerId), marker: markerId })
+                }
               />
             ))}
             {items.length > shown && (

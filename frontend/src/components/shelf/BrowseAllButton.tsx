@@ -7,5 +7,7 @@ import { Button } from "../shared/Button";
 export function BrowseAllButton(): ReactElement {
   const { t } = useTranslation("shelf");
   const navigation = useNavigation();
-  return <Button look="quiet" label={t("browse")} onPress={() => navigation.navigate("AllGames")} />;
+  return (
+    <Button look="quiet" label={t("browse")} onPress={() => navigation.navigate("AllGames")} />
+  );
 }

@@ -19,5 +19,8 @@ export function articleDate({ date }: ArticleRow): string {
 export function articleFacts(t: TFunction<"updates">, { kind, score }: ArticleRow): Fact[] {
   const facts: Fact[] = [{ icon: ICONS[kind], text: t(`kind.${kind}`) }];
   if (score === null) return facts;
-  return [...facts, { icon: "star", text: t("score", { score }), spoken: t("scoreSpoken", { score }) }];
+  return [
+    ...facts,
+    { icon: "star", text: t("score", { score }), spoken: t("scoreSpoken", { score }) },
+  ];
 }

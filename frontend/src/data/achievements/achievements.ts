@@ -1,5 +1,9 @@
 import { achievementEntry } from "@ggr/domain/achievements/achievementRow";
-import type { AchievementDetail, AchievementRow, WrittenGuides } from "@ggr/domain/api/achievements";
+import type {
+  AchievementDetail,
+  AchievementRow,
+  WrittenGuides,
+} from "@ggr/domain/api/achievements";
 import type { Achievement } from "@ggr/domain/content/achievement";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { publicQuery } from "../api/queries";

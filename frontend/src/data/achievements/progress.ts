@@ -65,7 +65,8 @@ export function useGameProgress(gameId: string): GameProgress {
     const byId = new Map(saved.items.map((row) => [row.achievementId, row]));
     const of = (achievementId: string): AchievementProgress =>
       byId.get(achievementId) ?? { achievementId, ...UNTOUCHED };
-    for (const edit of pending) byId.set(edit.achievementId, { ...of(edit.achievementId), ...edit });
+    for (const edit of pending)
+      byId.set(edit.achievementId, { ...of(edit.achievementId), ...edit });
     return of;
   }, [saved, pending]);
   const change = useCallback<GameProgress["change"]>(

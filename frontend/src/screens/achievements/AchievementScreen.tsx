@@ -33,7 +33,9 @@ function Details({ achievement }: { achievement: AchievementDetail }): ReactElem
     const { count, average }: CommunityRating = community[name];
     const ratings = t("ratings", { count });
     const value =
-      average === null ? t("tooFew", { count, least: LEAST_RATINGS }) : `${say(average)} · ${ratings}`;
+      average === null
+        ? t("tooFew", { count, least: LEAST_RATINGS })
+        : `${say(average)} · ${ratings}`;
     return { key, value };
   });
   return (
@@ -49,7 +51,9 @@ function Details({ achievement }: { achievement: AchievementDetail }): ReactElem
             look="primary"
             icon="menu-book"
             label={t("readGuide")}
-            onPress={() => navigation.navigate("Reader", { id: game.id, pageId: guidePageId, peek: "1" })}
+            onPress={() =>
+              navigation.navigate("Reader", { id: game.id, pageId: guidePageId, peek: "1" })
+            }
           />
         )}
       </Card>

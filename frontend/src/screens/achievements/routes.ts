@@ -8,6 +8,9 @@ export type AchievementParams = {
 
 export const achievementScreens: ScreenTable<AchievementParams> = {
   Achievements: { path: "achievements", load: () => import("./AchievementsScreen") },
-  GameAchievements: { path: "games/:id/achievements", load: () => import("./GameAchievementsScreen") },
+  GameAchievements: {
+    path: "games/:id/achievements",
+    load: () => import("./GameAchievementsScreen"),
+  },
   Achievement: { path: "achievements/:id", load: () => import("./AchievementScreen") },
 };

@@ -29,7 +29,9 @@ const AddRow = memo(function AddRow({ row: game, ...place }: RowProps<Guide>): R
       title={game.title}
       byline={[game.publisher, game.releaseDate?.slice(0, 4)]}
       facts={[
-        status ? { icon: "check", text: t(`${status}.name`) } : { icon: "add", text: t("tapToAdd") },
+        status
+          ? { icon: "check", text: t(`${status}.name`) }
+          : { icon: "add", text: t("tapToAdd") },
       ]}
       onPress={() => asMember(() => void add())}
     />

@@ -1,0 +1,60 @@
+import type { ArticleDetail } from "@ggr/domain/api/updates";
+import { openURL } from "expo-linking";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { DocumentView } from "../../components/reader/DocumentView";
+import { Button } from "../../components/shared/Button";
+import { Screen } from "../../components/shared/Screen";
+import { Column, Row } from "../../components/shared/Stack";
+import { Loaded } from "../../components/shared/States";
+import { Text } from "../../components/shared/Text";
+import { GameLink } from "../../components/shelf/GameLink";
+import { articleDate } from "../../components/updates/articleWords";
+import { showNotice } from "../../data/notices";
+import { useArticle } from "../../data/updates/updates";
+import type { RouteProps } from "../../navigation/screenTable";
+import { COLUMN_WIDTH } from "../../theme/metrics";
+
+function Article({ article }: { article: ArticleDetail }): ReactElement {
+  const { t } = useTranslation("updates");
+  const { score, url } = article;
+  const watch = (url: string): void =>
+    void openURL(url).catch(() => showNotice({ message: t("cannotOpen") }));
+  return (
+    <>
+      <Column alignSelf="center" width="100%" maxWidth={COLUMN_WIDTH} paddingHorizontal="gutter">
+        <Row gap={12}>
+          <Column flex={1}>
+            <GameLink game={article.game} detail={articleDate(article)} />
+          </Column>
+          {score !== null && (
+            <Text type="title" color="limeText">
+              {t("score", { score })}
+            </Text>
+          )}
+        </Row>
+        {url && (
+          <Column paddingVertical={12}>
+            <Button
+              look="primary"
+              icon="play-arrow"
+              label={t("watch")}
+              onPress={() => watch(url)}
+            />
+          </Column>
+        )}
+      </Column>
+      <DocumentView title={article.title} html={article.html} />
+    </>
+  );
+}
+
+export default function ArticleScreen({ route }: RouteProps<"Article">): ReactElement {
+  const { t } = useTranslation("updates");
+  const query = useArticle(route.params.id);
+  return (
+    <Screen title={t(query.data ? `kind.${query.data.kind}` : "title")}>
+      <Loaded query={query}>{(article) => <Article article={article} />}</Loaded>
+    </Screen>
+  );
+}
