@@ -1,14 +1,24 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { RADIUS } from "../../theme/metrics";
 import { Picture } from "../shared/Picture";
+import { PictureViewer } from "../shared/PictureViewer";
+import { Touch } from "../shared/Touch";
 
-/** Never cropped, since what it shows may be at its very edge. */
+/** Never cropped, since what it shows may be at its very edge. A tap enlarges it. */
 export function Screenshot({ url, title }: { url: string; title: string }): ReactElement {
   const { t } = useTranslation("map");
   const alt = t("marker.screenshot", { title });
-  return <Picture url={url} alt={alt} contentFit="contain" style={styles.picture} />;
+  const [enlarged, setEnlarged] = useState(false);
+  return (
+    <>
+      <Touch aria-label={alt} onPress={() => setEnlarged(true)}>
+        <Picture url={url} contentFit="contain" style={styles.picture} />
+      </Touch>
+      {enlarged && <PictureViewer source={url} alt={alt} onClose={() => setEnlarged(false)} />}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

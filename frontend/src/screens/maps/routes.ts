@@ -5,4 +5,6 @@ export type MapParams = {
   Map: { id: string; marker?: string; checklist?: string };
 };
 
-export const mapScreens: ScreenTable<MapParams> = {};
+export const mapScreens: ScreenTable<MapParams> = {
+  Map: { path: "maps/:id", load: () => import("./MapScreen") },
+};

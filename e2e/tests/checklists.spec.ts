@@ -1,0 +1,34 @@
+import { MAPPED_GUIDE } from "@ggr/backend/testing/mappedGuide";
+import { expectAccessible } from "../support/accessible";
+import { expect, test, withSite } from "../support/test";
+
+const site = withSite();
+test.beforeAll(() => site.publish("ember", MAPPED_GUIDE));
+
+test("three consecutive locations that share a screenshot are one card @acceptance", async ({
+  page,
+}) => {
+  await page.goto("/guides/ember");
+  await page.getByRole("button", { name: /checklist/i }).click();
+  await page.getByRole("button", { name: /Shards.*0 of 6 found/ }).click();
+
+  const cards = page.getByTestId("checklist-card");
+  await expect(cards.first().getByRole("checkbox")).toHaveText([/Shard 1/, /Shard 2/, /Shard 3/]);
+  await expect(cards.nth(1).getByRole("checkbox")).toHaveText([/Shard 4/]);
+  const picture = cards
+    .first()
+    .getByRole("button", { name: /Screenshot/ })
+    .locator("img");
+  await expect(picture).toHaveCount(1);
+  await expect(picture).toHaveJSProperty("naturalWidth", 640);
+
+  const second = page.getByRole("checkbox", { name: "Shard 2" });
+  await second.press("Space");
+  await expect(second).toBeChecked();
+  await expect(cards.first().getByRole("checkbox", { checked: true })).toHaveCount(1);
+  await expectAccessible(page);
+
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect(page.getByRole("button", { name: /Shards.*1 of 6 found/ })).toBeVisible();
+  await expectAccessible(page);
+});

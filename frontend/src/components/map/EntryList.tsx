@@ -1,0 +1,159 @@
+import type { MapEntry } from "@ggr/domain/mapView/nameSearch";
+import type { Place } from "@ggr/domain/mapView/places";
+import { matchRanges } from "@ggr/domain/text/search";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { setFound, useFound } from "../../data/progress/ticks";
+import { GUTTER } from "../../theme/metrics";
+import { usePalette } from "../../theme/usePalette";
+import { CategoryBadge } from "../mapCanvas/CategoryBadge";
+import { Icon, type IconName } from "../shared/Icon";
+import { Marked } from "../shared/Marked";
+import { Text } from "../shared/Text";
+import { Tick } from "../shared/Tick";
+import { Touch } from "../shared/Touch";
+import { useBottomSpace } from "../shared/useBottomSpace";
+import { describeMarker, type LoadedSession } from "./session";
+
+/** A list lays out every row it is given, so 100,000 are handed over a part at a time. */
+const FIRST_ROWS = 200;
+const BADGE = 32;
+const PLACE_ICONS: Record<Place["kind"], IconName> = {
+  region: "crop-free",
+  zone: "pentagon",
+  label: "label-outline",
+  line: "timeline",
+};
+
+interface RowProps {
+  session: LoadedSession;
+  /** The words of a search, to highlight. */
+  terms?: readonly string[];
+  /** The markers on one spot, when those are what is listed. */
+  stack?: string[];
+}
+
+/** Markers and places, for a tall sheet. A row leads to its entry on the map. */
+export function EntryList({
+  entries,
+  empty,
+  ...row
+}: RowProps & { entries: readonly MapEntry[]; empty?: ReactElement }): ReactElement {
+  const paddingBottom = useBottomSpace();
+  const list = useRef<FlashListRef<{ entry: MapEntry }>>(null);
+  const [grown, setGrown] = useState({ entries, rows: FIRST_ROWS });
+  const rows = grown.entries === entries ? grown.rows : FIRST_ROWS;
+  const data = useMemo(() => entries.slice(0, rows).map((entry) => ({ entry })), [entries, rows]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [entries]);
+  return (
+    <FlashList
+      ref={list}
+      data={data}
+      renderItem={({ item }) => <EntryRow entry={item.entry} {...row} />}
+      onEndReached={() => rows < entries.length && setGrown({ entries, rows: rows * 2 })}
+      onEndReachedThreshold={2}
+      ListEmptyComponent={empty}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+    />
+  );
+}
+
+export function EntryRow({
+  entry,
+  session,
+  terms,
+  stack,
+}: RowProps & { entry: MapEntry }): ReactElement {
+  const { t } = useTranslation("map", { keyPrefix: "list" });
+  const { map, markers } = session;
+  const floorName = (id: string): string | undefined =>
+    map.floors.length > 1 ? map.floors.find((floor) => floor.id === id)?.name : undefined;
+
+  if (typeof entry !== "number") {
+    return (
+      <Line
+        title={entry.title}
+        terms={terms}
+        details={[t(entry.kind), floorName(entry.floorId)]}
+        badge={<Icon name={PLACE_ICONS[entry.kind]} size={24} color="violetText" />}
+        onPress={() => session.showPlace(entry)}
+      />
+    );
+  }
+
+  const { id, title, category } = describeMarker(session, entry)!;
+  const [x, y] = markers.point(entry).map((share) => Math.round(share * 100));
+  return (
+    <Line
+      title={title}
+      terms={terms}
+      // Titles repeat, so the position tells one from the next.
+      details={[
+        category?.name,
+        floorName(markers.floorId(entry)),
+        !stack && t("position", { x, y }),
+      ]}
+      badge={category && <CategoryBadge category={category} size={BADGE} />}
+      onPress={() => {
+        session.open({ kind: "marker", id, stack });
+        if (!stack) session.flyToMarker(id);
+      }}
+    >
+      <RowTick id={id} title={title} />
+    </Line>
+  );
+}
+
+function RowTick({ id, title }: { id: string; title: string }): ReactElement {
+  const { t } = useTranslation("map");
+  const label = t("foundNamed", { title });
+  return <Tick label={label} checked={useFound(id)} onChange={(found) => setFound(id, found)} />;
+}
+
+interface LineProps {
+  title: string;
+  terms: readonly string[] | undefined;
+  details: (string | undefined | false)[];
+  badge: ReactNode;
+  onPress: () => void;
+  children?: ReactNode;
+}
+
+function Line({ title, terms = [], details, badge, onPress, children }: LineProps): ReactElement {
+  const detail = details.filter(Boolean).join(" · ");
+  return (
+    <View style={[styles.line, { borderColor: usePalette().border }]}>
+      <Touch
+        aria-label={`${title}, ${detail}`}
+        style={styles.target}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
+      >
+        <View style={styles.badge}>{badge}</View>
+        <View style={styles.words}>
+          <Text type="strong" numberOfLines={2}>
+            <Marked text={title} ranges={matchRanges(title, terms)} />
+          </Text>
+          <Text type="caption" color="muted">
+            {detail}
+          </Text>
+        </View>
+      </Touch>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", alignItems: "center", borderBottomWidth: 1 },
+  target: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 8 },
+  badge: { width: BADGE, alignItems: "center" },
+  words: { flex: 1 },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { StyleProp, ViewStyle } from "react-native";
+import { setFound, useFound } from "../../data/progress/ticks";
+import { Button } from "../shared/Button";
+
+interface Props {
+  markerId: string;
+  title: string;
+  onFound?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The map's main action. */
+export function FoundButton({ markerId, title, onFound, style }: Props): ReactElement {
+  const { t } = useTranslation("map");
+  const found = useFound(markerId);
+
+  function toggle(): void {
+    setFound(markerId, !found, title);
+    if (!found) onFound?.();
+  }
+
+  return (
+    <Button
+      role="checkbox"
+      aria-checked={found}
+      look={found ? "outline" : "primary"}
+      icon={found ? "check-box" : "check-box-outline-blank"}
+      label={t("found")}
+      onPress={toggle}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import { type ReactElement, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { useMarkerTable } from "../../data/maps/maps";
+import { Sheet } from "../shared/Sheet";
+import { Loaded } from "../shared/States";
+import { Text } from "../shared/Text";
+import { FilterSheet } from "./FilterSheet";
+import { ListSheet } from "./ListSheet";
+import { LockedExtra } from "./LockedExtra";
+import { MarkerSheet } from "./MarkerSheet";
+import { PathsSheet } from "./PathsSheet";
+import { ResetSheet } from "./ResetSheet";
+import { SearchSheet } from "./SearchSheet";
+import type { MapSession } from "./session";
+import { StackSheet } from "./StackSheet";
+
+interface Props {
+  session: MapSession;
+  /** Hears how much of the map a see-through sheet covers. */
+  onHeight: (height: number) => void;
+}
+
+/** The sheet that is open over the map. */
+export function MapPanel({ session, onHeight }: Props): ReactElement | null {
+  const { t } = useTranslation("map");
+  const { map, markers, counts, panel, close } = session;
+  const table = useMarkerTable(map.id);
+  const lastQuery = useRef("");
+
+  if (!panel) return null;
+  switch (panel.kind) {
+    case "marker":
+      return <MarkerSheet session={session} {...panel} onHeight={onHeight} />;
+    case "zone":
+      return (
+        <Sheet
+          key="zone"
+          seeThrough
+          title={panel.zone.title || t("list.zone")}
+          onClose={close}
+          onHeight={onHeight}
+        >
+          {!!panel.zone.description && <Text>{panel.zone.description}</Text>}
+        </Sheet>
+      );
+    case "paths":
+      return <PathsSheet session={session} />;
+    case "locked":
+      return (
+        <Sheet key="locked" title={t("filters.extras")} onClose={close}>
+          <LockedExtra gameId={map.gameId} />
+        </Sheet>
+      );
+  }
+
+  if (!markers || !counts) {
+    return (
+      <Sheet key="waiting" title={map.name} onClose={close}>
+        <Loaded query={table}>{() => null}</Loaded>
+      </Sheet>
+    );
+  }
+  const loaded = { ...session, markers, counts };
+  switch (panel.kind) {
+    case "filters":
+      return <FilterSheet session={loaded} />;
+    case "reset":
+      return <ResetSheet session={loaded} />;
+    case "search":
+      return <SearchSheet session={loaded} lastQuery={lastQuery} />;
+    case "list":
+      return <ListSheet session={loaded} />;
+    case "stack":
+      return <StackSheet session={loaded} ids={panel.ids} onHeight={onHeight} />;
+  }
+}

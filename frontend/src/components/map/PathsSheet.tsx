@@ -1,0 +1,38 @@
+import { firstOpenStep } from "@ggr/domain/mapView/stepping";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { MapPath } from "../../data/mapView/usePaths";
+import { isFound, useFoundCount } from "../../data/progress/ticks";
+import { ListRow } from "../shared/ListRow";
+import { Sheet } from "../shared/Sheet";
+import { Column } from "../shared/Stack";
+import type { MapSession } from "./session";
+
+/** Chooses a route or a checklist to draw and follow. */
+export function PathsSheet({ session }: { session: MapSession }): ReactElement {
+  const { t } = useTranslation("map");
+  const { paths, goToStep, close } = session;
+
+  function follow(path: MapPath): void {
+    close();
+    goToStep(path, firstOpenStep(path.markerIds, isFound));
+  }
+
+  return (
+    <Sheet title={t("paths.title")} onClose={close}>
+      <Column>
+        {paths.map((path) => (
+          <PathRow key={`${path.kind} ${path.id}`} path={path} onPress={() => follow(path)} />
+        ))}
+      </Column>
+    </Sheet>
+  );
+}
+
+function PathRow({ path, onPress }: { path: MapPath; onPress: () => void }): ReactElement {
+  const { t } = useTranslation("map");
+  const { kind, name, markerIds } = path;
+  const tally = { found: useFoundCount(markerIds), total: markerIds.length };
+  const detail = `${t(`paths.${kind}`)} · ${t("foundOf", tally)}`;
+  return <ListRow icon={kind} title={name} detail={detail} onPress={onPress} />;
+}

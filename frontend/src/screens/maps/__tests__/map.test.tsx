@@ -1,0 +1,159 @@
+import { MAPPED_GUIDE } from "@ggr/backend/testing/mappedGuide";
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { impactAsync } from "expo-haptics";
+import { act } from "react";
+import { refreshMaps } from "../../../data/maps/maps";
+import { launch } from "../../../testing/launch";
+import { withStandIn } from "../../../testing/standIn";
+
+jest.mock("expo-haptics", () => ({
+  impactAsync: jest.fn(async () => {}),
+  ImpactFeedbackStyle: { Light: "light", Medium: "medium" },
+}));
+
+const backend = withStandIn();
+const find = (role: string, name: string | RegExp) => screen.findByRole(role, { name });
+const press = async (role: string, name: string | RegExp) =>
+  userEvent.press(await find(role, name));
+
+async function openMap(game: string, query = "") {
+  await backend.publish(game, MAPPED_GUIDE);
+  await launch(`/maps/${game}~vale${query}`);
+  await find("button", /^Filters, /);
+}
+
+test("a linked marker opens with its links, and its tick is felt and can be undone", async () => {
+  await openMap("link", "?marker=shard-1");
+  expect(await screen.findByText("Behind the broken pew.")).toBeOnTheScreen();
+  for (const name of ["Item", "Checklist", "Page 1: The Belfry"]) await find("button", name);
+
+  await press("checkbox", "Found");
+  expect(screen.getByText("Shards · 1 of 6 found")).toBeOnTheScreen();
+  expect(impactAsync).toHaveBeenCalledWith("medium");
+  await press("button", "Undo");
+  expect(await find("checkbox", "Found")).not.toBeChecked();
+
+  await press("button", "Checklist");
+  await press("button", "Show on map: Émile's Shard");
+  expect(await screen.findByText("Under the falls.")).toBeOnTheScreen();
+  await press("button", "Close");
+  expect(await screen.findByText("Step 5 of 5 · Shards")).toBeOnTheScreen();
+  await find("button", "Floor: Caves");
+});
+
+test("counts follow the floor, the filters and the found mode, and a reset can be undone", async () => {
+  await openMap("counts");
+  await press("button", "List view");
+  await press("checkbox", "Found: Shard 2");
+  await press("checkbox", "Found: Upper chest");
+  await press("button", "Filters, 7 shown");
+  await find("checkbox", "Shards, 5, 1 of 5 found");
+  await press("radio", "Hide");
+  await find("checkbox", "Shards, 4, 1 of 5 found");
+  await press("button", "Only Chests");
+  await find("button", "Filters, 1 shown");
+  await press("button", "None");
+  await press("checkbox", /^Shards/);
+  await find("button", "Filters, 4 shown");
+
+  await press("button", "Reset progress");
+  await press("button", "Reset Shards");
+  await find("button", "Filters, 5 shown");
+  expect(screen.getByText("1 of 2 found")).toBeOnTheScreen();
+  await press("button", "Undo reset of Shards");
+  await find("button", "Filters, 4 shown");
+
+  fireEvent(await find("button", "Floor: Surface"), "accessibilityAction", {
+    nativeEvent: { actionName: "Caves" },
+  });
+  await find("button", "Filters, 1 shown");
+});
+
+test("search reaches a filtered marker on another floor, and a zone", async () => {
+  await openMap("search");
+  await press("button", /^Filters/);
+  await press("button", "None");
+  await press("button", "Search the map");
+  fireEvent.changeText(await find("searchbox", "Search by name"), "EMILES");
+  await press("button", /^Émile's Shard, Shards · Caves/);
+  expect(await screen.findByText("Under the falls.")).toBeOnTheScreen();
+  await find("button", "Floor: Caves");
+
+  await press("button", "Search the map");
+  fireEvent.changeText(await find("searchbox", "Search by name"), "marsh");
+  await press("button", "Salt Marsh, Zone · Surface");
+  expect(await screen.findByText("Slow going.")).toBeOnTheScreen();
+  await find("button", "Floor: Surface");
+});
+
+test("a route ticks, skips what is found and changes floor", async () => {
+  await openMap("route");
+  await press("button", "Routes and checklists");
+  await press("button", /Shard run/);
+  expect(screen.getByText("Start at the gate.")).toBeOnTheScreen();
+  await press("button", "Next step");
+  await press("checkbox", "Found");
+  await press("button", "Previous step");
+  await press("switch", "Skip found");
+  await press("checkbox", "Found");
+  expect(screen.getByText("Step 3 of 4 · Shard run")).toBeOnTheScreen();
+  expect(await find("button", "Previous step")).toBeDisabled();
+  await press("button", "Next step");
+  await find("button", "Floor: Caves");
+  await press("button", "Stop following Shard run");
+  expect(screen.queryByRole("button", { name: "Next step" })).toBeNull();
+});
+
+test.each([
+  ["secret-1", "This is a map extra"],
+  ["never-was", "This marker is no longer on the map."],
+])("a link to %s says why it cannot be shown", async (name, words) => {
+  await openMap("why", `?marker=why~vale~${name}`);
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+  expect(screen.queryByRole("checkbox", { name: "Found" })).toBeNull();
+});
+
+test("a marker can be ticked offline", async () => {
+  await openMap("offline");
+  backend.switches.networkError = true;
+  await press("button", "List view");
+  await press("button", /^Shard 3/);
+  await press("checkbox", "Found");
+  expect(await screen.findByText(/Connect to see/)).toBeOnTheScreen();
+  expect(await find("checkbox", "Found")).toBeChecked();
+});
+
+test.each([
+  ["with ids", (rows: string[]) => `id,title,x,y\n${rows.join("\n")}`],
+  ["without", (rows: string[]) => `title,x,y\n${rows.map((row) => row.slice(2)).join("\n")}`],
+])(
+  "ticks follow markers %s through a publish that moves, retitles and reorders",
+  async (how, csv) => {
+    const game = how.replace(" ", "-");
+    const publish = (rows: string[]) =>
+      backend.publish(game, {
+        "guide.yaml": "title: Moving",
+        "maps/all/map.yaml": "name: All\nbounds: { left: 0, top: 0, right: 100, bottom: 100 }",
+        "maps/all/keys.csv": csv(rows),
+      });
+    await publish([
+      "a,Iron key,10,10",
+      "b,Brass kye,50,50",
+      "c,Bone key,90,90",
+      "d,Salt key,90,10",
+    ]);
+    await launch(`/maps/${game}~all`);
+    await press("button", "List view");
+    await press("checkbox", "Found: Iron key");
+    await press("checkbox", "Found: Brass kye");
+
+    await publish(["e,New key,10,90", "d,Salt key,90,10", "b,Brass key,50,50", "a,Iron key,12,11"]);
+    await act(refreshMaps);
+    await find("checkbox", "Found: New key");
+    expect(
+      screen
+        .getAllByRole("checkbox", { checked: true })
+        .map(({ props }) => props.accessibilityLabel),
+    ).toEqual(["Found: Brass key", "Found: Iron key"]);
+  },
+);
