@@ -2,6 +2,7 @@ import { readdir, readFile, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
+import { compileAhead } from "./compileAhead";
 import { ROOT, run } from "./run";
 
 const COMPRESSIBLE = /\.(js|css|html|json|wasm|ttf|otf|svg)$/;
@@ -12,6 +13,7 @@ export async function buildWebsite(folder: string): Promise<void> {
   await rm(folder, { recursive: true, force: true });
   await run("expo", ["export", "--platform", "web", "--output-dir", folder], { cwd: "frontend" });
   await deferSharedChunk(join(folder, "index.html"));
+  await compileAhead(folder);
   await nameBridgeScript(folder);
   await precompress(folder);
 }

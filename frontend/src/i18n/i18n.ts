@@ -17,3 +17,12 @@ void i18next.use(initReactI18next).init({
   // React never reads a string as markup.
   interpolation: { escapeValue: false },
 });
+
+let numbers: Intl.NumberFormat | undefined;
+
+// The built-in one makes a new Intl.NumberFormat for each value, which a list of counts feels.
+i18next.services.formatter?.add("number", (value: number, language) =>
+  Number.isInteger(value) && Math.abs(value) < 1000
+    ? String(value)
+    : (numbers ??= new Intl.NumberFormat(language)).format(value),
+);

@@ -33,7 +33,7 @@ export function ReadButtons({ guide: { id, pageCount } }: { guide: Guide }): Rea
         <Button
           label={t("readFromStart")}
           disabled={!first}
-          onPress={() => navigation.navigate("Reader", { id, pageId: first?.id })}
+          onPress={() => navigation.navigate("Reader", { id, pageId: first?.id, top: "1" })}
         />
       )}
     </Column>
