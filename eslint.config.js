@@ -71,7 +71,7 @@ export default tseslint.config(
     ],
   ),
   {
-    files: ["frontend/*.js", "**/*.cjs", ...TESTS],
+    files: ["frontend/{,bundling/}*.js", "**/*.cjs", ...TESTS],
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
 );

@@ -1,7 +1,7 @@
 module.exports = (api) => ({
   presets: ["babel-preset-expo"],
   plugins: [
-    "./babel.inlineGlyphs.js",
+    "./bundling/inlineGlyphs.js",
     // Jest has no `import()`, so lazy screens are required instead.
     ...(api.env("test") ? ["@babel/plugin-transform-dynamic-import"] : []),
   ],

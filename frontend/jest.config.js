@@ -1,4 +1,4 @@
-require("./buildBridge")();
+require("./bundling/buildBridge")();
 
 const ES_MODULES =
   "react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|tamagui|@tamagui|@shopify|@gorhom|uuid|open-dyslexic|kdbush|flatbush|flatqueue";

@@ -20,8 +20,7 @@ if (wanted("website")) {
     "index.ts",
     "app.config.ts",
     "babel.config.js",
-    "buildBridge.js",
-    "babel.inlineGlyphs.js",
+    "bundling",
     "metro.config.js",
   ];
   const sources = [

@@ -1,9 +1,7 @@
 const { createHash } = require("node:crypto");
-const { existsSync, mkdirSync, readFileSync, writeFileSync } = require("node:fs");
-const { dirname, join } = require("node:path");
+const { join } = require("node:path");
 const { buildSync } = require("esbuild");
-
-const OUTPUT = join(__dirname, "generated", "page.bridge.json");
+const writeGenerated = require("./writeGenerated");
 
 /**
  * Bundles src/bridge into a string for the reader's document, with the hash by which content
@@ -12,7 +10,7 @@ const OUTPUT = join(__dirname, "generated", "page.bridge.json");
  */
 module.exports = function buildBridge() {
   const [{ text: code }] = buildSync({
-    entryPoints: [join(__dirname, "src", "bridge", "main.ts")],
+    entryPoints: [join(__dirname, "..", "src", "bridge", "main.ts")],
     bundle: true,
     minify: true,
     write: false,
@@ -20,8 +18,5 @@ module.exports = function buildBridge() {
     target: ["safari16", "chrome90"],
   }).outputFiles;
   const hash = `sha256-${createHash("sha256").update(code).digest("base64")}`;
-  const json = JSON.stringify({ code, hash });
-  if (existsSync(OUTPUT) && readFileSync(OUTPUT, "utf8") === json) return;
-  mkdirSync(dirname(OUTPUT), { recursive: true });
-  writeFileSync(OUTPUT, json);
+  writeGenerated("page.bridge.json", { code, hash });
 };
