@@ -13,6 +13,8 @@ export function holdFocus(view: View | null): (() => void) | undefined {
   sheet.tabIndex = -1;
   sheet.style.outline = "none";
   if (!sheet.contains(opener)) sheet.focus({ preventScroll: true });
+  // A field that took the focus before the sheet slid in has scrolled its frames to show itself.
+  for (let frame = sheet.parentElement; frame; frame = frame.parentElement) frame.scrollTop = 0;
 
   const wrapTab = (event: KeyboardEvent): void => {
     if (event.key !== "Tab" || sheet.ariaModal !== "true") return;

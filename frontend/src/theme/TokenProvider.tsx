@@ -6,7 +6,8 @@ import { ChosenTheme } from "./usePalette";
 /** Gives a lazy screen Tamagui's tokens. The first screen does without, to start sooner. */
 export default function TokenProvider({ children }: { children: ReactNode }): ReactElement {
   return (
-    <TamaguiProvider config={tamaguiConfig} defaultTheme={use(ChosenTheme)}>
+    // As the document's root, a screen that closes would take the theme from those under it.
+    <TamaguiProvider isSubtreeRoot config={tamaguiConfig} defaultTheme={use(ChosenTheme)}>
       {children}
     </TamaguiProvider>
   );

@@ -64,7 +64,7 @@ function LocationRow({
           {t("numbered", { number, title })}
         </Text>
       </Tick>
-      <Column paddingLeft={46}>
+      <Column paddingLeft={46} paddingRight={6}>
         {!!text && <Text color={found ? "muted" : "text"}>{text}</Text>}
         <Row>
           <Text type="caption" color="muted" style={styles.grow}>
@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
   spaced: { paddingTop: 12 },
   card: { padding: 12, paddingBottom: 6, gap: 4 },
   grow: { flex: 1 },
-  show: { minHeight: 44, paddingHorizontal: 8, gap: 4 },
+  show: { minHeight: 44, paddingHorizontal: 4, gap: 4 },
 });

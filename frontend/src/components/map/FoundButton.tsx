@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { StyleProp, ViewStyle } from "react-native";
 import { setFound, useFound } from "../../data/progress/ticks";
+import { usePalette } from "../../theme/usePalette";
 import { Button } from "../shared/Button";
 
 interface Props {
@@ -14,6 +15,7 @@ interface Props {
 /** The map's main action. */
 export function FoundButton({ markerId, title, onFound, style }: Props): ReactElement {
   const { t } = useTranslation("map");
+  const { selected, cyanText } = usePalette();
   const found = useFound(markerId);
 
   function toggle(): void {
@@ -29,7 +31,7 @@ export function FoundButton({ markerId, title, onFound, style }: Props): ReactEl
       icon={found ? "check-box" : "check-box-outline-blank"}
       label={t("found")}
       onPress={toggle}
-      style={style}
+      style={[style, found && { backgroundColor: selected, borderColor: cyanText }]}
     />
   );
 }

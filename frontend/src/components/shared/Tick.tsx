@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function Tick({ label, checked, onChange, disabled, children, style }: Props): ReactElement {
-  const palette = usePalette();
+  const empty = { borderWidth: 2, borderColor: usePalette().muted };
   return (
     <Touch
       role="checkbox"
@@ -28,13 +28,9 @@ export function Tick({ label, checked, onChange, disabled, children, style }: Pr
       onPress={() => onChange(!checked)}
       style={[styles.row, style]}
     >
-      <View ref={inert} aria-hidden style={styles.box}>
-        {/* The check mark is always white, so it needs the darker cyan in both themes. */}
-        <Checkbox
-          value={checked}
-          color={checked ? PALETTES.light.cyanText : palette.muted}
-          style={styles.checkbox}
-        />
+      <View ref={inert} aria-hidden style={[styles.box, !checked && empty]}>
+        {/* Its mark is always white, so it needs the darker cyan; empty, it is a white square. */}
+        {checked && <Checkbox value color={PALETTES.light.cyanText} style={styles.checkbox} />}
       </View>
       {children}
     </Touch>
@@ -43,6 +39,13 @@ export function Tick({ label, checked, onChange, disabled, children, style }: Pr
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 2 },
-  box: { padding: 10, pointerEvents: "none" },
-  checkbox: { width: 24, height: 24, borderRadius: 6 },
+  box: {
+    width: 24,
+    height: 24,
+    margin: 10,
+    borderRadius: 6,
+    overflow: "hidden",
+    pointerEvents: "none",
+  },
+  checkbox: { width: 24, height: 24 },
 });

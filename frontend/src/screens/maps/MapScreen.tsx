@@ -1,13 +1,12 @@
 import type { GameMap } from "@ggr/domain/content/map";
 import { gameOf } from "@ggr/domain/ids";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { LockedExtra } from "../../components/map/LockedExtra";
 import { MapPanel } from "../../components/map/MapPanel";
 import { MapStage } from "../../components/map/MapStage";
 import { useMapSession } from "../../components/map/session";
 import { useMapLink } from "../../components/map/useMapLink";
-import { loadPainter } from "../../components/mapCanvas/loadPainter";
 import { IconButton } from "../../components/shared/IconButton";
 import { Screen } from "../../components/shared/Screen";
 import { Loaded, Loading } from "../../components/shared/States";
@@ -28,8 +27,6 @@ function MapGate({ link }: { link: Link }): ReactElement {
   const remembered = useRememberedView(link.id);
   const table = useMarkerTable(link.id);
   useMapShapes(link.id);
-  // The canvas shows a failure itself, and tries again.
-  useEffect(() => void loadPainter().catch(() => {}), []);
   const map = query.data;
   const locked = isLocked(table.error);
   const gone = (query.error as { status?: number } | null)?.status === 404;

@@ -1,3 +1,4 @@
+import { loadPainter } from "../../components/mapCanvas/loadPainter";
 import type { ScreenTable } from "../../navigation/screenTable";
 
 export type MapParams = {
@@ -6,5 +7,12 @@ export type MapParams = {
 };
 
 export const mapScreens: ScreenTable<MapParams> = {
-  Map: { path: "maps/:id", load: () => import("./MapScreen") },
+  Map: {
+    path: "maps/:id",
+    load() {
+      // Skia comes alongside the screen. The canvas shows a failure itself, and tries again.
+      loadPainter().catch(() => {});
+      return import("./MapScreen");
+    },
+  },
 };
