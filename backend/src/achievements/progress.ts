@@ -1,4 +1,6 @@
+import { UNTOUCHED } from "@ggr/domain/achievements/ratings";
 import type { AchievementProgress, ProgressChange } from "@ggr/domain/api/achievements";
+import { asMember } from "../accounts/users";
 import type { Db } from "../db/database";
 import type { PlayerTables } from "../db/tables/players";
 import { getGuide } from "../guides/service";
@@ -31,16 +33,13 @@ export async function changeProgress(
 ): Promise<AchievementProgress> {
   const { gameId } = await getAchievement(db, achievementId);
   const key = { userId, gameId, achievementId };
-  return db.transaction().execute(async (transaction) => {
-    // Writing first locks the row, so that two devices changing different fields both count.
-    const before = await transaction
-      .insertInto("achievementProgress")
-      .values({ ...key, earned: 0 })
-      .onConflict((conflict) =>
-        conflict.columns(["userId", "gameId", "achievementId"]).doUpdateSet({ gameId }),
-      )
-      .returningAll()
-      .executeTakeFirstOrThrow();
+  return asMember(db, userId, async (transaction) => {
+    const stored = await transaction
+      .selectFrom("achievementProgress")
+      .selectAll()
+      .where((row) => row.and(key))
+      .executeTakeFirst();
+    const before = stored ?? { ...key, ...UNTOUCHED, earned: 0 };
     const after = { ...before, ...change, earned: Number(change.earned ?? before.earned) };
     if (after.screenshotUrl !== before.screenshotUrl) {
       if (after.screenshotUrl !== null) {
@@ -49,9 +48,9 @@ export async function changeProgress(
       if (before.screenshotUrl !== null) await discardUpload(transaction, before.screenshotUrl);
     }
     await transaction
-      .updateTable("achievementProgress")
-      .set(after)
-      .where((row) => row.and(key))
+      .insertInto("achievementProgress")
+      .values(after)
+      .onConflict((conflict) => conflict.columns(["userId", "gameId", "achievementId"]).doUpdateSet(after))
       .execute();
     return toProgress(after);
   });

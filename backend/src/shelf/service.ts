@@ -6,6 +6,7 @@ import {
   steamKey,
 } from "@ggr/domain/shelf/arrange";
 import { planImport } from "@ggr/domain/shelf/importPlan";
+import { asMember } from "../accounts/users";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { fromJson } from "../db/json";
@@ -88,8 +89,7 @@ export async function importLibrary(
     chosenAt: 0,
   }));
 
-  return db.transaction().execute(async (transaction) => {
-    // First, so that its row's lock makes one member's imports take turns.
+  return asMember(db, userId, async (transaction) => {
     await transaction
       .insertInto("steamLinks")
       .values({ userId, steamId })

@@ -40,17 +40,23 @@ export function evolutionChain<Creature extends Evolving>(
   const members = [...links.values()].filter((link) => family.has(link));
   const awaited = new Map(members.map((link) => [link, link.from.length]));
   const placed = new Set<Link<Creature>>();
-  // Forms that turn back into each other have no first stage, so the earliest listed stands in.
-  for (const start of [...members.filter(({ from }) => from.length === 0), ...members]) {
-    const ready = placed.has(start) ? [] : [start];
-    for (const link of ready) {
-      placed.add(link);
-      for (const next of nextOf(link).filter((next) => !placed.has(next))) {
-        next.stage = Math.max(next.stage, link.stage + 1);
-        awaited.set(next, awaited.get(next)! - 1);
-        if (awaited.get(next) === 0) ready.push(next);
+  // A creature waits for all that evolve into it. Forms that turn back into each other would wait
+  // for ever, so the first of them to be reached goes ahead, or else the first that is listed.
+  const placeFrom = (reached: Set<Link<Creature>>): void => {
+    for (const start of reached) {
+      const ready = placed.has(start) ? [] : [start];
+      for (const link of ready) {
+        placed.add(link);
+        for (const next of nextOf(link).filter((next) => !placed.has(next))) {
+          reached.add(next);
+          next.stage = Math.max(next.stage, link.stage + 1);
+          awaited.set(next, awaited.get(next)! - 1);
+          if (awaited.get(next) === 0) ready.push(next);
+        }
       }
     }
-  }
+  };
+  placeFrom(new Set(members.filter(({ from }) => from.length === 0)));
+  for (const link of members) placeFrom(new Set([link]));
   return members.sort((a, b) => a.stage - b.stage);
 }

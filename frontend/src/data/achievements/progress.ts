@@ -1,3 +1,4 @@
+import { UNTOUCHED } from "@ggr/domain/achievements/ratings";
 import type { AchievementProgress, ProgressChange } from "@ggr/domain/api/achievements";
 import { useMutation, useMutationState, useQuery } from "@tanstack/react-query";
 import i18next from "i18next";
@@ -10,7 +11,6 @@ import { showNotice } from "../notices";
 import { session$, useUserId } from "../session/session";
 
 const SAVE = "PATCH /api/achievements/:id/progress";
-const UNTOUCHED = { earned: false, screenshotUrl: null, myDifficulty: null, myHours: null };
 
 /** Its `screenshotUrl` is a picture on this device, yet to be uploaded. */
 type Edit = ProgressChange & { achievementId: string };
