@@ -8,6 +8,7 @@ import { revokeTokens } from "./appleTokens";
 import { browserReturnRoute } from "./browserReturn";
 import { issueCode, redeemCode } from "./emailCodes";
 import { verifyProof } from "./idTokens";
+import { infoPage } from "./infoPages";
 import { openMailer } from "./mailer";
 import { linkIdentity, removeMethod, setEmail, userWithIdentity } from "./methods";
 import { openProviders } from "./providers";
@@ -67,6 +68,7 @@ export async function accountRoutes(router: Router, context: Context): Promise<v
     await revokeTokens(providers.apple, await removeMethod(db, viewer.id, params.name, offered));
   });
 
+  router.handle("GET /api/info/:name", ({ params }) => infoPage(context, params.name));
   browserReturnRoute(router);
   await uploadRoutes(router, context);
   repeat(router.app, TIDY_EVERY_MS, () => forgetEnded(context));

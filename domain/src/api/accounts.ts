@@ -106,6 +106,11 @@ export const accountEndpoints = {
     summary: "Removes `email`, `apple` or `google`; 409 for the last way to sign in",
     access: "member",
   },
+  "GET /api/info/:name": {
+    summary: "The `about`, `team`, `privacy` or `terms` page",
+    access: "public",
+    response: z.object({ title: z.string(), html: z.string() }),
+  },
   "POST /api/uploads": {
     summary: "Stores one picture, sent as multipart, for its owner's eyes only",
     access: "member",

@@ -1,3 +1,4 @@
+import { RETURN_ADDRESS } from "@ggr/domain/accounts/browserReturn";
 import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 import { createURL } from "expo-linking";
 import { STACK_SCREENS, type StackParams, TAB_SCREENS } from "./routes";
@@ -9,6 +10,8 @@ function paths(screens: (readonly [string, ScreenEntry])[]): Record<string, stri
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: [createURL("/")],
+  // On Android a sign-in in the browser also comes back as a link, which is not a screen.
+  filter: (url) => !url.startsWith(RETURN_ADDRESS.phone),
   config: {
     // A link opens its screen over the tabs, so that Back has somewhere to go.
     initialRouteName: "Home",

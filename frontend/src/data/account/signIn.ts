@@ -1,12 +1,17 @@
 import type { CodeInput, EmailInput } from "@ggr/domain/accounts/inputs";
-import type { SignInMethods } from "@ggr/domain/api/accounts";
+import type { ProviderProof, SignInMethods } from "@ggr/domain/api/accounts";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { canUse } from "../../platform/providerLibraries";
 import { api } from "../api/client";
 import { publicQuery } from "../api/queries";
-import { setSession } from "../session/session";
+import { session$, setSession } from "../session/session";
+
+function usableHere(methods: SignInMethods): SignInMethods {
+  return { ...methods, providers: methods.providers.filter((offer) => offer.web || canUse(offer)) };
+}
 
 export function useSignInMethods(): UseQueryResult<SignInMethods> {
-  return useQuery(publicQuery("GET /api/auth/methods"));
+  return useQuery({ ...publicQuery("GET /api/auth/methods"), select: usableHere });
 }
 
 export function requestCode(body: EmailInput): Promise<void> {
@@ -15,4 +20,15 @@ export function requestCode(body: EmailInput): Promise<void> {
 
 export async function signInWithCode(body: CodeInput): Promise<void> {
   await setSession(await api("POST /api/auth/email/verify", { body }));
+}
+
+export async function signInWithProof(body: ProviderProof): Promise<void> {
+  await setSession(await api("POST /api/auth/provider", { body }));
+}
+
+/** Works offline too: the device forgets the token whether or not the server hears of it. */
+export async function signOut(): Promise<void> {
+  const headers = { Authorization: `Bearer ${session$.peek()?.token}` };
+  await setSession(null);
+  api("DELETE /api/auth/session", {}, { headers }).catch(() => {});
 }

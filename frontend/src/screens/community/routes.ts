@@ -8,4 +8,9 @@ export type CommunityParams = {
   ReviewQueue: undefined;
 };
 
-export const communityScreens: ScreenTable<CommunityParams> = {};
+export const communityScreens: ScreenTable<CommunityParams> = {
+  Comments: { path: "pages/:pageId/comments", load: () => import("./CommentsScreen") },
+  AddMarker: { path: "maps/:mapId/add-marker", load: () => import("./AddMarkerScreen") },
+  Submissions: { path: "my-markers", load: () => import("./SubmissionsScreen") },
+  ReviewQueue: { path: "review", load: () => import("./ReviewQueueScreen") },
+};

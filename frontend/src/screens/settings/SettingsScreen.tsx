@@ -7,6 +7,7 @@ import { ListRow } from "../../components/shared/ListRow";
 import { Screen } from "../../components/shared/Screen";
 import { Section } from "../../components/shared/Section";
 import { Text } from "../../components/shared/Text";
+import { useAccount } from "../../data/account/account";
 import { session$ } from "../../data/session/session";
 
 const INFO_PAGES = ["about", "team", "privacy", "terms"] as const;
@@ -14,13 +15,19 @@ const INFO_PAGES = ["about", "team", "privacy", "terms"] as const;
 export default function SettingsScreen(): ReactElement {
   const { t } = useTranslation("common", { keyPrefix: "settings" });
   const { navigate } = useNavigation();
+  const name = useAccount().data?.displayName;
   const role = useSelector(() => session$.get()?.role);
   return (
     <Screen title={t("title")} scroll>
       <Section title={t("account")}>
         {role ? (
           <>
-            <ListRow icon="person" title={t("profile")} onPress={() => navigate("Profile")} />
+            <ListRow
+              icon="person"
+              title={t("profile")}
+              detail={name}
+              onPress={() => navigate("Profile")}
+            />
             <ListRow icon="lock" title={t("security")} onPress={() => navigate("Account")} />
             <ListRow
               icon="add-location-alt"

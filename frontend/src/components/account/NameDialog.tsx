@@ -1,0 +1,35 @@
+import { NameInput, PROFILE_LIMITS } from "@ggr/domain/accounts/inputs";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { changeAccount } from "../../data/account/account";
+import { useDraftForm } from "../../data/account/useDraftForm";
+import { Dialog } from "../shared/Dialog";
+import { FormField } from "../shared/FormField";
+import { SubmitButton } from "./SubmitButton";
+
+export function NameDialog({
+  displayName,
+  onClose,
+}: NameInput & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation(["account", "common"]);
+  const form = useDraftForm({
+    name: "displayName",
+    schema: NameInput,
+    initial: { displayName },
+    save: changeAccount,
+    onSaved: onClose,
+  });
+  return (
+    <Dialog title={t("security.changeName")} onClose={onClose}>
+      <FormField
+        control={form.control}
+        name="displayName"
+        label={t("security.displayName")}
+        limit={PROFILE_LIMITS.displayName}
+        autoFocus
+        onSubmitEditing={form.submit.onPress}
+      />
+      <SubmitButton form={form} label={t("common:save")} />
+    </Dialog>
+  );
+}

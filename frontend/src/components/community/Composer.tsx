@@ -1,0 +1,66 @@
+import { CommentInput, LIMITS } from "@ggr/domain/community/inputs";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useDraftForm } from "../../data/account/useDraftForm";
+import { postComment } from "../../data/community/comments";
+import { useUserId } from "../../data/session/session";
+import { COLUMN_WIDTH } from "../../theme/metrics";
+import { SubmitButton } from "../account/SubmitButton";
+import { Button } from "../shared/Button";
+import { FormField } from "../shared/FormField";
+import { Column } from "../shared/Stack";
+import { useBottomSpace } from "../shared/useBottomSpace";
+
+interface Props {
+  pageId: string;
+  onPosted: () => void;
+}
+
+function CommentForm({ pageId, onPosted }: Props): ReactElement {
+  const { t } = useTranslation("community", { keyPrefix: "comments" });
+  const form = useDraftForm({
+    name: `comment ${pageId}`,
+    schema: CommentInput,
+    initial: { text: "" },
+    save: (input) => postComment(pageId, input),
+    onSaved: onPosted,
+  });
+  return (
+    <>
+      <FormField
+        control={form.control}
+        name="text"
+        label={t("write")}
+        limit={LIMITS.comment}
+        multiline
+      />
+      <SubmitButton form={form} label={t("post")} />
+    </>
+  );
+}
+
+/** The compose box under a thread. For a guest it leads to sign-in. */
+export function Composer(props: Props): ReactElement {
+  const { t } = useTranslation("community", { keyPrefix: "comments" });
+  const navigation = useNavigation();
+  const userId = useUserId();
+  const paddingBottom = useBottomSpace();
+  return (
+    <Column backgroundColor="surface" alignItems="center" paddingBottom={paddingBottom}>
+      <Column
+        width="100%"
+        maxWidth={COLUMN_WIDTH}
+        paddingHorizontal="gutter"
+        paddingTop={12}
+        gap={8}
+      >
+        {userId ? (
+          <CommentForm key={`${userId} ${props.pageId}`} {...props} />
+        ) : (
+          <Button icon="edit" label={t("write")} onPress={() => navigation.navigate("SignIn")} />
+        )}
+      </Column>
+    </Column>
+  );
+}

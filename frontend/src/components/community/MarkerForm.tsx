@@ -1,0 +1,72 @@
+import { LIMITS, MarkerInput, type Spot } from "@ggr/domain/community/inputs";
+import type { GameMap } from "@ggr/domain/content/map";
+import type { ReactElement } from "react";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { useDraftForm } from "../../data/account/useDraftForm";
+import { submitMarker, useChosenPhoto } from "../../data/community/submissions";
+import { showNotice } from "../../data/notices";
+import { PhotoField } from "../account/PhotoField";
+import { SubmitButton } from "../account/SubmitButton";
+import { ErrorText } from "../shared/ErrorText";
+import { FormField } from "../shared/FormField";
+import { Picker } from "../shared/Picker";
+import { Column } from "../shared/Stack";
+import { Text } from "../shared/Text";
+
+interface Props {
+  map: GameMap;
+  spot: Spot;
+  onSubmitted: () => void;
+}
+
+export function MarkerForm({ map, spot, onSubmitted }: Props): ReactElement {
+  const { t } = useTranslation("community", { keyPrefix: "marker" });
+  const [photo, setPhoto] = useChosenPhoto(map.id);
+  const form = useDraftForm({
+    name: `marker ${map.id}`,
+    schema: MarkerInput,
+    initial: { categoryId: "", title: "", description: "" },
+    save: (input) => submitMarker(map.id, { ...input, ...spot }, photo),
+    onSaved() {
+      setPhoto(null);
+      showNotice({ message: t("submitted") });
+      onSubmitted();
+    },
+  });
+  const { control } = form;
+  const { field, fieldState } = useController({ control, name: "categoryId" });
+  const floor = map.floors.length > 1 && map.floors.find(({ id }) => id === spot.floorId);
+  return (
+    <>
+      <Text color="muted">
+        {t("where", { place: floor ? `${map.name}, ${floor.name}` : map.name })}
+      </Text>
+      <Column gap={6}>
+        <Text type="strong">{t("category")}</Text>
+        <Picker
+          label={t("category")}
+          options={map.categories.map(({ id, name }) => ({ value: id, label: name }))}
+          value={field.value}
+          onChange={field.onChange}
+        />
+        <ErrorText error={fieldState.error} />
+      </Column>
+      <FormField control={control} name="title" label={t("title")} limit={LIMITS.title} />
+      <FormField
+        control={control}
+        name="description"
+        label={t("description")}
+        limit={LIMITS.description}
+        multiline
+      />
+      <PhotoField
+        label={t("screenshot")}
+        value={photo}
+        onChange={setPhoto}
+        disabled={form.submit.busy}
+      />
+      <SubmitButton form={form} label={t("submit")} />
+    </>
+  );
+}

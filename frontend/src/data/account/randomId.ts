@@ -1,0 +1,7 @@
+import { getRandomValues } from "expo-crypto";
+import { v4 } from "uuid";
+
+/** Phones have no global `crypto` for uuid to draw on. */
+export function randomId(): string {
+  return v4({ random: getRandomValues(new Uint8Array(16)) });
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { MembersOnly } from "../../components/account/MembersOnly";
+import { PagedList } from "../../components/community/PagedList";
+import { SubmissionCard } from "../../components/community/SubmissionCard";
+import { Screen } from "../../components/shared/Screen";
+import { Empty } from "../../components/shared/States";
+import { useOwnSubmissions } from "../../data/community/submissions";
+
+function OwnMarkers(): ReactElement {
+  const { t } = useTranslation("community", { keyPrefix: "marker" });
+  return (
+    <PagedList
+      list={useOwnSubmissions()}
+      empty={<Empty icon="add-location-alt" title={t("emptyTitle")} message={t("emptyMessage")} />}
+    >
+      {(marker, index) => <SubmissionCard marker={marker} stripe={index} />}
+    </PagedList>
+  );
+}
+
+export default function SubmissionsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t("settings.submissions")}>
+      <MembersOnly>
+        <OwnMarkers />
+      </MembersOnly>
+    </Screen>
+  );
+}
