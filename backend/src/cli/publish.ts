@@ -38,21 +38,21 @@ async function publishEach(
   folders: string[],
   options: PublishOptions,
 ): Promise<void> {
-  let refused = 0;
+  const takenIds = new Map<string, string>();
   for (const [index, folder] of folders.entries()) {
     const prefix = folders.length > 1 ? `[${index + 1}/${folders.length}] ` : "";
     const onProgress = (step: string): void => showStatus(`${prefix}${folder}: ${step}…`);
-    const report = await publishFolder(context, folder, { ...options, onProgress });
+    const report = await publishFolder(context, folder, { ...options, takenIds, onProgress });
     showStatus("");
     for (const line of describeProblems(folder, report)) console.error(line);
     console.log(prefix + describeResult(folder, report, options.dryRun ?? false).join("\n"));
-    if (report.outcome === "refused") refused++;
+    if (report.guide) takenIds.set(report.guide.id, folder);
   }
   if (folders.length > 1) {
-    const good = `${folders.length - refused} of ${folders.length} guides`;
+    const good = `${takenIds.size} of ${folders.length} guides`;
     console.log(`${good} ${options.dryRun ? "can be published" : "are published"}.`);
   }
-  if (refused > 0) process.exitCode = 1;
+  if (takenIds.size < folders.length) process.exitCode = 1;
 }
 
 /** One line that is rewritten in place, on a terminal only. */

@@ -4,7 +4,7 @@ import type { GameMap, MapShapes } from "@ggr/domain/content/map";
 import { fromJson, type Json } from "../db/json";
 import type { Tables } from "../db/tables";
 import { append } from "./directory";
-import { oneLine } from "./names";
+import { looseName, oneLine } from "./names";
 import type { Previous } from "./store/load";
 
 type Rows = Previous["rows"];
@@ -32,7 +32,7 @@ export function changesBetween(before: Rows, after: Rows): Change[] {
     ),
     ...reordering(before.pages, after.pages),
     ...named("map", ({ maps }) => maps.map(mapThing)),
-    ...onMaps("marker", before, after, ({ markers }) => markers.map(markerThing)),
+    ...onMaps("marker", before, after, markerThings),
     ...onMaps("route", before, after, ({ maps }) => maps.flatMap(routeThings)),
     ...named("checklist", ({ checklists }) => checklists.map((row) => recordThing(row))),
     ...named("item", ({ items }) => items.map((row) => recordThing(row, entrySubstance))),
@@ -144,10 +144,19 @@ function mapThing(row: Tables["maps"]): Thing {
   ]);
 }
 
-function markerThing(marker: Tables["markers"]): Thing & { mapId: string } {
-  const { id, mapId, floorId, x, y, categoryId, title, description, imageUrl, itemId } = marker;
-  const parts = [floorId, x, y, categoryId, title, oneLine(description), imageUrl, itemId];
-  return { id, mapId, title, substance: parts.join("\n") };
+function markerThings({ maps, markers }: Rows): (Thing & { mapId: string })[] {
+  const categoryNames = new Map(
+    maps.map(({ id, record }) => [
+      id,
+      new Map(fromJson(record).categories.map((each) => [each.id, looseName(each.name)])),
+    ]),
+  );
+  return markers.map((marker) => {
+    const { id, mapId, floorId, x, y, title, description, imageUrl, itemId } = marker;
+    const category = categoryNames.get(mapId)?.get(marker.categoryId);
+    const parts = [floorId, x, y, category, title, oneLine(description), imageUrl, itemId];
+    return { id, mapId, title, substance: parts.join("\n") };
+  });
 }
 
 function routeThings({ id: mapId, shapes }: Tables["maps"]): (Thing & { mapId: string })[] {

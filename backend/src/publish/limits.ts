@@ -7,15 +7,21 @@ export const LIMITS = {
   folderDepth: 32,
   yamlBytes: 512 * KB,
   yamlAliases: 100,
-  pageBytes: 8 * MB,
-  allPagesBytes: 128 * MB,
+  pageBytes: 4 * MB,
+  /** Pages, tables and settings together. */
+  allTextBytes: 96 * MB,
   pages: 10_000,
   /** Of HTML elements, and of YAML and GeoJSON values. */
   nesting: 100,
-  tableBytes: 48 * MB,
-  rows: 250_000,
+  tableBytes: 32 * MB,
+  tableLineBytes: 1 * MB,
+  /** With the empty rows that a spreadsheet may save. */
+  tableLines: 1_100_000,
+  geoJsonPositions: 2_000_000,
+  /** In all tables and GeoJSON files together. */
+  rows: 300_000,
   columns: 200,
-  markersPerMap: 250_000,
+  maps: 500,
   categoriesPerMap: 500,
   types: 200,
   pictureBytes: 64 * MB,

@@ -61,7 +61,8 @@ export function looseName(text: string): string {
   return foldLetters(text)
     .replace(/[‘’]/g, "'")
     .replace(/[\s_]+|(?<=\S)-(?=\S)/g, " ")
-    .trim();
+    .trim()
+    .replace(/(?<=\p{L})\.$/u, "");
 }
 
 /** The form in which column and setting names are compared. */

@@ -12,6 +12,9 @@ export interface Problem extends Place {
 
 /** An error that makes the rest of a file or row unreadable. */
 export class Fault extends Error {
+  /** True when the other files should not be read either. */
+  readonly isFatal: boolean = false;
+
   constructor(
     readonly place: Place,
     message: string,
@@ -61,7 +64,7 @@ export class Problems {
         const output = read(input);
         outputs.push(output instanceof Promise ? await output : output);
       } catch (error) {
-        if (!(error instanceof Fault)) throw error;
+        if (!(error instanceof Fault) || error.isFatal) throw error;
         this.error(error.place, error.message);
       }
     }

@@ -7,7 +7,7 @@ import { readGuideSettings } from "./guideSettings";
 import { Ledger } from "./identity/ledger";
 import type { BuiltMap } from "./maps/readMaps";
 import { Pictures } from "./media/pictures";
-import type { Problems } from "./problems";
+import { Fault, type Problems } from "./problems";
 import { type Content, readContent } from "./readContent";
 import { receiptFor } from "./receipt";
 import type { PublishOptions, PublishReport, Totals } from "./report";
@@ -24,11 +24,18 @@ export async function publishEdition(
   { db, media, now }: Context,
   folder: GuideFolder,
   problems: Problems,
-  { dryRun, onProgress = () => {} }: PublishOptions,
+  { dryRun, takenIds, onProgress = () => {} }: PublishOptions,
 ): Promise<PublishReport | undefined> {
   onProgress("reading");
   const settings = readGuideSettings({ folder, problems });
   const { gameId } = settings;
+  const rival = takenIds?.get(gameId);
+  if (rival) {
+    throw new Fault(
+      settings.at("id"),
+      `${rival} has the id "${gameId}" too. Give each its own "id".`,
+    );
+  }
   const previous = await loadPrevious(db, gameId);
   const ledger = new Ledger(previous?.ledger);
   const pictures = new Pictures(folder, problems);

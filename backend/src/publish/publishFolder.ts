@@ -18,7 +18,7 @@ export async function publishFolder(
     try {
       const folder = new GuideFolder(location);
       const unchanged = !options.force && (await reportIfUnchanged(context.db, folder));
-      if (unchanged) return unchanged;
+      if (unchanged && !options.takenIds?.has(unchanged.guide?.id ?? "")) return unchanged;
       // The parsers and the picture library take longer to load than an unchanged guide to check.
       const { publishEdition } = await import("./publishEdition");
       const report = await publishEdition(context, new GuideFolder(location), problems, options);

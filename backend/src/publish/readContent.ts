@@ -6,6 +6,7 @@ import type { Build } from "./build";
 import type { GuideSettings } from "./guideSettings";
 import { type BuiltMap, readMaps } from "./maps/readMaps";
 import { WIDEST } from "./media/pictures";
+import { withoutExtension } from "./names";
 import { readArticles } from "./pages/readArticles";
 import { type BuiltPage, readPages } from "./pages/readPages";
 import { pageAt, readAchievements } from "./tables/readAchievements";
@@ -26,9 +27,15 @@ export interface Content {
   articles: Article[];
 }
 
+const WORKBOOK = /\.(xlsx?|ods)$/i;
+
 /** Reads each kind of content after the kinds that it refers to. */
 export async function readContent(build: Build, settings: GuideSettings): Promise<Content> {
   const { cover, roadmap } = settings.value;
+  for (const file of build.folder.under(".", WORKBOOK)) {
+    if (build.folder.find(`${withoutExtension(file)}.csv`)) continue;
+    build.problems.warn({ file }, 'Workbooks are not read. Save the sheet as "CSV UTF-8".');
+  }
   const { items, creatures, entries } = await readDatabase(build);
   const { maps, markers } = await readMaps(build, entries);
   build.problems.stopIfFailed();

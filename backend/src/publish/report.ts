@@ -39,5 +39,7 @@ export interface PublishOptions {
   dryRun?: boolean;
   /** Reads the folder even if no file changed, which restores missing media. */
   force?: boolean;
+  /** Games that the same command has published from other folders, and this one must not replace. */
+  takenIds?: ReadonlyMap<string, string>;
   onProgress?: (step: string) => void;
 }

@@ -8,6 +8,7 @@ const NOTHING = new Set<unknown>(["", "~", "null", null]);
 const YES = /^(true|yes|y|on|1)$/i;
 const NO = /^(false|no|n|off|0)$/i;
 const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?:[T ].*)?$/;
+const MONTHS = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
 const COLOUR_HINT = 'must be a colour such as "#e8b84a", in quotes.';
 
 function expected(kind: string): { error: (issue: { input?: unknown }) => string } {
@@ -42,9 +43,15 @@ export const flag = converted("true or false", (value) =>
 );
 
 export const date = converted("a date with the year first, such as 2024-03-09", (value) => {
-  const [, year, month = "", day = ""] = YEAR_FIRST.exec(value) ?? [];
+  const [year, month = "", day = ""] = YEAR_FIRST.exec(value)?.slice(1) ?? withMonthName(value);
   return z.iso.date().safeParse(`${year}-${month.padStart(2, "0")}-${day.padStart(2, "0")}`).data;
 });
+
+/** "9 March 2024" and "Mar 9, 2024" leave no doubt, as 03/09/2024 does. */
+function withMonthName(value: string): (string | undefined)[] {
+  const month = MONTHS.findIndex((name) => new RegExp(`\\b${name}`, "i").test(value)) + 1;
+  return [/\b\d{4}\b/.exec(value)?.[0], String(month), /\b\d\d?(?!\d)/.exec(value)?.[0]];
+}
 
 export const colour = z
   .string(COLOUR_HINT)

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync, realpathSync, statSync } from "node:fs";
 import { basename, join, posix, resolve, sep } from "node:path";
 import { compareKeys } from "@ggr/domain/text/sortKey";
 import { contentHash } from "../../media/mediaStore";
+import { Budget } from "../budget";
 import { countInWords, LIMITS, sizeInWords } from "../limits";
 import { Fault, type Place, quote } from "../problems";
 
@@ -15,6 +16,7 @@ const NATURAL_ORDER = new Intl.Collator("en", { numeric: true });
  */
 export class GuideFolder {
   readonly name: string;
+  readonly budget = new Budget();
   private readonly root: string;
   /** Each path, and where it is on disk. */
   private readonly files = new Map<string, string>();

@@ -6,7 +6,7 @@ const SPACE_BETWEEN_THOUSANDS = /(?<=\d)[\s'’](?=\d{3}(?!\d))/g;
 
 /** A number as spreadsheets write it with that decimal mark; undefined when it is not one. */
 export function parseNumber(cell: string, mark: DecimalMark): number | undefined {
-  let text = cell.replace(/^[−–]/, "-").replace(SPACE_BETWEEN_THOUSANDS, "");
+  let text = cell.normalize("NFKC").replace(/^[−–]/, "-").replace(SPACE_BETWEEN_THOUSANDS, "");
   const other = mark === "." ? "," : ".";
   if (text.includes(other)) {
     if (!GROUPED[mark].test(text) || /^[-+]?0/.test(text)) return undefined;

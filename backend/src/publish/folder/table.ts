@@ -1,9 +1,10 @@
 import Papa from "papaparse";
-import { countInWords, LIMITS } from "../limits";
+import type { Build } from "../build";
+import { countInWords, LIMITS, sizeInWords } from "../limits";
 import { fieldKey, oneLine } from "../names";
 import { Fault, type Place, quote } from "../problems";
-import type { GuideFolder } from "./guideFolder";
-import { type DecimalMark, parseNumber, provenMark } from "./numbers";
+import { type DecimalMark, provenMark } from "./numbers";
+import { type Layout, Row } from "./row";
 import { readText } from "./text";
 
 export interface Columns<Name extends string> {
@@ -11,14 +12,10 @@ export interface Columns<Name extends string> {
   optional: readonly Name[];
   /** Those that hold numbers, which together show the file's decimal mark. */
   numeric?: readonly NoInfer<Name>[];
+  /** True when the other columns are read too; otherwise each is a warning. */
+  othersAllowed?: boolean;
   /** Other headings for a column, used when its own is absent. */
   aliases?: Record<string, NoInfer<Name>>;
-}
-
-/** What a marker or an entry is read from: a table's row or a GeoJSON feature. */
-export interface Cells<Name extends string> extends Place {
-  /** Trimmed, and empty when absent. */
-  text(column: Name): string;
 }
 
 export const TABLE_FILE = /\.[ct]sv$/i;
@@ -26,92 +23,16 @@ export const TABLE_FILE = /\.[ct]sv$/i;
 const DELIMITERS = [",", ";", "\t", "|"];
 const ROWS_ABOVE_HEADER = 20;
 const HEADER_SEARCH_LENGTH = 64 * 1024;
-/** How spreadsheets and exports spell an empty number. */
-const NO_NUMBER = /^(|-|–|—|n\/?a|#n\/a|null|none|nan|\?)$/i;
-
-interface Layout<Name extends string> {
-  file: string;
-  headings: string[];
-  indexes: Map<Name, number>;
-  /** The indexes of the columns that have a heading and no set meaning. */
-  others: number[];
-  /** The mark to read a cell with, when it is a number with either. */
-  decimalMark(cell: string): DecimalMark | undefined;
-}
-
-export class Row<Name extends string> implements Cells<Name> {
-  readonly file: string;
-
-  constructor(
-    private readonly layout: Layout<Name>,
-    private readonly cells: string[],
-    readonly line: number,
-  ) {
-    this.file = layout.file;
-  }
-
-  text(column: Name): string {
-    return this.cells[this.layout.indexes.get(column) ?? -1] ?? "";
-  }
-
-  required(column: Name): string {
-    const text = titleIn(this, column);
-    if (!text) throw new Fault(this, `The ${quote(column)} cell is empty.`);
-    return text;
-  }
-
-  list(column: Name): string[] {
-    return [...new Set(this.text(column).split("|").map(oneLine))].filter(Boolean);
-  }
-
-  number(column: Name): number | null {
-    const cell = this.text(column);
-    if (/^-?\d{1,15}(\.(\d{1,2}|\d{4,}))?$/.test(cell)) return Number(cell);
-    if (NO_NUMBER.test(cell)) return null;
-    const [withPoint, withComma] = [parseNumber(cell, "."), parseNumber(cell, ",")];
-    const value = withPoint ?? withComma;
-    if (value === undefined) {
-      throw new Fault(this, `${quote(column)} must be a number, not ${quote(cell)}.`);
-    }
-    if (withComma === undefined || withComma === value) return value;
-    const mark = this.layout.decimalMark(cell);
-    if (mark) return mark === "." ? value : withComma;
-    throw new Fault(
-      this,
-      `${quote(cell)} in ${quote(column)} could be ${value} or ${withComma}. ` +
-        "Write it without a thousands separator, or with another 0 after the decimals.",
-    );
-  }
-
-  requiredNumber(column: Name): number {
-    const value = this.number(column);
-    if (value === null) throw new Fault(this, `The ${quote(column)} cell has no number.`);
-    return value;
-  }
-
-  /** The filled cells of the columns that have no set meaning. */
-  others(): { key: string; value: string }[] {
-    return this.layout.others
-      .map((index) => ({ key: this.layout.headings[index] ?? "", value: this.cells[index] ?? "" }))
-      .filter(({ value }) => value);
-  }
-}
-
-/** A cell that is shown as a name: on one line, and of bounded length. */
-export function titleIn<Name extends string>(cells: Cells<Name>, column: Name): string {
-  const text = oneLine(cells.text(column));
-  if (text.length <= LIMITS.titleLength) return text;
-  throw new Fault(cells, `${quote(column)} may have ${LIMITS.titleLength} characters.`);
-}
 
 /** The rows under the header, as any spreadsheet saves them. */
 export function readTable<Name extends string>(
-  folder: GuideFolder,
+  { folder, problems }: Build,
   file: string,
   columns: Columns<Name>,
 ): Row<Name>[] {
   const text = readText(folder, file, LIMITS.tableBytes);
   if (!text.trim()) return [];
+  checkLines(text, file);
   const { delimiter, rowsAbove, headings } = findHeader(text, file, columns);
   const indexes = columnIndexes(headings, columns);
   const known = new Set(indexes.values());
@@ -130,8 +51,12 @@ export function readTable<Name extends string>(
     },
   };
 
+  const header = { file, line: rowsAbove + 1 };
+  checkHeadings(headings, header);
+  for (const index of columns.othersAllowed ? [] : layout.others) {
+    problems.warn(header, `The column ${quote(headings[index] ?? "")} is not used.`);
+  }
   eachRow(text, file, delimiter, (cells, line, index) => {
-    if (index === rowsAbove) checkHeadings(headings, { file, line });
     if (index <= rowsAbove || cells.every((cell) => !cell)) return;
     // Tables that were pasted together repeat their header.
     if (headings.length > 1 && headings.every((heading, at) => heading === cells[at])) return;
@@ -141,11 +66,29 @@ export function readTable<Name extends string>(
         `This row has more cells than the header. Put text that holds ${quote(delimiter)} in quotes.`,
       );
     }
-    if (rows.push(new Row(layout, cells, line)) > LIMITS.rows) {
-      throw new Fault({ file, line }, `A table may have ${countInWords(LIMITS.rows)} rows.`);
-    }
+    const row = new Row(layout, cells, line);
+    folder.budget.spend("rows", 1, row);
+    rows.push(row);
   });
+  const last = rows.at(-1);
+  if (last?.isFooter()) {
+    problems.warn(last, "This row looks like a total or a footer, so it is left out.");
+    rows.pop();
+  }
   return rows;
+}
+
+function checkLines(text: string, file: string): void {
+  for (let start = 0, line = 1; start < text.length; line++) {
+    const end = text.indexOf("\n", start) + 1 || text.length;
+    if (end - start > LIMITS.tableLineBytes) {
+      throw new Fault({ file, line }, `A line may take ${sizeInWords(LIMITS.tableLineBytes)}.`);
+    }
+    if (line > LIMITS.tableLines) {
+      throw new Fault({ file }, `A table may have ${countInWords(LIMITS.tableLines)} lines.`);
+    }
+    start = end;
+  }
 }
 
 function eachRow(

@@ -12,6 +12,7 @@ export function isHtml(file: string): boolean {
 /** UTF-8 unless a byte-order mark or an HTML page says otherwise. Lines end in `\n`. */
 export function readText(folder: GuideFolder, file: string, limit: number): string {
   const bytes = folder.bytes(file, limit);
+  folder.budget.spend("text", bytes.length, { file });
   const text = decodeBuffer(bytes, {
     defaultEncoding: "utf-8",
     maxBytes: isHtml(file) ? undefined : BYTE_ORDER_MARK_LENGTH,

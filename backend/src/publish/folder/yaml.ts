@@ -13,7 +13,7 @@ export interface Settings<Value> {
 }
 
 const FRONT_MATTER = /^---[ \t]*\n((?:[^\n]*\n)*?)(?:---|\.\.\.)[ \t]*(?:\n|$)/;
-const STARTS_WITH_SETTING = /^(?:[ \t]*(?:#[^\n]*)?\n)*[ \t]*["']?[\w -]+["']?[ \t]*:/;
+const HAS_SETTING = /^ {0,8}["']?\w[\w -]{0,60}["']?:(\s|$)/m;
 const QUOTING_HINT = " Indent with spaces, and put text that holds a colon in quotes.";
 
 export function readYaml<Schema extends z.ZodType>(
@@ -33,7 +33,7 @@ export function readFrontMatter<Schema extends z.ZodType>(
 ): Settings<z.output<Schema>> & { body: string } {
   const [block = "", yaml = ""] = FRONT_MATTER.exec(source.slice(0, LIMITS.yamlBytes)) ?? [];
   // Two rules with prose between them are not front matter.
-  const isSettings = STARTS_WITH_SETTING.test(yaml) || !yaml.trim();
+  const isSettings = HAS_SETTING.test(yaml) || !yaml.trim();
   return {
     ...parseSettings(isSettings && yaml ? `\n${yaml}` : "", file, schema, problems),
     body: isSettings ? source.slice(block.length) : source,

@@ -30,12 +30,12 @@ export const MARKER_RULES: Rule<MarkerTraits>[] = [
     [floor, typed, category, title, note].join("\n"),
   ),
   same(({ floor, typed, category, title }) => [floor, typed, category, title].join("\n")),
-  // The floor or the category was renamed.
+  // It moved to another floor or category.
   same(({ typed, category, title, note }) => [typed, category, title, note].join("\n")),
   same(({ floor, typed, title }) => [floor, typed, title].join("\n")),
-  // The only one of its name may move any distance.
-  sameAndUnique(({ category, title }) => `${category}\n${title}`),
   nearest(({ floor, category, title }) => [floor, category, title].join("\n")),
+  // The only one of its name may move any distance.
+  sameAndUnique(({ category, title }) => `${category}\n${title}`, false),
   nearest(({ floor }) => floor),
 ];
 

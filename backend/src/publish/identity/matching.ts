@@ -75,14 +75,22 @@ export function same<Traits>(keyOf: KeyOf<Traits>): Rule<Traits> {
   };
 }
 
-/** Things with equal keys are the same only if nothing else had that key, then or now. */
-export function sameAndUnique<Traits>(keyOf: KeyOf<Traits>): Rule<Traits> {
+/**
+ * Things with equal keys are the same only if nothing else had that key, then or now. `alsoGone`
+ * is for keys that are proof enough to bring back an id that was removed earlier.
+ */
+export function sameAndUnique<Traits>(keyOf: KeyOf<Traits>, alsoGone = true): Rule<Traits> {
   return (matching) => {
-    const published = matching.holders.filter(({ gone }) => !gone);
-    const holders = groupBy(published, keyOf);
-    const everHeld = groupBy(matching.freeHolders(), keyOf);
+    const published = groupBy(
+      matching.holders.filter(({ gone }) => !gone),
+      keyOf,
+    );
+    const removed = groupBy(
+      matching.holders.filter(({ gone }) => gone && alsoGone),
+      keyOf,
+    );
     for (const [key, [claimant, rival]] of groupBy(matching.claimants, keyOf)) {
-      const [holder, other] = holders.get(key) ?? everHeld.get(key) ?? [];
+      const [holder, other] = published.get(key) ?? removed.get(key) ?? [];
       if (holder && claimant && !other && !rival) matching.pair(holder, claimant);
     }
   };

@@ -1,7 +1,7 @@
 import { looseName, shortHash } from "../names";
 import { type Rule, same, sameAndUnique } from "./matching";
 
-/** What identifies a map, an entry, a checklist, an achievement or an article. */
+/** What identifies anything but a page or a marker. */
 export interface NamedTraits {
   /** Things of different kinds are never the same. */
   kind: string;

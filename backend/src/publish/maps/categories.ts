@@ -1,11 +1,14 @@
-import type { Category } from "@ggr/domain/content/map";
+import type { Category, Point } from "@ggr/domain/content/map";
 import { MARKER_ICONS, type MarkerIcon } from "@ggr/domain/content/markerIcons";
 import { hashText } from "@ggr/domain/hash";
+import { nameOf } from "@ggr/domain/ids";
+import type { Build } from "../build";
 import { Directory, uniqueIds } from "../directory";
 import { naturalOrder } from "../folder/guideFolder";
+import { namedTraits, ROW_RULES } from "../identity/namedRules";
 import { LIMITS } from "../limits";
-import { fieldKey, looseName, nameDealer, safeName, slug } from "../names";
-import { Fault, type Problems, quote } from "../problems";
+import { fieldKey, looseName, safeName, slug } from "../names";
+import { Fault, quote } from "../problems";
 import type { MapSettings } from "./mapSettings";
 
 /** Light enough to carry a dark glyph, and far apart in hue or lightness. */
@@ -35,17 +38,18 @@ const SUGGESTIONS: [RegExp, MarkerIcon][] = [
 
 /**
  * The listed categories, then those that only markers name, by name. The result does not depend on
- * the order of `used`. Counts start at 0.
+ * the order of `used`, which holds the markers' positions by category. Counts start at 0.
  */
 export function buildCategories(
+  { ledger, problems }: Build,
+  mapId: string,
   { value, at }: MapSettings,
-  used: Set<string>,
-  problems: Problems,
+  used: Map<string, Point[]>,
 ): { categories: Category[]; directory: Directory<Category> } {
   const known = new Set(
     value.categories.flatMap(({ id, name }) => [id ?? name, name].map(looseName)),
   );
-  const unlisted = [...used]
+  const unlisted = [...used.keys()]
     .sort(naturalOrder)
     .filter((name) => known.size < known.add(looseName(name)).size);
   if (value.categories.length + unlisted.length > LIMITS.categoriesPerMap) {
@@ -74,10 +78,21 @@ export function buildCategories(
 
   const colours = new Set(drafts.map(({ color }) => color));
   const directory = new Directory<Category>("category");
-  const deal = nameDealer();
-  const categories = drafts.map(({ id, name, icon, color, extra }) => {
+  // Players' markers and filters hang on a category's id, so it outlives a change of name.
+  const claimants = drafts.map((draft) => {
+    const positions = used.get(draft.name) ?? used.get(draft.id ?? "") ?? [];
+    return {
+      draft,
+      editorId: draft.id,
+      traits: namedTraits("category", draft.name, "", footprint(positions)),
+      wanted: () => (draft.id ? safeName(draft.id) : slug(draft.name)),
+    };
+  });
+  const assigned = ledger.assign(mapId, "categories", claimants, ROW_RULES);
+  const categories = assigned.map(([fullId, { draft }]) => {
+    const { id, name, icon, color, extra } = draft;
     const category = {
-      id: deal(id ? safeName(id) : slug(name)),
+      id: nameOf(fullId),
       name,
       icon: icon ?? pickUnused(MARKER_ICONS, icons, name),
       color: color ?? pickUnused(COLOURS, colours, name),
@@ -88,6 +103,12 @@ export function buildCategories(
     return category;
   });
   return { categories, directory };
+}
+
+/** The same for the same positions in any order; empty for none. */
+export function footprint(points: Point[]): string {
+  const sum = points.reduce((total, [x, y]) => total + hashText(`${x} ${y}`), 0);
+  return points.length > 0 ? `${points.length} ${sum}` : "";
 }
 
 function suggestedIcons(name: string): MarkerIcon[] {

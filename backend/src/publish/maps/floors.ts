@@ -1,9 +1,11 @@
 import type { Floor, Point } from "@ggr/domain/content/map";
+import { nameOf } from "@ggr/domain/ids";
 import { tileUrlTemplate } from "../../media/mediaStore";
 import type { Build } from "../build";
 import { Directory, uniqueIds } from "../directory";
+import { FILE_RULES, namedTraits } from "../identity/namedRules";
 import { TILE_SIZE, type TileSet, tilesFromFolder, tilesFromPicture } from "../media/tiles";
-import { nameDealer, readable, safeName, slug } from "../names";
+import { readable, safeName, slug } from "../names";
 import type { Place } from "../problems";
 import type { Bounds, MapSettings } from "./mapSettings";
 
@@ -58,29 +60,46 @@ export interface Floors {
   get(reference: string | undefined, place: Place): Plane;
 }
 
-/** `positions` give the bounds of a map that has neither bounds nor a picture. */
-export async function readFloors(
+/** The floors as they are listed, before their map has an id. */
+export type FloorDrafts = (MapSettings["value"]["floors"][number] & { tileSet?: TileSet })[];
+
+export async function draftFloors(
   build: Build,
   folder: string,
   { value, at }: MapSettings,
-  positions: () => Point[],
-): Promise<Floors> {
-  const listed = value.floors.length > 0 ? value.floors : [{ ...value, id: "main", name: "Main" }];
+): Promise<FloorDrafts> {
+  const { image, tiles } = value;
+  const listed: FloorDrafts =
+    value.floors.length > 0 ? value.floors : [{ name: "Main", image, tiles }];
   const bases = [folder, "."];
-  const tileSets: (TileSet | undefined)[] = [];
-  for (const [index, { image, tiles }] of listed.entries()) {
-    const place = at("floors", index, image ? "image" : "tiles");
-    if (image)
-      tileSets.push(await tilesFromPicture(build, build.folder.require(image, bases, place)));
-    else tileSets.push(tiles ? await tilesFromFolder(build, tiles, bases, place) : undefined);
+  const checkId = uniqueIds();
+  for (const [index, floor] of listed.entries()) {
+    const place = at("floors", index);
+    checkId(floor.id, place);
+    if (floor.image) {
+      floor.tileSet = await tilesFromPicture(
+        build,
+        build.folder.require(floor.image, bases, place),
+      );
+    } else if (floor.tiles) floor.tileSet = await tilesFromFolder(build, floor.tiles, bases, place);
   }
+  return listed;
+}
 
+/** `positions` give the bounds of a map that has neither bounds nor a picture. */
+export function buildFloors(
+  { ledger, problems }: Build,
+  mapId: string,
+  { value, at }: MapSettings,
+  drafts: FloorDrafts,
+  positions: () => Point[],
+): Floors {
   let guessed: Bounds | undefined;
   const defaultBounds = (own: TileSet | undefined): Bounds => {
-    const picture = own ?? tileSets.find(Boolean);
+    const picture = own ?? drafts.find(({ tileSet }) => tileSet)?.tileSet;
     if (picture) return { left: 0, top: 0, right: picture.width, bottom: picture.height };
     if (!guessed) {
-      build.problems.warn(
+      problems.warn(
         at(),
         'With no picture and no "bounds", the edges follow the markers. Set "bounds", so that ' +
           "players' notes stay in place when markers are added.",
@@ -89,29 +108,32 @@ export async function readFloors(
     return (guessed ??= boundsAround(positions()));
   };
 
+  // Players' notes and markers hang on a floor's id, so it outlives a change of name.
+  const claimants = drafts.map((draft, index) => {
+    const { id, name = readable(id ?? `floor ${index + 1}`), tileSet } = draft;
+    return {
+      ...draft,
+      name,
+      editorId: id,
+      traits: namedTraits("floor", name, String(index), tileSet?.set ?? ""),
+      wanted: () => (id ? safeName(id.replace(/^-/, "minus-")) : slug(name)),
+    };
+  });
   const directory = new Directory<Plane>("floor");
-  const checkId = uniqueIds();
-  const deal = nameDealer();
-  const all = listed.map(({ id, name, bounds }, index) => {
-    checkId(id, at("floors", index));
-    const plane = new Plane(
-      deal(id ? safeName(id.replace(/^-/, "minus-")) : slug(name ?? `floor ${index + 1}`)),
-      name ?? readable(id ?? `floor ${index + 1}`),
-      bounds ?? value.bounds ?? defaultBounds(tileSets[index]),
-      tileSets[index],
-    );
-    directory.add(plane, id, plane.name);
+  const all = ledger.assign(mapId, "floors", claimants, FILE_RULES).map(([id, floor]) => {
+    const bounds = floor.bounds ?? value.bounds ?? defaultBounds(floor.tileSet);
+    const plane = new Plane(nameOf(id), floor.name, bounds, floor.tileSet);
+    directory.add(plane, floor.id, floor.name);
     return plane;
   });
   return {
     all,
-    get: (reference, place) =>
-      // Spreadsheets may write floor 1 as 1.0.
-      (!reference && all[0]) ||
-      directory.require(withoutDecimals(reference ?? "", directory), place),
+    get: (reference = "", place) =>
+      (!reference && all[0]) || directory.require(withoutDecimals(reference, directory), place),
   };
 }
 
+/** Spreadsheets may write floor 1 as 1.0. */
 function withoutDecimals(reference: string, floors: Directory<Plane>): string {
   return floors.all(reference).length > 0 ? reference : reference.replace(/(?<=\d)[.,]0+$/, "");
 }

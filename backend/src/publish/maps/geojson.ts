@@ -1,6 +1,6 @@
 import type { Point } from "@ggr/domain/content/map";
 import type { Build } from "../build";
-import type { Cells } from "../folder/table";
+import type { Cells } from "../folder/row";
 import { readText, storable } from "../folder/text";
 import { countInWords, LIMITS } from "../limits";
 import { fieldKey } from "../names";
@@ -34,9 +34,6 @@ export function readGeoJson({ folder }: Build, file: string): Feature[] {
   const lines = scan(text, file);
   const root = objectOf(parseJson(text, file));
   const features = Array.isArray(root.features) ? root.features : [root];
-  if (features.length > LIMITS.rows) {
-    throw new Fault({ file }, `A file may have ${countInWords(LIMITS.rows)} features.`);
-  }
   return features.flatMap((value: unknown, index) => {
     const feature = objectOf(value);
     const fail = (cause: string): never => {
@@ -48,7 +45,9 @@ export function readGeoJson({ folder }: Build, file: string): Feature[] {
         .filter(([, each]) => each != null && typeof each !== "object")
         .map(([key, each]) => [fieldKey(key), storable(String(each)).trim()]),
     );
-    return shapesOf(objectOf(feature.geometry ?? feature), fail).map((shape, part) => ({
+    const shapes = shapesOf(objectOf(feature.geometry ?? feature), fail);
+    folder.budget.spend("rows", shapes.length, { file, line: lines[index] });
+    return shapes.map((shape, part) => ({
       ...shape,
       cells: {
         file,
@@ -98,11 +97,12 @@ function parseJson(text: string, file: string): unknown {
   }
 }
 
-/** Refuses deep nesting before it is parsed, and finds the line where each feature starts. */
+/** Refuses what would be too costly to parse, and finds the line where each feature starts. */
 function scan(text: string, file: string): number[] {
   const lines: number[] = [];
   let line = 1;
   let depth = 0;
+  let values = 0;
   let inString = false;
   let inFeatures = false;
   for (let at = 0; at < text.length; at++) {
@@ -117,6 +117,10 @@ function scan(text: string, file: string): number[] {
     } else if (character === "}" || character === "]") depth--;
     else if (character === "{" || character === "[") {
       if (++depth === 3 && inFeatures) lines.push(line);
+      if (++values > LIMITS.geoJsonPositions) {
+        const most = countInWords(LIMITS.geoJsonPositions);
+        throw new Fault({ file, line }, `A file may have ${most} positions, lists and objects.`);
+      }
       if (depth > LIMITS.nesting) {
         throw new Fault({ file, line }, `Values may nest ${LIMITS.nesting} deep.`);
       }

@@ -3,7 +3,7 @@ import { hashText } from "@ggr/domain/hash";
 import type { Tables } from "../../db/tables";
 import type { Build } from "../build";
 import { type Directory, uniqueIds } from "../directory";
-import { type Cells, titleIn } from "../folder/table";
+import { type Cells, titleIn } from "../folder/row";
 import { MARKER_RULES } from "../identity/markerRules";
 import { oneLine, readable, safeName, shortHash, stemOf } from "../names";
 import { Fault } from "../problems";
@@ -20,6 +20,7 @@ export interface MarkerSource {
   cells: Cells<Column>;
   /** In the editor's units. */
   point: Point;
+  category: string;
 }
 
 /** A marker this far past an edge, as a share of the side, is on the edge. */
@@ -33,14 +34,13 @@ export async function readMarkerTables(build: Build, files: string[]): Promise<M
     numeric: ["x", "y"],
     aliases: { name: "title" },
   });
-  return build.problems.each(rows, (row) => ({
-    cells: row,
-    point: [row.requiredNumber("x"), row.requiredNumber("y")] as Point,
-  }));
+  return build.problems.each(rows, (row) =>
+    markerSource(row, [row.requiredNumber("x"), row.requiredNumber("y")]),
+  );
 }
 
-export function categoryNameOf({ cells }: MarkerSource): string {
-  return titleIn(cells, "category") || readable(stemOf(cells.file));
+export function markerSource(cells: Cells<Column>, point: Point): MarkerSource {
+  return { cells, point, category: titleIn(cells, "category") || readable(stemOf(cells.file)) };
 }
 
 /** Also counts each marker in its category, and lists it on its item. */
@@ -53,12 +53,11 @@ export async function buildMarkers(
   const checkId = uniqueIds();
   const categoryByName = new Map<string, Category>();
   const claimants = await build.problems.each(sources, (source) => {
-    const { cells, point } = source;
+    const { cells, point, category: categoryName } = source;
     const editorId = cells.text("id") || undefined;
     checkId(editorId, cells);
     const floor = floors.get(cells.text("floor"), cells);
     const [x, y] = positionOn(floor, source);
-    const categoryName = categoryNameOf(source);
     const category = categoryByName.get(categoryName) ?? categories.require(categoryName, cells);
     categoryByName.set(categoryName, category);
     category.markerCount++;

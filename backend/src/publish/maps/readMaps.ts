@@ -1,24 +1,22 @@
 import { posix } from "node:path";
 import type { GameMap, MapShapes, Point } from "@ggr/domain/content/map";
 import type { Build } from "../build";
-import { Directory } from "../directory";
+import { append, Directory } from "../directory";
 import { TABLE_FILE } from "../folder/table";
 import { readYaml } from "../folder/yaml";
 import type { Claimant } from "../identity/ledger";
 import { FILE_RULES, type NamedTraits, namedTraits } from "../identity/namedRules";
-import { countInWords, LIMITS } from "../limits";
 import { readable, safeName } from "../names";
-import { Fault } from "../problems";
 import type { Database } from "../tables/readDatabase";
-import { buildCategories } from "./categories";
-import { type Floors, readFloors } from "./floors";
+import { buildCategories, footprint } from "./categories";
+import { buildFloors, draftFloors, type FloorDrafts } from "./floors";
 import { type Feature, readGeoJson } from "./geojson";
 import { MapFile, type MapSettings } from "./mapSettings";
 import {
   buildMarkers,
   type BuiltMarker,
-  categoryNameOf,
   type MarkerSource,
+  markerSource,
   readMarkerTables,
 } from "./markers";
 import { buildRegions, buildShapes } from "./shapes";
@@ -34,7 +32,7 @@ interface Draft extends Claimant<NamedTraits> {
   folderName: string;
   name: string;
   settings: MapSettings;
-  floors: Floors;
+  floors: FloorDrafts;
   markers: MarkerSource[];
   /** Lines and polygons. */
   features: Feature[];
@@ -46,15 +44,11 @@ export async function readMaps(
   build: Build,
   entries: Database["entries"],
 ): Promise<{ maps: BuiltMap[]; markers: Directory<BuiltMarker> }> {
-  const files = build.folder.under("maps", MAP_FILE);
-  const folders = new Set(files.map((file) => posix.dirname(file)));
-  const drafts = await build.problems.each(folders, (folder) =>
-    draftMap(
-      build,
-      folder,
-      files.filter((file) => posix.dirname(file) === folder),
-    ),
-  );
+  const folders = new Map<string, string[]>();
+  for (const file of build.folder.under("maps", MAP_FILE))
+    append(folders, posix.dirname(file), file);
+  build.folder.budget.spend("maps", folders.size, { file: "maps" });
+  const drafts = await build.problems.each(folders, (entry) => draftMap(build, ...entry));
   const markers = new Directory<BuiltMarker>("marker");
   const assigned = build.ledger.assign(build.gameId, "maps", drafts, FILE_RULES);
   const maps = await build.problems.each(assigned, ([id, draft]) =>
@@ -76,29 +70,22 @@ async function draftMap(build: Build, folder: string, files: string[]): Promise<
     else {
       for (const feature of readGeoJson(build, file)) {
         if (feature.kind !== "point") features.push(feature);
-        else markers.push({ cells: feature.cells, point: feature.points[0] as Point });
+        else markers.push(markerSource(feature.cells, feature.points[0] as Point));
       }
     }
-    if (markers.length > LIMITS.markersPerMap) {
-      throw new Fault({ file }, `A map may have ${countInWords(LIMITS.markersPerMap)} markers.`);
-    }
   }
-  const floors = await readFloors(build, folder, settings, () => [
-    ...markers.map(({ point }) => point),
-    ...features.flatMap(({ points }) => points),
-  ]);
+  const floors = await draftFloors(build, folder, settings);
 
   const folderName = posix.basename(folder);
   const name = settings.value.name ?? readable(folderName);
-  const pictures = floors.all.map(({ tiles }) => tiles?.set ?? "").join("");
-  const body =
-    pictures ||
-    markers
-      .map(({ point }) => point.join())
-      .sort()
-      .join(" ");
+  const pictures = floors.map(({ tileSet }) => tileSet?.set ?? "").join("");
   return {
-    traits: namedTraits("map", name, folderName, body),
+    traits: namedTraits(
+      "map",
+      name,
+      folderName,
+      pictures || footprint(markers.map(({ point }) => point)),
+    ),
     wanted: () => safeName(folderName),
     folderName,
     name,
@@ -112,13 +99,18 @@ async function draftMap(build: Build, folder: string, files: string[]): Promise<
 async function buildMap(
   build: Build,
   id: string,
-  { folderName, name, settings, floors, markers: sources, features }: Draft,
+  { folderName, name, settings, floors: floorDrafts, markers: sources, features }: Draft,
   entries: Database["entries"],
   gameMarkers: Directory<BuiltMarker>,
 ): Promise<BuiltMap> {
   const { problems } = build;
-  const used = new Set(sources.map(categoryNameOf));
-  const { categories, directory } = buildCategories(settings, used, problems);
+  const floors = buildFloors(build, id, settings, floorDrafts, () => [
+    ...sources.map(({ point }) => point),
+    ...features.flatMap(({ points }) => points),
+  ]);
+  const used = new Map<string, Point[]>();
+  for (const source of sources) append(used, source.category, source.point);
+  const { categories, directory } = buildCategories(build, id, settings, used);
   const built = await buildMarkers(build, id, sources, { floors, categories: directory, entries });
   problems.stopIfFailed();
 

@@ -2,7 +2,7 @@ import type { MapShapes, Point, Region, Route } from "@ggr/domain/content/map";
 import { childId } from "@ggr/domain/ids";
 import { type Directory, uniqueIds } from "../directory";
 import * as field from "../folder/fields";
-import { titleIn } from "../folder/table";
+import { titleIn } from "../folder/row";
 import { nameDealer, safeName, slug } from "../names";
 import { Fault, type Place, type Problems, quote } from "../problems";
 import { proseIn } from "../tables/common";

@@ -4,7 +4,7 @@ import { oneLine } from "../names";
 import { lineAt, type Place } from "../problems";
 import { parseMarkdown } from "./markdown";
 import { tidy } from "./tidy";
-import { type Element, elementsIn, headingLevel, isElement, parseHtml, textIn } from "./tree";
+import { type Element, elementsIn, headingLevel, parseHtml, textIn } from "./tree";
 
 /** One Markdown or HTML file, parsed and tidied. */
 export interface Document {
@@ -25,11 +25,11 @@ export function parseDocument(
 ): Document {
   const root = isHtml(file) ? parseHtml(body, file) : parseMarkdown(body, file);
   root.attributes = { lang: language.lang ?? "", dir: language.dir ?? "" };
-  const head = isHtml(file) && elementsIn([root]).find(({ tag }) => tag === "head");
-  const title = head ? head.children.filter((node) => isElement(node, "title")) : [];
+  const title = isHtml(file) && elementsIn([root]).find(({ tag }) => tag === "title");
+  const headTitle = title ? oneLine(textIn([title])) : "";
   const blocks = tidy(root);
   nameHeadings(blocks);
-  return { file, blocks, headTitle: oneLine(textIn(title)), locate: locator(file, source) };
+  return { file, blocks, headTitle, locate: locator(file, source) };
 }
 
 /** A heading answers to its own anchors, to those inside it, and to its slug as on GitHub. */

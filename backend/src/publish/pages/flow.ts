@@ -1,4 +1,4 @@
-import { addNode, type Element, element, isElement, type Node } from "./tree";
+import { addNode, anchorMark, type Element, element, isElement, type Node } from "./tree";
 import { BLOCKS, UNSPACED, VOID } from "./vocabulary";
 
 /**
@@ -42,7 +42,7 @@ export function arrange(nodes: Node[], container: Container): Node[] {
   }
   endRun();
   if (waitingAnchors.length > 0 && container !== "frame") {
-    output.push({ ...element("span"), anchors: waitingAnchors });
+    output.push(anchorMark(waitingAnchors));
   }
   return output;
 }
@@ -87,8 +87,7 @@ function collapse(run: Node[]): Node[] {
       } else {
         node.children = visit(node.children);
         if (node.children.length > 0) output.push(node);
-        else if (node.anchors.length > 0)
-          output.push({ ...element("span"), anchors: node.anchors });
+        else if (node.anchors.length > 0) output.push(anchorMark(node.anchors));
       }
     }
     return output;

@@ -29,8 +29,9 @@ markdown.use(footnote as unknown as Plugin);
 markdown.renderer.rules.footnote_anchor = () => "";
 markdown.renderer.rules.html_inline = markdown.renderer.rules.html_block = (tokens, index) =>
   // `/give <player>` is prose, not an element.
-  (tokens[index]?.content ?? "").replace(/<(\/?([a-z][\w-]*)[^<>]*)>/gi, (whole, _, tag: string) =>
-    isHtmlTag(tag.toLowerCase()) ? whole : escapeHtml(whole),
+  (tokens[index]?.content ?? "").replace(
+    /<\/?([a-z][\w-]*)(?![\w-])[^<>]*>/gi,
+    (whole, tag: string) => (isHtmlTag(tag.toLowerCase()) ? whole : escapeHtml(whole)),
   );
 
 addContainer(["spoiler", "details"], "details", (_, title) =>

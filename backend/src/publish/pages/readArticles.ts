@@ -11,7 +11,7 @@ import { parseDocument } from "./document";
 import { Linker, type Targets } from "./links";
 import { plainText, safeHtml } from "./render";
 import { PAGE_FILE, type SiteMap } from "./siteMap";
-import { openingPart, titleOf } from "./split";
+import { openingPart, titleOf, underTitle } from "./split";
 import { type Element, elementsIn } from "./tree";
 
 const SUMMARY_LENGTH = 200;
@@ -37,6 +37,7 @@ export async function readArticles(
   const { folder, problems, gameId } = build;
   const linker = new Linker(build, siteMap, targets);
   const claimants = await problems.each(folder.under("updates", PAGE_FILE), async (file) => {
+    folder.budget.spend("pages", 1, { file });
     const source = readText(folder, file, LIMITS.pageBytes);
     const { value, at, body } = readFrontMatter(source, file, FrontMatter, problems);
     const date = value.date ?? field.date.safeParse(stemOf(file).slice(0, 10)).data;
@@ -46,7 +47,9 @@ export async function readArticles(
     const document = parseDocument(file, source, body);
     const opening = openingPart(document.blocks);
     const title = value.title || titleOf(opening.heading) || readable(stemOf(file));
-    const blocks = titleOf(opening.heading) === title ? opening.blocks : document.blocks;
+    const blocks = underTitle(
+      titleOf(opening.heading) === title ? opening.blocks : document.blocks,
+    );
     siteMap.add(file, "", [], blocks);
     await linker.link(document, "", blocks);
     const text = oneLine(plainText(blocks));

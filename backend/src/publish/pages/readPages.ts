@@ -6,15 +6,22 @@ import { readText } from "../folder/text";
 import { readFrontMatter } from "../folder/yaml";
 import type { GuideSettings } from "../guideSettings";
 import { PAGE_RULES, pageTraits } from "../identity/pageRules";
-import { countInWords, LIMITS, sizeInWords } from "../limits";
+import { LIMITS } from "../limits";
 import { looseName, readable, slug, stemOf, withoutExtension } from "../names";
-import { Abandoned, Fault, quote } from "../problems";
+import { Fault, quote } from "../problems";
 import { type ContentsLine, listPageFiles } from "./contents";
 import { type Document, parseDocument } from "./document";
 import { type Linked, Linker, type Targets } from "./links";
 import { plainText, revisionOf, safeHtml } from "./render";
 import { INDEX_FILE, PAGE_FILE, SiteMap } from "./siteMap";
-import { openingPart, type Part, splitIfLong, splitIntoChapters, titleOf } from "./split";
+import {
+  openingPart,
+  type Part,
+  splitIfLong,
+  splitIntoChapters,
+  titleOf,
+  underTitle,
+} from "./split";
 import { type Element, elementsIn, headingLevel } from "./tree";
 
 export interface BuiltPage extends Linked {
@@ -47,12 +54,12 @@ export async function readPages(
   targets: Targets,
 ): Promise<{ pages: BuiltPage[]; siteMap: SiteMap }> {
   const { root, lines, isOneFile } = locatePages(build, settings);
-  const withinLimits = pageBudget(build);
+  const { budget } = build.folder;
+  budget.spend("pages", lines.length, { file: root });
   const files = await build.problems.each(lines, (line) => {
     const source = readText(build.folder, line.file, LIMITS.pageBytes);
-    withinLimits(line.file, source.length, 0);
     const drafts = draftPages(build, line, source, root, isOneFile);
-    withinLimits(line.file, 0, drafts.length);
+    budget.spend("pages", drafts.length - 1, line);
     return drafts;
   });
   const claimants = files.flat().map((draft) => ({
@@ -101,19 +108,6 @@ function locatePages(
   return { root: path, lines, isOneFile: false };
 }
 
-/** Stops the reading as soon as the guide has too many pages, or too much text. */
-function pageBudget({ problems }: Build): (file: string, length: number, pages: number) => void {
-  const total = { length: 0, pages: 0 };
-  return (file, length, pages) => {
-    total.length += length;
-    total.pages += pages;
-    if (total.length <= LIMITS.allPagesBytes && total.pages <= LIMITS.pages) return;
-    const most = `${countInWords(LIMITS.pages)} pages and ${sizeInWords(LIMITS.allPagesBytes)}`;
-    problems.error({ file }, `A guide may have ${most} of text.`);
-    throw new Abandoned();
-  };
-}
-
 function draftPages(
   { problems }: Build,
   line: ContentsLine,
@@ -134,14 +128,16 @@ function draftPages(
   let topAnchors: string[] = [];
   parts.forEach((part, index) => {
     topAnchors = topAnchors.concat(part.heading?.anchors ?? []);
+    const own = titleOf(part.heading);
     // A part with nothing to read is no page, unless pages nest under it or it is a whole file.
     const next = parts[index + 1];
     const isNeeded = next ? next.depth > part.depth : drafts.length === 0;
     if (!isNeeded && !hasContent(part.blocks)) {
       topAnchors = topAnchors.concat(elementsIn(part.blocks).flatMap(({ anchors }) => anchors));
+      if (own && index > 0)
+        problems.warn({ file }, `${quote(own)} has no text, so it is left out.`);
       return;
     }
-    const own = titleOf(part.heading);
     const title = index === 0 ? givenTitle || own || fallbackTitle(document, part) : own;
     const stem = withoutExtension(path);
     drafts.push({
@@ -150,7 +146,7 @@ function draftPages(
       wantedName: index === 0 ? stem : isOneFile ? title : `${stem} ${title}`,
       title: (title || readable(stemOf(file))).slice(0, LIMITS.titleLength),
       depth: line.depth + part.depth,
-      blocks: part.blocks,
+      blocks: underTitle(part.blocks),
       topAnchors,
     });
     topAnchors = [];
@@ -174,5 +170,6 @@ function fallbackTitle({ file, headTitle }: Document, { blocks }: Part): string 
 }
 
 function hasContent(blocks: Element[]): boolean {
-  return plainText(blocks).trim() !== "" || elementsIn(blocks).some(({ tag }) => tag === "img");
+  const prose = blocks.filter((block) => !headingLevel(block));
+  return plainText(prose).trim() !== "" || elementsIn(blocks).some(({ tag }) => tag === "img");
 }

@@ -1,6 +1,6 @@
 import sanitizeHtml from "sanitize-html";
 import { shortHash } from "../names";
-import { isElement, type Node } from "./tree";
+import { type Element, elementsIn, isElement, type Node, textIn } from "./tree";
 import { ATTRIBUTES, BLOCKS, INLINES, UNSPACED, VOID } from "./vocabulary";
 
 const CONTRACT: sanitizeHtml.IOptions = {
@@ -47,40 +47,39 @@ function escape(text: string): string {
 
 /** What a player reads, with a line break between blocks. */
 export function plainText(nodes: Node[]): string {
-  return flatten(nodes, () => "");
-}
-
-/** Follows the title, words, links and pictures, and not how they are marked up. */
-export function revisionOf(title: string, nodes: Node[]): string {
-  const content = flatten(nodes, (tag, { href, src, class: classes }) => {
-    // Struck-out text and a ticked task say something else than the same words without.
-    const meaning = href ?? src ?? (tag === "del" || classes === "task task-done" ? tag : "");
-    return meaning && `\0${meaning}\0`;
-  });
-  return shortHash(`${title}\n${content.replace(SPACE_BESIDE_UNSPACED, "")}`, 10);
-}
-
-function flatten(
-  nodes: Node[],
-  markOf: (tag: string, attributes: Record<string, string>) => string,
-): string {
   const lines: string[] = [];
   let line = "";
-  let marks = "";
   const endLine = (): void => {
     if (line) lines.push(line);
     line = "";
   };
   const visit = (node: Node): void => {
     if (!isElement(node)) return void (line += node);
-    const breaks = BLOCKS.has(node.tag) || node.tag === "br";
-    if (breaks) endLine();
-    const mark = markOf(node.tag, node.attributes);
-    if (mark) marks += `${lines.length}${mark}`;
+    // Spaces left at the end of a wrapped line become a `br`, and say nothing new.
+    if (node.tag === "br") line += " ";
+    if (BLOCKS.has(node.tag)) endLine();
     node.children.forEach(visit);
-    if (breaks) endLine();
+    if (BLOCKS.has(node.tag)) endLine();
   };
   nodes.forEach(visit);
   endLine();
-  return lines.join("\n") + marks;
+  return lines.join("\n");
+}
+
+/** Follows the title, words, links and pictures, and not how they are marked up. */
+export function revisionOf(title: string, nodes: Node[]): string {
+  const text = plainText(nodes).replace(SPACE_BESIDE_UNSPACED, "");
+  return shortHash(JSON.stringify([title, text, elementsIn(nodes).flatMap(meaningOf)]), 10);
+}
+
+/** What an element tells a player that its words do not. */
+function meaningOf({ tag, attributes, children }: Element): string[] {
+  const { href, src, class: classes } = attributes;
+  if (src) return [src];
+  if (href || tag === "del" || classes === "task task-done") {
+    return [href ?? tag, textIn(children).replace(/\s/g, "")];
+  }
+  // Which cells are empty decides the column that a value is in.
+  if (tag === "tr") return [children.map((cell) => Number(textIn([cell]) !== "")).join("")];
+  return [];
 }

@@ -1,6 +1,6 @@
 import { oneLine } from "../names";
 import { toHtml } from "./render";
-import { type Element, headingLevel, textIn } from "./tree";
+import { type Element, elementsIn, headingLevel, textIn } from "./tree";
 
 /** A stretch of a document that becomes one page. */
 export interface Part {
@@ -53,4 +53,15 @@ function cut(whole: Part, level: number, depth: number): Part[] {
     else current.blocks.push(block);
   }
   return parts;
+}
+
+/** The body as it reads under its title: no opening rule, and headings from `h2` without gaps. */
+export function underTitle(blocks: Element[]): Element[] {
+  const open: number[] = [];
+  for (const heading of elementsIn(blocks).filter(headingLevel)) {
+    const level = headingLevel(heading);
+    while ((open.at(-1) ?? 0) >= level) open.pop();
+    heading.tag = `h${Math.min(6, open.push(level) + 1)}`;
+  }
+  return blocks[0]?.tag === "hr" && blocks[0].anchors.length === 0 ? blocks.slice(1) : blocks;
 }

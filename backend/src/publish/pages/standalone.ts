@@ -1,7 +1,7 @@
 import { parseAddress } from "./addresses";
 import { parseDocument } from "./document";
 import { safeHtml } from "./render";
-import { openingPart, titleOf } from "./split";
+import { openingPart, titleOf, underTitle } from "./split";
 import { elementsIn } from "./tree";
 
 /**
@@ -12,10 +12,11 @@ export function markdownToSafeHtml(source: string): { title: string; html: strin
   const { heading, blocks } = openingPart(parseDocument("page.md", source, source).blocks);
   for (const node of elementsIn(blocks)) {
     const { href = "", alt = "" } = node.attributes;
-    const isKept = href.startsWith("#") || parseAddress(href).kind === "web";
+    const address = parseAddress(href);
     if (node.tag === "img") Object.assign(node, { tag: "span", attributes: {}, children: [alt] });
-    else if (node.tag === "a" && !isKept) Object.assign(node, { tag: "span", attributes: {} });
+    else if (address.kind === "web") node.attributes.href = address.url;
+    else if (href && !href.startsWith("#")) Object.assign(node, { tag: "span", attributes: {} });
     else if (node.anchors[0]) node.attributes.id ??= node.anchors[0];
   }
-  return { title: titleOf(heading), html: safeHtml(blocks) };
+  return { title: titleOf(heading), html: safeHtml(underTitle(blocks)) };
 }

@@ -1,6 +1,7 @@
 import { arrange } from "./flow";
 import {
   addNode,
+  anchorMark,
   classesOf,
   type Element,
   element,
@@ -46,11 +47,11 @@ function tidyNode(node: Element, verbatim: boolean): Node[] {
 
   // An inline element cannot hold blocks, and unclosed ones often do.
   if (!kept || (INLINES.has(kept.tag) && children.some(isBlock))) {
-    const content = anchors.length > 0 ? [{ ...element("span"), anchors }, ...children] : children;
+    if (WRAPPERS.has(node.tag) && !kept && !verbatim) return dissolve(node, children, anchors);
+    const content = anchors.length > 0 ? [anchorMark(anchors), ...children] : children;
     if (kept?.attributes.class === "spoiler") return [spoilerBlock(element("details", content))];
     if (kept) return spread(kept, content);
-    if (verbatim) return WRAPPERS.has(node.tag) ? [...content, "\n"] : content;
-    return WRAPPERS.has(node.tag) ? dissolve(node, content) : content;
+    return WRAPPERS.has(node.tag) ? [...content, "\n"] : content;
   }
 
   kept.anchors = anchors;
@@ -150,9 +151,11 @@ function anchorsOf({ tag, attributes: { id, name } }: Element): string[] {
 }
 
 /** A wrapper's content as blocks, which inherit its language and direction. */
-function dissolve(wrapper: Element, content: Node[], anchors: string[] = []): Node[] {
-  const marked = anchors.length > 0 ? [{ ...element("span"), anchors }, ...content] : content;
-  const blocks = arrange(marked, "section");
+function dissolve(wrapper: Element, content: Node[], anchors: string[]): Node[] {
+  const blocks = arrange(content, "section");
+  const [first] = blocks;
+  if (isElement(first)) first.anchors = first.anchors.concat(anchors);
+  else if (anchors.length > 0) blocks.push(anchorMark(anchors));
   const language = languageOf(wrapper);
   if (language.dir || language.lang) {
     for (const block of blocks) {

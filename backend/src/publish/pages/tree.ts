@@ -20,6 +20,11 @@ export function element(
   return { tag, attributes, children, anchors: [] };
 }
 
+/** A place that links may point at, with nothing to show. */
+export function anchorMark(anchors: string[]): Element {
+  return { ...element("span"), anchors };
+}
+
 export function parseHtml(html: string, file: string): Element {
   const root = element("div");
   const open = [root];

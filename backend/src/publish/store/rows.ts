@@ -1,6 +1,6 @@
 import type { Guide } from "@ggr/domain/content/guide";
+import { guideKeys } from "@ggr/domain/guides/guideOrder";
 import { searchKey } from "@ggr/domain/text/search";
-import { sortKey } from "@ggr/domain/text/sortKey";
 import { type Json, toJson } from "../../db/json";
 import type { Tables } from "../../db/tables";
 import type { Content } from "../readContent";
@@ -106,9 +106,7 @@ export function gameRowOf(content: Content, guide: Guide): Tables["games"] {
     contentUpdatedAt: guide.contentUpdatedAt,
     steamAppId: content.settings.value.steamAppId ?? null,
     roadmapPageId: content.roadmapPageId,
-    searchKey: searchKey(guide.title, guide.publisher),
-    titleKey: sortKey(guide.title),
-    publisherKey: sortKey(guide.publisher),
+    ...guideKeys(guide),
     record: toJson(guide),
   };
 }

@@ -1,6 +1,7 @@
 import { posix } from "node:path";
 import type { Build } from "../build";
-import { type Cells, type Columns, readTable, type Row, TABLE_FILE } from "../folder/table";
+import type { Cells, Row } from "../folder/row";
+import { type Columns, readTable, TABLE_FILE } from "../folder/table";
 
 /** `<name>.csv` and the tables in a folder of that name. */
 export function tableFiles({ folder }: Build, name: string): string[] {
@@ -9,11 +10,16 @@ export function tableFiles({ folder }: Build, name: string): string[] {
 }
 
 export async function readRows<Name extends string>(
-  { folder, problems }: Build,
+  build: Build,
   files: string[],
   columns: Columns<Name>,
 ): Promise<Row<Name>[]> {
-  return (await problems.each(files, (file) => readTable(folder, file, columns))).flat();
+  const tables = await build.problems.each(files, (file) => {
+    const rows = readTable(build, file, columns);
+    if (rows.length === 0) build.problems.warn({ file }, "The table has no rows.");
+    return rows;
+  });
+  return tables.flat();
 }
 
 /** The address of the picture that a cell names, from its table's folder or the guide's. */

@@ -1,7 +1,7 @@
 import type { Achievement, Platform } from "@ggr/domain/content/achievement";
 import type { Build } from "../build";
 import { uniqueIds } from "../directory";
-import type { Row } from "../folder/table";
+import type { Row } from "../folder/row";
 import { namedTraits, ROW_RULES } from "../identity/namedRules";
 import { safeName, slug } from "../names";
 import { parseAddress } from "../pages/addresses";

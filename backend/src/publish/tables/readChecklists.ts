@@ -1,7 +1,8 @@
 import type { Checklist } from "@ggr/domain/content/map";
 import type { Build } from "../build";
 import { Directory } from "../directory";
-import { readTable, TABLE_FILE, titleIn } from "../folder/table";
+import { titleIn } from "../folder/row";
+import { readTable, TABLE_FILE } from "../folder/table";
 import { FILE_RULES, namedTraits } from "../identity/namedRules";
 import type { BuiltMarker } from "../maps/markers";
 import { readable, safeName, stemOf } from "../names";
@@ -15,7 +16,7 @@ export async function readChecklists(
 ): Promise<{ checklists: Checklist[]; directory: Directory<Checklist> }> {
   const { folder, problems, gameId } = build;
   const claimants = await problems.each(folder.under("checklists", TABLE_FILE), async (file) => {
-    const rows = readTable(folder, file, {
+    const rows = readTable(build, file, {
       required: ["marker"],
       optional: ["text", "screenshot", "checklist"],
     });

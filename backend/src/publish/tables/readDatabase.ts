@@ -2,7 +2,7 @@ import type { Creature, Item } from "@ggr/domain/content/database";
 import { matchupsOf, weaknessesIn } from "@ggr/domain/database/matchups";
 import type { Build } from "../build";
 import { Directory, uniqueIds } from "../directory";
-import { type Row, titleIn } from "../folder/table";
+import { type Row, titleIn } from "../folder/row";
 import type { Claimant } from "../identity/ledger";
 import { type NamedTraits, namedTraits, ROW_RULES } from "../identity/namedRules";
 import { readable, safeName, slug, stemOf } from "../names";
@@ -62,6 +62,7 @@ async function draftItems(build: Build): Promise<Draft[]> {
   const rows = await readRows(build, tableFiles(build, "items"), {
     required: ["name"],
     optional: ["id", "category", "description", "image"],
+    othersAllowed: true,
   });
   const checkId = uniqueIds();
   return build.problems.each(rows, async (row) => {
@@ -77,6 +78,7 @@ async function draftCreatures(build: Build): Promise<Draft[]> {
     required: ["name"],
     optional: ["id", "number", "types", "evolvesTo", "weakTo", "resists", "description", "image"],
     numeric: ["number"],
+    othersAllowed: true,
     aliases: { type: "types" },
   });
   const checkId = uniqueIds();
