@@ -1,5 +1,5 @@
 import type { Floor, Point } from "../content/map";
-import { type Bounds, boundsOf, clamp, cornersOf, distance } from "./geometry";
+import { type Bounds, boundsOf, clamp, cornersOf, distance, WHOLE_FLOOR } from "./geometry";
 
 // On phones these functions run on the UI thread, where a worklet can call only the worklets
 // that are defined above it.
@@ -31,6 +31,8 @@ export interface Stage extends Screen {
   spanX: number;
   spanY: number;
   minZoom: number;
+  /** Where a map opens if its markers would all be in a few clusters from further out. */
+  crowdedZoom: number;
   /** Near enough to tell one marker from the next. */
   closeZoom: number;
   maxZoom: number;
@@ -55,6 +57,7 @@ export function stageFor(floor: Floor, markerCount: number, screen: Screen): Sta
   const whole = Math.log2(Math.min(screen.width / spanX, screen.height / spanY));
   // Evenly spread markers would be 64 points apart here.
   const spread = Math.log2(64 * Math.sqrt(markerCount / (spanX * spanY)));
+  const filled = Math.log2(Math.max(screen.width / spanX, screen.height / spanY));
   const deepest = floor.tileUrlTemplate ? Math.log2(longer) + 2 : whole + 8;
   const topInset = clamp(screen.topInset, 0, screen.height / 2);
   return {
@@ -64,6 +67,7 @@ export function stageFor(floor: Floor, markerCount: number, screen: Screen): Sta
     spanX,
     spanY,
     minZoom: whole - 1,
+    crowdedZoom: Math.min(spread - 1.25, filled, whole + 1.25),
     closeZoom: Math.max(whole + 1.5, spread),
     maxZoom: Math.max(whole + 3, spread + 2, deepest),
   };
@@ -208,6 +212,15 @@ export function framing(camera: Camera, stage: Stage, bounds: Bounds): Camera {
     else tooNear = zoom;
   }
   return confine(holding({ ...camera, zoom: fits }, stage, middle, focus), stage);
+}
+
+/** The whole floor, or nearer for a crowded one, until it fills the screen. */
+export function opening(stage: Stage): Camera {
+  "worklet";
+  const whole = framing({ x: 0.5, y: 0.5, zoom: 0, bearing: 0, pitch: 0 }, stage, WHOLE_FLOOR);
+  return stage.crowdedZoom > stage.minZoom + 1
+    ? { ...whole, y: 0.5, zoom: stage.crowdedZoom }
+    : whole;
 }
 
 /** The corners of the floor's plane that the screen, grown by `margin`, shows. Clockwise. */

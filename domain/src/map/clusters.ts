@@ -31,7 +31,7 @@ export const PIN_SPACING = 24;
 /** What a cluster takes in to each side, which is enough to keep the next one clear of it. */
 const REACH = { x: 54, y: 32 };
 /** Large clusters keep further apart, so that a crowded map can still be seen between them. */
-const WIDE_REACH = { x: 96, y: 84 };
+const WIDE_REACH = { x: 80, y: 60 };
 const WIDE_FROM = 25;
 /** A cell is from half this to this many points wide. */
 const CELL_POINTS = 20;

@@ -20,6 +20,8 @@ export interface Patch extends Plane {
   frame: Point[];
   /** Around the frame, on the floor. */
   bounds: Bounds;
+  /** How much wider to draw what must stand out, because a tilt thins it. */
+  boldness: number;
 }
 
 /** Detail finer than this many points cannot be seen. */
@@ -40,7 +42,12 @@ export function patchFor(view: View, margin: number): Patch {
     scaleY: view.stage.spanY * 2 ** zoom,
   };
   const shown = footprint(view, margin);
-  return { ...plane, frame: shown.map((point) => toPlane(plane, point)), bounds: boundsOf(shown) };
+  return {
+    ...plane,
+    frame: shown.map((point) => toPlane(plane, point)),
+    bounds: boundsOf(shown),
+    boldness: 1 / Math.cos(view.camera.pitch) ** 0.75,
+  };
 }
 
 /** Takes the plane to the screen, given the matrix that takes the floor there. */

@@ -24,6 +24,7 @@ export function useMapDesk(
         capture: true,
       });
     Object.assign(node, { tabIndex: 0, role: "application", ariaDescription: keysHint });
+    node.style.outlineOffset = "-3px";
     let turningAt: { x: number; y: number } | null = null;
 
     on("wheel", (event) => {

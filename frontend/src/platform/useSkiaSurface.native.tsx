@@ -28,10 +28,7 @@ export function useSkiaSurface(
       ),
       paint: (draw) => {
         "worklet";
-        const shown = picture.get();
         picture.set(record(draw));
-        // It holds on to its tiles, and the collector does not know how large those are.
-        shown.dispose();
       },
     };
   }, []);

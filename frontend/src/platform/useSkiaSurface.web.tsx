@@ -9,7 +9,8 @@ import type { SkiaSurface } from "./skiaTypes";
  */
 
 const TEXTURE_BYTES = 96 * 2 ** 20;
-const FILL = { position: "absolute", width: "100%", height: "100%" } as const;
+/** Beneath its parent's focus ring. */
+const FILL = { position: "absolute", zIndex: -1, width: "100%", height: "100%" } as const;
 
 /** `onBlank` is called when what was drawn is gone, after a resize or a lost context. */
 export function useSkiaSurface(

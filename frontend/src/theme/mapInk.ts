@@ -26,7 +26,8 @@ const DARK_INK = {
   fineGrid: "#1e232e",
   boldGrid: "#2a3240",
   floorEdge: "#44566a",
-  zone: dark.violet,
+  /** For zones that name no colour, so that neighbours differ. */
+  zones: [dark.violet, "#7fb2ff", "#5fd6b4", "#f0b866", "#ff8fb1"],
   line: "#b9a98a",
   path: dark.cyan,
   pathDone: "#5f858b",
@@ -43,7 +44,7 @@ const LIGHT_INK: MapInk = {
   fineGrid: "#f3e9d0",
   boldGrid: "#e4d6b4",
   floorEdge: "#b3a076",
-  zone: light.violet,
+  zones: [light.violet, "#3b6fc9", "#1f8a6e", "#b06f14", "#c4456f"],
   line: "#7a6545",
   path: "#008592",
   pathDone: "#93aeb0",

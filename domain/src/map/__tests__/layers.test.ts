@@ -108,6 +108,12 @@ it("gives room to the earlier of two captions until zooming parts them", () => {
     { text: "Far away", point: [0.99, 0.5] as Point },
   ];
   const nearer = { ...PHONE_VIEW, camera: { ...PHONE_VIEW.camera, zoom: 12 } };
-  expect(placeCaptions(captions, PHONE_VIEW, 0)).toEqual(captions.slice(0, 1));
-  expect(placeCaptions(captions, nearer, 0)).toEqual(captions.slice(0, 2));
+  expect(placeCaptions(captions, [], PHONE_VIEW, 0)).toEqual(captions.slice(0, 1));
+  expect(placeCaptions(captions, [], nearer, 0)).toEqual(captions.slice(0, 2));
+});
+
+it("moves a caption from under a pin", () => {
+  const pin = { x: 0.5, y: 0.5, total: 1 };
+  const [{ point }] = placeCaptions([{ text: "Ford", point: [0.5, 0.5] }], [pin], PHONE_VIEW, 0);
+  expect(point).toEqual([0.5, 0.5 + 23 / 2048]);
 });

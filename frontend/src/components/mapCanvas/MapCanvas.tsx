@@ -8,6 +8,7 @@ import {
   GestureDetector,
   GestureHandlerRootView,
   type ManualGesture,
+  State,
 } from "react-native-gesture-handler";
 import { scheduleOnUI } from "react-native-worklets";
 import { useMapDesk } from "../../platform/useMapDesk";
@@ -21,16 +22,16 @@ import { useCamera } from "./useCamera";
 import { useRig } from "./useRig";
 
 function touchesFor({ down, moved, up, cancel }: Rig): ManualGesture {
+  const { ACTIVE } = State;
   return Gesture.Manual()
     .withTestId("map-touches")
-    .onTouchesDown((event, gesture) => {
+    .onTouchesDown((event) => {
       "worklet";
-      gesture.begin();
       down(event.changedTouches, event.numberOfTouches);
     })
     .onTouchesMove((event, gesture) => {
       "worklet";
-      gesture.activate();
+      if (event.state !== ACTIVE) gesture.activate();
       moved(event.changedTouches);
     })
     .onTouchesUp((event, gesture) => {

@@ -12,8 +12,9 @@ import type { MapContent } from "./types";
 const STEPS_LIFTED = 60;
 
 export interface Arrangement {
-  /** In the order they are drawn. */
   pins: Pin[];
+  /** The path's markers, which are drawn over its line. */
+  onPath: Pin[];
   /** The selected marker and the path's current step, where they are on this floor. */
   selected: Pin[];
 }
@@ -93,7 +94,7 @@ export class MarkerField {
       const [x, y] = table.point(marker);
       return { x, y, total: 1, found: found[marker]!, marker };
     };
-    return { pins: [...clusters.pins, ...onPath.map(alone)], selected: selected.map(alone) };
+    return { pins: clusters.pins, onPath: onPath.map(alone), selected: selected.map(alone) };
   }
 
   markersOf(pin: Pin): number[] {

@@ -1,7 +1,7 @@
 import type { Point } from "@ggr/domain/content/map";
-import { type Camera, confine, framing, type Stage, type View } from "@ggr/domain/map/camera";
+import { type Camera, confine, opening, type Stage, type View } from "@ggr/domain/map/camera";
 import { cameraAt, type Flight, type Move, plan } from "@ggr/domain/map/flight";
-import { WHOLE_FLOOR } from "@ggr/domain/map/geometry";
+
 import {
   follow,
   isLongPress,
@@ -31,8 +31,8 @@ export interface RigEvents {
 export interface Rig {
   /** Set once for each frame to be drawn, and never while the map is at rest. */
   frame: SharedValue<Frame | null>;
-  /** The first call opens the map at `opening`, or else shows the whole floor. */
-  setStage(stage: Stage, opening: Camera | null): void;
+  /** Only the first call reads `initial`. */
+  setStage(stage: Stage, initial: Camera | null): void;
   move(move: Move, animate: boolean): void;
   redraw(): void;
   down(touches: Touch[], fingers: number): void;
@@ -122,19 +122,12 @@ export function createRig(
   return {
     frame,
     move,
-    setStage(stage, opening) {
+    setStage(stage, initial) {
       "worklet";
       const now = frame.get();
-      const flat = { x: 0.5, y: 0.5, zoom: 0, bearing: 0, pitch: 0 };
-      const kept = now?.camera ?? opening;
       // A change of insets alone is eased by a `reveal`, where confining would jump.
-      const eases =
-        now && now.stage.minZoom === stage.minZoom && now.stage.maxZoom === stage.maxZoom;
-      const camera = !kept
-        ? framing(flat, stage, WHOLE_FLOOR)
-        : eases
-          ? kept
-          : confine(kept, stage);
+      const eases = now?.stage.minZoom === stage.minZoom && now.stage.maxZoom === stage.maxZoom;
+      const camera = eases ? now.camera : confine(now?.camera ?? initial ?? opening(stage), stage);
       show({ camera, stage, moving: now?.moving ?? false });
     },
     redraw() {

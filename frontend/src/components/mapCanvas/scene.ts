@@ -29,6 +29,8 @@ export interface Batch {
 }
 const NUMBERS_PER_SPRITE = 8;
 
+export type Layer = Batch | { picture: SkPicture };
+
 /** All that the UI thread needs to draw frames near one view. */
 export interface Scene {
   view: View;
@@ -36,9 +38,8 @@ export interface Scene {
   density: number;
   backdrop: number[];
   plane: Plane;
-  /** Recorded in the plane, lowest first. */
-  flats: SkPicture[];
-  batches: Batch[];
+  /** Lowest first. Pictures lie on the floor, and are recorded in the plane. */
+  layers: Layer[];
 }
 
 /** Centres a sprite on a point of the floor, moved by `right` and `down` pixels of the screen. */
@@ -88,9 +89,15 @@ export function drawScene(canvas: SkCanvas, scene: Scene, view: View): void {
   "worklet";
   const matrix = matrixOf(view.camera, view.stage);
   canvas.clear(new Float32Array(scene.backdrop));
-  canvas.save();
-  canvas.concat(planeMatrix(matrix, scene.plane));
-  for (const flat of scene.flats) canvas.drawPicture(flat);
-  canvas.restore();
-  for (const batch of scene.batches) drawBatch(canvas, batch, matrix, view, scene.density);
+  const onFloor = planeMatrix(matrix, scene.plane);
+  for (const layer of scene.layers) {
+    if ("sprites" in layer) {
+      drawBatch(canvas, layer, matrix, view, scene.density);
+      continue;
+    }
+    canvas.save();
+    canvas.concat(onFloor);
+    canvas.drawPicture(layer.picture);
+    canvas.restore();
+  }
 }

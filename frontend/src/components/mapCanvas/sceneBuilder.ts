@@ -1,5 +1,6 @@
 import type { Line, Point, Zone } from "@ggr/domain/content/map";
 import type { Camera, Stage, View } from "@ggr/domain/map/camera";
+import type { Pin } from "@ggr/domain/map/clusters";
 import { type Patch, patchFor } from "@ggr/domain/map/plane";
 import { ShapeIndex } from "@ggr/domain/map/shapes";
 import type { Tile } from "@ggr/domain/map/tiles";
@@ -24,7 +25,7 @@ import { overlayBatch, pinBatches, type PinStyle, selectedBatches } from "./laye
 import { TileLayer } from "./layers/tiles";
 import { drawZones } from "./layers/zones";
 import { MarkerField } from "./markerField";
-import { type Batch, type Disposable, type Scene, SCENE_MARGIN } from "./scene";
+import { type Disposable, type Layer, type Scene, SCENE_MARGIN } from "./scene";
 import { makeSpriteSheet, selectedPinImage, type SpriteSheet } from "./spriteSheet";
 import type { MapContent } from "./types";
 
@@ -80,6 +81,8 @@ export class SceneBuilder {
     floorShapes: new Kept<FloorShapes>(),
     captions: new Kept<FloorCaption[]>(),
     shapes: new Kept<SkPicture>(this.retire),
+    arrows: new Kept<SkPicture>(this.retire),
+    path: new Kept<SkPicture>(this.retire),
     field: new Kept<MarkerField | null>(),
     typesetter: new Kept<Typesetter>((typesetter) => typesetter.dispose()),
     sheet: new Kept<SpriteSheet>(({ image }) => this.retire(image)),
@@ -142,19 +145,31 @@ export class SceneBuilder {
       markers ? new MarkerField(markers) : null,
     );
     const shapes = this.floorShapes(draft);
-    const captions = this.kept.captions.from([shapes, view], () =>
-      shownCaptions(shapes.captions, view, patch),
-    );
-    const pins = this.pins(draft, field);
-    this.targets = { pins: pins.targets, field, zones: shapes.zones };
-    return {
-      view,
-      density: draft.density,
-      backdrop: [...Skia.Color(ink.backdrop)],
-      plane: { x: patch.x, y: patch.y, scaleX: patch.scaleX, scaleY: patch.scaleY },
-      flats: [this.ground(draft), this.shapes(draft, shapes, captions, field)],
-      batches: [...this.lettering(draft, captions), ...pins.batches],
+    const style = this.pinStyle(draft);
+    const overlays = draft.pins?.filter(({ floorId }) => floorId === draft.floor.id) ?? [];
+    const { pins = [], onPath = [], selected = [] } = field?.arrange(draft, view) ?? {};
+    this.targets = {
+      pins: [...selected, ...overlays, ...onPath, ...pins],
+      field,
+      zones: shapes.zones,
     };
+
+    const layers: Layer[] = [
+      { picture: this.ground(draft) },
+      { picture: this.shapes(draft, shapes) },
+      ...this.labels(draft, shapes.captions, pins, [...onPath, ...selected]),
+    ];
+    if (field) {
+      layers.push(...pinBatches(pins, field.table, style));
+      if (draft.path) layers.push({ picture: this.path(draft, field) });
+      layers.push(...pinBatches(onPath, field.table, style));
+    }
+    layers.push(overlayBatch(overlays, style));
+    if (field) layers.push(...this.selection(draft, field, selected, style));
+
+    const { x, y, scaleX, scaleY } = patch;
+    const backdrop = [...Skia.Color(ink.backdrop)];
+    return { view, density: draft.density, backdrop, plane: { x, y, scaleX, scaleY }, layers };
   }
 
   private ground({ floor, view, patch, ink, density }: Draft): SkPicture {
@@ -191,61 +206,56 @@ export class SceneBuilder {
     });
   }
 
-  private shapes(
-    draft: Draft,
-    shapes: FloorShapes,
-    captions: FloorCaption[],
-    field: MarkerField | null,
-  ): SkPicture {
-    const { view, patch, ink, path, selectedZoneId } = draft;
-    return this.kept.shapes.from([shapes, view, ink, selectedZoneId, path, path && field], () =>
+  private shapes({ patch, ink, selectedZoneId }: Draft, shapes: FloorShapes): SkPicture {
+    return this.kept.shapes.from([shapes, patch, ink, selectedZoneId], () =>
       record((canvas) => {
         drawZones(canvas, shapes.zones.touching(patch.bounds), selectedZoneId, patch, ink);
         drawLines(canvas, shapes.lines.touching(patch.bounds), patch, ink);
-        if (field) drawPath(canvas, field.stops(draft), field.currentStop(draft), patch, ink);
-        drawArrows(canvas, shapes.captions, captions, draft);
       }),
     );
   }
 
-  private lettering({ ink, density }: Draft, captions: FloorCaption[]): Batch[] {
+  private path(draft: Draft, field: MarkerField): SkPicture {
+    const { patch, ink, path, floor } = draft;
+    return this.kept.path.from([patch, ink, path, floor, field], () =>
+      record((canvas) =>
+        drawPath(canvas, field.stops(draft), field.currentStop(draft), patch, ink),
+      ),
+    );
+  }
+
+  /** `pins` is a new list whenever `lifted` holds other markers. */
+  private labels(draft: Draft, all: FloorCaption[], pins: Pin[], lifted: Pin[]): Layer[] {
+    const { ink, density } = draft;
+    if (all.length === 0) return [];
+    const shown = this.kept.captions.from([all, pins, draft.view], () =>
+      shownCaptions(all, [...pins, ...lifted], draft),
+    );
+    const picture = this.kept.arrows.from([shown, ink], () =>
+      record((canvas) => drawArrows(canvas, all, shown, draft)),
+    );
     const typesetter = this.kept.typesetter.from(
       [ink, density],
       () => new Typesetter(ink, density, this.retire),
     );
-    return captions.map((caption) => typesetter.batchFor(caption, this.solid));
+    return [{ picture }, ...shown.map((caption) => typesetter.batchFor(caption, this.solid))];
   }
 
-  private pins(
-    draft: Draft,
-    field: MarkerField | null,
-  ): { batches: Batch[]; targets: Targets["pins"] } {
-    const { map, floor, density, foundMode } = draft;
+  private pinStyle({ map, density, foundMode }: Draft): PinStyle {
     const sheet = this.kept.sheet.from([map.categories, density], () =>
       makeSpriteSheet(map.categories, density),
     );
-    const style: PinStyle = { sheet, density, foundMode, solid: this.solid, faded: this.faded };
-    const overlays = draft.pins?.filter(({ floorId }) => floorId === floor.id) ?? [];
-    const overlaid = overlayBatch(overlays, style);
-    if (!field) return { batches: [overlaid], targets: overlays };
+    return { sheet, density, foundMode, solid: this.solid, faded: this.faded };
+  }
 
-    const { pins, selected } = field.arrange(draft, draft.view);
-    const categoryIds = selected.map(({ marker }) => field.table.categoryId(marker));
-    const images = this.kept.selected.from([sheet, categoryIds.join("\n")], () =>
-      categoryIds.map((categoryId) =>
-        selectedPinImage(
-          map.categories.find(({ id }) => id === categoryId),
-          density,
-        ),
-      ),
+  private selection({ map }: Draft, { table }: MarkerField, pins: Pin[], style: PinStyle): Layer[] {
+    const categoryIds = pins.map(({ marker }) => table.categoryId(marker));
+    const images = this.kept.selected.from([style.sheet, categoryIds.join("\n")], () =>
+      categoryIds.map((categoryId) => {
+        const category = map.categories.find(({ id }) => id === categoryId);
+        return selectedPinImage(category, style.density);
+      }),
     );
-    return {
-      batches: [
-        ...pinBatches(pins, field.table, style),
-        overlaid,
-        ...selected.flatMap((pin, place) => selectedBatches(pin, images[place]!, style)),
-      ],
-      targets: [...selected, ...overlays, ...pins],
-    };
+    return pins.flatMap((pin, place) => selectedBatches(pin, images[place]!, style));
   }
 }

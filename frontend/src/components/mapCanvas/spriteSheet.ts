@@ -18,8 +18,6 @@ const PILL_WIDTHS = [30, 38, 46, 54, 62, 70, 78];
 export const PILL_PADDING = 15;
 const COUNT_LETTERS = [..."0123456789/.k"];
 const SHEET_PIXELS = 2048;
-/** More kinds of pin than this would outgrow a phone's largest texture; the rest go by glyph alone. */
-const MOST_LOOKS = 800;
 
 type Look = Pick<Category, "icon" | "color">;
 /** For a marker whose table has arrived ahead of the map that names its new category. */
@@ -127,15 +125,11 @@ export function makeSpriteSheet(categories: readonly Category[], density: number
     });
     return [text, sprite];
   };
-  const looks = new Map<string, Sprite>();
-  const category = ({ id, icon, color }: Category): [string, Sprite] => {
-    const key = looks.size < MOST_LOOKS ? icon + color : icon;
-    if (!looks.has(key)) looks.set(key, pin(PIN, color, CATEGORY_GLYPHS[icon]));
-    return [id, looks.get(key)!];
-  };
 
   const sprites = {
-    categories: new Map(categories.map(category)),
+    categories: new Map(
+      categories.map(({ id, icon, color }) => [id, pin(PIN, color, CATEGORY_GLYPHS[icon])]),
+    ),
     unknown: pin(PIN, UNKNOWN.color, CATEGORY_GLYPHS[UNKNOWN.icon]),
     // Square, so that a player's own pins are never taken for the guide's.
     overlays: {

@@ -50,7 +50,7 @@ export interface MapContent {
 
 export interface MapCanvasProps extends MapContent {
   ref?: Ref<MapCanvasHandle>;
-  /** Read once. Without it, the whole floor is shown. */
+  /** Read once. Without it, the whole floor is shown, or the middle of a crowded one. */
   initialCamera?: Camera | null;
   /** Points covered by bars and sheets. Flights aim between them, and a selected marker stays there. */
   topInset?: number;

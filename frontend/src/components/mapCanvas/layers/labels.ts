@@ -6,6 +6,7 @@ import {
   captionWidth,
   placeCaptions,
 } from "@ggr/domain/map/captions";
+import type { Pin } from "@ggr/domain/map/clusters";
 import { between, distance } from "@ggr/domain/map/geometry";
 import { chevron, marksAlong, type Patch, toPlane } from "@ggr/domain/map/plane";
 import { areaOf, clipSegment, innerPoint } from "@ggr/domain/map/shapes";
@@ -27,7 +28,7 @@ const SMALLEST_TITLED = 22;
 const TEXTS_KEPT = 240;
 
 export interface FloorCaption extends Caption {
-  label?: Label;
+  arrowTo?: Point | null;
   /** Its zone's share of the floor. */
   area?: number;
 }
@@ -38,32 +39,29 @@ export function captionsOf(labels: readonly Label[], zones: readonly Zone[]): Fl
     title && showTitle ? [{ text: title, point: innerPoint(polygon), area: areaOf(polygon) }] : [],
   );
   return [
-    ...labels.map((label): FloorCaption => ({
-      text: label.text,
-      point: [label.x, label.y],
-      label,
-    })),
+    ...labels.map(({ text, x, y, arrowTo }): FloorCaption => ({ text, point: [x, y], arrowTo })),
     ...titles.sort((a, b) => b.area - a.area),
   ];
 }
 
 export function shownCaptions(
   all: readonly FloorCaption[],
-  view: View,
-  patch: Patch,
+  pins: readonly Pin[],
+  { view, patch }: { view: View; patch: Patch },
 ): FloorCaption[] {
   const smallest = SMALLEST_TITLED ** 2 / (patch.scaleX * patch.scaleY);
   const roomy = all.filter(({ area = Infinity }) => area >= smallest);
-  return placeCaptions(roomy, view, SCENE_MARGIN);
+  return placeCaptions(roomy, pins, view, SCENE_MARGIN);
 }
 
-function arrowOf(label: Label, target: Point, view: View, patch: Patch): Point[][] {
+function arrowOf({ text, point, arrowTo }: FloorCaption, view: View, patch: Patch): Point[][] {
+  if (!arrowTo) return [];
   // It is measured from its tip, so that the head always has a whole dash.
-  const back: [Point, Point] = [toPlane(patch, target), toPlane(patch, [label.x, label.y])];
+  const back: [Point, Point] = [toPlane(patch, arrowTo), toPlane(patch, point)];
   const length = distance(...back);
   const angle = Math.atan2(back[1][1] - back[0][1], back[1][0] - back[0][0]) + view.camera.bearing;
   const underText = Math.min(
-    captionWidth(label.text) / 2 / Math.abs(Math.cos(angle)),
+    captionWidth(text) / 2 / Math.abs(Math.cos(angle)),
     TEXT_HALF_HEIGHT / Math.abs(Math.sin(angle) * Math.cos(view.camera.pitch)),
   );
   const end = length - underText;
@@ -85,13 +83,9 @@ export function drawArrows(
   { view, patch, ink }: { view: View; patch: Patch; ink: MapInk },
 ): void {
   const { left, top, right, bottom } = patch.bounds;
-  const arrows = all.flatMap((caption) => {
-    const { label } = caption;
-    if (!label?.arrowTo) return [];
-    const away = label.x < left || label.x > right || label.y < top || label.y > bottom;
-    return away || shown.includes(caption) ? arrowOf(label, label.arrowTo, view, patch) : [];
-  });
-  strokeLines(canvas, arrows, { color: ink.text, width: 2, casing: ink.casing });
+  const away = all.filter(({ point: [x, y] }) => x < left || x > right || y < top || y > bottom);
+  const arrows = [...shown, ...away].flatMap((caption) => arrowOf(caption, view, patch));
+  strokeLines(canvas, arrows, { color: ink.text, width: 2 * patch.boldness, casing: ink.casing });
 }
 
 /** Sets captions in type, and keeps the recent ones. */

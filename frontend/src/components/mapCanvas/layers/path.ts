@@ -7,16 +7,17 @@ import type { MapInk } from "../../../theme/mapInk";
 import { strokeLines } from "../brushes";
 
 const ARROW_SPACING = 110;
-const ARROW_SIZE = 8;
+const ARROW_SIZE = 10;
 /** On a shorter leg, the pins at its ends would hide an arrow. */
-const SHORTEST_ARROWED = 40;
+const SHORTEST_ARROWED = 44;
 
-function arrowsOn(leg: [Point, Point], frame: readonly Point[]): Point[][] {
+function arrowsOn(leg: [Point, Point], { frame, boldness }: Patch): Point[][] {
+  const size = ARROW_SIZE * boldness;
   const length = distance(...leg);
   if (length < SHORTEST_ARROWED) return [];
   const spacing = length / Math.max(1, Math.round(length / ARROW_SPACING));
-  return marksAlong(leg, (spacing + ARROW_SIZE) / 2, spacing, frame).map((mark) =>
-    chevron(between(...leg, mark / length), leg, ARROW_SIZE),
+  return marksAlong(leg, (spacing + size) / 2, spacing, frame).map((mark) =>
+    chevron(between(...leg, mark / length), leg, size),
   );
 }
 
@@ -35,8 +36,8 @@ export function drawPath(
     if (!from || !to) return;
     const leg: [Point, Point] = [toPlane(patch, from), toPlane(patch, to)];
     const lines = place <= (current ?? 0) ? done : ahead;
-    lines.push(...arrowsOn(leg, patch.frame), ...clipLine(leg, patch.frame));
+    lines.push(...arrowsOn(leg, patch), ...clipLine(leg, patch.frame));
   });
-  strokeLines(canvas, done, { color: ink.pathDone, width: 3, casing: ink.casing });
-  strokeLines(canvas, ahead, { color: ink.path, width: 3.5, casing: ink.casing });
+  strokeLines(canvas, done, { color: ink.pathDone, width: 3 * patch.boldness, casing: ink.casing });
+  strokeLines(canvas, ahead, { color: ink.path, width: 4 * patch.boldness, casing: ink.casing });
 }
