@@ -4,7 +4,7 @@ const picture = (fill: string, width = 640, height = 360): string =>
   `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"><rect width="100%" height="100%" fill="${fill}"/></svg>`;
 
 /** Pure colours, so that a test can tell them from everything else on a drawn map. */
-export const MAPPED_COLORS = { shard: "#ff00ff", chest: "#ffff00", cave: "#003300" };
+export const MAPPED_COLORS = { shard: "#ff00ff", cave: "#003300" };
 
 /**
  * A small guide with one of everything that the map and checklist screens show. Its map is `vale`,
@@ -23,7 +23,7 @@ regions:
   - { name: Deep Hollow, floor: caves, bounds: { left: 400, top: 400, right: 600, bottom: 600 } }
 categories:
   - { id: shard, name: Shards, icon: bell, color: "${MAPPED_COLORS.shard}" }
-  - { id: chest, name: Chests, icon: treasure-chest, color: "${MAPPED_COLORS.chest}" }
+  - { id: chest, name: Chests, icon: treasure-chest, color: "#ffff00" }
   - { id: secret, name: Secrets, icon: eye, color: "#00ff00", extra: true }
 labels:
   - { text: Hidden ford, x: 700, y: 100, arrowTo: [800, 150] }

@@ -59,8 +59,23 @@ test("live counts equal a recount after any ticks, also of markers that are not 
 });
 
 describe("search by name", () => {
-  const titles = ["Old Bell Tower", "Bell Shard", "Bell", "Bell Shard", "Émile’s Key", "鐘の欠片"];
-  const table = tableOf(titles.map((title, at) => ({ title, floorId: at === 1 ? "deep" : "top" })));
+  const titles = [
+    "Old Bell Tower",
+    "Bell Shard",
+    "Bell",
+    "Bell Shard",
+    "Émile’s Key",
+    "鐘の欠片",
+    "Bellows",
+    "Cowbell",
+  ];
+  const table = tableOf(
+    titles.map((title, at) => ({
+      title,
+      floorId: at === 1 ? "deep" : "top",
+      categoryId: at === 4 ? "key" : "chest",
+    })),
+  );
   const onTop = { mapId: "g~m", floorId: "top", color: null };
   const zone = { ...onTop, polygon: [[0.25, 0.5]], showTitle: false, description: "" };
   const shapes = {
@@ -72,17 +87,22 @@ describe("search by name", () => {
     lines: [{ ...onTop, id: "road", title: "Salt road", points: [[0, 1]] }],
     routes: [],
   } as MapShapes;
-  const search = nameSearch(table, placesOf({ regions: [] }, shapes));
+  const search = nameSearch(
+    table,
+    [{ id: "key", name: "Clés" }],
+    placesOf({ regions: [] }, shapes),
+  );
   const find = (query: string) => search(searchTerms(query), "top");
 
-  test("puts whole names first, then beginnings, and this floor before others", () => {
-    expect(find("BELL")).toEqual([2, 3, 1, 0]);
+  test("puts whole names first, then whole words, then beginnings, and this floor before others", () => {
+    expect(find("BELL")).toEqual([2, 3, 0, 1, 6, 7]);
   });
 
   test.each([
     ["emiles", [4]],
     ["key émile's", [4]],
     ["欠片", [5]],
+    ["cles", [4]],
     ["shardbell", []],
     ["  ", []],
     ["%", []],

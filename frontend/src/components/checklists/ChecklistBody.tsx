@@ -2,10 +2,10 @@ import type { ChecklistDetail, ChecklistLocation } from "@ggr/domain/api/checkli
 import { type ScreenshotGroup, screenshotGroups } from "@ggr/domain/checklists/screenshotGroups";
 import { ownerOf } from "@ggr/domain/ids";
 import { useNavigation } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useEffect, useMemo, useRef, useState } from "react";
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, useCallback, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { isFound, useFoundCount } from "../../data/progress/ticks";
 import { COLUMN_WIDTH, GUTTER } from "../../theme/metrics";
 import { Button } from "../shared/Button";
@@ -15,6 +15,7 @@ import { Toggle } from "../shared/Toggle";
 import { useBottomSpace } from "../shared/useBottomSpace";
 import { FoundBar } from "./FoundBar";
 import { LocationCard } from "./LocationCard";
+import { useReveal } from "./useReveal";
 
 interface Props {
   checklist: ChecklistDetail;
@@ -33,7 +34,7 @@ export function ChecklistBody({ checklist, markerId }: Props): ReactElement {
   const [hideFound, setHideFound] = useState(false);
   const [current, setCurrent] = useState({ markerId });
   const [laidOut, setLaidOut] = useState(false);
-  const list = useRef<FlashListRef<ScreenshotGroup<ChecklistLocation>>>(null);
+  const { list, frame, row, reveal } = useReveal<ScreenshotGroup<ChecklistLocation>>();
 
   const groups = useMemo(() => screenshotGroups(locations), [locations]);
   const cards = hideFound ? groups.filter((group) => group.locations.some(isOpen)) : groups;
@@ -44,12 +45,15 @@ export function ChecklistBody({ checklist, markerId }: Props): ReactElement {
     const index = (list.current?.props.data ?? []).findIndex((group) =>
       group.locations.some((location) => location.markerId === current.markerId),
     );
-    if (laidOut && index >= 0) void list.current?.scrollToIndex({ index });
-  }, [current, laidOut]);
+    if (laidOut && index >= 0) void reveal(index);
+  }, [current, laidOut, list, reveal]);
 
   // A map that is already open underneath is reused, so that going to and fro stacks up no canvases.
-  const openMap = (mapId: string, marker?: string): void =>
-    navigate("Map", { id: mapId, marker, checklist: id }, { pop: true });
+  const openMap = useCallback(
+    (mapId: string, marker?: string) =>
+      navigate("Map", { id: mapId, marker, checklist: id }, { pop: true }),
+    [navigate, id],
+  );
 
   return (
     <Column flex={1} width="100%" maxWidth={COLUMN_WIDTH} alignSelf="center">
@@ -59,26 +63,30 @@ export function ChecklistBody({ checklist, markerId }: Props): ReactElement {
         </Column>
         <Toggle label={t("hideFound")} value={hideFound} onChange={setHideFound} />
       </Row>
-      <FlashList
-        ref={list}
-        data={cards}
-        keyExtractor={(group) => String(group.start)}
-        getItemType={(group) => (group.screenshotUrl ? "picture" : "words")}
-        onLoad={() => setLaidOut(true)}
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={
-          <Empty icon="task-alt" title={t("allFound")} message={t("allFoundHint")} />
-        }
-        renderItem={({ item, index }) => (
-          <LocationCard
-            group={item}
-            stripe={index}
-            currentId={current.markerId}
-            hideFound={hideFound}
-            onShow={(marker) => openMap(ownerOf(marker), marker)}
-          />
-        )}
-      />
+      <View ref={frame} style={styles.frame}>
+        <FlashList
+          maintainVisibleContentPosition={{ disabled: true }}
+          ref={list}
+          data={cards}
+          keyExtractor={(group) => String(group.start)}
+          getItemType={(group) => (group.screenshotUrl ? "picture" : "words")}
+          onLoad={() => setLaidOut(true)}
+          contentContainerStyle={styles.list}
+          ListEmptyComponent={
+            <Empty icon="task-alt" title={t("allFound")} message={t("allFoundHint")} />
+          }
+          renderItem={({ item, index }) => (
+            <LocationCard
+              group={item}
+              stripe={index}
+              currentId={current.markerId}
+              currentRef={row}
+              hideFound={hideFound}
+              openMap={openMap}
+            />
+          )}
+        />
+      </View>
       <Row gap={8} paddingHorizontal="gutter" paddingTop={8} paddingBottom={paddingBottom - 8}>
         <Button
           label={t("nextToFind")}
@@ -98,6 +106,7 @@ export function ChecklistBody({ checklist, markerId }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1 },
   list: { paddingHorizontal: GUTTER, paddingBottom: 8 },
   action: { flex: 1, paddingHorizontal: 8 },
 });

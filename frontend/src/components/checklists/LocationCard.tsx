@@ -1,10 +1,12 @@
 import type { ChecklistLocation } from "@ggr/domain/api/checklists";
 import type { ScreenshotGroup } from "@ggr/domain/checklists/screenshotGroups";
-import type { ReactElement } from "react";
+import { ownerOf } from "@ggr/domain/ids";
+import { memo, type ReactElement, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { setFound, useFound } from "../../data/progress/ticks";
 import { RADIUS } from "../../theme/metrics";
+import { usePalette } from "../../theme/usePalette";
 import { Button } from "../shared/Button";
 import { Card } from "../shared/Card";
 import { Column, Row } from "../shared/Stack";
@@ -15,8 +17,9 @@ import { Screenshot } from "./Screenshot";
 interface RowProps {
   /** The location that the player came for. */
   currentId: string | undefined;
+  currentRef: Ref<View>;
   hideFound: boolean;
-  onShow: (markerId: string) => void;
+  openMap: (mapId: string, markerId: string) => void;
 }
 
 interface Props extends RowProps {
@@ -25,7 +28,11 @@ interface Props extends RowProps {
 }
 
 /** One screenshot and every location in it, each with its own tick. */
-export function LocationCard({ group, stripe, ...row }: Props): ReactElement {
+export const LocationCard = memo(function LocationCard({
+  group,
+  stripe,
+  ...row
+}: Props): ReactElement {
   const { screenshotUrl, start, locations } = group;
   return (
     <View testID="checklist-card" style={styles.spaced}>
@@ -37,22 +44,25 @@ export function LocationCard({ group, stripe, ...row }: Props): ReactElement {
       </Card>
     </View>
   );
-}
+});
 
 function LocationRow({
   location: { markerId, title, text, mapName, floorName },
   number,
   currentId,
+  currentRef,
   hideFound,
-  onShow,
+  openMap,
 }: RowProps & { location: ChecklistLocation; number: number }): ReactElement | null {
   const { t } = useTranslation("checklists");
   const found = useFound(markerId);
+  const palette = usePalette();
+  const current = markerId === currentId;
   if (found && hideFound) return null;
   return (
-    <Column
-      borderRadius={RADIUS.tile}
-      backgroundColor={markerId === currentId ? "selected" : undefined}
+    <View
+      ref={current ? currentRef : undefined}
+      style={[styles.row, current && { backgroundColor: palette.selected }]}
     >
       <Tick
         label={title}
@@ -75,18 +85,19 @@ function LocationRow({
             icon="place"
             label={t("showOnMap")}
             aria-label={t("showNamed", { title })}
-            onPress={() => onShow(markerId)}
+            onPress={() => openMap(ownerOf(markerId), markerId)}
             style={styles.show}
           />
         </Row>
       </Column>
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   spaced: { paddingTop: 12 },
   card: { padding: 12, paddingBottom: 6, gap: 4 },
+  row: { borderRadius: RADIUS.tile },
   grow: { flex: 1 },
   show: { minHeight: 44, paddingHorizontal: 4, gap: 4 },
 });

@@ -25,7 +25,10 @@ export function SearchSheet({ session, lastQuery }: Props): ReactElement {
   const [opensBlank] = useState(query === "");
   useEffect(() => void (lastQuery.current = query), [lastQuery, query]);
 
-  const search = useMemo(() => nameSearch(markers, placesOf(map, shapes)), [map, markers, shapes]);
+  const search = useMemo(
+    () => nameSearch(markers, map.categories, placesOf(map, shapes)),
+    [map, markers, shapes],
+  );
   const asked = useDeferredValue(query);
   const terms = useMemo(() => searchTerms(asked), [asked]);
   const results = useMemo(() => search(terms, floor.id), [search, terms, floor.id]);

@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { holdFocus } from "../../platform/holdFocus";
+import { useHeldFocus } from "../../platform/useHeldFocus";
 import { useDismiss } from "../../platform/useDismiss";
 import { COLUMN_WIDTH, GUTTER, RADIUS } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
@@ -50,7 +50,7 @@ export function Sheet({
   const { width, height } = useWindowDimensions();
   const tallest = height * (seeThrough ? 0.6 : 0.85);
   const dialog = {
-    ref: holdFocus,
+    ref: useHeldFocus(),
     role: "dialog",
     "aria-label": title,
     "aria-modal": !seeThrough,

@@ -1,10 +1,12 @@
 import i18next from "i18next";
 import { feelTick } from "../../platform/haptics";
-import { showNotice } from "../notices";
+import { currentNotice, type Notice, showNotice } from "../notices";
 import { progress } from "./progress";
 import { useProgress } from "./useProgress";
 
 type Undo = () => void;
+
+let tickNotice: Notice | null = null;
 
 export function isFound(markerId: string): boolean {
   return progress().get("found", markerId) === true;
@@ -24,6 +26,12 @@ export function setFound(markerId: string, found: boolean, title?: string): void
   feelTick(found);
   if (title === undefined) return;
   offerUndo(i18next.t(found ? "map:ticked" : "map:unticked", { title }), undo);
+  tickNotice = currentNotice();
+}
+
+/** For when the player has moved on. The notice of a reset stays, as that is not as easily redone. */
+export function dismissTickNotice(): void {
+  if (tickNotice && currentNotice() === tickNotice) showNotice(null);
 }
 
 /** Unticks whichever of these markers are ticked, and offers to undo that. */

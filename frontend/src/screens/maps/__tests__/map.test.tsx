@@ -25,7 +25,7 @@ async function openMap(game: string, query = "") {
 test("a linked marker opens with its links, and its tick is felt and can be undone", async () => {
   await openMap("link", "?marker=shard-1");
   expect(await screen.findByText("Behind the broken pew.")).toBeOnTheScreen();
-  for (const name of ["Item", "Checklist", "Page 1: The Belfry"]) await find("button", name);
+  for (const name of ["Item", "Checklist", "Page 1 · The Belfry"]) await find("button", name);
 
   await press("checkbox", "Found");
   expect(screen.getByText("Shards · 1 of 6 found")).toBeOnTheScreen();
