@@ -56,7 +56,8 @@ export function nameSearch(
 
 const folded = new WeakMap<MarkerTable, string[]>();
 
-function foldTitles(table: MarkerTable): string[] {
+/** The slow part of a first search, which a caller can have done before the player types. */
+export function foldTitles(table: MarkerTable): string[] {
   if (!folded.has(table)) {
     folded.set(
       table,

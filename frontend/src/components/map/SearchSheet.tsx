@@ -1,4 +1,4 @@
-import { nameSearch } from "@ggr/domain/mapView/nameSearch";
+import { foldTitles, nameSearch } from "@ggr/domain/mapView/nameSearch";
 import { placesOf } from "@ggr/domain/mapView/places";
 import { searchTerms } from "@ggr/domain/text/search";
 import { type ReactElement, useDeferredValue, useEffect, useMemo, useState } from "react";
@@ -11,6 +11,8 @@ import { Empty } from "../shared/States";
 import { Text } from "../shared/Text";
 import { EntryList } from "./EntryList";
 import type { LoadedSession } from "./session";
+
+const SLID_IN_MS = 250;
 
 interface Props {
   session: LoadedSession;
@@ -29,6 +31,10 @@ export function SearchSheet({ session, lastQuery }: Props): ReactElement {
     () => nameSearch(markers, map.categories, placesOf(map, shapes)),
     [map, markers, shapes],
   );
+  useEffect(() => {
+    const timer = setTimeout(() => foldTitles(markers), SLID_IN_MS);
+    return () => clearTimeout(timer);
+  }, [markers]);
   const asked = useDeferredValue(query);
   const terms = useMemo(() => searchTerms(asked), [asked]);
   const results = useMemo(() => search(terms, floor.id), [search, terms, floor.id]);
