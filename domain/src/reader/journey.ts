@@ -48,10 +48,15 @@ const MAX_ORIGINS = 20;
 /** After this many turns the player has moved on, and the way back is put away. */
 const TURNS_TO_FORGET = 3;
 
-export function startJourney(first: Pick<Visit, "pageId" | "target" | "mode">): Journey {
+export type Arrival = Pick<Visit, "pageId" | "target" | "mode">;
+
+/** Opening a guide anywhere but at its saved place is a jump from there, with a way back. */
+export function startJourney(first: Arrival, saved?: Pick<Place, "pageId" | "anchor">): Journey {
+  const away =
+    saved && (saved.pageId !== first.pageId || saved.anchor !== (first.target.anchor ?? ""));
   return {
     visit: { ...first, serial: 0, turn: 0 },
-    origins: [],
+    origins: away ? [{ pageId: saved.pageId, anchor: saved.anchor, mode: "reading" }] : [],
     turnsSinceJump: 0,
     turnedFrom: null,
   };
@@ -60,14 +65,8 @@ export function startJourney(first: Pick<Visit, "pageId" | "target" | "mode">): 
 /** `here` is the place on screen, or null while there is none. */
 export function travel(journey: Journey, move: Move, here: Place | null): Journey {
   const { visit, origins, turnedFrom } = journey;
-  const arrive = (next: Pick<Visit, "pageId" | "target" | "mode">, kept: Place[]): Journey => ({
-    visit: {
-      pageId: next.pageId,
-      target: next.target,
-      mode: next.mode,
-      serial: visit.serial + 1,
-      turn: 0,
-    },
+  const arrive = ({ pageId, target, mode }: Arrival, kept: Place[]): Journey => ({
+    visit: { serial: visit.serial + 1, pageId, target, mode, turn: 0 },
     origins: kept,
     turnsSinceJump: 0,
     turnedFrom: null,

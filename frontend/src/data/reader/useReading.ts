@@ -1,6 +1,7 @@
 import type { PageEntry } from "@ggr/domain/content/page";
 import type { PageTarget } from "@ggr/domain/reader/frameMessages";
 import {
+  type Arrival,
   type Journey,
   type Move,
   startJourney,
@@ -53,7 +54,7 @@ export interface Reading {
   notePlace(visit: number, anchor: string, byHand: boolean): void;
 }
 
-export function visitOf(guideId: string, opening: Opening): Omit<Visit, "serial" | "turn"> {
+export function arrivalAt(guideId: string, opening: Opening): Arrival {
   const saved = progress().get("position", guideId);
   const pageId = opening.pageId ?? saved?.pageId;
   const resumes = saved && saved.pageId === pageId && !opening.top;
@@ -70,7 +71,7 @@ function isMissing({ error }: UseQueryResult): boolean {
 
 /** One sitting with a guide: which page is open, how to move, and where Continue reading is. */
 export function useReading(guideId: string, opening: Opening): Reading {
-  const [journey, setJourney] = useState<Journey>(() => startJourney(visitOf(guideId, opening)));
+  const [journey, setJourney] = useState<Journey>(() => startJourney(arrivalAt(guideId, opening), progress().get("position", guideId)));
   const { visit, origins } = journey;
   const contentsQuery = useContents(guideId);
   const contents = contentsQuery.data ?? NO_PAGES;

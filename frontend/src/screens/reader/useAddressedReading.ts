@@ -1,6 +1,6 @@
 import { type NavigationProp, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
-import { type Reading, useReading, visitOf } from "../../data/reader/useReading";
+import { type Reading, useReading, arrivalAt } from "../../data/reader/useReading";
 import type { ReaderParams } from "./routes";
 
 type Params = ReaderParams["Reader"];
@@ -19,7 +19,7 @@ export function useAddressedReading(params: Params): Reading {
     const own = written.current.indexOf(params.pageId);
     written.current = written.current.slice(own < 0 ? Infinity : own + 1);
     if (own >= 0) return;
-    const visit = visitOf(params.id, opening);
+    const visit = arrivalAt(params.id, opening);
     if (visit.pageId && visit.pageId !== pageId) {
       reading.move({ ...visit, type: "jump", pageId: visit.pageId });
     }

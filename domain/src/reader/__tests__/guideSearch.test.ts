@@ -1,0 +1,88 @@
+import fc from "fast-check";
+import { expect, test } from "vitest";
+import { fold } from "../../text/fold";
+import { FoldedText } from "../foldedText";
+import { indexPage, searchPages } from "../guideSearch";
+import { pageMatches } from "../pageMatches";
+import { pageText } from "../pageText";
+
+const FILLER = "The road winds on past the mill. ".repeat(20);
+const search = (pages, query) =>
+  searchPages(
+    Object.entries(pages).map(([title, html]) => indexPage({ id: title, title, html })),
+    query,
+  );
+const titles = (pages, query) => search(pages, query).items.map(({ title }) => title);
+const snippet = (html, query) => search({ Page: html }, query).items[0].snippet;
+
+test("text is read as a player reads it, with entities decoded once", () => {
+  const html =
+    "<h2>Salt &amp; <em>Ir</em>on</h2>\n<p>Type &amp;lt;\n  here</p><table><tr><td>HP</td><td>240</td></tr></table>";
+  expect(pageText(html).text).toBe("Salt & Iron\nType &lt; here\nHP 240");
+});
+
+test("a title beats a phrase, which beats scattered words, which beat parts of words", () => {
+  const pages = {
+    Parts: "<p>A doorbell and a potshard.</p>",
+    Scattered: `<p>A shard. ${FILLER} A bell.</p>`,
+    Half: "<p>Only a bell.</p>",
+    Phrase: "<p>Take the bell shard.</p>",
+    "Bell Shard": "<p>Where it is.</p>",
+  };
+  expect(titles(pages, "bell shard")).toEqual(["Bell Shard", "Phrase", "Scattered", "Parts"]);
+});
+
+test.each([
+  ["pokemon", "POKÉMON"],
+  ["wardens", "Warden’s"],
+  ["half life", "Half-Life"],
+  ["钩子", "按住右键发射钩子，然后松开。"],
+  ["ガイド", "ｶﾞｲﾄﾞ"],
+  ["שלום", "שָׁלוֹם"],
+])("%s finds %s, and the snippet shows it", (query, words) => {
+  expect(snippet(`<p>${FILLER}${words} ${FILLER}</p>`, query)).toContain(words);
+});
+
+test.each(["", "   ", "%", "href", "strong"])("%j finds nothing", (query) => {
+  expect(titles({ Page: '<p><a href="#x"><strong>Words</strong></a></p>' }, query)).toEqual([]);
+});
+
+test("a snippet is where the words are closest, cut between words", () => {
+  const found = snippet(`<p>A key. ${FILLER} The iron door takes a key. ${FILLER}</p>`, "key iron");
+  expect(found).toMatch(/^…\w+ .*The iron door takes a key\..* \S+…$/);
+  expect(found.length).toBeLessThan(160);
+});
+
+test("snippets give no spoiler away", () => {
+  const html =
+    '<p>The traitor is <span class="spoiler">the <span>old</span> abbot</span> of course.</p><details><summary>Ending</summary><p>The tower falls.</p></details>';
+  expect(snippet(html, "traitor")).toBe("The traitor is…");
+  expect(snippet(html, "ending")).toBe("Ending…");
+  for (const query of ["abbot", "tower"]) {
+    expect(search({ Page: html }, query).items).toMatchObject([{ snippet: "", inSpoiler: true }]);
+  }
+});
+
+test("only the best 50 pages are listed, and all are counted", () => {
+  const pages = Object.fromEntries(Array.from({ length: 70 }, (_, n) => [`P${n}`, "<p>ember</p>"]));
+  const { items, total } = search(pages, "ember");
+  expect([items.length, total, items[0].title]).toEqual([50, 70, "P0"]);
+});
+
+test("a match is traced back to the original, whatever folding did to the text before it", () => {
+  const noise = fc.string({ unit: fc.constantFrom(..."aß, é\u0301😀™ｶﾞ钩\n"), maxLength: 700, size: "max" });
+  fc.assert(
+    fc.property(noise, (before) => {
+      const folded = new FoldedText(`${before}Zinc`);
+      expect(folded.key).toBe(fold(folded.text));
+      expect(folded.bestMatch(["zinc"])).toBe(before.length);
+    }),
+  );
+});
+
+test("a page marks a phrase as one match, and starts at the one that the result showed", () => {
+  const text = "The oldest kingdom\nAn old kingdom\nHail the Old King!";
+  const { ranges, best } = pageMatches(text, "old king");
+  expect(ranges.map((range) => text.slice(...range))).toEqual(["old king", "Old King"]);
+  expect(best).toBe(1);
+});

@@ -1,0 +1,100 @@
+import { plainPicture } from "@ggr/backend/testing/guideFolder";
+import { expectAccessible } from "../support/accessible";
+import { openLeaf, pageAddresses, paragraphs, swipe } from "../support/reader";
+import { expect, test, withSite } from "../support/test";
+
+const site = withSite();
+const row = (cell) => `|${`${cell}|`.repeat(12)}`;
+let addresses;
+
+test.beforeAll(async () => {
+  await site.publish("kiln", {
+    "guide.yaml": "title: The Last Kiln",
+    "maps/kiln/map.yaml": "name: Kiln\nbounds: { left: 0, top: 0, right: 10, bottom: 10 }",
+    "maps/kiln/shards.csv": "id,title,x,y\nshard,Bell Shard,5,5",
+    "checklists/shards.csv": "marker\nshard",
+    "pages/1.md": [
+      "# Gate",
+      [row("Resistance"), row("---"), row("240")].join("\n"),
+      'The warden is <span class="spoiler">your brother</span>.',
+      "![The gate](gate.png)",
+      "שלום לכל השחקנים, Warden.",
+      paragraphs("Gate", 20),
+      "Now [tick the shards](checklist:shards) or read [the wiki](https://example.com/wiki).",
+      paragraphs("After", 10),
+    ].join("\n\n"),
+    "pages/gate.png": await plainPicture(1200, 600),
+    "pages/2.md": "# Yard\n\nQuiet.",
+    "pages/3.md": "# Crypt\n\nDark.",
+  });
+  addresses = await pageAddresses(site, "kiln");
+});
+
+test("tables, spoilers, pictures and right-to-left text behave", async ({ page }) => {
+  let sendPicture;
+  const held = new Promise((resolve) => (sendPicture = resolve));
+  await page.route("**/media/**", async (route) => held.then(() => route.continue()));
+  await page.goto(addresses[0], { waitUntil: "commit" });
+  const leaf = openLeaf(page);
+  const picture = leaf.getByRole("button", { name: "The gate" });
+  expect(await picture.boundingBox()).toMatchObject({ width: 350, height: 175 });
+  sendPicture();
+  await expect(picture).toHaveJSProperty("naturalWidth", 1200);
+
+  await swipe(page, leaf.getByRole("table"), -160);
+  await expect.poll(() => leaf.locator(".wide").evaluate((wide) => wide.scrollLeft)).toBeGreaterThan(0);
+  await expect(leaf.getByText("your brother")).toBeHidden();
+  await leaf.getByRole("button", { name: "Spoiler" }).click();
+  await expect(leaf.getByText("your brother")).toBeVisible();
+  await expect(leaf.getByText("שלום")).toHaveCSS("direction", "rtl");
+
+  await picture.click();
+  await page.getByRole("button", { name: "Zoom in" }).tap();
+  await expect(page.getByTestId("zoomed-picture")).toHaveCSS("transform", /^matrix\(1\.6,/);
+  await page.getByRole("button", { name: "Close" }).tap();
+  await expect(page.getByTestId("reader-title")).toHaveText("Gate");
+});
+
+test("links open over the reader, and Back returns to the same sentence", async ({ page }) => {
+  await page.addInitScript(() => (window.open = (url) => void (window.opened = String(url))));
+  await page.goto(addresses[0]);
+  await openLeaf(page).getByRole("link", { name: "the wiki" }).click();
+  await expect.poll(() => page.evaluate(() => window.opened)).toBe("https://example.com/wiki");
+
+  const link = openLeaf(page).getByRole("link", { name: "tick the shards" });
+  const before = await link.boundingBox();
+  await link.click();
+  await page.getByRole("checkbox", { name: /Bell Shard/ }).tap();
+  await page.getByRole("button", { name: "Back", exact: true }).tap();
+  await expect.poll(async () => (await link.boundingBox())?.y).toBeCloseTo(before.y, -0.5);
+});
+
+test("a page that got past publishing with scripts in it runs none", async ({ context }) => {
+  // A page of its own: the usual one fails a test that meets the content security policy.
+  const page = await context.newPage();
+  await page.route("**/api/pages/*", async (route) => {
+    const real = await (await route.fetch()).json();
+    const html = `<p>Words</p><script>self.ran = 1</script><details open ontoggle="self.ran = 1"></details><p onclick="self.ran = 1">Tap</p>`;
+    await route.fulfill({ json: { ...real, html } });
+  });
+  await page.goto(addresses[1]);
+  await openLeaf(page).getByText("Tap").click();
+  expect(await openLeaf(page).evaluate(() => [self.ran, self.origin])).toEqual([undefined, "null"]);
+});
+
+test("offline, a page that is not here says so, and opens on reconnecting", async ({ page, context }) => {
+  await page.goto(addresses[0]);
+  await page.getByRole("button", { name: "Bookmark this page" }).tap();
+  await page.getByRole("button", { name: "Contents" }).tap();
+  await expect(page.getByRole("button", { name: "1 Gate, Read, Bookmarked" })).toBeVisible();
+  await context.setOffline(true);
+  await page.getByRole("button", { name: "3 Crypt" }).tap();
+  await expect(page.getByText("Not downloaded – connect to read")).toBeVisible();
+  await expectAccessible(page);
+  await context.setOffline(false);
+  await expect(openLeaf(page)).toContainText("Dark.");
+
+  await page.goto("/guides/kiln/bookmarks");
+  await expect(page.getByRole("button", { name: "Gate Page 1" })).toBeVisible();
+  await expectAccessible(page);
+});

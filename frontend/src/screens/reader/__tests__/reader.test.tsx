@@ -1,0 +1,206 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { openURL } from "expo-linking";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { api } from "../../../data/api/client";
+import { queryClient } from "../../../data/api/queryClient";
+import { setPrefs } from "../../../data/prefs/prefs";
+import { progress } from "../../../data/progress/progress";
+import { navigator } from "../../../navigation/RootNavigator";
+import { launch } from "../../../testing/launch";
+import { withStandIn } from "../../../testing/standIn";
+import { pageWindow } from "../../../testing/webView";
+
+jest.mock("expo-asset", () => ({
+  Asset: {
+    fromModule: () => ({
+      async downloadAsync() {
+        const { File, Paths } = require("expo-file-system");
+        const file = new File(Paths.cache, "face.ttf");
+        file.write("font bytes");
+        return { localUri: file.uri };
+      },
+    }),
+  },
+}));
+
+const standIn = withStandIn();
+const PAGES = {
+  "pages/1.md": [
+    "# Gate",
+    "See [the crypt](3.md#altar), [the wiki](https://example.com/wiki) and [the rope](item:rope).",
+    'The warden is <span class="spoiler">your brother</span>.',
+    "![The gate](gate.png)",
+    "- [x] Rest",
+  ].join("\n\n"),
+  "pages/2.md": "# Yard\n\nAn em**ber** glows. Another ember fades.",
+  "pages/3.md": "# Crypt\n\nDark and cold.\n\n## Altar\n\nThe last ember.",
+  "pages/4.md": "# Tower\n\nWind over the battlements.",
+};
+
+async function publish(id, pages = PAGES) {
+  await standIn.publish(id, {
+    "guide.yaml": `title: ${id}`,
+    "items.csv": "id,name\nrope,Rope",
+    "pages/gate.png": await standIn.tools.plainPicture(300, 200),
+    ...pages,
+  });
+  const { items } = await api("GET /api/guides/:id/pages", { params: { id } });
+  return items.map((page) => page.id);
+}
+
+const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+const placeIn = (id) => progress().get("position", id)?.title;
+
+/** Waits until both the title bar and the WebView show this page, and gives its elements. */
+async function shown(title) {
+  return waitFor(async () => {
+    expect(screen.getByTestId("reader-title")).toHaveTextContent(title);
+    const leaf = (await pageWindow()).document.querySelector(".leaf.open");
+    expect(leaf.querySelector("h1").textContent).toBe(title);
+    return leaf;
+  });
+}
+const link = (leaf, words) => [...leaf.querySelectorAll("a")].find((a) => a.textContent === words);
+
+async function pull(leaf, distance) {
+  const { Event } = await pageWindow();
+  const touch = { pointerType: "touch", isPrimary: true, screenY: 0 };
+  for (const [type, screenX] of Object.entries({ down: 0, move: distance, up: distance })) {
+    leaf.dispatchEvent(Object.assign(new Event(`pointer${type}`, { bubbles: true }), touch, { screenX }));
+  }
+}
+
+test("pages reach the WebView, and turn by swipe, tap, scrubber and screen reader", async () => {
+  await publish("turns");
+  await launch("/guides/turns/read");
+  await pull(await shown("Gate"), -120);
+  const yard = await shown("Yard");
+
+  act(() => setPrefs({ navMode: "tap" }));
+  const { MouseEvent } = await pageWindow();
+  yard.dispatchEvent(new MouseEvent("click", { bubbles: true, clientX: 5 }));
+  await shown("Gate");
+
+  const scrubber = screen.getByLabelText("Page scrubber");
+  fireEvent(scrubber, "layout", { nativeEvent: { layout: { width: 320 } } });
+  const drag = [{ state: State.BEGAN, x: 10 }, { state: State.ACTIVE, x: 50 }, { x: 310 }];
+  act(() => fireGestureHandler(getByGestureTestId("scrubber"), [...drag, { state: State.CANCELLED }]));
+  await shown("Gate");
+  act(() => fireGestureHandler(getByGestureTestId("scrubber"), drag));
+  await shown("Tower");
+  expect(screen.getByRole("button", { name: "Next page" })).toBeDisabled();
+
+  fireEvent(scrubber, "accessibilityAction", { nativeEvent: { actionName: "decrement" } });
+  await shown("Crypt");
+  expect(scrubber).toHaveAccessibilityValue({ text: "Page 3 of 4, Crypt" });
+  expect(placeIn("turns")).toBe("Crypt");
+});
+
+test("the app decides what links do, and peeking leaves the place alone", async () => {
+  await publish("links");
+  await launch("/guides/links/read");
+  const gate = await shown("Gate");
+  link(gate, "the wiki").click();
+  await waitFor(() => expect(openURL).toHaveBeenCalledWith("https://example.com/wiki"));
+  const { onShouldStartLoadWithRequest: mayLoad, source } = screen.getByTestId("web-view").props;
+  expect([source.uri, "https://example.com/"].map((url) => mayLoad({ url }))).toEqual([true, false]);
+
+  gate.querySelector(".spoiler").click();
+  expect(gate.querySelector(".shut")).toBeNull();
+  gate.querySelector("img").click();
+  expect(await screen.findByLabelText("Zoom in")).toBeOnTheScreen();
+  await press("Close");
+
+  link(gate, "the crypt").click();
+  await shown("Crypt");
+  expect(placeIn("links")).toBe("Gate");
+  await press("Back to 1 · Gate");
+  link(await shown("Gate"), "the crypt").click();
+  await press("Read from here");
+  await waitFor(() => expect(placeIn("links")).toBe("Crypt"));
+
+  await press("Comments");
+  act(() => void navigator.navigate("Reader", { id: "links", pageId: "links~nowhere" }));
+  expect(await screen.findByText("That page is no longer in this guide.")).toBeOnTheScreen();
+});
+
+test("preferences reach the page, fonts and all, and outlive its process", async () => {
+  await publish("looks");
+  await launch("/guides/looks/read");
+  await shown("Gate");
+  await press("Reader preferences");
+  fireEvent.press(screen.getByRole("radio", { name: "Atkinson Hyperlegible" }));
+  await press("Larger text");
+  const first = await pageWindow();
+  fireEvent(screen.getByTestId("web-view"), "contentProcessDidTerminate");
+
+  await shown("Gate");
+  const second = await pageWindow();
+  expect(second === first).toBe(false);
+  expect(second.document.documentElement.style.getPropertyValue("--size")).toBe("20px");
+  await waitFor(() =>
+    expect([...second.document.fonts].map((face) => ({ ...face }))).toContainEqual({
+      family: "Atkinson Hyperlegible",
+      source: `url(data:font/ttf;base64,${btoa("font bytes")})`,
+    }),
+  );
+});
+
+test("matches are marked, and stepped through from page to page", async () => {
+  await publish("finds");
+  await launch("/guides/finds/read");
+  await shown("Gate");
+  await press("Search this guide");
+  fireEvent.changeText(screen.getByRole("searchbox"), "EMBER");
+  await press(/^Yard/);
+  const yard = await shown("Yard");
+  await screen.findByText("Match 1 of 2");
+  expect([...yard.querySelectorAll(".current")].map((mark) => mark.textContent)).toEqual(["em", "ber"]);
+
+  await press("Next match");
+  await screen.findByText("Match 2 of 2");
+  await press("Next match");
+  const crypt = await shown("Crypt");
+  await press("Close search");
+  expect(crypt.querySelector("mark")).toBeNull();
+  expect(crypt.textContent).toContain("The last ember.");
+  expect(placeIn("finds")).toBe("Gate");
+});
+
+test("after a new edition, a page that is gone gives way and a changed one is marked", async () => {
+  const ids = await publish("moves");
+  await launch(`/guides/moves/read/${ids[1]}`);
+  await shown("Yard");
+  await press("Bookmark this page");
+  await press("Next page");
+  await shown("Crypt");
+
+  const { "pages/3.md": _gone, ...rest } = PAGES;
+  await publish("moves", { ...rest, "pages/2.md": `${PAGES["pages/2.md"]} Smoke rises.` });
+  await act(() => queryClient.invalidateQueries());
+  await shown("Tower");
+  expect(screen.getByText(/“Crypt” is no longer in this guide/)).toBeOnTheScreen();
+  await press("Contents");
+  await press("2 Yard, Changed, Bookmarked");
+  expect((await shown("Yard")).textContent).toContain("Smoke rises.");
+
+  act(() => void navigator.navigate("Bookmarks", { id: "moves" }));
+  await press("Remove bookmark from Yard");
+  expect(await screen.findByText("No bookmarks yet")).toBeOnTheScreen();
+  await press("Undo");
+  expect(await screen.findByText("Page 2")).toBeOnTheScreen();
+});
+
+test("offline it says so, and opens the page once the server is back", async () => {
+  const ids = await publish("away", { "pages/1.md": "# Only\n\nOne page." });
+  standIn.switches.networkError = true;
+  await launch(`/guides/away/read/${ids[0]}`);
+  expect(await screen.findByText("Not downloaded – connect to read")).toBeOnTheScreen();
+  expect(placeIn("away")).toBeUndefined();
+  standIn.switches.networkError = false;
+  await shown("Only");
+  await waitFor(() =>
+    expect(screen.getByLabelText("Page scrubber")).toHaveAccessibilityValue({ min: 1, max: 1, now: 1 }),
+  );
+});
