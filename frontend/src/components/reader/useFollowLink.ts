@@ -1,8 +1,8 @@
 import { ownerOf } from "@ggr/domain/ids";
 import { parseLink } from "@ggr/domain/reader/links";
 import { useNavigation } from "@react-navigation/native";
-import { openURL } from "expo-linking";
 import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
 import { showNotice } from "../../data/notices";
 
 /** Opens a page's link over this screen, so that Back returns to the same sentence. */
@@ -23,7 +23,8 @@ export function useFollowLink(
       case "checklist":
         return navigation.navigate("Checklist", { id: link.id });
       case "outside":
-        return void openURL(link.url).catch(() => showNotice({ message: t("linkFailed") }));
+        // On the web this opens a new tab, where expo-linking would leave the reader.
+        return void Linking.openURL(link.url).catch(() => showNotice({ message: t("linkFailed") }));
     }
   };
 }

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { openURL } from "expo-linking";
+import { Linking } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { api } from "../../../data/api/client";
@@ -101,8 +101,9 @@ test("the app decides what links do, and peeking leaves the place alone", async 
   await publish("links");
   await launch("/guides/links/read");
   const gate = await shown("Gate");
+  jest.mocked(Linking.openURL).mockResolvedValue(true);
   link(gate, "the wiki").click();
-  await waitFor(() => expect(openURL).toHaveBeenCalledWith("https://example.com/wiki"));
+  await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith("https://example.com/wiki"));
   const { onShouldStartLoadWithRequest: mayLoad, source } = screen.getByTestId("web-view").props;
   expect([source.uri, "https://example.com/"].map((url) => mayLoad({ url }))).toEqual([true, false]);
 
