@@ -4,7 +4,8 @@ import type { FrameLocator, Locator, Page } from "@playwright/test";
 import type { Site } from "./site";
 
 export function paragraphs(name: string, count: number): string {
-  const rest = "Follow the wall past the well, climb the broken stair and wait for the warden to turn.";
+  const rest =
+    "Follow the wall past the well, climb the broken stair and wait for the warden to turn.";
   return Array.from({ length: count }, (_, n) => `${name} step ${n + 1}. ${rest}`).join("\n\n");
 }
 

@@ -42,7 +42,9 @@ async function turnIsAnimated(page, to) {
   });
   await button(page, "Next page").tap();
   await expect(openLeaf(page).getByRole("heading")).toHaveText(to);
-  await page.evaluate(() => new Promise((done) => requestAnimationFrame(() => setTimeout(done, 250))));
+  await page.evaluate(
+    () => new Promise((done) => requestAnimationFrame(() => setTimeout(done, 250))),
+  );
   return (await watch.jsonValue()).motion;
 }
 
@@ -92,7 +94,9 @@ test("8: Sepia, OpenDyslexic, 20 pt and no animation are kept @acceptance", asyn
   expect(await turnIsAnimated(page, "Chapter 4")).toBe(false);
 });
 
-test("a page turns by swipe, key or tap, and not in motion where that is reduced", async ({ page }) => {
+test("a page turns by swipe, key or tap, and not in motion where that is reduced", async ({
+  page,
+}) => {
   await page.emulateMedia({ reducedMotion: "reduce" });
   await page.goto(addresses[9]);
   await expect(openLeaf(page)).toBeVisible();
@@ -169,7 +173,9 @@ test("a search opens at its match, steps on, and leaves the place alone", async 
 test.describe("on a tablet", () => {
   test.use(TABLET);
 
-  test("9: scrubbing to page 40 highlights it in the pinned contents @acceptance", async ({ page }) => {
+  test("9: scrubbing to page 40 highlights it in the pinned contents @acceptance", async ({
+    page,
+  }) => {
     await page.clock.setFixedTime(0);
     await page.goto(addresses[0]);
     await button(page, "Contents").tap();
@@ -181,13 +187,17 @@ test.describe("on a tablet", () => {
 
     const track = await page.getByRole("slider").boundingBox();
     const dragTo = (order) =>
-      page.mouse.move(track.x + 10 + ((track.width - 20) * (order - 1)) / 59, track.y + 30, { steps: 4 });
+      page.mouse.move(track.x + 10 + ((track.width - 20) * (order - 1)) / 59, track.y + 30, {
+        steps: 4,
+      });
     await dragTo(1);
     await page.mouse.down();
     await dragTo(40);
     await expect(highlighted).toContainText("Chapter 40");
     await expect(highlighted).toBeInViewport();
-    await expect(page.getByTestId("scrubber-bubble")).toHaveText("From 1 · Chapter 140 · Chapter 40");
+    await expect(page.getByTestId("scrubber-bubble")).toHaveText(
+      "From 1 · Chapter 140 · Chapter 40",
+    );
     await expect(title(page)).toHaveText("Chapter 1");
     await page.mouse.up();
     await expect(title(page)).toHaveText("Chapter 40");

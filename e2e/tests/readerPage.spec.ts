@@ -42,7 +42,9 @@ test("tables, spoilers, pictures and right-to-left text behave", async ({ page }
   await expect(picture).toHaveJSProperty("naturalWidth", 1200);
 
   await swipe(page, leaf.getByRole("table"), -160);
-  await expect.poll(() => leaf.locator(".wide").evaluate((wide) => wide.scrollLeft)).toBeGreaterThan(0);
+  await expect
+    .poll(() => leaf.locator(".wide").evaluate((wide) => wide.scrollLeft))
+    .toBeGreaterThan(0);
   await expect(leaf.getByText("your brother")).toBeHidden();
   await leaf.getByRole("button", { name: "Spoiler" }).click();
   await expect(leaf.getByText("your brother")).toBeVisible();
@@ -82,7 +84,10 @@ test("a page that got past publishing with scripts in it runs none", async ({ co
   expect(await openLeaf(page).evaluate(() => [self.ran, self.origin])).toEqual([undefined, "null"]);
 });
 
-test("offline, a page that is not here says so, and opens on reconnecting", async ({ page, context }) => {
+test("offline, a page that is not here says so, and opens on reconnecting", async ({
+  page,
+  context,
+}) => {
   await page.goto(addresses[0]);
   await page.getByRole("button", { name: "Bookmark this page" }).tap();
   await page.getByRole("button", { name: "Contents" }).tap();

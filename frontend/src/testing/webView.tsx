@@ -21,7 +21,9 @@ export function pageWindow(): Promise<DOMWindow> {
 /** Runs a WebView's document, scripts and all, in jsdom. Nothing there has a size. */
 export function WebView({ ref, ...props }: WebViewProps & { ref: Ref<unknown> }) {
   const own = useRef<DOMWindow>(null);
-  useImperativeHandle(ref, () => ({ injectJavaScript: (code: string) => own.current?.eval(code) }));
+  useImperativeHandle(ref, () => ({
+    injectJavaScript: (code: string) => void own.current?.eval(code),
+  }));
   const hear = useEffectEvent((data: string) => {
     if (own.current) act(() => props.onMessage?.({ nativeEvent: { data } } as never));
   });

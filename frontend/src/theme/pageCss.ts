@@ -26,6 +26,8 @@ export const PAGE_CSS = `
 html {
   background: var(--ground); color: var(--ink);
   font: var(--size) / var(--lineHeight) var(--body);
+  /* Manrope would draw the button (R) as a trade mark. */
+  font-variant-ligatures: none;
   -webkit-text-size-adjust: none; text-size-adjust: none;
   -webkit-tap-highlight-color: transparent;
 }
@@ -45,7 +47,8 @@ article:lang(zh), article:lang(ja) { line-height: 1.8; line-break: strict; }
 :focus-visible:not(.leaf) { outline: 2px solid var(--link); outline-offset: 2px; }
 
 h1, h2, h3, h4, h5, h6 {
-  margin: 1.5em 0 0.5em; font: 700 1rem / 1.3 var(--headings); text-wrap: balance;
+  margin: 1.5em 0 0.5em; font-family: var(--headings); font-size: 1rem; line-height: 1.3;
+  text-wrap: balance;
 }
 h1, h2 { font-size: min(1.3rem, max(1.1rem, 7.5vw)); }
 h3 { font-size: 1.1rem; }
@@ -60,6 +63,7 @@ li > :is(ul, ol, p) { margin-bottom: 0.35em; }
 li::marker { color: var(--muted); }
 dt { font-weight: 700; }
 dd { margin: 0.2em 0 0.8em; margin-inline-start: 1em; }
+dd:has(> dl:only-child), dd > dl:only-child { margin-bottom: 0.2em; }
 hr { margin: 1.6em 0; border: 0; border-top: 1px solid var(--rule); }
 sub, sup { line-height: 0; }
 sub, sup, small { font-size: max(12px, 0.8em); }

@@ -7,7 +7,8 @@ beforeAll(async () => (server = await startTestServer()));
 afterAll(() => server.close());
 
 const publish = (id, pages) => publishFiles(server, id, { "guide.yaml": `title: ${id}`, ...pages });
-const search = (id, q) => server.call("GET /api/guides/:id/search", { params: { id }, query: { q } });
+const search = (id, q) =>
+  server.call("GET /api/guides/:id/search", { params: { id }, query: { q } });
 const titles = async (id, q) => (await search(id, q)).body.items.map(({ title }) => title);
 
 test("search gives the best pages of one guide, each of which can be opened", async () => {

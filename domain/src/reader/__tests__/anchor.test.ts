@@ -4,7 +4,10 @@ import { anchorOf, spotOf } from "../anchor";
 
 const blocksOf = (texts) => ({ count: texts.length, textAt: (index) => texts[index] });
 const paragraphs = (count, word = "Step") =>
-  Array.from({ length: count }, (_, n) => `${word} ${n} begins at the gate and ends by ${word} ${n}.`);
+  Array.from(
+    { length: count },
+    (_, n) => `${word} ${n} begins at the gate and ends by ${word} ${n}.`,
+  );
 const refind = (before, index, after, share = 0.5) =>
   spotOf(blocksOf(after), anchorOf(blocksOf(before), { index, share }));
 
@@ -56,6 +59,9 @@ test("a page with nothing in common opens as far down as it can", () => {
   expect(refind(paragraphs(30), 25, paragraphs(4, "Different")).index).toBe(3);
 });
 
-test.each(["", "2 4 0.5 a b c", "1 x y", "nonsense"])("the anchor %j leads to the top", (anchor) => {
-  expect(spotOf(blocksOf(paragraphs(5)), anchor)).toBeNull();
-});
+test.each(["", "2 4 0.5 a b c", "1 x y", "nonsense"])(
+  "the anchor %j leads to the top",
+  (anchor) => {
+    expect(spotOf(blocksOf(paragraphs(5)), anchor)).toBeNull();
+  },
+);

@@ -70,7 +70,11 @@ test("only the best 50 pages are listed, and all are counted", () => {
 });
 
 test("a match is traced back to the original, whatever folding did to the text before it", () => {
-  const noise = fc.string({ unit: fc.constantFrom(..."aß, é\u0301😀™ｶﾞ钩\n"), maxLength: 700, size: "max" });
+  const noise = fc.string({
+    unit: fc.constantFrom(..."aß, é\u0301😀™ｶﾞ钩\n"),
+    maxLength: 700,
+    size: "max",
+  });
   fc.assert(
     fc.property(noise, (before) => {
       const folded = new FoldedText(`${before}Zinc`);

@@ -81,6 +81,7 @@ export function ReaderFooter(props: Props): ReactElement {
           <IconButton
             icon="format-list-bulleted"
             tint={ink}
+            style={styles.button}
             label={t("contents.title")}
             onPress={onContents}
           />
@@ -88,6 +89,7 @@ export function ReaderFooter(props: Props): ReactElement {
         <IconButton
           icon="chevron-left"
           tint={ink}
+          style={styles.button}
           label={t("previous")}
           disabled={index <= 0}
           onPress={() => onTurn(-1)}
@@ -102,6 +104,7 @@ export function ReaderFooter(props: Props): ReactElement {
         <IconButton
           icon="chevron-right"
           tint={ink}
+          style={styles.button}
           label={t("next")}
           disabled={index < 0 || index >= contents.length - 1}
           onPress={() => onTurn(1)}
@@ -123,7 +126,8 @@ function useFirstRunHint(index: number): [shown: boolean, end: () => void] {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", alignItems: "center", paddingHorizontal: 4, borderTopWidth: 1 },
+  button: { height: 52 },
+  bar: { flexDirection: "row", paddingHorizontal: 4, borderTopWidth: 1 },
   above: { height: 0, zIndex: 1, alignItems: "center", pointerEvents: "none" },
   // High enough to be read above a thumb that has slid up.
   bubble: {

@@ -61,10 +61,11 @@ export function Scrubber(props: Props): ReactElement {
   const latest = useRef({ ...props, track: { width, count } });
   useLayoutEffect(() => void (latest.current = { ...props, track: { width, count } }));
   const drag = useMemo(() => {
-    let scrub: Scrub | null = null;
+    // In an object, because the worklets plugin gives each callback its own copy of a variable.
+    const held: { scrub: Scrub | null } = { scrub: null };
     function follow(next: Scrub): void {
       const { track, onScrub } = latest.current;
-      scrub = next;
+      held.scrub = next;
       share.set(next.share);
       const coarse = needsFineSteps(track) && !next.detached;
       onScrub({ index: pageAtShare(next.share, track.count), coarse });
@@ -80,13 +81,14 @@ export function Scrubber(props: Props): ReactElement {
         follow(startScrub(x - THUMB / 2, track, shareOfPage(from, track.count)));
       })
       .onUpdate(({ x, y }) => {
-        if (scrub) follow(moveScrub(scrub, x - THUMB / 2, -y, latest.current.track));
+        if (held.scrub) follow(moveScrub(held.scrub, x - THUMB / 2, -y, latest.current.track));
       })
       .onFinalize(({ state }) => {
         const { track, index: from, onScrub, onRelease: release } = latest.current;
+        const { scrub } = held;
         const to =
           scrub && state !== State.CANCELLED ? pageAtShare(scrub.share, track.count) : from;
-        scrub = null;
+        held.scrub = null;
         share.set(shareOfPage(to, track.count));
         if (to !== from) release(to);
         onScrub(null);
@@ -149,7 +151,7 @@ export function Scrubber(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  slider: { flex: 1, height: 60, justifyContent: "center", userSelect: "none", cursor: "pointer" },
+  slider: { flex: 1, height: 64, paddingTop: 24, userSelect: "none", cursor: "pointer" },
   track: {
     height: 4,
     marginHorizontal: THUMB / 2,
@@ -165,5 +167,5 @@ const styles = StyleSheet.create({
     height: THUMB,
     borderRadius: RADIUS.pill,
   },
-  count: { position: "absolute", left: 0, right: 0, bottom: 2, pointerEvents: "none" },
+  count: { position: "absolute", left: 0, right: 0, bottom: 4, pointerEvents: "none" },
 });

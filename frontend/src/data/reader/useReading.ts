@@ -71,7 +71,9 @@ function isMissing({ error }: UseQueryResult): boolean {
 
 /** One sitting with a guide: which page is open, how to move, and where Continue reading is. */
 export function useReading(guideId: string, opening: Opening): Reading {
-  const [journey, setJourney] = useState<Journey>(() => startJourney(arrivalAt(guideId, opening), progress().get("position", guideId)));
+  const [journey, setJourney] = useState<Journey>(() =>
+    startJourney(arrivalAt(guideId, opening), progress().get("position", guideId)),
+  );
   const { visit, origins } = journey;
   const contentsQuery = useContents(guideId);
   const contents = contentsQuery.data ?? NO_PAGES;
