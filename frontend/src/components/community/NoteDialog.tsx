@@ -1,12 +1,16 @@
 import type { Note } from "@ggr/domain/api/community";
 import { LIMITS, NoteInput } from "@ggr/domain/community/inputs";
+import type { Point } from "@ggr/domain/content/map";
+import { useIsFocused } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDraftForm } from "../../data/account/useDraftForm";
-import { deleteNote, saveNote } from "../../data/community/notes";
+import { deleteNote, saveNote, useNotes } from "../../data/community/notes";
 import { showNotice } from "../../data/notices";
+import { useUserId } from "../../data/session/session";
 import { SubmitButton } from "../account/SubmitButton";
+import type { MapSession } from "../map/session";
 import { Button } from "../shared/Button";
 import { Dialog } from "../shared/Dialog";
 import { ErrorText } from "../shared/ErrorText";
@@ -18,7 +22,9 @@ interface Props {
   onClose: () => void;
 }
 
-export function NoteDialog({ note, onClose }: Props): ReactElement {
+function NoteForm({ note: opened, onClose }: Props): ReactElement {
+  // Saving or deleting changes the list under the dialog before it closes.
+  const [note] = useState(opened);
   const { t } = useTranslation(["community", "common"]);
   const isNew = note.text === "";
   const form = useDraftForm({
@@ -61,4 +67,23 @@ export function NoteDialog({ note, onClose }: Props): ReactElement {
       )}
     </Dialog>
   );
+}
+
+/** Waits out a sign-in, and shows only the text of whoever is signed in after it. */
+export function NoteDialog({
+  session,
+  id,
+  point: [x, y],
+}: {
+  session: MapSession;
+  id: string;
+  point: Point;
+}): ReactElement | null {
+  const { map, floor, close } = session;
+  const userId = useUserId();
+  const focused = useIsFocused();
+  const saved = useNotes(map.id).data?.items.find((note) => note.id === id);
+  if (!userId || !focused) return null;
+  const note = saved ?? { id, mapId: map.id, floorId: floor.id, x, y, text: "" };
+  return <NoteForm key={`${userId} ${id}`} note={note} onClose={close} />;
 }

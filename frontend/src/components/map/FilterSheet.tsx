@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { useProgress, useProgressVersion } from "../../data/progress/useProgress";
 import { GUTTER } from "../../theme/metrics";
+import { NotesFilter } from "../community/NotesSheet";
 import { CategoryBadge } from "../mapCanvas/CategoryBadge";
 import { Button } from "../shared/Button";
 import { Choices } from "../shared/Choices";
@@ -82,6 +83,7 @@ export function FilterSheet({ session }: { session: LoadedSession }): ReactEleme
           {map.categories.filter(({ isExtra }) => !isExtra).map(rowOf)}
         </Column>
         {extras.length > 0 && <Section title={t("filters.extras")}>{extras.map(rowOf)}</Section>}
+        <NotesFilter session={session} />
         {hasTicks && (
           <Button
             icon="restart-alt"

@@ -1,6 +1,9 @@
 import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useMarkerTable } from "../../data/maps/maps";
+import { NoteDialog } from "../community/NoteDialog";
+import { NotesSheet } from "../community/NotesSheet";
+import { PlacingSheet } from "../community/PlacingSheet";
 import { Sheet } from "../shared/Sheet";
 import { Loaded } from "../shared/States";
 import { Text } from "../shared/Text";
@@ -43,6 +46,12 @@ export function MapPanel({ session, onHeight }: Props): ReactElement | null {
           {!!panel.zone.description && <Text>{panel.zone.description}</Text>}
         </Sheet>
       );
+    case "placing":
+      return <PlacingSheet session={session} point={panel.point} onHeight={onHeight} />;
+    case "note":
+      return <NoteDialog session={session} {...panel} />;
+    case "notes":
+      return <NotesSheet session={session} />;
     case "paths":
       return <PathsSheet session={session} />;
     case "locked":

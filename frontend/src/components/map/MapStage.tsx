@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useMarkerTable } from "../../data/maps/maps";
+import { usePlayerLayers } from "../community/usePlayerLayers";
 import { MapCanvas } from "../mapCanvas/MapCanvas";
 import type { MapTap } from "../mapCanvas/types";
 import { Button } from "../shared/Button";
@@ -26,8 +27,9 @@ interface Props {
 
 /** The canvas and all that floats over it. */
 export function MapStage({ session, sheetHeight }: Props): ReactElement {
-  const { t } = useTranslation("map");
+  const { t } = useTranslation(["map", "community"]);
   const { map, floor, markers, shapes, view, filter, paths, followed, canvas, panel } = session;
+  const own = usePlayerLayers(session);
   const { bottom } = useSafeAreaInsets();
   const bearing = useSharedValue(view.camera?.bearing ?? 0);
   const [tilted, setTilted] = useState((view.camera?.pitch ?? 0) > 0);
@@ -40,6 +42,7 @@ export function MapStage({ session, sheetHeight }: Props): ReactElement {
   const covered = sheetHeight ?? (followed ? stepperHeight : bottom);
 
   function onTap(tap: MapTap): void {
+    if (own.takeTap(tap)) return;
     if (tap.kind === "marker" || tap.kind === "stack" || tap.kind === "zone") session.open(tap);
     else session.close();
   }
@@ -67,7 +70,9 @@ export function MapStage({ session, sheetHeight }: Props): ReactElement {
         bottomInset={covered}
         bearing={bearing}
         onCameraSettled={onCameraSettled}
+        pins={own.pins}
         onTap={onTap}
+        onLongPress={own.startNote}
       />
       <View style={styles.controls}>
         <View style={styles.top}>
@@ -81,6 +86,11 @@ export function MapStage({ session, sheetHeight }: Props): ReactElement {
                 onPress={() => session.open({ kind: "paths" })}
               />
             )}
+            <MapButton
+              icon="add-location-alt"
+              label={t("community:marker.add")}
+              onPress={own.startMarker}
+            />
           </View>
         </View>
         <MarkersFailure mapId={map.id} />

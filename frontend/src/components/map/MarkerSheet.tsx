@@ -8,6 +8,7 @@ import { ApiError, isOffline } from "../../data/api/client";
 import { isLocked, useMarkerDetail } from "../../data/maps/maps";
 import { useProgressVersion } from "../../data/progress/useProgress";
 import { Screenshot } from "../checklists/Screenshot";
+import { PendingDetail } from "../community/PendingDetail";
 import { Button } from "../shared/Button";
 import type { IconName } from "../shared/Icon";
 import { Sheet } from "../shared/Sheet";
@@ -62,7 +63,11 @@ export function MarkerSheet({ session, id, stack, onHeight }: Props): ReactEleme
           onPress={() => open({ kind: "stack", ids: stack })}
         />
       )}
-      {detail?.imageUrl && <Screenshot url={detail.imageUrl} title={title} />}
+      {detail?.status === "pending" ? (
+        <PendingDetail session={session} marker={detail} />
+      ) : (
+        detail?.imageUrl && <Screenshot url={detail.imageUrl} title={title} />
+      )}
     </Sheet>
   );
 }

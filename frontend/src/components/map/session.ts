@@ -1,4 +1,4 @@
-import type { Floor, GameMap, MapShapes, Zone } from "@ggr/domain/content/map";
+import type { Floor, GameMap, MapShapes, Point, Zone } from "@ggr/domain/content/map";
 import type { MarkerTable } from "@ggr/domain/map/markerTable";
 import type { LiveCounts, MarkerFilter } from "@ggr/domain/mapView/liveCounts";
 import type { Place } from "@ggr/domain/mapView/places";
@@ -11,10 +11,12 @@ import type { MapCanvasHandle } from "../mapCanvas/types";
 
 /** The one sheet that is open. `MapPanel` draws it. */
 export type Panel =
-  | { kind: "filters" | "reset" | "search" | "list" | "paths" | "locked" }
+  | { kind: "filters" | "reset" | "search" | "list" | "paths" | "locked" | "notes" }
   /** `stack` is every marker on its spot, when it was picked from those. */
   | { kind: "marker"; id: string; stack?: string[] }
   | { kind: "stack"; ids: string[] }
+  | { kind: "placing"; point: Point }
+  | { kind: "note"; id: string; point: Point }
   | { kind: "zone"; zone: Zone };
 
 /** An open map: what it holds, how the player has it, and the moves that its parts share. */

@@ -57,7 +57,7 @@ function OpenMap({ map, remembered, link }: Props): ReactElement {
   const session = useMapSession(map, remembered);
   const { panel, open } = session;
   const [sheetHeight, setSheetHeight] = useState(0);
-  const besideMap = ["marker", "stack", "zone"].includes(panel?.kind ?? "");
+  const besideMap = ["marker", "stack", "zone", "placing"].includes(panel?.kind ?? "");
   useMapLink(session, link);
 
   const actions = (
