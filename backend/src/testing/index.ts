@@ -1,3 +1,5 @@
 export * from "./guideFolder";
 export * from "./testServer";
 export * from "./publishFiles";
+export * from "./localIssuer";
+export * from "./localMail";

@@ -42,3 +42,12 @@ jest.mock("expo-linking", () => ({
 jest.mock("react-native-webview", () => require("./webView"));
 
 jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
+
+jest.mock("expo-crypto", () => {
+  const { createHash, randomFillSync } = require("node:crypto");
+  return {
+    CryptoDigestAlgorithm: { SHA256: "sha256" },
+    getRandomValues: randomFillSync,
+    digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest("hex"),
+  };
+});
