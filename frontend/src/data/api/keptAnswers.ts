@@ -46,7 +46,9 @@ function keptPart(data: unknown): unknown {
 async function keep({ queryKey, queryHash, state }: Query): Promise<void> {
   const key = CACHE_PREFIX + queryHash;
   const data = keptPart(state.data);
-  const check = hashText(JSON.stringify(data));
+  const json = JSON.stringify(data);
+  if (json.length > LARGEST_ENTRY) return;
+  const check = hashText(json);
   const entry: Entry = {
     release: RELEASE,
     queryKey,
@@ -55,7 +57,6 @@ async function keep({ queryKey, queryHash, state }: Query): Promise<void> {
     check,
   };
   const text = JSON.stringify(entry);
-  if (text.length > LARGEST_ENTRY) return;
   stored.delete(key);
   stored.set(key, { size: key.length + text.length, userId: queryKey[2] });
 
