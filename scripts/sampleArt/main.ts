@@ -1,4 +1,5 @@
 /** Redraws the samples' pictures: `npx tsx scripts/sampleArt/main.ts [job...]`. */
+import { drawCreatures, drawTussock } from "./burrowkin/draw";
 import { drawCovers } from "./covers/draw";
 import { drawCloseUps } from "./galewright/closeUps";
 import { drawOrrow } from "./galewright/orrow";
@@ -14,6 +15,8 @@ const JOBS: Record<string, () => Promise<void> | void> = {
   interiors: drawInteriors,
   orrow: drawOrrow,
   closeUps: drawCloseUps,
+  creatures: drawCreatures,
+  tussock: drawTussock,
 };
 
 const asked = process.argv.slice(2);

@@ -55,6 +55,22 @@ function passage([from, to]: [Room, Room], winding: number): string {
   );
 }
 
+function meadow(depth: number): string {
+  const edge = Array.from({ length: 101 }, (_, i): Point => [
+    i * 10,
+    depth + 14 * noise(i * 10, 0, 120, 3),
+  ]);
+  const random = seeded(depth);
+  const trees = times(5000, () => {
+    const [x, y] = [random.between(0, 1000), random.between(0, depth - 30)];
+    const crown = (by: number, color: string): string => fill(oval(x + by, y + by, 9), color);
+    return noise(x, y, 170, 2) < 0
+      ? ""
+      : crown(2, "#1f4530") + crown(0, random.pick(["#2f6a45", "#3a7549", "#35603f"]));
+  });
+  return stroke(trace(edge), "#5b4630", 18) + fill(`${trace(edge)}V0H0Z`, "#4d7f4c") + trees;
+}
+
 function drawFloor(plan: FloorPlan): string {
   const style = STYLES[plan.style];
   const natural = plan.style === "cave";
@@ -76,9 +92,15 @@ function drawFloor(plan: FloorPlan): string {
       1,
     ),
   );
+  const courses = times(25 * 50, (i) => {
+    const row = Math.floor(i / 25);
+    const block = box((i % 25) * 42 - (row % 2) * 21, row * 20, 40, 18);
+    return fill(block, lighter(style.hull, random.between(0.02, 0.09)));
+  });
   const surround = plan.hull
     ? stroke(plan.hull, lighter(style.back, 0.1), 36) +
       fill(plan.hull, style.hull) +
+      `<clipPath id="hull"><path d="${plan.hull}"/></clipPath><g clip-path="url(#hull)">${courses}</g>` +
       stroke(plan.hull, lighter(style.hull, 0.25), 5)
     : swollen(darker(style.hull, 0.2), 54) + swollen(style.hull, 30);
   const paving = stroke(
@@ -105,6 +127,7 @@ function drawFloor(plan: FloorPlan): string {
     glow(500, 500, 640, lighter(style.back, 0.12)),
     strata,
     surround,
+    plan.grassTo ? meadow(plan.grassTo) : "",
     swollen(style.wall, plan.style === "ship" ? 5 : 9),
     stroke(ways, darker(style.floor, 0.16), style.passage),
     ...floors,
@@ -120,7 +143,7 @@ function drawFloor(plan: FloorPlan): string {
 }
 
 export async function drawInteriors(): Promise<void> {
-  for (const plan of ["stillhouse"].flatMap(readFloorPlans)) {
+  for (const plan of ["stillhouse", "coldBerth", "colossalCave"].flatMap(readFloorPlans)) {
     const floor = drawFloor(plan);
     await savePicture(plan.file, svg(1000, 1000, floor, 2.048), 72);
     if (plan.figure) await savePicture(plan.figure, svg(1000, 1000, floor, 0.8), 72);

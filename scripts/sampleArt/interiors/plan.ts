@@ -22,6 +22,8 @@ export interface FloorPlan {
   style: "stone" | "cave" | "ship";
   /** The outer wall, as path data. */
   hull?: string;
+  /** How far down the picture the open air reaches. */
+  grassTo?: number;
   rooms: Room[];
   passages: [Room, Room][];
 }

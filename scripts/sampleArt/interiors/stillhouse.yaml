@@ -2,7 +2,7 @@
   figure: galewright/pages/images/plan-undercroft.webp
   title: Undercroft
   style: stone
-  hull: &tower M310 70H690L950 320V700L720 950H280L50 700V320Z
+  hull: &tower M250 70H750L950 280V730L770 950H230L50 730V280Z
   rooms:
     Cistern: [500, 500, 360, 360, round, water]
     Water gate: [500, 850, 150, 110, box, water]

@@ -1,0 +1,6 @@
+title: Café Minuit
+publisher: Éditions Hibou
+releaseDate: 2024-11-08
+updated: 2026-10-30
+cover: cover.webp
+sample: true

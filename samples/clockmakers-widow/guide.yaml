@@ -1,0 +1,6 @@
+title: The Clockmaker's Widow
+publisher: Harrow & Finch
+releaseDate: 2022-09-09
+updated: 2026-06-17
+cover: cover.webp
+sample: true

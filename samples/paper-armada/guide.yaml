@@ -1,0 +1,4 @@
+title: Paper Armada
+publisher: Tadpole Soft
+updated: 2026-09-02
+sample: true
