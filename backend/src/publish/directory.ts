@@ -12,19 +12,19 @@ export class Directory<Value> {
 
   add(value: Value, id: string | undefined, ...names: string[]): void {
     if (id) append(this.byId, id, value);
-    for (const name of names) this.named.push([name, value]);
+    for (const name of id ? [id, ...names] : names) this.named.push([name, value]);
     this.byName = undefined;
   }
 
-  all(reference: string): Value[] {
-    return this.byId.get(reference) ?? [...new Set(this.names().get(looseName(reference)))];
+  has(reference: string): boolean {
+    return this.matches(reference).length > 0;
   }
 
   /** The one thing meant, or the reason why there is none. */
   find(reference: string): { value: Value } | { value?: undefined; cause: string } {
-    const [value, ...others] = this.all(reference);
+    const [value, rival] = this.matches(reference);
     if (value === undefined) return { cause: `There is no ${this.subject} ${quote(reference)}.` };
-    if (others.length === 0) return { value };
+    if (rival === undefined) return { value };
     return { cause: `${quote(reference)} fits more than one ${this.subject}. Use a unique id.` };
   }
 
@@ -34,14 +34,18 @@ export class Directory<Value> {
     return found.value;
   }
 
+  private matches(reference: string): Value[] {
+    return this.byId.get(reference) ?? this.names().get(looseName(reference)) ?? [];
+  }
+
   /** Built on first use, as most references are ids. */
   private names(): Map<string, Value[]> {
     if (this.byName) return this.byName;
     const byName = new Map<string, Value[]>();
-    for (const [id, values] of this.byId) {
-      for (const value of values) append(byName, looseName(id), value);
+    for (const [name, value] of this.named) {
+      const key = looseName(name);
+      if (byName.get(key)?.at(-1) !== value) append(byName, key, value);
     }
-    for (const [name, value] of this.named) append(byName, looseName(name), value);
     return (this.byName = byName);
   }
 }

@@ -89,6 +89,7 @@ function parse(text: string, file: string): Document {
     logLevel: "error",
   });
   const [error] = document.errors;
+  if (error?.code === "RESOURCE_EXHAUSTION") throw tooDeep(file);
   if (error) {
     const place = { file, line: lineAt(text, error.pos[0]) };
     throw new Fault(place, `This is not valid YAML: ${error.message}.${QUOTING_HINT}`);
@@ -121,10 +122,12 @@ function checkNesting(text: string, file: string): void {
     else if (token.startsWith("*") && ++aliases > LIMITS.yamlAliases) {
       throw new Fault({ file }, `A file may use ${LIMITS.yamlAliases} aliases.`);
     }
-    if (brackets + onThisLine > LIMITS.nesting) {
-      throw new Fault({ file }, `Settings may nest ${LIMITS.nesting} deep.`);
-    }
+    if (brackets + onThisLine > LIMITS.nesting) throw tooDeep(file);
   }
+}
+
+function tooDeep(file: string): Fault {
+  return new Fault({ file }, `Settings may nest ${LIMITS.nesting} deep.`);
 }
 
 function plainValue(document: Document, file: string): unknown {

@@ -24,12 +24,15 @@ const ENOUGH = 0.4;
 
 export function pageTraits(path: string, title: string, text: string): PageTraits {
   const words = text.toLowerCase().match(WORD) ?? [];
-  const hashes = words.map(hashText);
-  const phrases = Uint32Array.from(hashes.slice(1), (hash, index) =>
-    Math.imul(hash ^ Math.imul(hashes[index] ?? 0, 31), 0x9e3779b1),
-  ).sort();
+  const phrases = new Uint32Array(words.length);
+  let before = 0;
+  words.forEach((word, index) => {
+    const hash = hashText(word);
+    phrases[index] = Math.imul(hash ^ Math.imul(before, 31), 0x9e3779b1);
+    before = hash;
+  });
   const sketch = new Set<number>();
-  for (const phrase of phrases) if (sketch.add(phrase).size === SKETCH_SIZE) break;
+  for (const phrase of phrases.sort()) if (sketch.add(phrase).size === SKETCH_SIZE) break;
   return {
     path,
     title: looseName(title),

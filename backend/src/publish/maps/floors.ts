@@ -135,7 +135,7 @@ export function buildFloors(
 
 /** Spreadsheets may write floor 1 as 1.0. */
 function withoutDecimals(reference: string, floors: Directory<Plane>): string {
-  return floors.all(reference).length > 0 ? reference : reference.replace(/(?<=\d)[.,]0+$/, "");
+  return floors.has(reference) ? reference : reference.replace(/(?<=\d)[.,]0+$/, "");
 }
 
 /** The smallest square with round edges that holds the origin and every position. */

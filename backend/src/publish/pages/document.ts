@@ -38,9 +38,8 @@ function nameHeadings(blocks: Element[]): void {
   const slugger = new GithubSlugger();
   const written = new Set(elements.flatMap(({ anchors }) => anchors));
   for (const heading of elements.filter(headingLevel)) {
-    for (const inner of elementsIn(heading.children)) {
-      heading.anchors = heading.anchors.concat(inner.anchors.splice(0));
-    }
+    const inner = elementsIn(heading.children).flatMap(({ anchors }) => anchors.splice(0));
+    heading.anchors = heading.anchors.concat(inner);
     const id = slugger.slug(oneLine(textIn(heading.children))) || slugger.slug("section");
     if (!written.has(id)) heading.anchors.push(id);
     heading.attributes.id = heading.anchors.includes(id) ? id : (heading.anchors[0] ?? `${id}-0`);

@@ -125,15 +125,16 @@ function draftPages(
     : splitIfLong(wholePage(document.blocks, givenTitle));
 
   const drafts: Draft[] = [];
-  let topAnchors: string[] = [];
+  // What stood above a page and is not on it. Links to it lead to the page's top.
+  let above: Element[][] = [];
   parts.forEach((part, index) => {
-    topAnchors = topAnchors.concat(part.heading?.anchors ?? []);
+    if (part.heading) above.push([part.heading]);
     const own = titleOf(part.heading);
     // A part with nothing to read is no page, unless pages nest under it or it is a whole file.
     const next = parts[index + 1];
     const isNeeded = next ? next.depth > part.depth : drafts.length === 0;
     if (!isNeeded && !hasContent(part.blocks)) {
-      topAnchors = topAnchors.concat(elementsIn(part.blocks).flatMap(({ anchors }) => anchors));
+      above.push(part.blocks);
       if (own && index > 0)
         problems.warn({ file }, `${quote(own)} has no text, so it is left out.`);
       return;
@@ -147,9 +148,9 @@ function draftPages(
       title: (title || readable(stemOf(file))).slice(0, LIMITS.titleLength),
       depth: line.depth + part.depth,
       blocks: underTitle(part.blocks),
-      topAnchors,
+      topAnchors: elementsIn(above.flat()).flatMap(({ anchors }) => anchors),
     });
-    topAnchors = [];
+    above = [];
   });
   return drafts;
 }

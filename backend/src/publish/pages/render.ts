@@ -66,9 +66,12 @@ export function plainText(nodes: Node[]): string {
   return lines.join("\n");
 }
 
-/** Follows the title, words, links and pictures, and not how they are marked up. */
+/** Follows the title, words, links and pictures, and not how they are marked up or spaced. */
 export function revisionOf(title: string, nodes: Node[]): string {
-  const text = plainText(nodes).replace(SPACE_BESIDE_UNSPACED, "");
+  const text = plainText(nodes)
+    .replace(/(?<![ \t])[ \t]+$/gm, "")
+    .replaceAll("\u00a0", " ")
+    .replace(SPACE_BESIDE_UNSPACED, "");
   return shortHash(JSON.stringify([title, text, elementsIn(nodes).flatMap(meaningOf)]), 10);
 }
 

@@ -74,13 +74,15 @@ function asInline(node: Node): Node[] {
   return isElement(node) && isBlock(node) ? [...node.children.flatMap(asInline), " "] : [node];
 }
 
-/** Applies an inline element to the text inside each block that it was wrapped around. */
+/** Applies a link or a strike-out to the text of each block that it was wrapped around. */
 function spread(inline: Element, nodes: Node[]): Node[] {
-  return arrange(nodes, "section").map((node) =>
-    isElement(node) && (node.tag === "p" || headingLevel(node))
-      ? { ...node, children: [element(inline.tag, node.children, { ...inline.attributes })] }
-      : node,
-  );
+  // Emphasis around whole blocks is nearly always a tag that was left open.
+  if (inline.tag !== "a" && inline.tag !== "del") return nodes;
+  return arrange(nodes, "section").map((node) => {
+    if (!isElement(node) || !(node.tag === "p" || headingLevel(node))) return node;
+    if (isElement(node.children[0], "a") || isElement(node.children[0], "del")) return node;
+    return { ...node, children: [element(inline.tag, node.children, { ...inline.attributes })] };
+  });
 }
 
 /** Scripts, and the controls and menus of the site that a page was saved from. */

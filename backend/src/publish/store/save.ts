@@ -1,5 +1,5 @@
 import type { Change } from "@ggr/domain/content/guide";
-import type { Kysely } from "kysely";
+import type { CompiledQuery, Kysely } from "kysely";
 import { raiseCatalogueRevision } from "../../db/catalogueRevision";
 import type { Db } from "../../db/database";
 import { toJson } from "../../db/json";
@@ -27,46 +27,49 @@ const ROWS_AT_ONCE = 500;
  */
 export async function saveEdition(
   db: Db,
-  { game, publication, rows, changes }: Edition,
+  edition: Edition,
   previous: Previous | undefined,
 ): Promise<boolean> {
-  const gameId = game.id;
-  const plans = LISTS.map((table) => ({
-    table,
-    ...differences(previous?.rows[table] ?? [], rows[table]),
-  }));
+  // Compiled beforehand, as every other writer waits for as long as the transaction lasts.
+  const statements = [...statementsFor(db, edition, previous)];
   return db.transaction().execute(async (transaction) => {
     // This comes first because its row lock makes publishes take turns on PostgreSQL.
     await raiseCatalogueRevision(transaction);
     const current = await transaction
       .selectFrom("publications")
       .select("serial")
-      .where("gameId", "=", gameId)
+      .where("gameId", "=", edition.game.id)
       .executeTakeFirst();
     if (current?.serial !== previous?.serial) return false;
-
-    const tables = transaction as unknown as AnyDb;
-    const serial = (previous?.serial ?? 0) + 1;
-    await upsert(tables, "games", "id", [game]);
-    await upsert(tables, "publications", "gameId", [{ ...publication, serial }]);
-    for (const { table, goneIds, fresh } of plans) {
-      for (const ids of batches(goneIds)) {
-        await tables.deleteFrom(table).where("id", "in", ids).execute();
-      }
-      await upsert(tables, table, "id", fresh);
-    }
-    await transaction.deleteFrom("pageMentions").where("gameId", "=", gameId).execute();
-    for (const mentions of batches(rows.pageMentions)) {
-      await transaction.insertInto("pageMentions").values(mentions).execute();
-    }
-    if (changes.length > 0) {
-      await transaction
-        .insertInto("contentUpdates")
-        .values({ gameId, at: game.contentUpdatedAt, changes: toJson(changes) })
-        .execute();
-    }
+    for (const statement of statements) await transaction.executeQuery(statement);
     return true;
   });
+}
+
+function* statementsFor(
+  db: Db,
+  { game, publication, rows, changes }: Edition,
+  previous: Previous | undefined,
+): Generator<CompiledQuery> {
+  const tables = db as unknown as AnyDb;
+  const gameId = game.id;
+  const serial = (previous?.serial ?? 0) + 1;
+  yield* upserts(tables, "games", "id", [game]);
+  yield* upserts(tables, "publications", "gameId", [{ ...publication, serial }]);
+  for (const table of LISTS) {
+    const { goneIds, fresh } = differences(previous?.rows[table] ?? [], rows[table]);
+    for (const ids of batches(goneIds))
+      yield tables.deleteFrom(table).where("id", "in", ids).compile();
+    yield* upserts(tables, table, "id", fresh);
+  }
+  yield db.deleteFrom("pageMentions").where("gameId", "=", gameId).compile();
+  for (const mentions of batches(rows.pageMentions)) {
+    yield db.insertInto("pageMentions").values(mentions).compile();
+  }
+  if (changes.length > 0) {
+    const update = { gameId, at: game.contentUpdatedAt, changes: toJson(changes) };
+    yield db.insertInto("contentUpdates").values(update).compile();
+  }
 }
 
 function differences(
@@ -82,10 +85,10 @@ function differences(
   return { goneIds: [...old.keys()], fresh };
 }
 
-async function upsert(db: AnyDb, table: string, key: string, rows: AnyRow[]): Promise<void> {
+function* upserts(db: AnyDb, table: string, key: string, rows: AnyRow[]): Generator<CompiledQuery> {
   const columns = Object.keys(rows[0] ?? {}).filter((column) => column !== key);
   for (const batch of batches(rows)) {
-    await db
+    yield db
       .insertInto(table)
       .values(batch)
       .onConflict((conflict) =>
@@ -95,7 +98,7 @@ async function upsert(db: AnyDb, table: string, key: string, rows: AnyRow[]): Pr
             Object.fromEntries(columns.map((column) => [column, ref(`excluded.${column}`)])),
           ),
       )
-      .execute();
+      .compile();
   }
 }
 

@@ -84,6 +84,7 @@ async function draftCreatures(build: Build): Promise<Draft[]> {
   const checkId = uniqueIds();
   return build.problems.each(rows, async (row) => {
     checkId(row.text("id"), row);
+    build.folder.budget.spend("creatures", 1, row);
     const number = row.number("number");
     if (number !== null && !Number.isSafeInteger(number)) {
       throw new Fault(row, '"number" must be a whole number.');
