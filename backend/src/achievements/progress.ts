@@ -50,7 +50,9 @@ export async function changeProgress(
     await transaction
       .insertInto("achievementProgress")
       .values(after)
-      .onConflict((conflict) => conflict.columns(["userId", "gameId", "achievementId"]).doUpdateSet(after))
+      .onConflict((conflict) =>
+        conflict.columns(["userId", "gameId", "achievementId"]).doUpdateSet(after),
+      )
       .execute();
     return toProgress(after);
   });

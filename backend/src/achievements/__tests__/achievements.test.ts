@@ -85,7 +85,13 @@ test("changes made at once all count, and bad ones change nothing", async () => 
   }
   expect((await change(undefined, { earned: false })).status).toBe(401);
   expect(await progress(member)).toEqual([
-    { achievementId: params.id, earned: true, myHours: 1.5, myDifficulty: null, screenshotUrl: null },
+    {
+      achievementId: params.id,
+      earned: true,
+      myHours: 1.5,
+      myDifficulty: null,
+      screenshotUrl: null,
+    },
   ]);
   expect(await progress(await server.addMember())).toEqual([]);
 });

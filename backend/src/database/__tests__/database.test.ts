@@ -40,7 +40,12 @@ test("records keep the editor's order, and the index goes by number", async () =
   expect(names((await get("GET /api/games/:id/creatures", "moss")).items)[0]).toBe("Stray");
   const index = await get("GET /api/games/:id/database", "moss");
   expect(names(index.creatures)).toEqual(["Sprout", "Reed", "Kiln", "Stray"]);
-  expect(index.items[0]).toEqual({ id: "moss~key", name: "Rusty Key", category: "Keys", artUrl: null });
+  expect(index.items[0]).toEqual({
+    id: "moss~key",
+    name: "Rusty Key",
+    category: "Keys",
+    artUrl: null,
+  });
 });
 
 test("one route gives an item, or a creature with its branches and both types' matchups", async () => {
@@ -58,7 +63,13 @@ test("one route gives an item, or a creature with its branches and both types' m
 
 test("locations name marker, floor and map, but say nothing of a locked marker", async () => {
   expect((await get("GET /api/entries/:id/locations", "moss~key")).items).toEqual([
-    { markerId: "moss~vale~a", title: "Under the mill", floorName: "Caves", mapName: "Vale", locked: false },
+    {
+      markerId: "moss~vale~a",
+      title: "Under the mill",
+      floorName: "Caves",
+      mapName: "Vale",
+      locked: false,
+    },
     { markerId: "moss~vale~b", title: "Secrets", floorName: null, mapName: "Vale", locked: true },
   ]);
   const creature = await get("GET /api/entries/:id/locations", "moss~reed");

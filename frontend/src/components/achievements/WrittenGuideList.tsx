@@ -9,14 +9,21 @@ import { Section } from "../shared/Section";
 /** Few enough to leave the achievements on a phone's first screen. */
 const SHOWN_AT_FIRST = 2;
 
-export function WrittenGuideList({ gameId }: { gameId: string }): ReactElement | null {
+interface Props {
+  gameId: string;
+  /** Lists every guide at once, for where there is room. */
+  whole?: boolean;
+}
+
+export function WrittenGuideList({ gameId, whole }: Props): ReactElement | null {
   const { t } = useTranslation("achievements");
   const navigation = useNavigation();
   const [expanded, setExpanded] = useState(false);
   const { roadmap, pages = [] } = useWrittenGuides(gameId).data ?? {};
   const all = roadmap ? [roadmap, ...pages] : pages;
   if (all.length === 0) return null;
-  const shown = expanded || all.length <= SHOWN_AT_FIRST + 1 ? all : all.slice(0, SHOWN_AT_FIRST);
+  const shown =
+    whole || expanded || all.length <= SHOWN_AT_FIRST + 1 ? all : all.slice(0, SHOWN_AT_FIRST);
   return (
     <Section title={t("guides")}>
       {shown.map((page) => (

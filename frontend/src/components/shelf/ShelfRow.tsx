@@ -14,24 +14,26 @@ export const ShelfRow = memo(function ShelfRow({ game }: { game: ShelfGame }): R
   const disabled = !useOnline() || busy;
   const notes = [game.source === "import" && t("fromSteam"), !game.gameId && t("noGuide")];
   return (
-    <Row>
+    <Row alignItems="stretch">
       <Column flex={1}>
         <GameLink game={game} detail={notes.filter(Boolean).join(" · ")} opens={!!game.gameId} />
       </Column>
-      <IconButton
-        icon={status === "playing" ? "check-circle-outline" : "replay"}
-        color="cyanText"
-        label={t(`${status}.move`, { title })}
-        disabled={disabled}
-        onPress={() => void moveTo(status === "playing" ? "played" : "playing")}
-      />
-      <IconButton
-        icon="delete-outline"
-        color="muted"
-        label={t("remove", { title })}
-        disabled={disabled}
-        onPress={() => void moveTo(null)}
-      />
+      <Row borderBottomWidth={1} borderColor="border">
+        <IconButton
+          icon={status === "playing" ? "check-circle-outline" : "replay"}
+          color="cyanText"
+          label={t(`${status}.move`, { title })}
+          disabled={disabled}
+          onPress={() => void moveTo(status === "playing" ? "played" : "playing")}
+        />
+        <IconButton
+          icon="delete-outline"
+          color="muted"
+          label={t("remove", { title })}
+          disabled={disabled}
+          onPress={() => void moveTo(null)}
+        />
+      </Row>
     </Row>
   );
 });

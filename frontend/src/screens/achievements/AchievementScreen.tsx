@@ -1,5 +1,5 @@
 import { LEAST_RATINGS } from "@ggr/domain/achievements/ratings";
-import type { AchievementDetail, CommunityRating } from "@ggr/domain/api/achievements";
+import type { AchievementDetail } from "@ggr/domain/api/achievements";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -30,11 +30,11 @@ function Details({ achievement }: { achievement: AchievementDetail }): ReactElem
     return { key, value: value === null ? unknown : say(value) };
   });
   const byMembers = measures.map(({ name, key, say }) => {
-    const { count, average }: CommunityRating = community[name];
+    const { count, average } = community[name];
     const ratings = t("ratings", { count });
     const value =
       average === null
-        ? t("tooFew", { count, least: LEAST_RATINGS })
+        ? t("tooFew", { count: LEAST_RATINGS - count })
         : `${say(average)} · ${ratings}`;
     return { key, value };
   });

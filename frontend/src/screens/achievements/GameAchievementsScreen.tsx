@@ -7,8 +7,8 @@ import { ProgressBar } from "../../components/guides/ProgressBar";
 import { RowGrid } from "../../components/guides/RowGrid";
 import { Choices } from "../../components/shared/Choices";
 import { ErrorText } from "../../components/shared/ErrorText";
-import { Screen } from "../../components/shared/Screen";
-import { Column } from "../../components/shared/Stack";
+import { Screen, ScrollColumn } from "../../components/shared/Screen";
+import { Column, Row } from "../../components/shared/Stack";
 import { Empty, Loaded } from "../../components/shared/States";
 import { Text } from "../../components/shared/Text";
 import { Tick } from "../../components/shared/Tick";
@@ -20,8 +20,11 @@ import { useOnline } from "../../data/api/connection";
 import { useGuide } from "../../data/guides/guide";
 import { useUserId } from "../../data/session/session";
 import type { RouteProps } from "../../navigation/screenTable";
+import { useIsTablet } from "../../theme/useIsTablet";
 
 const PLATFORMS: Platform[] = ["ps", "xbox", "pc"];
+/** Of the column that holds the written guides on a tablet. */
+const SIDE_WIDTH = 280;
 
 interface Props {
   gameId: string;
@@ -34,6 +37,7 @@ function Sets({ gameId, achievements, onRefresh }: Props): ReactElement {
   const game = useGuide(gameId).data;
   const asMember = useMemberAction();
   const isMember = useUserId() !== null;
+  const tablet = useIsTablet();
   const online = useOnline();
   const { data: progressOf, change, error, refetch } = useGameProgress(gameId);
   const [chosen, setChosen] = useState<Platform>();
@@ -55,10 +59,15 @@ function Sets({ gameId, achievements, onRefresh }: Props): ReactElement {
     label: t("counted", { name: t(`platform.${platform}`), total: rows.length }),
   }));
   const count = t("guides:count.achievement", { count: achievements.length });
-  const header = (
-    <Column gap={12} paddingTop={4} paddingBottom={6}>
+  const about = (
+    <>
       {game && <GameLink game={game} detail={count} />}
-      <WrittenGuideList gameId={gameId} />
+      <WrittenGuideList gameId={gameId} whole={tablet} />
+    </>
+  );
+  const header = (
+    <Column gap={12} paddingTop={tablet ? 16 : 4} paddingBottom={6}>
+      {!tablet && about}
       {sets.length > 1 && (
         <Choices
           label={t("platform.label")}
@@ -88,12 +97,22 @@ function Sets({ gameId, achievements, onRefresh }: Props): ReactElement {
     />
   );
   return (
-    <RowGrid
-      rows={set.rows}
-      renderRow={(row) => <AchievementLine achievement={row} tick={tick(row)} />}
-      onRefresh={() => Promise.all([onRefresh(), isMember && refetch()])}
-      ListHeaderComponent={header}
-    />
+    <Row flex={1} alignItems="stretch">
+      {tablet && (
+        <Column width={SIDE_WIDTH}>
+          <ScrollColumn>{about}</ScrollColumn>
+        </Column>
+      )}
+      <Column flex={1}>
+        <RowGrid
+          rows={set.rows}
+          renderRow={(row) => <AchievementLine achievement={row} tick={tick(row)} />}
+          onRefresh={() => Promise.all([onRefresh(), isMember && refetch()])}
+          leastColumnWidth={Infinity}
+          ListHeaderComponent={header}
+        />
+      </Column>
+    </Row>
   );
 }
 

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { DocumentView } from "../../components/reader/DocumentView";
 import { Button } from "../../components/shared/Button";
 import { Screen } from "../../components/shared/Screen";
-import { Column, Row } from "../../components/shared/Stack";
+import { Column } from "../../components/shared/Stack";
 import { Loaded } from "../../components/shared/States";
 import { Text } from "../../components/shared/Text";
 import { GameLink } from "../../components/shelf/GameLink";
@@ -20,19 +20,16 @@ function Article({ article }: { article: ArticleDetail }): ReactElement {
   const { score, url } = article;
   const watch = (url: string): void =>
     void openURL(url).catch(() => showNotice({ message: t("cannotOpen") }));
+  const verdict =
+    score === null ? undefined : (
+      <Text type="title" color="limeText">
+        {t("score", { score })}
+      </Text>
+    );
   return (
     <>
       <Column alignSelf="center" width="100%" maxWidth={COLUMN_WIDTH} paddingHorizontal="gutter">
-        <Row gap={12}>
-          <Column flex={1}>
-            <GameLink game={article.game} detail={articleDate(article)} />
-          </Column>
-          {score !== null && (
-            <Text type="title" color="limeText">
-              {t("score", { score })}
-            </Text>
-          )}
-        </Row>
+        <GameLink game={article.game} detail={articleDate(article)} trailing={verdict} />
         {url && (
           <Column paddingVertical={12}>
             <Button

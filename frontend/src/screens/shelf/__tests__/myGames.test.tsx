@@ -1,0 +1,53 @@
+import { screen, userEvent } from "@testing-library/react-native";
+import { launch } from "../../../testing/launch";
+import { withStandIn } from "../../../testing/standIn";
+
+const backend = withStandIn();
+const press = async (name, role = "button") =>
+  userEvent.press(await screen.findByRole(role, { name }));
+const shelfNamed = (name) => screen.findByRole("radio", { name });
+
+beforeEach(() =>
+  backend.publish("moss", { "guide.yaml": "title: Moss", "items.csv": "name\nAxe" }),
+);
+
+test("a member adds a game, marks it as played, removes it and undoes that", async () => {
+  await backend.signIn();
+  await launch("/my-games");
+  await press("Add game");
+  await press(/^Moss/);
+  await press("Mark Moss as played");
+  await press("Played (1)", "radio");
+
+  await press("Remove Moss");
+  await screen.findByText("Moss removed");
+  expect(await shelfNamed("Played (0)")).toBeOnTheScreen();
+  await press("Undo");
+  expect(await shelfNamed("Played (1)")).toBeOnTheScreen();
+
+  backend.switches.refuseWith = 403;
+  await press("Remove Moss");
+  expect(await screen.findByText("Not saved. The server refused.")).toBeOnTheScreen();
+  expect(await shelfNamed("Played (1)")).toBeOnTheScreen();
+});
+
+test("a refused import gives its reason and keeps what was typed", async () => {
+  await backend.signIn();
+  await launch("/my-games");
+  await press("Import from Steam");
+  await press("Import");
+  expect(await screen.findByText(/^Enter your Steam profile/)).toBeOnTheScreen();
+
+  await userEvent.paste(screen.getByLabelText("Steam profile ID"), "lamp");
+  await press("Import");
+  expect(await screen.findByText(/isn't set up on this server/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Steam profile ID")).toHaveDisplayValue("lamp");
+});
+
+test("a guest can reach a game that has only a database", async () => {
+  await launch("/my-games");
+  await press("Browse all games");
+  await press(/^Moss/);
+  await press("Database, 1");
+  expect(await screen.findByText("Axe")).toBeOnTheScreen();
+});
