@@ -8,5 +8,7 @@ export const LEAST_RATINGS = 5;
 export const UNTOUCHED = { earned: false, screenshotUrl: null, myDifficulty: null, myHours: null };
 
 export function communityRating(count: number, average: number | null): CommunityRating {
-  return { count, average: count < LEAST_RATINGS ? null : average };
+  if (average === null || count < LEAST_RATINGS) return { count, average: null };
+  // One decimal, but never so few digits that a short time reads as none.
+  return { count, average: Number(average < 1 ? average.toPrecision(2) : average.toFixed(1)) };
 }

@@ -73,6 +73,13 @@ test("each average shows from five members, who count once each", async () => {
   await change(members[4], { myDifficulty: 4 });
   expect(await community()).toEqual({ difficulty: { count: 5, average: 3.2 }, hours: tooFew });
 
+  const sixth = await server.addMember();
+  await change(sixth, { myDifficulty: 4, myHours: 3 });
+  expect(await community()).toEqual({
+    difficulty: { count: 6, average: 3.3 },
+    hours: { count: 5, average: 2.2 },
+  });
+  await change(sixth, { myDifficulty: null });
   await server.context.db.deleteFrom("users").where("id", "=", members[0].id).execute();
   expect((await community()).difficulty).toEqual(tooFew);
 });

@@ -15,12 +15,17 @@ export function articleDate({ date }: ArticleRow): string {
   return format(parseISO(date), i18next.t("guides:dateFormat.short"));
 }
 
+/** "8.0 / 10". */
+export function scoreWords(t: TFunction<"updates">, score: number): string {
+  return t("score", { score: Number.isInteger(score) ? score.toFixed(1) : score });
+}
+
 /** Its kind, and its score where it has one. */
 export function articleFacts(t: TFunction<"updates">, { kind, score }: ArticleRow): Fact[] {
   const facts: Fact[] = [{ icon: ICONS[kind], text: t(`kind.${kind}`) }];
   if (score === null) return facts;
   return [
     ...facts,
-    { icon: "star", text: t("score", { score }), spoken: t("scoreSpoken", { score }) },
+    { icon: "star", text: scoreWords(t, score), spoken: t("scoreSpoken", { score }) },
   ];
 }

@@ -9,7 +9,7 @@ import { Column } from "../../components/shared/Stack";
 import { Loaded } from "../../components/shared/States";
 import { Text } from "../../components/shared/Text";
 import { GameLink } from "../../components/shelf/GameLink";
-import { articleDate } from "../../components/updates/articleWords";
+import { articleDate, scoreWords } from "../../components/updates/articleWords";
 import { showNotice } from "../../data/notices";
 import { useArticle } from "../../data/updates/updates";
 import type { RouteProps } from "../../navigation/screenTable";
@@ -23,7 +23,7 @@ function Article({ article }: { article: ArticleDetail }): ReactElement {
   const verdict =
     score === null ? undefined : (
       <Text type="title" color="limeText">
-        {t("score", { score })}
+        {scoreWords(t, score)}
       </Text>
     );
   return (

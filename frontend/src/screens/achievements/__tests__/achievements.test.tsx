@@ -2,6 +2,11 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { launch } from "../../../testing/launch";
 import { withStandIn } from "../../../testing/standIn";
 
+jest.mock("expo-image-picker", () => ({
+  ...jest.requireActual("expo-image-picker"),
+  getMediaLibraryPermissionsAsync: async () => ({ status: "granted" }),
+}));
+
 const backend = withStandIn();
 const press = async (name, role = "button") =>
   userEvent.press(await screen.findByRole(role, { name }));
