@@ -46,6 +46,11 @@ class TextColumn {
     const starts = (this.starts ??= runningTotals(this.lengths));
     return this.text.slice(starts[index], starts[index + 1]);
   }
+
+  hashAt(index: number): number {
+    const starts = (this.starts ??= runningTotals(this.lengths));
+    return hashText(this.text, starts[index], starts[index + 1]);
+  }
 }
 
 function runningTotals(lengths: readonly number[]): Uint32Array {
@@ -118,7 +123,7 @@ export class MarkerTable {
     if (ownerOf(id) !== this.mapId) return -1;
     const slots = (this.slots ??= this.hashNames());
     const name = nameOf(id);
-    let slot = hashText(name) % slots.length;
+    let slot = (hashText(name) >>> 2) % slots.length;
     while (slots[slot]! >= 0 && this.names.at(slots[slot]!) !== name) {
       slot = (slot + 1) % slots.length;
     }
@@ -129,7 +134,7 @@ export class MarkerTable {
   private hashNames(): Int32Array {
     const slots = new Int32Array(this.count * 2 + 1).fill(-1);
     for (let index = 0; index < this.count; index++) {
-      let slot = hashText(this.names.at(index)) % slots.length;
+      let slot = (this.names.hashAt(index) >>> 2) % slots.length;
       while (slots[slot]! >= 0) slot = (slot + 1) % slots.length;
       slots[slot] = index;
     }

@@ -21,7 +21,13 @@ import {
 } from "./layers/labels";
 import { drawLines } from "./layers/lines";
 import { drawPath } from "./layers/path";
-import { overlayBatch, pinBatches, type PinStyle, selectedBatches } from "./layers/pins";
+import {
+  overlayBatch,
+  pinBatches,
+  type PinStyle,
+  selectedBatches,
+  warmUpBatch,
+} from "./layers/pins";
 import { TileLayer } from "./layers/tiles";
 import { drawZones } from "./layers/zones";
 import { MarkerField } from "./markerField";
@@ -166,6 +172,7 @@ export class SceneBuilder {
     }
     layers.push(overlayBatch(overlays, style));
     if (field) layers.push(...this.selection(draft, field, selected, style));
+    else layers.push(warmUpBatch(camera, style));
 
     const { x, y, scaleX, scaleY } = patch;
     const backdrop = [...Skia.Color(ink.backdrop)];

@@ -28,6 +28,7 @@ export interface SpriteSheet {
   image: SkImage;
   categories: Map<string, Sprite>;
   unknown: Sprite;
+  blank: Sprite;
   overlays: Record<OverlayPin["kind"], Sprite>;
   tick: Sprite;
   /** Narrowest first. */
@@ -131,6 +132,7 @@ export function makeSpriteSheet(categories: readonly Category[], density: number
       categories.map(({ id, icon, color }) => [id, pin(PIN, color, CATEGORY_GLYPHS[icon])]),
     ),
     unknown: pin(PIN, UNKNOWN.color, CATEGORY_GLYPHS[UNKNOWN.icon]),
+    blank: reserve(1, 1),
     // Square, so that a player's own pins are never taken for the guide's.
     overlays: {
       note: pin(PIN, PIN_INK.note, GLYPHS.note, 7),

@@ -59,6 +59,13 @@ export function overlayBatch(pins: readonly OverlayPin[], { sheet, solid }: PinS
   return batch;
 }
 
+/** Shows nothing, but has the GPU take in the sheet and its shader while the markers are on their way. */
+export function warmUpBatch(at: { x: number; y: number }, { sheet, solid }: PinStyle): Batch {
+  const batch: Batch = { image: sheet.image, paint: solid, sprites: [] };
+  addSprite(batch, at, sheet.blank);
+  return batch;
+}
+
 export function selectedBatches(pin: Pin, image: SkImage, style: PinStyle): Batch[] {
   const { sheet, solid: paint } = style;
   const large: Batch = { image, paint, sprites: [] };
