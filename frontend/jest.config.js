@@ -18,10 +18,6 @@ function phone(platform) {
     setupFilesAfterEnv: ["<rootDir>/src/testing/eachTest.ts"],
     resolver: "react-native-worklets/jest/resolver.js",
     transform: { ...preset.transform, "\\.mjs$": babel },
-    moduleNameMapper: {
-      ...preset.moduleNameMapper,
-      "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/mock",
-    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${ES_MODULES}))`,
       "/node_modules/react-native-reanimated/plugin/",

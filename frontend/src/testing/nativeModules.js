@@ -13,6 +13,11 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...require("@gorhom/bottom-sheet/mock"),
+}));
+
 // FlashList draws nothing until it has measured itself.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
