@@ -8,7 +8,9 @@ export function browserReturnRoute(router: Router): void {
     "application/x-www-form-urlencoded",
     { parseAs: "string" },
     (request, text, done) => {
-      if (request.routeOptions.url !== RETURN_ROUTE)
+      // Some clients name this type on a request that has no body.
+      if (text === "") done(null, undefined);
+      else if (request.routeOptions.url !== RETURN_ROUTE)
         done(new Refusal(415, "invalid", "Send JSON."));
       else done(null, Object.fromEntries(new URLSearchParams(text)));
     },
