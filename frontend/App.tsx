@@ -1,6 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { BackgroundWork } from "./src/components/shell/BackgroundWork";
 import { CrashBoundary } from "./src/components/shell/CrashBoundary";
 import { NoticeHost } from "./src/components/shell/NoticeHost";
 import { Themed } from "./src/components/shell/Themed";
@@ -19,6 +20,7 @@ export default function App(): ReactElement | null {
             <RootNavigator />
           </CrashBoundary>
           <NoticeHost />
+          <BackgroundWork />
         </Themed>
       </QueryClientProvider>
     </SafeAreaProvider>

@@ -5,6 +5,7 @@ import * as community from "./migrations/003_community";
 import * as players from "./migrations/004_players";
 import * as billing from "./migrations/005_billing";
 import * as rateLimits from "./migrations/006_rate_limits";
+import * as sync from "./migrations/007_sync";
 
 /** A released migration never changes; add another. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -14,6 +15,7 @@ const MIGRATIONS: Record<string, Migration> = {
   "004_players": players,
   "005_billing": billing,
   "006_rate_limits": rateLimits,
+  "007_sync": sync,
 };
 
 export async function migrate<Tables>(db: Kysely<Tables>): Promise<void> {

@@ -1,15 +1,16 @@
 import type { GameMap } from "@ggr/domain/content/map";
 import type { Viewer } from "../accounts/sessions";
+import { viewerHas } from "../billing/entitlements";
 import type { Context } from "../context";
 import { Refusal } from "../http/refusal";
 
 /** Whether this viewer gets a game's extras: the maps and categories marked `isExtra`. */
-export async function getsExtras(
-  _context: Context,
-  _viewer: Viewer | null,
-  _gameId: string,
+export function getsExtras(
+  context: Context,
+  viewer: Viewer | null,
+  gameId: string,
 ): Promise<boolean> {
-  return false;
+  return viewerHas(context, viewer, "mapExtras", gameId);
 }
 
 export function locked(): Refusal {

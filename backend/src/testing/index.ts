@@ -3,3 +3,4 @@ export * from "./testServer";
 export * from "./publishFiles";
 export * from "./localIssuer";
 export * from "./localMail";
+export * from "./grant";

@@ -1,6 +1,6 @@
 import { reportFault } from "../../platform/crashReports";
 import { session$ } from "../session/session";
-import { deviceStorage, onStoredElsewhere } from "../storage/deviceStorage";
+import { deviceStorage, hasUnsaved$, onStoredElsewhere } from "../storage/deviceStorage";
 import { storedValue } from "../storage/storedValue";
 import { ProgressBook, type ProgressListener } from "./progressBook";
 
@@ -60,11 +60,11 @@ export async function bookForSync(userId: string): Promise<ProgressBook> {
   const [own, guest] = [open(userId), open(GUEST)];
   await Promise.all([firstSynced.loaded, own.loaded, guest.loaded]);
   if ((firstSynced.get() ?? userId) === userId) {
+    const fresh = guest.book.records("pending");
     // Together, so that no tick falls between the copy and the change of book.
-    await Promise.all([
-      own.book.merge(guest.book.records()),
-      firstSynced.get() ?? firstSynced.set(userId),
-    ]);
+    await Promise.all([own.book.merge(fresh), firstSynced.get() ?? firstSynced.set(userId)]);
+    // Handed over once: a record stamped by a wrong clock would otherwise win at every sync.
+    if (!hasUnsaved$.peek()) await guest.book.acceptFromServer(fresh, fresh);
   }
   return own.book;
 }

@@ -1,0 +1,7 @@
+import { useSync } from "../../data/sync/useSync";
+
+/** What runs whichever screen is open. A component, so that its renders touch no other. */
+export function BackgroundWork(): null {
+  useSync();
+  return null;
+}
