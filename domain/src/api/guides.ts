@@ -30,6 +30,7 @@ export const MapRow = z.object({
   coverUrl: z.string().nullable(),
   isExtra: z.boolean(),
   markerCount: z.int(),
+  categoryCount: z.int(),
   floorCount: z.int(),
   regionCount: z.int(),
 });

@@ -16,6 +16,7 @@ export function toMapRow(map: GameMap, game: Guide): MapRow {
     coverUrl: game.coverUrl,
     isExtra: map.isExtra,
     markerCount: map.markerCount,
+    categoryCount: map.categories.length,
     floorCount: map.floors.length,
     regionCount: map.regions.length,
   };

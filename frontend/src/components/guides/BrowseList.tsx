@@ -51,6 +51,10 @@ interface Props<Row> {
 }
 
 const LEAST_FIELD_WIDTH = 130;
+/** Short, because a search costs the server a few milliseconds and the player is waiting. */
+const DEBOUNCE_MS = 30;
+/** Rows that still answer an earlier search are dimmed after this long. */
+const SLOW_AFTER_MS = 400;
 
 /** A searchable, paged list of cards that also works offline, over the rows the device has. */
 export function BrowseList<Row extends { id: string }>(props: Props<Row>): ReactElement {
@@ -60,7 +64,9 @@ export function BrowseList<Row extends { id: string }>(props: Props<Row>): React
   const { width, fontScale } = useWindowDimensions();
   const [text, setText] = useState("");
   const typed = text.trim();
-  const browse = useBrowse(source, typed, useDebounced(typed));
+  const browse = useBrowse(source, typed, useDebounced(typed, DEBOUNCE_MS));
+  const behind = !!browse.data && (browse.data.query !== typed || browse.data.sort !== source.sort);
+  const slow = useDebounced(behind, SLOW_AFTER_MS) && behind;
   useEffect(() => navigation.addListener("focus", browse.freshen), [navigation, browse.freshen]);
   return (
     <>
@@ -77,9 +83,11 @@ export function BrowseList<Row extends { id: string }>(props: Props<Row>): React
         </View>
         {control}
       </View>
-      <Loaded query={browse}>
-        {(answer) => <Results {...props} browse={browse} answer={answer} onSearch={setText} />}
-      </Loaded>
+      <View aria-busy={slow} style={[styles.results, slow && styles.outdated]}>
+        <Loaded query={browse}>
+          {(answer) => <Results {...props} browse={browse} answer={answer} onSearch={setText} />}
+        </Loaded>
+      </View>
     </>
   );
 }
@@ -146,5 +154,7 @@ const styles = StyleSheet.create({
     paddingBottom: 6,
   },
   field: { flexGrow: 1, flexShrink: 1 },
+  results: { flex: 1 },
+  outdated: { opacity: 0.5 },
   total: { padding: 4 },
 });

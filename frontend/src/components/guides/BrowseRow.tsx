@@ -40,11 +40,12 @@ interface Props extends RowPlace {
 export const NARROW_BELOW = 360;
 /** With less room than this beside the cover, as with large text, the words go under it. */
 const LEAST_WORDS_WIDTH = 140;
+const FACTS_THAT_OUTGROW_COVER = 5;
 
 /** A footnote that needs two lines breaks at its dot, where the part after that is short. */
 function keepLastClauseWhole(text: string): string {
   return text.replace(
-    / · ([^·]{1,22})$/,
+    / · ([^·]{1,26})$/,
     (_, clause: string) => ` · ${clause.replaceAll(" ", "\u00a0")}`,
   );
 }
@@ -59,6 +60,16 @@ export function BrowseRow(props: Props): ReactElement {
     .filter(Boolean)
     .join(", ")
     .replaceAll(" · ", ", ");
+  const coverWidth = width < NARROW_BELOW ? 88 : 108;
+  const progressUnderCover = facts.length >= FACTS_THAT_OUTGROW_COVER && fontScale === 1;
+  const bar = progress && (
+    <View style={styles.progress}>
+      <Text type="label" color={progress.share > 0 ? "cyanText" : "muted"}>
+        {progress.text}
+      </Text>
+      <ProgressBar share={progress.share} />
+    </View>
+  );
   return (
     <Touch
       testID={props.testID}
@@ -67,7 +78,10 @@ export function BrowseRow(props: Props): ReactElement {
       style={styles.target}
     >
       <Card stripe={props.index} style={styles.card}>
-        <Cover game={game} width={width < NARROW_BELOW ? 88 : 108} />
+        <View style={[styles.art, { width: coverWidth }]}>
+          <Cover game={game} width={coverWidth} />
+          {progressUnderCover && bar}
+        </View>
         <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * fontScale }]}>
           <View>
             <Text type="title" numberOfLines={3}>
@@ -89,14 +103,7 @@ export function BrowseRow(props: Props): ReactElement {
               </View>
             ))}
           </View>
-          {progress && (
-            <View style={styles.progress}>
-              <Text type="label" color="cyanText">
-                {progress.text}
-              </Text>
-              <ProgressBar share={progress.share} />
-            </View>
-          )}
+          {!progressUnderCover && bar}
           {!!footnote && (
             <Text type="caption" color="muted" style={styles.footnote}>
               {keepLastClauseWhole(footnote)}
@@ -114,10 +121,12 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: "row",
     flexWrap: "wrap",
+    alignContent: "stretch",
     padding: 12,
     paddingTop: 15,
     gap: 14,
   },
+  art: { gap: 8 },
   words: { flexGrow: 1, flexShrink: 1, minWidth: 0, gap: 8 },
   facts: {
     flexGrow: 1,

@@ -13,9 +13,13 @@ export const MapListRow = memo(function MapListRow({
   const { t } = useTranslation("guides");
   const navigation = useNavigation();
   const total = map.markerCount;
-  const found = Math.min(useFoundCount(map.id), total);
+  const found = useFoundCount(map.id);
   const facts: (Fact | false)[] = [
     total > 0 && { icon: "place", text: t("count.marker", { count: total }) },
+    map.categoryCount > 1 && {
+      icon: "category",
+      text: t("count.category", { count: map.categoryCount }),
+    },
     map.floorCount > 1 && { icon: "layers", text: t("count.floor", { count: map.floorCount }) },
     map.regionCount > 0 && { icon: "public", text: t("count.region", { count: map.regionCount }) },
     map.isExtra && { icon: "workspace-premium", text: t("mapExtra") },
@@ -29,7 +33,9 @@ export const MapListRow = memo(function MapListRow({
       byline={[map.gameTitle, map.publisher]}
       facts={facts.filter((fact) => fact !== false)}
       progress={
-        found > 0 ? { share: found / total, text: t("foundOf", { found, total }) } : undefined
+        found !== undefined && total > 0
+          ? { share: found / total, text: t("foundOf", { found, total }) }
+          : undefined
       }
       onPress={() => navigation.navigate("Map", { id: map.id })}
     />

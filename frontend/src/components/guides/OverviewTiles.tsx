@@ -4,8 +4,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { useChecklistProgress, useChecklists } from "../../data/checklists/checklists";
-import { useProgress } from "../../data/progress/useProgress";
-import { useContents } from "../../data/reader/contents";
 import { GUTTER, RADIUS } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 import { Icon, type IconName } from "../shared/Icon";
@@ -68,30 +66,12 @@ function ChecklistTile({ guide: { id, checklistCount } }: { guide: Guide }): Rea
   );
 }
 
-function BookmarkTile({ guide: { id } }: { guide: Guide }): ReactElement {
-  const { t } = useTranslation("guides");
-  const navigation = useNavigation();
-  const contents = useContents(id).data;
-  // The bookmark of a page that has gone is kept, but not listed.
-  const count = useProgress((book) => {
-    const marked = book.within("bookmark", id);
-    return contents?.filter((page) => marked.has(page.id)).length ?? marked.size;
-  });
-  return (
-    <Tile
-      icon="bookmark"
-      label={t("tiles.bookmarks")}
-      figure={count}
-      onPress={() => navigation.navigate("Bookmarks", { id })}
-    />
-  );
-}
-
 /** A way into each thing that the guide holds, with how much of it there is. */
-export function OverviewTiles({ guide }: { guide: Guide }): ReactElement {
+export function OverviewTiles({ guide }: { guide: Guide }): ReactElement | null {
   const { t } = useTranslation("guides");
   const navigation = useNavigation();
   const { id } = guide;
+  if (!guide.hasMaps && !guide.hasDatabase && guide.achievementCount === 0) return null;
   return (
     <Row flexWrap="wrap" alignItems="stretch" gap={12}>
       {guide.hasMaps && (
@@ -119,7 +99,6 @@ export function OverviewTiles({ guide }: { guide: Guide }): ReactElement {
         />
       )}
       {guide.checklistCount > 0 && <ChecklistTile guide={guide} />}
-      {guide.pageCount > 0 && <BookmarkTile guide={guide} />}
     </Row>
   );
 }

@@ -9,7 +9,7 @@ export function ProgressBar({ share }: { share: number }): ReactElement {
   const width = `${Math.min(1, share) * 100}%` as const;
   return (
     <View aria-hidden style={[styles.track, { backgroundColor: palette.selected }]}>
-      <View style={[styles.filled, { width, backgroundColor: palette.cyanText }]} />
+      {share > 0 && <View style={[styles.filled, { width, backgroundColor: palette.cyanText }]} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { ApiError } from "../../data/api/client";
 import { useGuide } from "../../data/guides/guide";
 import { useLastGuideRead, useReadingPosition } from "../../data/guides/reading";
@@ -12,6 +12,9 @@ import { Icon } from "../shared/Icon";
 import { Text } from "../shared/Text";
 import { Touch } from "../shared/Touch";
 import { Cover } from "./Cover";
+
+/** In less room, as with large text, the words need the cover's place. */
+const COVER_FROM = 300;
 
 /** One tap to where the player stopped, in the last guide read that is still published. */
 export function ResumeCard(): ReactElement | null {
@@ -24,6 +27,7 @@ function ResumeGuide({ id, onGone }: { id: string; onGone: () => void }): ReactE
   const { t } = useTranslation("guides");
   const palette = usePalette();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
   const position = useReadingPosition(id);
   const { data: guide, error } = useGuide(id);
   const isGone = (error as ApiError | null)?.status === 404 || guide?.pageCount === 0;
@@ -38,7 +42,9 @@ function ResumeGuide({ id, onGone }: { id: string; onGone: () => void }): ReactE
       onPress={() => navigation.navigate("Reader", { id })}
       style={[styles.card, { backgroundColor: palette.tile, borderColor: palette.border }]}
     >
-      <Cover game={guide ?? { id, title: "", coverUrl: null }} width={40} />
+      {width / fontScale >= COVER_FROM && (
+        <Cover game={guide ?? { id, title: "", coverUrl: null }} width={40} />
+      )}
       <View style={styles.words}>
         <Text type="eyebrow" color="cyanText">
           {t("continueReading")}

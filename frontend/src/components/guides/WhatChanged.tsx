@@ -11,8 +11,10 @@ import { progress } from "../../data/progress/progress";
 import { useProgressVersion } from "../../data/progress/useProgress";
 import { useContents } from "../../data/reader/contents";
 import { Button } from "../shared/Button";
+import { Icon } from "../shared/Icon";
 import { ListRow } from "../shared/ListRow";
 import { Section } from "../shared/Section";
+import { Row } from "../shared/Stack";
 import { Text } from "../shared/Text";
 import { updatedWords } from "./guideWords";
 
@@ -21,17 +23,18 @@ const MORE_LINES = 30;
 /** The most that the API sends at once. */
 const MOST_UPDATES = 200;
 
+const SCREEN = {
+  map: "Map",
+  marker: "Map",
+  route: "Map",
+  checklist: "Checklist",
+  item: "Item",
+  creature: "Creature",
+  achievement: "Achievement",
+} as const;
+
 function useOpener(guideId: string): (subject: Change["subject"], id: string) => void {
   const navigation = useNavigation();
-  const SCREEN = {
-    map: "Map",
-    marker: "Map",
-    route: "Map",
-    checklist: "Checklist",
-    item: "Item",
-    creature: "Creature",
-    achievement: "Achievement",
-  } as const;
   return (subject, id) =>
     subject === "page"
       ? navigation.navigate("Reader", { id: guideId, pageId: id, peek: "1" })
@@ -51,11 +54,14 @@ function Line({ guideId, line }: { guideId: string; line: ChangeLine }): ReactEl
       detail={line.unseen ? t("editedSinceRead") : title && detail}
       detailColor={line.unseen ? "limeText" : undefined}
       trailing={
-        at && (
-          <Text type="caption" color="muted">
-            {format(at, t(isThisYear(at) ? "dateFormat.day" : "dateFormat.short"))}
-          </Text>
-        )
+        <Row gap={2}>
+          {!!at && (
+            <Text type="caption" color="muted">
+              {format(at, t(isThisYear(at) ? "dateFormat.day" : "dateFormat.short"))}
+            </Text>
+          )}
+          {!!targetId && <Icon name="chevron-right" color="muted" />}
+        </Row>
       }
       onPress={targetId ? () => open(subject, targetId) : undefined}
     />
@@ -74,7 +80,13 @@ export function WhatChanged({ guide }: { guide: Guide }): ReactElement {
   const hasMore = lines.length > shown || (!!updates?.nextCursor && shown < MOST_UPDATES);
   return (
     <Section title={t("whatChanged")}>
-      {lines.length === 0 && <Text color="muted">{updatedWords(t, guide)}</Text>}
+      {lines.length === 0 && (
+        <Text color="muted">
+          {guide.lastChange.length > 0
+            ? updatedWords(t, guide)
+            : t("noChanges", { date: format(guide.contentUpdatedAt, t("dateFormat.long")) })}
+        </Text>
+      )}
       {lines.slice(0, shown).map((line, index) => (
         <Line key={index} guideId={guide.id} line={line} />
       ))}

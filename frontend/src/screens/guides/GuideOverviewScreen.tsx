@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { BookmarksRow } from "../../components/guides/BookmarksRow";
 import { OverviewHeader } from "../../components/guides/OverviewHeader";
 import { OverviewTiles } from "../../components/guides/OverviewTiles";
 import { ReadButtons } from "../../components/guides/ReadButtons";
@@ -20,6 +21,7 @@ export default function GuideOverviewScreen({ route }: RouteProps<"GuideOverview
             <OverviewHeader guide={guide} />
             {guide.pageCount > 0 && <ReadButtons guide={guide} />}
             <OverviewTiles guide={guide} />
+            {guide.pageCount > 0 && <BookmarksRow guideId={guide.id} />}
             <WhatChanged key={guide.id} guide={guide} />
           </>
         )}
