@@ -34,7 +34,7 @@ const KINDS = {
       mirrored(solid("M8 -20L27 -38L27 -6Z", darker(c, 0.15))),
     dot(0, 4, 2.4, INK) + stroke("M-4 8q4 3 8 0", INK, 1.6),
   ],
-  newt: (c) => [
+  newt: () => [
     mirrored(times(3, (i) => place(24, -4, solid(oval(9, 0, 10, 3.6), "#ffb3c7"), 1, i * 32 - 44))),
     stroke("M-9 6q9 7 18 0", INK, 1.8),
   ],

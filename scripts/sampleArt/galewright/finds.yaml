@@ -3,7 +3,7 @@
   item: sea-thrift
   count: 40
   habitat: shore
-  biomes: [Tern Coast, the Barley Downs, Hushwood]
+  biomes: [the Tern Hills, the Barley Downs, Hushwood]
   hints:
     - Pink cushions in the cracks above the tide line.
     - Growing through a coil of old rope.
@@ -13,7 +13,7 @@
   item: flax
   count: 48
   habitat: meadow
-  biomes: [Tern Coast, the Barley Downs, the Mirror Vale]
+  biomes: [the Tern Hills, the Barley Downs, the Mirror Vale]
   hints:
     - Blue flowers that close by afternoon, so come early.
     - A strip left standing along a fallen fence.
@@ -63,7 +63,7 @@
   item: copper
   count: 44
   habitat: cliffs
-  biomes: [Tern Coast, Hushwood, the Ochre Steps, the Barley Downs, the Mirror Vale]
+  biomes: [the Tern Hills, Hushwood, the Ochre Steps, the Barley Downs, the Mirror Vale]
   hints:
     - A green stain at head height.
     - Behind loose scree; strike the scree first.
@@ -103,7 +103,7 @@
   item: silver-herring
   count: 44
   habitat: shallows
-  biomes: [Tern Coast, Hushwood, the Barley Downs, the Rime Fells, the Ochre Steps]
+  biomes: [the Tern Hills, Hushwood, the Barley Downs, the Rime Fells, the Ochre Steps]
   hints:
     - Terns dive here at dawn.
     - Cast past the weed and reel in slowly.
@@ -188,7 +188,7 @@
   item: hound-pelt
   count: 30
   habitat: meadow
-  biomes: [the Ochre Steps, the Barley Downs, Tern Coast]
+  biomes: [the Ochre Steps, the Barley Downs, the Tern Hills]
   hints:
     - Three hounds, asleep through the heat of the day.
     - The pack circles, so keep a rock at your back.
@@ -218,7 +218,7 @@
   item: gull-egg
   count: 36
   habitat: shore
-  biomes: [Tern Coast, Hushwood, the Rime Fells, the Ochre Steps]
+  biomes: [the Tern Hills, Hushwood, the Rime Fells, the Ochre Steps]
   hints:
     - Wait for the parent to leave.
     - On top of a stack; land on it from above.

@@ -58,7 +58,7 @@ const plan = (): WorldPlan => ({
     { name: "Sallow", line: points("630,290 665,390 650,500 690,600 740,690 790,760 850,810") },
   ],
   biomes: [
-    { name: "Tern Coast", at: [210, 720], ground: "#8fb06a", woods: 0.3, leaves: "#4b8446" },
+    { name: "the Tern Hills", at: [210, 720], ground: "#8fb06a", woods: 0.3, leaves: "#4b8446" },
     {
       name: "the Barley Downs",
       at: [460, 690],

@@ -135,7 +135,7 @@ function drawFloor(plan: FloorPlan): string {
     ...names,
     text(plan.title.toUpperCase(), 30, 50, {
       size: 22,
-      color: lighter(style.back, 0.7),
+      color: lighter(style.back, 0.9),
       spacing: 0.16,
       align: "left",
     }),

@@ -12,12 +12,23 @@ const ROOFS = ["#b5533c", "#c9744a", "#8f4538", "#5d6675"];
 const INK = "#22292e";
 const PAPER = "#fbf3dc";
 
-function rivers({ rivers }: World): string {
+const ISLAND_TOWER =
+  dot(0, 0, 5.6, "#4b4f63") +
+  times(4, (i) =>
+    place(0, 0, dot(3.9, 3.9, 1.7, "#4b4f63") + dot(3.9, 3.9, 1.1, "#cfc3a8"), 1, i * 90),
+  ) +
+  dot(0, 0, 4.4, "#cfc3a8") +
+  dot(0, 0, 2.8, "#5d6675") +
+  dot(0, 0, 1.2, "#ffd98a");
+
+function rivers({ rivers, inland }: World): string {
   const pass = (color: string, extra: number): string[] =>
     rivers.flatMap(({ line }) =>
       line.slice(1).map((to, i) => {
         const width = 0.6 + (3.2 * i) / line.length + extra;
-        return extra && i > line.length * 0.88 ? "" : stroke(trace([line[i]!, to]), color, width);
+        // Banks stop at the shore, and the water a little past it.
+        const ashore = inland(...to) > (extra ? 1 : -2);
+        return ashore ? stroke(trace([line[i]!, to]), color, width) : "";
       }),
     );
   return [...pass("#3f6a60", 0.7), ...pass(SHALLOWS, 0)].join("");
@@ -75,6 +86,9 @@ function buildings(world: World, random: Random): string {
     fill(box(-1.6, -1, 3.2, 1), lighter(roof, 0.25));
   const drawn = world.plan.places.map((site) => {
     const [x, y] = site.at;
+    if (site.category === "mills" && world.inland(x + 15, y) + world.inland(x - 15, y) < 0) {
+      return place(x, y, ISLAND_TOWER);
+    }
     if (site.category === "mills") {
       const sails = times(4, (i) =>
         place(0, 0, fill(box(0, 1, 1.7, 6), PAPER) + stroke("M0 0V7", INK, 0.4), 1, 30 + i * 90),

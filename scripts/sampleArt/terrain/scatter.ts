@@ -57,8 +57,8 @@ export function scatter(world: World, finds: Find[]): object[] {
       titles.add(title);
       taken.push(at);
       const paces = Math.round(distance(landmark.at, at)) * 10;
-      const description = `${random.pick(hints)} About ${paces} paces ${where}, ${surroundings(world, at)}.`;
-      const id = `${name.toLowerCase().replaceAll(/\W+/g, "-")}-${rows.length + 1}`;
+      const description = `${random.pick(hints)} About ${paces.toLocaleString("en")} paces ${where}, ${surroundings(world, at)}.`;
+      const id = `${name.toLowerCase().replaceAll("'", "").replaceAll(/\W+/g, "-")}-${rows.length + 1}`;
       rows.push({
         id,
         title,
