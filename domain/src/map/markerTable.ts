@@ -1,6 +1,6 @@
 import type { PackedMarkers } from "../api/maps";
 import type { GameMap, Marker, Point } from "../content/map";
-import { hashText } from "../hash";
+import { hashPart, hashText } from "../hash";
 import { childId, nameOf, ownerOf } from "../ids";
 
 const UNITS = 10_000_000;
@@ -49,7 +49,7 @@ class TextColumn {
 
   hashAt(index: number): number {
     const starts = (this.starts ??= runningTotals(this.lengths));
-    return hashText(this.text, starts[index], starts[index + 1]);
+    return hashPart(this.text, starts[index]!, starts[index + 1]!);
   }
 }
 
