@@ -1,7 +1,7 @@
 import type { Category } from "@ggr/domain/content/map";
-import { liveCount } from "@ggr/domain/mapView/liveCounts";
+import { liveCount, type Tally } from "@ggr/domain/mapView/liveCounts";
 import { FOUND_MODES } from "@ggr/domain/mapView/view";
-import type { ReactElement } from "react";
+import { type ReactElement, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { useProgress, useProgressVersion } from "../../data/progress/useProgress";
@@ -16,18 +16,34 @@ import { Section } from "../shared/Section";
 import { Sheet } from "../shared/Sheet";
 import { Column, Row } from "../shared/Stack";
 import { Text } from "../shared/Text";
-import { Tick } from "../shared/Tick";
 import { useBottomSpace } from "../shared/useBottomSpace";
+import { type CategoryChoice, CategoryRow, EdgeButton } from "./CategoryRow";
 import type { LoadedSession } from "./session";
 
 export function FilterSheet({ session }: { session: LoadedSession }): ReactElement {
   const { t } = useTranslation("map");
-  const { map, markers, filter, change, open, close } = session;
+  const { map, markers, counts, filter, change, open, close } = session;
   const paddingBottom = useBottomSpace();
+  useProgressVersion();
   const hasTicks = useProgress((book) => book.within("found", map.id).size > 0);
   const ids = map.categories.map(({ id }) => id);
   const hide = (hiddenCategoryIds: string[]): void => change({ hiddenCategoryIds });
   const extras = map.categories.filter(({ isExtra }) => isExtra);
+
+  const choose = useCallback(
+    (chosen: string, choice: CategoryChoice) =>
+      change(({ hiddenCategoryIds }) => {
+        const from = choice === "only" ? map.categories.map(({ id }) => id) : hiddenCategoryIds;
+        const others = from.filter((id) => id !== chosen);
+        return { hiddenCategoryIds: choice === "hide" ? [...others, chosen] : others };
+      }),
+    [change, map],
+  );
+
+  function countsOf({ id }: Category): Tally & { count: number } {
+    const tally = counts.ofCategory(id, filter.floorId);
+    return { ...tally, count: liveCount(tally, filter.foundMode) };
+  }
 
   const rowOf = (category: Category): ReactElement =>
     category.isExtra && !markers.includesExtras ? (
@@ -42,12 +58,10 @@ export function FilterSheet({ session }: { session: LoadedSession }): ReactEleme
     ) : (
       <CategoryRow
         key={category.id}
-        session={session}
         category={category}
-        onChange={(shown) =>
-          hide(ids.filter((id) => (id === category.id ? !shown : filter.hiddenCategories.has(id))))
-        }
-        onOnly={() => hide(ids.filter((id) => id !== category.id))}
+        shown={!filter.hiddenCategories.has(category.id)}
+        {...countsOf(category)}
+        onChoose={choose}
       />
     );
 
@@ -67,18 +81,8 @@ export function FilterSheet({ session }: { session: LoadedSession }): ReactEleme
             <Text type="eyebrow" color="muted" heading={2} style={styles.grow}>
               {t("filters.categories")}
             </Text>
-            <Button
-              look="quiet"
-              label={t("filters.all")}
-              onPress={() => hide([])}
-              style={styles.small}
-            />
-            <Button
-              look="quiet"
-              label={t("filters.none")}
-              onPress={() => hide(ids)}
-              style={styles.small}
-            />
+            <EdgeButton label={t("filters.all")} onPress={() => hide([])} />
+            <EdgeButton label={t("filters.none")} onPress={() => hide(ids)} />
           </Row>
           {map.categories.filter(({ isExtra }) => !isExtra).map(rowOf)}
         </Column>
@@ -96,55 +100,7 @@ export function FilterSheet({ session }: { session: LoadedSession }): ReactEleme
   );
 }
 
-interface RowProps {
-  session: LoadedSession;
-  category: Category;
-  onChange: (shown: boolean) => void;
-  onOnly: () => void;
-}
-
-function CategoryRow({ session, category, onChange, onOnly }: RowProps): ReactElement {
-  const { t } = useTranslation("map");
-  const { counts, filter } = session;
-  const { id, name } = category;
-  useProgressVersion();
-  const tally = counts.ofCategory(id, filter.floorId);
-  const count = liveCount(tally, filter.foundMode);
-  const detail = tally.total > 0 ? t("foundOf", { ...tally }) : t("filters.notOnFloor");
-  return (
-    <Row borderBottomWidth={1} borderColor="border">
-      <Tick
-        label={t("filters.row", { name, count, detail })}
-        checked={!filter.hiddenCategories.has(id)}
-        onChange={onChange}
-        style={styles.tick}
-      >
-        <CategoryBadge category={category} size={32} />
-        <Column flex={1} paddingHorizontal={8}>
-          <Text type="strong">{name}</Text>
-          <Text
-            type="caption"
-            color={tally.found === tally.total && tally.total > 0 ? "success" : "muted"}
-          >
-            {detail}
-          </Text>
-        </Column>
-        <Text type="button">{t("filters.count", { count })}</Text>
-      </Tick>
-      <Button
-        look="quiet"
-        label={t("filters.only")}
-        aria-label={t("filters.onlyNamed", { name })}
-        onPress={onOnly}
-        style={styles.small}
-      />
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, gap: 12 },
   grow: { flex: 1 },
-  tick: { flex: 1, marginLeft: -10, paddingVertical: 6 },
-  small: { paddingLeft: 16, paddingRight: 2 },
 });

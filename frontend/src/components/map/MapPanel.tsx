@@ -6,7 +6,6 @@ import { NotesSheet } from "../community/NotesSheet";
 import { PlacingSheet } from "../community/PlacingSheet";
 import { Sheet } from "../shared/Sheet";
 import { Loaded } from "../shared/States";
-import { Text } from "../shared/Text";
 import { FilterSheet } from "./FilterSheet";
 import { ListSheet } from "./ListSheet";
 import { LockedExtra } from "./LockedExtra";
@@ -16,6 +15,7 @@ import { ResetSheet } from "./ResetSheet";
 import { SearchSheet } from "./SearchSheet";
 import type { MapSession } from "./session";
 import { StackSheet } from "./StackSheet";
+import { ZoneSheet } from "./ZoneSheet";
 
 interface Props {
   session: MapSession;
@@ -35,17 +35,7 @@ export function MapPanel({ session, onHeight }: Props): ReactElement | null {
     case "marker":
       return <MarkerSheet session={session} {...panel} onHeight={onHeight} />;
     case "zone":
-      return (
-        <Sheet
-          key="zone"
-          seeThrough
-          title={panel.zone.title || t("list.zone")}
-          onClose={close}
-          onHeight={onHeight}
-        >
-          {!!panel.zone.description && <Text>{panel.zone.description}</Text>}
-        </Sheet>
-      );
+      return <ZoneSheet session={session} zone={panel.zone} onHeight={onHeight} />;
     case "placing":
       return <PlacingSheet session={session} point={panel.point} onHeight={onHeight} />;
     case "note":

@@ -9,6 +9,7 @@ import { usePlayerLayers } from "../community/usePlayerLayers";
 import { MapCanvas } from "../mapCanvas/MapCanvas";
 import type { MapTap } from "../mapCanvas/types";
 import { Button } from "../shared/Button";
+import { useDockWidth } from "../shared/useDockWidth";
 import { CameraButtons, Compass } from "./CameraButtons";
 import { Floating, MapButton } from "./MapButton";
 import { MapChips } from "./MapChips";
@@ -18,6 +19,8 @@ import { Stepper } from "./Stepper";
 const EDGE = 12;
 /** One row of chips. */
 const TOP_INSET = 46 + EDGE;
+/** With less of the map uncovered than this, the camera buttons would hide the rest of it. */
+const ROOM_FOR_BUTTONS = 300;
 
 interface Props {
   session: MapSession;
@@ -33,13 +36,16 @@ export function MapStage({ session, sheetHeight }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const bearing = useSharedValue(view.camera?.bearing ?? 0);
   const [tilted, setTilted] = useState((view.camera?.pitch ?? 0) > 0);
+  const [height, setHeight] = useState(0);
   const [stepperHeight, setStepperHeight] = useState(0);
   const path = useMemo(
     () => followed && { markerIds: followed.path.markerIds, current: followed.step },
     [followed],
   );
   const stepping = sheetHeight === null && followed;
-  const covered = sheetHeight ?? (followed ? stepperHeight : bottom);
+  const docked = useDockWidth() !== null;
+  const covered = docked ? bottom : (sheetHeight ?? (followed ? stepperHeight : bottom));
+  const cramped = covered > bottom && height - covered < ROOM_FOR_BUTTONS;
 
   function onTap(tap: MapTap): void {
     if (own.takeTap(tap)) return;
@@ -53,7 +59,7 @@ export function MapStage({ session, sheetHeight }: Props): ReactElement {
   }
 
   return (
-    <View style={styles.stage}>
+    <View style={styles.stage} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <MapCanvas
         ref={canvas}
         map={map}
@@ -95,7 +101,7 @@ export function MapStage({ session, sheetHeight }: Props): ReactElement {
         </View>
         <MarkersFailure mapId={map.id} />
         <View style={[styles.camera, { bottom: covered + EDGE }]}>
-          <CameraButtons canvas={canvas} tilted={tilted} />
+          {!cramped && <CameraButtons canvas={canvas} tilted={tilted} />}
         </View>
         {stepping && <Stepper session={session} {...stepping} onHeight={setStepperHeight} />}
       </View>

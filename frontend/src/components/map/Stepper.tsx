@@ -11,6 +11,7 @@ import { Column, Row } from "../shared/Stack";
 import { Text } from "../shared/Text";
 import { Toggle } from "../shared/Toggle";
 import { Touch } from "../shared/Touch";
+import { useDockWidth } from "../shared/useDockWidth";
 import { FoundButton } from "./FoundButton";
 import { MapButton } from "./MapButton";
 import { MarkerHeading } from "./MarkerHeading";
@@ -27,6 +28,7 @@ interface Props {
 export function Stepper({ session, path, step, onHeight }: Props): ReactElement {
   const { t } = useTranslation("map", { keyPrefix: "paths" });
   const { bottom } = useSafeAreaInsets();
+  const dockWidth = useDockWidth();
   const { markers, view, change, goToStep, flyToMarker, open } = session;
   const { name, markerIds, texts } = path;
   const total = markerIds.length;
@@ -47,8 +49,8 @@ export function Stepper({ session, path, step, onHeight }: Props): ReactElement 
       aria-label={name}
       onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
       width="100%"
-      maxWidth={COLUMN_WIDTH}
-      alignSelf="center"
+      maxWidth={dockWidth ?? COLUMN_WIDTH}
+      alignSelf={dockWidth ? "flex-start" : "center"}
       gap={8}
       padding="gutter"
       paddingTop={12}

@@ -2,11 +2,13 @@ import type { Floor, GameMap, MapShapes, Point, Zone } from "@ggr/domain/content
 import type { MarkerTable } from "@ggr/domain/map/markerTable";
 import type { LiveCounts, MarkerFilter } from "@ggr/domain/mapView/liveCounts";
 import type { Place } from "@ggr/domain/mapView/places";
-import { type RefObject, useMemo, useRef, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { type RefObject, useCallback, useMemo, useRef, useState } from "react";
 import { useMapShapes, useMarkerTable } from "../../data/maps/maps";
 import type { RememberedView } from "../../data/mapView/mapView";
 import { useLiveCounts } from "../../data/mapView/useLiveCounts";
 import { type MapPath, usePaths } from "../../data/mapView/usePaths";
+import { dismissTickNotice } from "../../data/progress/ticks";
 import type { MapCanvasHandle } from "../mapCanvas/types";
 
 /** The one sheet that is open. `MapPanel` draws it. */
@@ -52,6 +54,8 @@ export function useMapSession(map: GameMap, remembered: RememberedView): MapSess
   const canvas = useRef<MapCanvasHandle>(null);
   const [panel, setPanel] = useState<Panel | null>(null);
 
+  useFocusEffect(useCallback(() => dismissTickNotice, []));
+
   const floor = map.floors.find(({ id }) => id === view.floorId) ?? map.floors[0]!;
   const { hiddenCategoryIds, foundMode, following } = view;
   const hiddenCategories = useMemo(() => new Set(hiddenCategoryIds), [hiddenCategoryIds]);
@@ -84,7 +88,10 @@ export function useMapSession(map: GameMap, remembered: RememberedView): MapSess
     followed,
     canvas,
     panel,
-    open: setPanel,
+    open(next) {
+      dismissTickNotice();
+      setPanel(next);
+    },
     close: () => setPanel(null),
     flyToMarker,
     showPlace(place) {

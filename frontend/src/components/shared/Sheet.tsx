@@ -15,6 +15,7 @@ import { usePalette } from "../../theme/usePalette";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Stack";
 import { Text } from "./Text";
+import { useDockWidth } from "./useDockWidth";
 
 interface Props {
   title: string;
@@ -48,7 +49,12 @@ export function Sheet({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const tallest = height * (seeThrough ? 0.6 : 0.85);
+  const dockWidth = useDockWidth();
+  const docked = seeThrough && dockWidth !== null;
+  const tallest = height * (seeThrough && !docked ? 0.6 : 0.85);
+  const margins = docked
+    ? { marginLeft: insets.left, marginRight: width - dockWidth }
+    : { marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2) };
   const dialog = {
     ref: useHeldFocus(),
     role: "dialog",
@@ -102,13 +108,7 @@ export function Sheet({
         backdropComponent={seeThrough ? undefined : backdrop}
         backgroundComponent={null}
         handleComponent={Grip}
-        style={[
-          styles.sheet,
-          {
-            backgroundColor: palette.surface,
-            marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2),
-          },
-        ]}
+        style={[styles.sheet, margins, { backgroundColor: palette.surface }]}
       >
         {tall ? (
           <View {...dialog} style={styles.fill}>

@@ -1,12 +1,14 @@
 import type { Camera } from "@ggr/domain/map/camera";
 import { type MapView, restoreMapView } from "@ggr/domain/mapView/view";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { type StoredValue, storedValue } from "../storage/storedValue";
+
+type Changes = Partial<MapView> | ((view: MapView) => Partial<MapView>);
 
 export interface RememberedView {
   /** Its camera stays the one that the map opened with, since a move must not cause a render. */
   view: MapView;
-  change(changes: Partial<MapView>): void;
+  change(changes: Changes): void;
   rememberCamera(camera: Camera): void;
 }
 
@@ -21,14 +23,17 @@ function storeOf(mapId: string): StoredValue<MapView> {
 export function useRememberedView(mapId: string): RememberedView | null {
   const store = storeOf(mapId);
   const [view, setView] = useState<MapView | null>(null);
-  useEffect(() => void store.loaded.then(() => setView(store.get())), [store]);
+  const latest = useRef<MapView>(null);
+  useEffect(() => void store.loaded.then(() => setView((latest.current = store.get()))), [store]);
 
   const actions = useMemo(() => {
     const save = (changes: Partial<MapView>): void =>
       void store.set({ ...store.get(), ...changes });
     return {
-      change(changes: Partial<MapView>): void {
-        setView((current) => current && { ...current, ...changes });
+      change(asked: Changes): void {
+        if (!latest.current) return;
+        const changes = typeof asked === "function" ? asked(latest.current) : asked;
+        setView((latest.current = { ...latest.current, ...changes }));
         save(changes);
       },
       rememberCamera: (camera: Camera) => save({ camera }),
