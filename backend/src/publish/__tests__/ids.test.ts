@@ -32,6 +32,10 @@ describe("pages", () => {
     expect(await idsAfter({ cave }, { cave: keep })).toEqual(["cave"]);
   });
 
+  test("keep their ids when moved and rewritten under a title that only they have", async () => {
+    expect(await idsAfter({ cave }, { moved: "# Cave\nAll new." })).toEqual(["cave"]);
+  });
+
   test("take their ids along when files are renumbered", async () => {
     expect(await idsAfter({ 1: cave, 2: town }, { 1: keep, 2: `${cave} more`, 3: town })).toEqual([
       "1-2",

@@ -103,6 +103,7 @@ test.each([
   ["title: T\nreleaseDate: 03/04/2024", /yaml:2 "releaseDate" must be a date with the year first/],
   ["title: T\nreleaseDate: 2023-02-30", /must be a date/],
   ["title: Zed: The Return", /yaml:1 .*holds a colon in quotes/],
+  ["title:\u00a0T\nid: t", /yaml:1 .*no-break space/],
   ["title: A\nTitle: B", /yaml:2 "Title" is set twice/],
   ["title: T\nid: a~b", /"id" may have/],
   ["title: T\npages: missing", /no Markdown or HTML pages/],

@@ -91,6 +91,13 @@ function parse(text: string, file: string): Document {
   const [error] = document.errors;
   if (error?.code === "RESOURCE_EXHAUSTION") throw tooDeep(file);
   if (error) {
+    const pasted = text.indexOf(":\u00a0");
+    if (pasted >= 0) {
+      throw new Fault(
+        { file, line: lineAt(text, pasted) },
+        "The space after the colon is a no-break space. Type it again.",
+      );
+    }
     const place = { file, line: lineAt(text, error.pos[0]) };
     throw new Fault(place, `This is not valid YAML: ${error.message}.${QUOTING_HINT}`);
   }

@@ -47,6 +47,7 @@ export const PAGE_RULES: Rule<PageTraits>[] = [
   sameAndUnique(({ body }) => body),
   same(({ title, body }) => `${title}\n${body}`),
   mostAlike,
+  sameAndUnique(({ title }) => title, false),
 ];
 
 function mostAlike(matching: Matching<PageTraits>): void {
