@@ -42,8 +42,10 @@ export function indexPage({ id, title, html }: Pick<Page, "id" | "title" | "html
 export function searchPages(pages: readonly IndexedPage[], query: string): SearchResults {
   const terms = searchTerms(query);
   if (terms.length === 0) return { items: [], total: 0 };
+  const longestFirst = [...terms].sort((a, b) => b.length - a.length);
+  const phrase = terms.join(" ");
   const scored = pages
-    .map((page) => ({ page, score: scoreOf(page, terms) }))
+    .map((page) => ({ page, score: scoreOf(page, longestFirst, phrase) }))
     .filter(({ score }) => score > 0)
     .sort((a, b) => b.score - a.score);
   return {
@@ -52,11 +54,13 @@ export function searchPages(pages: readonly IndexedPage[], query: string): Searc
   };
 }
 
-function scoreOf({ title, body }: IndexedPage, terms: readonly string[]): number {
+/** 0 for a page that lacks a term. The longest come first, as the likeliest to be lacking. */
+function scoreOf({ title, body }: IndexedPage, longestFirst: string[], phrase: string): number {
   const bestFit = (text: FoldedText, places: number[], term: string): number =>
     Math.max(0, ...places.map((at) => text.wordFit(at, term)));
   let score = 0;
-  for (const term of terms) {
+  let hasPhrase = longestFirst.length > 1 ? undefined : false;
+  for (const term of longestFirst) {
     const inTitle = title.occurrences(term);
     const inBody = body.occurrences(term, COUNTED);
     if (inTitle.length + inBody.length === 0) return 0;
@@ -64,9 +68,13 @@ function scoreOf({ title, body }: IndexedPage, terms: readonly string[]): number
     score += WEIGHT.word * bestFit(body, inBody, term);
     const damping = 0.5 + body.key.length / USUAL_LENGTH;
     score += (WEIGHT.repeats * inBody.length) / (inBody.length + damping);
+    // The phrase can only be where a term is, so a rare term saves reading the page again.
+    if (inBody.length < COUNTED) {
+      hasPhrase ??= inBody.some((at) => body.key.startsWith(phrase, at - phrase.indexOf(term)));
+    }
   }
-  if (title.key.trim() === terms.join(" ")) score += WEIGHT.wholeTitle;
-  if (body.phraseOr(terms) !== terms) score += WEIGHT.phrase * terms.length;
+  if (title.key.trim() === phrase) score += WEIGHT.wholeTitle;
+  if (hasPhrase ?? body.key.includes(phrase)) score += WEIGHT.phrase * longestFirst.length;
   return score;
 }
 

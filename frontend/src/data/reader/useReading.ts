@@ -15,6 +15,7 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import type { ApiError } from "../api/client";
 import { showNotice } from "../notices";
 import { progress } from "../progress/progress";
+import { afterThePage } from "./afterThePage";
 import { useContents } from "./contents";
 import { usePage } from "./pages";
 import type { ReadyPage } from "./pageSource";
@@ -110,7 +111,7 @@ export function useReading(guideId: string, opening: Opening): Reading {
     if (!page || visit.mode !== "reading") return;
     savePlace(positionAt(contents, page, anchorNow()), page.revision);
   });
-  useEffect(() => arrive(), [page, visit, contents]);
+  useEffect(() => afterThePage(() => arrive()), [page, visit, contents]);
 
   // After a publish, the contents and the page disagree until both have been read again.
   const { refetch: reloadContents } = contentsQuery;

@@ -7,6 +7,9 @@ import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
+// These two are slow to start, and so start when the screen is preloaded, not when it opens.
+import "react-native-gesture-handler";
+import "react-native-reanimated";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";

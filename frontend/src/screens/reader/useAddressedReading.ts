@@ -1,5 +1,6 @@
 import { type NavigationProp, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
+import { afterThePage } from "../../data/reader/afterThePage";
 import { type Reading, useReading, arrivalAt } from "../../data/reader/useReading";
 import type { ReaderParams } from "./routes";
 
@@ -27,16 +28,12 @@ export function useAddressedReading(params: Params): Reading {
   useEffect(() => followAddress(), [params.pageId]);
 
   const writeAddress = useEffectEvent(() => {
+    // On iPhones a swipe from anywhere would leave the reader instead of turning back a page.
+    navigation.setOptions({ title, fullScreenGestureEnabled: false });
     if (!pageId || (params.pageId === pageId && params.peek === peek && !params.top)) return;
     if (params.pageId !== pageId) written.current.push(pageId);
     navigation.setParams({ pageId, peek, top: undefined });
   });
-  useEffect(() => writeAddress(), [pageId, peek]);
-
-  // On iPhones a swipe from anywhere would leave the reader instead of turning back a page.
-  useEffect(
-    () => navigation.setOptions({ title, fullScreenGestureEnabled: false }),
-    [navigation, title],
-  );
+  useEffect(() => afterThePage(() => writeAddress()), [pageId, peek, title]);
   return reading;
 }
