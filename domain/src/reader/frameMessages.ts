@@ -38,6 +38,12 @@ export type FrameCommand =
   | { type: "show"; visit: number; page: FramePage; target: PageTarget }
   /** Lays these out unseen, and drops every other page but the one on show. */
   | { type: "prepare"; pages: FramePage[] }
+  /** Leaves bare paper while the next page loads. */
+  | { type: "clear" }
+  /** Loads again the pictures that failed. */
+  | { type: "reconnected" }
+  /** By a share of the window. */
+  | { type: "scroll"; share: number }
   | { type: "match"; index: number }
   | { type: "unmark" };
 

@@ -45,6 +45,12 @@ function placePictures(content: ParentNode, images: FramePage["images"]): string
   return objectUrls;
 }
 
+export function retryPictures(): void {
+  for (const picture of document.querySelectorAll<HTMLImageElement>("img[src]")) {
+    if (picture.complete && picture.naturalWidth === 0) picture.setAttribute("src", picture.src);
+  }
+}
+
 function shutSpoilers(content: ParentNode): void {
   for (const spoiler of content.querySelectorAll<HTMLElement>(".spoiler")) {
     const secret = document.createElement("span");

@@ -75,6 +75,10 @@ export class Leaf {
     this.scroller.focus({ preventScroll: true });
   }
 
+  scrollBy(share: number): void {
+    this.scroller.scrollTop += share * this.scroller.clientHeight;
+  }
+
   goToMatch(index: number, scroll = true): void {
     if (this.visit === null) return;
     for (const mark of this.article.querySelectorAll(".current")) mark.classList.remove("current");

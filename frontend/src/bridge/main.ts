@@ -4,6 +4,7 @@
  */
 import type { FrameCommand } from "@ggr/domain/reader/frameMessages";
 import { connect } from "./channel";
+import { retryPictures } from "./drawPage";
 import { watchInput } from "./input";
 import { Leaves } from "./leaves";
 import { settings } from "./settings";
@@ -29,6 +30,12 @@ function obey(command: FrameCommand): void {
       return leaves.show(command.page, command.target, command.visit);
     case "prepare":
       return leaves.prepare(command.pages);
+    case "clear":
+      return leaves.open?.hide();
+    case "reconnected":
+      return retryPictures();
+    case "scroll":
+      return leaves.open?.scrollBy(command.share);
     case "match":
       return leaves.open?.goToMatch(command.index);
     case "unmark":

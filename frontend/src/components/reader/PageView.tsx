@@ -10,6 +10,7 @@ import {
 } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { online$ } from "../../data/api/connection";
 import { PageFrame } from "../../platform/PageFrame";
 import type { PageFrameHandle } from "../../platform/pageFrameProps";
 import { PictureViewer } from "../shared/PictureViewer";
@@ -18,7 +19,7 @@ import { type Send, useFrameLook } from "./useFrameLook";
 import { usePaper } from "./usePaper";
 
 interface Props {
-  /** While there is none, the frame gets ready and stays as it was. */
+  /** While there is none, the frame is bare paper. */
   page: FramePage | undefined;
   /** A new number shows the page afresh, at `target`. */
   visit: number;
@@ -47,13 +48,18 @@ export function PageView({
   const [picture, setPicture] = useState<{ source: string | Blob; alt: string } | null>(null);
   useFrameLook(send, !!neighbours);
 
-  const show = useEffectEvent(
-    () => page && send?.({ type: "show", visit, page, target: target() }),
+  const show = useEffectEvent(() =>
+    send?.(page ? { type: "show", visit, page, target: target() } : { type: "clear" }),
   );
   useLayoutEffect(() => void show(), [send, page?.key, visit]);
   useEffect(
     () => send?.({ type: "prepare", pages: neighbours ?? NO_PAGES }),
     [send, neighbours, page?.key, visit],
+  );
+
+  useEffect(
+    () => online$.onChange(({ value: online }) => online && send?.({ type: "reconnected" })),
+    [send],
   );
 
   function hear(event: FrameEvent): void {

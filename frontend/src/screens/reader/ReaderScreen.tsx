@@ -2,8 +2,6 @@ import type { PageEntry } from "@ggr/domain/content/page";
 import type { FrameEvent } from "@ggr/domain/reader/frameMessages";
 import { observable } from "@legendapp/state";
 import { useIsFocused } from "@react-navigation/native";
-import { useKeepAwake } from "expo-keep-awake";
-import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
@@ -25,6 +23,7 @@ import { useFinding } from "../../components/reader/useFinding";
 import { useFollowLink } from "../../components/reader/useFollowLink";
 import { usePageTurn } from "../../components/reader/usePageTurn";
 import { usePaper } from "../../components/reader/usePaper";
+import { WhileReading } from "../../components/reader/WhileReading";
 import { Sheet } from "../../components/shared/Sheet";
 import { StatusBanners } from "../../components/shared/StatusBanners";
 import { useGuide } from "../../data/guides/guide";
@@ -32,7 +31,7 @@ import { showNotice } from "../../data/notices";
 import { prefs } from "../../data/prefs/prefs";
 import type { RouteProps } from "../../navigation/screenTable";
 import type { PageFrameHandle } from "../../platform/pageFrameProps";
-import { useTurnKeys } from "../../platform/useTurnKeys";
+import { useReaderKeys } from "../../platform/useReaderKeys";
 import { useIsTablet } from "../../theme/useIsTablet";
 import { useAddressedReading } from "./useAddressedReading";
 
@@ -68,7 +67,10 @@ function Reader({ route: { params } }: RouteProps<"Reader">): ReactElement {
     pageTurn.drag(0);
     if (index >= 0) showNotice({ message: t(by > 0 ? "lastPage" : "firstPage") });
   }
-  useTurnKeys(focused && !sheet, turn);
+  useReaderKeys(focused && !sheet, {
+    turn,
+    scroll: (share) => frame.current?.send({ type: "scroll", share }),
+  });
 
   function jump({ id }: PageEntry): void {
     closeSheet();
@@ -100,7 +102,7 @@ function Reader({ route: { params } }: RouteProps<"Reader">): ReactElement {
   const list = { contents, pageId: entry?.id, onOpen: jump };
   return (
     <GestureHandlerRootView style={[styles.fill, { backgroundColor: paper.ground }]}>
-      {focused && <WhileReading darkPaper={paper.scheme === "dark"} />}
+      {focused && <WhileReading />}
       <View style={[styles.columns, { paddingLeft: left, paddingRight: right }]}>
         {pinned && <ContentsPanel {...list} scrubbed$={scrubbed$} />}
         <View style={styles.fill}>
@@ -167,12 +169,6 @@ function Reader({ route: { params } }: RouteProps<"Reader">): ReactElement {
       )}
     </GestureHandlerRootView>
   );
-}
-
-/** Keeps the screen awake, and the status bar legible on the paper. */
-function WhileReading({ darkPaper }: { darkPaper: boolean }): ReactElement {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return <StatusBar style={darkPaper ? "light" : "dark"} />;
 }
 
 const styles = StyleSheet.create({
