@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { startJourney, travel } from "../journey";
 import { parseLink } from "../links";
 import { nearestPage, positionAt } from "../place";
-import { changedSinceRead } from "../readState";
+import { changedSinceRead, countsAsRead } from "../readState";
 
 const contentsOf = (ids) =>
   [...ids].map((id, index) => ({ id, order: index + 1, title: id, depth: 0, revision: "1" }));
@@ -52,6 +52,15 @@ test.each([
 test("only a page that was read in another revision counts as changed", () => {
   const read = new Map(Object.entries({ a: "1", b: "0", gone: "0" }));
   expect(changedSinceRead(contentsOf("abc"), read).map(({ id }) => id)).toEqual(["b"]);
+});
+
+test("a peek marks no page read, except a changed one that is opened whole", () => {
+  const { visit } = after(peek("m"));
+  const atMatch = { ...visit, target: { find: { query: "bell", at: "best" } } };
+  expect(countsAsRead(after().visit, "unread")).toBe(true);
+  expect(countsAsRead(visit, "unread")).toBe(false);
+  expect(countsAsRead(visit, "changed")).toBe(true);
+  expect(countsAsRead(atMatch, "changed")).toBe(false);
 });
 
 test.each([

@@ -9,6 +9,7 @@ import {
   type Visit,
 } from "@ggr/domain/reader/journey";
 import { nearestPage, positionAt } from "@ggr/domain/reader/place";
+import { countsAsRead, readState } from "@ggr/domain/reader/readState";
 import type { UseQueryResult } from "@tanstack/react-query";
 import i18next from "i18next";
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
@@ -108,8 +109,11 @@ export function useReading(guideId: string, opening: Opening): Reading {
   const arrivedAt = useRef(0);
   const arrive = useEffectEvent(() => {
     arrivedAt.current = Date.now();
-    if (!page || visit.mode !== "reading") return;
-    savePlace(positionAt(contents, page, anchorNow()), page.revision);
+    if (!page) return;
+    if (visit.mode === "reading") savePlace(positionAt(contents, page, anchorNow()), "now");
+    if (countsAsRead(visit, readState(page, progress().within("read", guideId)))) {
+      void progress().set("read", page.id, page.revision);
+    }
   });
   useEffect(() => afterThePage(() => arrive()), [page, visit, contents]);
 
@@ -174,7 +178,7 @@ export function useReading(guideId: string, opening: Opening): Reading {
     notePlace(serial, anchor, byHand) {
       if (serial !== visit.serial || !page) return;
       scrolled.current = { serial, anchor };
-      if (visit.mode === "reading") return savePlace(positionAt(contents, page, anchor));
+      if (visit.mode === "reading") return savePlace(positionAt(contents, page, anchor), "soon");
       const lingers = Date.now() - arrivedAt.current > PEEK_LASTS_MS;
       if (byHand && (visit.mode === "waiting" || lingers)) move({ type: "settle" });
     },

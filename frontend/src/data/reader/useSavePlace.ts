@@ -7,8 +7,7 @@ import { progress } from "../progress/progress";
 /** While a page scrolls, its place is written no more often than this. */
 const SCROLL_SAVES = { waitMs: 150, maxWaitMs: 1000 };
 
-/** Pass the page's revision on arriving at it: that saves at once, and marks it read. */
-type SavePlace = (position: ReadingPosition, revision?: string) => void;
+type SavePlace = (position: ReadingPosition, when: "now" | "soon") => void;
 
 function write(guideId: string, position: ReadingPosition): void {
   const saved = progress().get("position", guideId);
@@ -31,13 +30,8 @@ export function useSavePlace(guideId: string): SavePlace {
     };
   }, [writeSoon]);
 
-  return (position, revision) => {
+  return (position, when) => {
     writeSoon(guideId, position);
-    if (revision === undefined) return;
-    writeSoon.flush();
-    const book = progress();
-    if (book.get("read", position.pageId) !== revision) {
-      void book.set("read", position.pageId, revision);
-    }
+    if (when === "now") writeSoon.flush();
   };
 }
