@@ -32,3 +32,20 @@ test("three consecutive locations that share a screenshot are one card @acceptan
   await expect(page.getByRole("button", { name: /Shards.*1 of 6 found/ })).toBeVisible();
   await expectAccessible(page);
 });
+
+test("a link opens a long checklist at its location", async ({ page }) => {
+  const names = Array.from({ length: 300 }, (_, n) => `seed-${n + 1}`);
+  const picture = (n: number) => (n % 7 < 4 ? "nave.svg" : n % 7 === 5 ? "yard.svg" : "");
+  await site.publish("long", {
+    "maps/all/map.yaml": "name: All\nbounds: { left: 0, top: 0, right: 1, bottom: 1 }",
+    "maps/all/seeds.csv": `id,title,x,y\n${names.map((name) => `${name},${name},0,0`).join("\n")}`,
+    "checklists/seeds.csv": `marker,screenshot\n${names.map((name, n) => `${name},${picture(n)}`).join("\n")}`,
+    "checklists/nave.svg": MAPPED_GUIDE["checklists/nave.svg"]!,
+    "checklists/yard.svg": MAPPED_GUIDE["checklists/yard.svg"]!,
+    "guide.yaml": "title: Long",
+  });
+  for (const name of ["seed-20", "seed-214"]) {
+    await page.goto(`/checklists/long~seeds?marker=long~all~${name}`);
+    await expect(page.getByRole("checkbox", { name, exact: true })).toBeInViewport({ ratio: 1 });
+  }
+});

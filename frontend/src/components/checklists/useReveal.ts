@@ -3,6 +3,7 @@ import { type RefObject, useCallback, useRef } from "react";
 import type { View } from "react-native";
 
 const MARGIN = 12;
+const MOST_PASSES = 5;
 
 export interface Reveal<Card> {
   list: RefObject<FlashListRef<Card> | null>;
@@ -19,7 +20,12 @@ export function useReveal<Card>(): Reveal<Card> {
   const frame = useRef<View>(null);
   const row = useRef<View>(null);
   const reveal = useCallback(async (index: number) => {
-    await list.current?.scrollToIndex({ index });
+    // Cards not yet drawn have guessed heights, which change as others are measured on the way.
+    for (let pass = 0; pass < MOST_PASSES; pass++) {
+      const before = list.current?.getLayout(index)?.y;
+      await list.current?.scrollToIndex({ index, animated: false });
+      if (list.current?.getLayout(index)?.y === before) break;
+    }
     frame.current?.measureInWindow((_x, frameTop, _width, frameHeight) =>
       row.current?.measureInWindow((_x, top, _width, height) => {
         const hidden = Math.min(top + height + MARGIN - frameHeight, top) - frameTop;
