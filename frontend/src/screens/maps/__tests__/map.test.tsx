@@ -16,6 +16,10 @@ const find = (role: string, name: string | RegExp) => screen.findByRole(role, { 
 const press = async (role: string, name: string | RegExp) =>
   userEvent.press(await find(role, name));
 
+/** The count on the map itself, which an open sheet hides from screen readers. */
+const expectShown = (count: number) =>
+  expect(screen.getByText(`${count} shown`, { includeHiddenElements: true })).toBeOnTheScreen();
+
 async function openMap(game: string, query = "") {
   await backend.publish(game, MAPPED_GUIDE);
   await launch(`/maps/${game}~vale${query}`);
@@ -46,22 +50,24 @@ test("counts follow the floor, the filters and the found mode, and a reset can b
   await press("button", "List view");
   await press("checkbox", "Found: Shard 2");
   await press("checkbox", "Found: Upper chest");
+  await press("button", "Close");
   await press("button", "Filters, 7 shown");
   await find("checkbox", "Shards, 5, 1 of 5 found");
   await press("radio", "Hide");
   await find("checkbox", "Shards, 4, 1 of 5 found");
   await press("button", "Only Chests");
-  await find("button", "Filters, 1 shown");
+  expectShown(1);
   await press("button", "None");
   await press("checkbox", /^Shards/);
-  await find("button", "Filters, 4 shown");
+  expectShown(4);
 
   await press("button", "Reset progress");
   await press("button", "Reset Shards");
-  await find("button", "Filters, 5 shown");
+  expectShown(5);
   expect(screen.getByText("1 of 2 found")).toBeOnTheScreen();
   await press("button", "Undo reset of Shards");
-  await find("button", "Filters, 4 shown");
+  expectShown(4);
+  await press("button", "Close");
 
   fireEvent(await find("button", "Floor: Surface"), "accessibilityAction", {
     nativeEvent: { actionName: "Caves" },
@@ -73,6 +79,7 @@ test("search reaches a filtered marker on another floor, and a zone", async () =
   await openMap("search");
   await press("button", /^Filters/);
   await press("button", "None");
+  await press("button", "Close");
   await press("button", "Search the map");
   fireEvent.changeText(await find("searchbox", "Search by name"), "EMILES");
   await press("button", /^Émile's Shard, Shards · Caves/);
