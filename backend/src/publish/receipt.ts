@@ -11,6 +11,8 @@ const RECIPE = `${VERSION}/3`;
 /** What a publish read, so that the next can tell without parsing anything that it has no work. */
 export interface Receipt {
   recipe: string;
+  /** Where the folder was on disk. */
+  root: string;
   sources: string[];
   fingerprint: string;
   totals: Totals;
@@ -19,7 +21,14 @@ export interface Receipt {
 
 export function receiptFor(folder: GuideFolder, totals: Totals, warnings: Problem[]): Receipt {
   const sources = folder.filesRead();
-  return { recipe: RECIPE, sources, fingerprint: folder.fingerprint(sources), totals, warnings };
+  return {
+    recipe: RECIPE,
+    root: folder.root,
+    sources,
+    fingerprint: folder.fingerprint(sources),
+    totals,
+    warnings,
+  };
 }
 
 /** The report for a folder that is published exactly as it is now. */

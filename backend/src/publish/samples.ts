@@ -3,9 +3,9 @@ import { join } from "node:path";
 import type { Db } from "../db/database";
 import { fromJson } from "../db/json";
 import { GuideFolder } from "./folder/guideFolder";
-import { reportIfUnchanged } from "./receipt";
+import { type Receipt, reportIfUnchanged } from "./receipt";
 
-/** The sample folders that need publishing, but for any unpublished or replaced by a real guide. */
+/** The sample folders that need publishing, but for any unpublished or replaced from elsewhere. */
 export async function staleSamples(db: Db, samplesDir: string): Promise<string[]> {
   const stale: string[] = [];
   for (const name of existsSync(samplesDir) ? readdirSync(samplesDir).sort() : []) {
@@ -14,11 +14,16 @@ export async function staleSamples(db: Db, samplesDir: string): Promise<string[]
     const game = await db
       .selectFrom("games")
       .innerJoin("publications", "publications.gameId", "games.id")
-      .select(["listed", "record"])
+      .select(["listed", "record", "receipt"])
       .where(({ or, eb }) => or([eb("id", "=", name), eb("folderName", "=", name)]))
       .executeTakeFirst();
-    if (game && !(game.listed && fromJson(game.record).isSample)) continue;
-    if (!(await reportIfUnchanged(db, new GuideFolder(location)))) stale.push(location);
+    const folder = new GuideFolder(location);
+    if (game) {
+      const isOurs =
+        fromJson(game.record).isSample || (fromJson(game.receipt) as Receipt).root === folder.root;
+      if (!game.listed || !isOurs) continue;
+    }
+    if (!(await reportIfUnchanged(db, folder))) stale.push(location);
   }
   return stale;
 }

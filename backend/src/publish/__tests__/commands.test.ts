@@ -86,7 +86,7 @@ test("samples are published once, and one that was unpublished stays away until 
   const samples = desk.scratch("samples");
   const folder = join(samples, "demo");
   await writeGuideFolder(folder, {
-    "guide.yaml": "title: Demo\nsample: true",
+    "guide.yaml": "title: Demo",
     "pages/a.md": "One",
   });
   expect(await staleSamples(db, samples)).toEqual([folder]);
@@ -101,4 +101,13 @@ test("samples are published once, and one that was unpublished stays away until 
   await publishFolder(desk.context(), folder);
   const game = db.selectFrom("games").select("listed").where("id", "=", "demo");
   expect(await game.execute()).toEqual([{ listed: 1 }]);
+});
+
+test("a sample never replaces an operator's guide of the same id", async () => {
+  await writeGuideFolder(desk.scratch(), {
+    "bundled/cave/guide.yaml": "title: Sample",
+    "own/cave/guide.yaml": "title: Own",
+  });
+  await publishFolder(desk.context(), desk.scratch("own/cave"));
+  expect(await staleSamples(desk.context().db, desk.scratch("bundled"))).toEqual([]);
 });

@@ -17,7 +17,7 @@ const NATURAL_ORDER = new Intl.Collator("en", { numeric: true });
 export class GuideFolder {
   readonly name: string;
   readonly budget = new Budget();
-  private readonly root: string;
+  readonly root: string;
   /** Each path, and where it is on disk. */
   private readonly files = new Map<string, string>();
   private readonly byLooseCase = new Map<string, string>();
