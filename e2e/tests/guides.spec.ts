@@ -146,7 +146,10 @@ test("scrolling loads every page, and offline they can be searched and sorted", 
     .toEqual(expected.slice(0, 3));
 });
 
-test("pulling down shows a guide that was just published", async ({ page, context }) => {
+test("pulling down, or coming back later, shows what was published since", async ({
+  page,
+  context,
+}) => {
   await page.goto("/");
   await expect(page.getByTestId("guide-row").first()).toBeVisible();
   await site.publish("fresh", { "guide.yaml": "title: Fresh", "pages/1.md": "# One\n\nText." });
@@ -159,6 +162,12 @@ test("pulling down shows a guide that was just published", async ({ page, contex
   await touch.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
   await expectFirst(page, "Fresh");
   await expect(page).toHaveURL("/guides");
+
+  await site.command("unpublish", "fresh");
+  await page.getByRole("tab", { name: "Maps" }).click();
+  await page.clock.setSystemTime(Date.now() + 60_000);
+  await page.getByRole("tab", { name: "Guides" }).click();
+  await expectFirst(page, "Assassin's Crêpe 2");
 });
 
 test("rows fit a small phone, and take three columns on a tablet", async ({ page }) => {

@@ -26,10 +26,14 @@ export interface Found<Row> {
 /** Search and order for a browse list. The server and the offline app both answer with it. */
 export class Listing<Row> {
   private readonly entries: Entry<Row>[];
+  private readonly keys: string[];
   private vocabulary?: Vocabulary;
 
   constructor(entries: readonly Entry<Row>[]) {
     this.entries = [...entries].sort((a, b) => compareKeys(a.place, b.place));
+    // Slices of one string lie side by side in memory, which makes a scan several times faster.
+    const joined = this.entries.map(({ searchKey }) => searchKey).join("\0");
+    this.keys = joined.split("\0", this.entries.length);
   }
 
   /** A page starts after a place, not at a number, so a publish in between shifts no row. */
@@ -37,9 +41,10 @@ export class Listing<Row> {
     const terms = searchTerms(query);
     // Keys hold no punctuation, so a query of nothing else, such as "%", is sought in the text.
     const symbols = terms.length === 1 && !/[\p{L}\p{N}]/u.test(query) ? terms[0] : undefined;
+    const longestFirst = [...terms].sort((a, b) => b.length - a.length);
     const matching = symbols
       ? this.entries.filter(({ texts }) => texts.some((text) => text.includes(symbols)))
-      : this.entries.filter(({ searchKey }) => matches(searchKey, terms));
+      : this.entries.filter((_, index) => matches(this.keys[index]!, longestFirst));
     const start = matching.findIndex(({ place }) => place > after);
     const page = start < 0 ? [] : matching.slice(start, start + limit);
     return {
@@ -51,7 +56,7 @@ export class Listing<Row> {
   }
 
   private suggest(terms: string[]): string | undefined {
-    this.vocabulary ??= vocabularyOf(this.entries.map(({ searchKey }) => searchKey));
+    this.vocabulary ??= vocabularyOf(this.keys);
     return nearSpelling(terms, this.vocabulary);
   }
 }

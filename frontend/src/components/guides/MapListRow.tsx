@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useFoundCount } from "../../data/guides/foundCount";
+import { prefetchMap } from "../../data/maps/maps";
 import type { RowProps } from "./BrowseList";
 import { BrowseRow, type Fact } from "./BrowseRow";
 
@@ -37,7 +38,10 @@ export const MapListRow = memo(function MapListRow({
           ? { share: found / total, text: t("foundOf", { found, total }) }
           : undefined
       }
-      onPress={() => navigation.navigate("Map", { id: map.id })}
+      onPress={() => {
+        prefetchMap(map.id);
+        navigation.navigate("Map", { id: map.id });
+      }}
     />
   );
 });

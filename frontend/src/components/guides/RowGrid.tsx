@@ -1,6 +1,6 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useLayoutEffect, useRef, useState } from "react";
+import { type ReactElement, useEffect, useLayoutEffect, useRef, useState } from "react";
 import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { PullToRefresh } from "../../platform/PullToRefresh";
 import { GUTTER } from "../../theme/metrics";
@@ -11,6 +11,10 @@ const LEAST_COLUMN_WIDTH = 360;
 const GAP = 12;
 /** How many screens before its end a list asks for more. */
 const LOAD_AHEAD = 6;
+const DRAW_AHEAD = 500;
+const SCREENFUL_AT_ONCE = { initialDrawBatchSize: 6 };
+/** Rows out of view are drawn this long after those in view, so as not to hold them up. */
+const DRAW_AHEAD_AFTER_MS = 120;
 /** A refreshed list shows its new first rows, instead of holding the old ones in place. */
 const FROM_THE_TOP = { disabled: true };
 
@@ -40,6 +44,11 @@ export function RowGrid<Row extends { id: string }>({
   const paddingBottom = useBottomSpace();
   const list = useRef<FlashListRef<Row>>(null);
   const [refreshing, setRefreshing] = useState(false);
+  const [drawsAhead, setDrawsAhead] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setDrawsAhead, DRAW_AHEAD_AFTER_MS, true);
+    return () => clearTimeout(timer);
+  }, []);
   useScrollToTop(list);
   useLayoutEffect(() => {
     if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop({ animated: false });
@@ -54,6 +63,8 @@ export function RowGrid<Row extends { id: string }>({
       ref={list}
       data={rows}
       numColumns={Math.max(1, Math.floor(width / (leastColumnWidth * Math.max(1, fontScale))))}
+      drawDistance={drawsAhead ? DRAW_AHEAD : 0}
+      overrideProps={SCREENFUL_AT_ONCE}
       keyExtractor={(row) => row.id}
       renderItem={({ item, index }) => <View style={styles.cell}>{renderRow(item, index)}</View>}
       contentContainerStyle={{ flexGrow: 1, paddingHorizontal: GUTTER - GAP / 2, paddingBottom }}

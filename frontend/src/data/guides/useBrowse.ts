@@ -87,17 +87,11 @@ export function useBrowse<Row extends { id: string }>(
     data: last.current,
     error: live.error,
     async refetch() {
-      if (online) {
-        queryClient.setQueriesData<Pages<Row>>(
-          { queryKey: pagesQuery(source, asked).queryKey },
-          (data) => data && { pages: data.pages.slice(0, 1), pageParams: [""] },
-        );
-      }
-      // All else is marked old too, so that what a row opens agrees with the row.
+      // Everything is marked old, so that what a row opens agrees with the row.
       await queryClient.invalidateQueries({ refetchType: "none" });
-      await live.refetch();
+      await queryClient.prefetchInfiniteQuery({ ...pagesQuery(source, asked), pages: 1 });
     },
-    freshen: () => void (live.isStale && live.refetch({ cancelRefetch: false })),
+    freshen: () => void queryClient.prefetchInfiniteQuery(pagesQuery(source, asked)),
     loadMore: hasMore ? () => void live.fetchNextPage({ cancelRefetch: false }) : undefined,
     loadMoreFailed: live.isFetchNextPageError,
   };
