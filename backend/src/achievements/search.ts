@@ -1,10 +1,29 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { achievementEntry } from "@ggr/domain/achievements/achievementRow";
 import type { AchievementRow } from "@ggr/domain/api/achievements";
 import type { BrowsePage, BrowseQuery } from "@ggr/domain/api/guides";
 import { type Entry, Listing } from "@ggr/domain/guides/listing";
 import type { Db } from "../db/database";
 import { fromJson } from "../db/json";
+import type { ContentTables } from "../db/tables/content";
 import { listedGames, pageOf, perRevision } from "../guides/browse";
+
+const BATCH = 2000;
+
+/** Other requests get a turn between batches, so that a large catalogue does not hold them up. */
+async function* inBatches(db: Db): AsyncGenerator<ContentTables["achievements"][]> {
+  for (let after: string | undefined = ""; after !== undefined; await nextTurn()) {
+    const rows: ContentTables["achievements"][] = await db
+      .selectFrom("achievements")
+      .selectAll()
+      .where("id", ">", after)
+      .orderBy("id")
+      .limit(BATCH)
+      .execute();
+    yield rows;
+    after = rows[BATCH - 1]?.id;
+  }
+}
 
 const gameEntries = perRevision(async (db) =>
   (await listedGames(db))
@@ -19,12 +38,13 @@ const gamesAlone = perRevision(async (db) => new Listing(await gameEntries(db)))
 const everything = perRevision(async (db) => {
   const games = await gameEntries(db);
   const gameById = new Map(games.map(({ row }) => [row.id, row.game]));
-  const rows = await db.selectFrom("achievements").select(["record", "searchKey"]).execute();
   const entries: Entry<AchievementRow>[] = [...games];
-  for (const { record, searchKey } of rows) {
-    const achievement = fromJson(record);
-    const game = gameById.get(achievement.gameId);
-    if (game) entries.push(achievementEntry({ id: achievement.id, game, achievement }, searchKey));
+  for await (const rows of inBatches(db)) {
+    for (const { record, searchKey } of rows) {
+      const achievement = fromJson(record);
+      const game = gameById.get(achievement.gameId);
+      if (game) entries.push(achievementEntry({ id: achievement.id, game, achievement }, searchKey));
+    }
   }
   return new Listing(entries);
 });

@@ -50,6 +50,12 @@ test("the list has games, and a search finds names and requirements in all of th
   expect((await search("bell", { cursor })).items).toMatchObject([{ id: "moss~ring" }]);
 });
 
+test("a search covers thousands of achievements", async () => {
+  const rows = Array.from({ length: 2100 }, (_, index) => `Lap ${index},pc`);
+  await publishFiles(server, "laps", { "achievements.csv": ["name,platform", ...rows].join("\n") });
+  expect((await search("lap")).total).toBe(2101);
+});
+
 test("unknown values are null, and the roadmap is apart from the written guides", async () => {
   const game = { params: { id: "moss" } };
   const { body } = await server.call("GET /api/games/:id/achievements", game);
