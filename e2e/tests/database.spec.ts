@@ -21,7 +21,7 @@ test.beforeAll(() =>
   }),
 );
 
-test("an item's location opens the map at its marker", async ({ page }) => {
+test("an item's location opens the map at its marker, which opens the item", async ({ page }) => {
   await page.goto("/guides/moss");
   await page.getByRole("button", { name: "Database, 153" }).click();
   await page.getByRole("button", { name: "Category: All categories" }).click();
@@ -32,6 +32,8 @@ test("an item's location opens the map at its marker", async ({ page }) => {
   await page.getByRole("button", { name: /^Rusty Key/ }).click();
   await page.getByRole("button", { name: "Under the mill Vale" }).click();
   await expect(page).toHaveURL("/maps/moss~vale?marker=moss~vale~mill");
+  await page.getByRole("button", { name: "Item", exact: true }).click();
+  await expect(page).toHaveURL("/items/moss~key");
 });
 
 test("the creature grid returns to where it was", async ({ page }) => {

@@ -7,7 +7,7 @@ jest.mock("expo-image-picker", () => ({
   getMediaLibraryPermissionsAsync: async () => ({ status: "granted" }),
 }));
 
-const backend = withStandIn();
+const backend = withStandIn({ demo: true });
 const press = async (name, role = "button") =>
   userEvent.press(await screen.findByRole(role, { name }));
 
