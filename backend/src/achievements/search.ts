@@ -43,7 +43,8 @@ const everything = perRevision(async (db) => {
     for (const { record, searchKey } of rows) {
       const achievement = fromJson(record);
       const game = gameById.get(achievement.gameId);
-      if (game) entries.push(achievementEntry({ id: achievement.id, game, achievement }, searchKey));
+      if (game)
+        entries.push(achievementEntry({ id: achievement.id, game, achievement }, searchKey));
     }
   }
   return new Listing(entries);
