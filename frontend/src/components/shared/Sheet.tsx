@@ -108,7 +108,11 @@ export function Sheet({
         backdropComponent={seeThrough ? undefined : backdrop}
         backgroundComponent={null}
         handleComponent={Grip}
-        style={[styles.sheet, margins, { backgroundColor: palette.surface }]}
+        style={[
+          styles.sheet,
+          margins,
+          { backgroundColor: palette.surface, boxShadow: `0 0 0 1px ${palette.border}` },
+        ]}
       >
         {tall ? (
           <View {...dialog} style={styles.fill}>
