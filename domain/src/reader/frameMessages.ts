@@ -25,13 +25,19 @@ export interface FrameFont {
   source: string | ArrayBuffer;
 }
 
+/** What the frame says of its own, in the player's language. */
+export type FrameWords = Record<
+  "spoiler" | "picture" | "done" | "notDone" | "note" | "tip" | "warning",
+  string
+>;
+
 export type FrameCommand =
   | {
       type: "look";
       /** CSS custom properties. */
       variables: Record<string, string>;
       turnBy: "swipe" | "tap" | "none";
-      words: { spoiler: string; picture: string; done: string; notDone: string };
+      words: FrameWords;
     }
   | { type: "font"; font: FrameFont }
   /** `visit` comes back with the events about this showing, so that late ones can be told. */

@@ -87,6 +87,15 @@ function letWideScroll(content: ParentNode): void {
   }
 }
 
+/** Colour alone would not tell everyone a warning from a tip. */
+function nameCallouts(content: ParentNode): void {
+  for (const kind of ["note", "tip", "warning"] as const) {
+    for (const callout of content.querySelectorAll<HTMLElement>(`.callout-${kind}`)) {
+      callout.dataset.kind = settings.words[kind];
+    }
+  }
+}
+
 function drawTasks(content: ParentNode): void {
   for (const task of content.querySelectorAll(".task")) {
     const box = document.createElement("span");
@@ -106,6 +115,7 @@ export function drawPage(page: FramePage): { article: HTMLElement; release: () =
   const objectUrls = placePictures(content, page.images);
   shutSpoilers(content);
   letWideScroll(content);
+  nameCallouts(content);
   drawTasks(content);
 
   const article = document.createElement("article");

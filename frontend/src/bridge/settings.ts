@@ -5,5 +5,5 @@ type Settings = Pick<Extract<FrameCommand, { type: "look" }>, "turnBy" | "words"
 /** What the app last asked for. It says so before it sends a page. */
 export const settings: Settings = {
   turnBy: "none",
-  words: { spoiler: "", picture: "", done: "", notDone: "" },
+  words: { spoiler: "", picture: "", done: "", notDone: "", note: "", tip: "", warning: "" },
 };

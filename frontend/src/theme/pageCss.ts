@@ -113,9 +113,13 @@ pre { width: max-content; margin: 0; padding: 0.9em 1em; direction: ltr; line-he
 pre code { padding: 0; background: none; font-size: 1em; }
 
 .callout, details { padding: 0.7em 0.9em; border-radius: ${RADIUS.small}px; background: var(--tint); }
-.callout { border-inline-start: 4px solid var(--link); }
-.callout-tip { border-color: var(--tip); }
-.callout-warning { border-color: var(--warning); }
+.callout { --kind: var(--link); border-inline-start: 4px solid var(--kind); }
+.callout-tip { --kind: var(--tip); }
+.callout-warning { --kind: var(--warning); }
+.callout::before {
+  content: attr(data-kind); display: block; color: var(--kind);
+  font-size: max(12px, 0.7em); font-weight: 700; letter-spacing: 0.06em; text-transform: uppercase;
+}
 :is(.callout, details) .wide { --cover: var(--tint); }
 summary { margin: -0.7em -0.9em; padding: 0.7em 0.9em; min-height: 44px; font-weight: 700; cursor: pointer; }
 details[open] > summary { margin-bottom: 0; }

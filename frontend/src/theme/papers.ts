@@ -47,6 +47,7 @@ const sepiaPaper: Paper = {
   muted: "#66553b",
   link: "#005f68",
   accent: "#007f8b",
+  tip: "#4b5a00",
   warning: "#a3241d",
   match: "#e2e87c",
 };

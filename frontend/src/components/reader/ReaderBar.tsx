@@ -33,12 +33,18 @@ export function ReaderBar({ guideTitle, entry, onSearch, onPreferences }: Props)
       <IconButton icon="arrow-back" tint={ink} label={t("common:back")} onPress={goBack} />
       <View style={styles.titles}>
         {!!guideTitle && (
-          <Text type="label" {...line} style={{ color: muted }}>
+          <Text type="label" {...line} style={[styles.line, { color: muted }]}>
             {guideTitle}
           </Text>
         )}
         {entry && (
-          <Text testID="reader-title" type="button" heading={1} {...line} style={{ color: ink }}>
+          <Text
+            testID="reader-title"
+            type="button"
+            heading={1}
+            {...line}
+            style={[styles.line, { color: ink }]}
+          >
             {entry.title}
           </Text>
         )}
@@ -77,4 +83,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   titles: { flex: 1, paddingHorizontal: 2 },
+  line: { textAlign: "left" },
 });

@@ -1,5 +1,5 @@
 import type { FrameCommand, FrameFont } from "@ggr/domain/reader/frameMessages";
-import { useEffect, useLayoutEffect, useMemo } from "react";
+import { useLayoutEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useOnline } from "../../data/api/connection";
 import { prefs } from "../../data/prefs/prefs";
@@ -11,15 +11,23 @@ import { TYPEFACES } from "../../theme/typefaces";
 /** Reaches one life of a frame: a frame that starts over gets a new one. */
 export type Send = (command: FrameCommand) => void;
 
-const fontFiles = new Map<number, Promise<FrameFont["source"]>>();
+type FontFile = FrameFont["source"];
 
-function fontFile(asset: number): Promise<FrameFont["source"]> {
-  let file = fontFiles.get(asset);
-  if (!file) {
-    fontFiles.set(asset, (file = readFont(asset)));
-    file.catch(() => fontFiles.delete(asset));
-  }
-  return file;
+const fontFiles = new Map<number, FontFile | Promise<FontFile>>();
+
+/** Calls back at once when it can, so that a page is not laid out in another face first. */
+function withFontFile(asset: number, take: (file: FontFile) => void): void {
+  const file = fontFiles.get(asset) ?? readFont(asset);
+  if (typeof file === "string" || file instanceof ArrayBuffer) return take(file);
+  fontFiles.set(asset, file);
+  file.then(
+    (read) => {
+      fontFiles.set(asset, read);
+      take(read);
+    },
+    // The system's face stands in, and the website tries again when it is back online.
+    () => fontFiles.delete(asset),
+  );
 }
 
 /** Keeps a frame's paper, text size and typeface as the preferences have them. */
@@ -38,17 +46,13 @@ export function useFrameLook(send: Send | null, turns: boolean): void {
   }, [send, paper, typeface, textSize, navMode, turns, t]);
 
   const frame = useMemo(() => ({ send, hasFonts: new Set<number>() }), [send]);
-  useEffect(() => {
+  useLayoutEffect(() => {
     for (const { asset, ...face } of TYPEFACES[typeface].files) {
-      fontFile(asset).then(
-        (source) => {
-          if (frame.hasFonts.has(asset)) return;
-          frame.hasFonts.add(asset);
-          frame.send?.({ type: "font", font: { ...face, source } });
-        },
-        // The system's face stands in, and the website tries again when it is back online.
-        () => {},
-      );
+      withFontFile(asset, (source) => {
+        if (frame.hasFonts.has(asset)) return;
+        frame.hasFonts.add(asset);
+        frame.send?.({ type: "font", font: { ...face, source } });
+      });
     }
   }, [frame, typeface, online]);
 }

@@ -217,3 +217,26 @@ test("offline it says so, and opens the page once the server is back", async () 
     }),
   );
 });
+
+test.each([
+  ["the shard", "Map", { id: "over~kiln", marker: "over~kiln~shard" }],
+  ["the rope", "Item", { id: "over~rope" }],
+  ["the list", "Checklist", { id: "over~shards" }],
+])("the link to %s opens %s over the reader", async (words, name, params) => {
+  await publish("over", {
+    "pages/1.md":
+      "# Gate\n\n[the shard](marker:shard) [the rope](item:rope) [the list](checklist:shards)",
+    "items.csv": "id,name\nrope,Rope",
+    "maps/kiln/map.yaml": "name: Kiln\nbounds: { left: 0, top: 0, right: 10, bottom: 10 }",
+    "maps/kiln/shards.csv": "id,title,x,y\nshard,Bell Shard,5,5",
+    "checklists/shards.csv": "marker\nshard",
+  });
+  await launch("/guides/over/read");
+  link(await shown("Gate"), words).click();
+  await waitFor(() =>
+    expect(navigator.getRootState().routes.slice(-2)).toMatchObject([
+      { name: "Reader" },
+      { name, params },
+    ]),
+  );
+});
