@@ -9,6 +9,9 @@ export interface Tile {
   y: number;
 }
 
+/** A tile may be enlarged this much before the next level is worth four times the download. */
+const MOST_STRETCH = 1.2;
+
 export const ROOT_TILE: Tile = { z: 0, x: 0, y: 0 };
 
 export function tileUrl(template: string, { z, x, y }: Tile): string {
@@ -66,7 +69,7 @@ export function tilesInView(floor: Floor, view: View, budget: TileBudget): Tile[
     const part = clipPolygon(cornersOf(tileBounds(floor, tile)), shown);
     if (part.length === 0) return;
     const nearest = Math.min(...part.map(([x, y]) => depthAt(matrix, x, y)));
-    const blurs = (stretch * 2 ** (floor.maxZoom - tile.z)) / nearest > Math.SQRT2;
+    const blurs = (stretch * 2 ** (floor.maxZoom - tile.z)) / nearest > MOST_STRETCH;
     if (blurs && tile.z < floor.maxZoom) return childrenOf(floor, tile).forEach(visit);
     const away = Math.min(...part.map(([x, y]) => distance(project(matrix, x, y), middle)));
     chosen.push({ tile, away });

@@ -166,7 +166,8 @@ export function createRig(
     },
     cancel() {
       "worklet";
-      hand.set(NO_HAND);
+      // Ending a gesture also cancels its lifted touches, which must not undo half a double tap.
+      if (hand.get().fingers.length > 0) hand.set(NO_HAND);
       wake();
     },
   };

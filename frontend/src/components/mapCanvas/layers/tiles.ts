@@ -25,7 +25,7 @@ import { drawSheet } from "./grid";
 
 const CACHE_BYTES = 64 * 2 ** 20;
 /** Past this, a phone's screen would fetch four times the tiles for little that the eye can see. */
-const DENSEST = 1.5;
+const DENSEST = 1.75;
 
 /** A floor's picture. Each tile that is missing is stood in for by whatever has arrived. */
 export class TileLayer {
