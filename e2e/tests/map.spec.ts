@@ -131,3 +131,23 @@ test("search flies to a filtered marker on another floor, and a checklist leads 
   await expect(stepper).toContainText("Step 5 of 5");
   await expect(page.getByRole("button", { name: "Floor: Caves" })).toBeVisible();
 });
+
+test("the list view of a crowded map draws only the rows in sight, and reaches the last", async ({
+  page,
+}) => {
+  const rows = Array.from({ length: 450 }, (_, n) => `Seed ${n + 1},${n},${n}`);
+  await site.publish("crowd", {
+    "guide.yaml": "title: Crowd",
+    "maps/all/map.yaml": "name: All\nbounds: { left: 0, top: 0, right: 450, bottom: 450 }",
+    "maps/all/seeds.csv": `title,x,y\n${rows.join("\n")}`,
+  });
+  await page.goto("/maps/crowd~all");
+  await page.getByRole("button", { name: "Filters, 450 shown" }).waitFor();
+  await press(page, "List view");
+  await page.getByRole("button", { name: /^Seed 1,/ }).hover();
+  expect(await page.getByRole("checkbox").count()).toBeLessThan(60);
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(page.getByText("Seed 450")).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
+});
