@@ -115,7 +115,8 @@ export function Sheet({
         ]}
       >
         {tall ? (
-          <View {...dialog} style={styles.fill}>
+          // Until the sheet has its height, a list without this bound would draw every row.
+          <View {...dialog} style={[styles.fill, { maxHeight: tallest }]}>
             {top}
             {children}
           </View>
