@@ -56,3 +56,6 @@ jest.mock("expo-crypto", () => {
     digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest("hex"),
   };
 });
+
+// A phone's form data names files by their address. axios looks for the class as it loads.
+globalThis.FormData = require("react-native/Libraries/Network/FormData").default;
