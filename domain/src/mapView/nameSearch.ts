@@ -14,9 +14,9 @@ function closeness(key: string, phrase: string): number {
   const at = key.indexOf(phrase);
   if (at < 0) return MATCH.anywhere;
   if (key.length === phrase.length) return MATCH.name;
-  const isEdge = (index: number): boolean => (key[index] ?? " ") === " ";
-  if (!isEdge(at - 1)) return MATCH.anywhere;
-  return isEdge(at + phrase.length) ? MATCH.words : MATCH.beginning;
+  if (at > 0 && key[at - 1] !== " ") return MATCH.anywhere;
+  const end = at + phrase.length;
+  return end === key.length || key[end] === " " ? MATCH.words : MATCH.beginning;
 }
 
 /**
