@@ -18,7 +18,7 @@ export const PIN_SPACING = 24;
 const REACH = { x: 54, y: 32 };
 /** Large clusters keep further apart, so that a crowded map can still be seen between them. */
 const WIDE_REACH = { x: 80, y: 60 };
-const WIDE_FROM = 25;
+const WIDE_FROM = 10;
 
 /**
  * The pins for one view. Markers drop into the cells of a grid, and cells that then touch on the

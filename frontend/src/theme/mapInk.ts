@@ -30,7 +30,7 @@ const DARK_INK = {
   zones: [dark.violet, "#7fb2ff", "#5fd6b4", "#f0b866", "#ff8fb1"],
   line: "#b9a98a",
   path: dark.cyan,
-  pathDone: "#5f858b",
+  pathDone: "#8fa3a8",
   text: "#ffffff",
   /** Behind text and along lines, so that they can be read on any picture. */
   casing: dark.page,

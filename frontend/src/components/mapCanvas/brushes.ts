@@ -94,6 +94,16 @@ export function strokeLines(
   shader.dispose();
 }
 
+/** For lines that meet, as an arrow's head and shaft do: no casing crosses another line. */
+export function strokeJoined(
+  canvas: SkCanvas,
+  lines: readonly (readonly Point[])[],
+  stroke: Stroke,
+): void {
+  strokeLines(canvas, lines, stroke);
+  strokeLines(canvas, lines, { color: stroke.color, width: stroke.width });
+}
+
 /** Lines of many colours, in one call for each colour. */
 export function strokeByColor(
   canvas: SkCanvas,

@@ -14,7 +14,7 @@ import type { SkCanvas, SkImage, SkPaint } from "@shopify/react-native-skia";
 import { LRUCache } from "lru-cache";
 import { textImage } from "../../../platform/skiaImages";
 import { MAP_TYPE, type MapInk } from "../../../theme/mapInk";
-import { strokeLines } from "../brushes";
+import { strokeJoined } from "../brushes";
 import { addSprite, type Batch, type Disposable, SCENE_MARGIN, wholeImage } from "../scene";
 
 const DASH = 6;
@@ -85,7 +85,11 @@ export function drawArrows(
   const { left, top, right, bottom } = patch.bounds;
   const away = all.filter(({ point: [x, y] }) => x < left || x > right || y < top || y > bottom);
   const arrows = [...shown, ...away].flatMap((caption) => arrowOf(caption, view, patch));
-  strokeLines(canvas, arrows, { color: ink.text, width: 2 * patch.boldness, casing: ink.casing });
+  strokeJoined(canvas, arrows, {
+    color: ink.text,
+    width: 1.75 * patch.boldness,
+    casing: ink.casing,
+  });
 }
 
 /** Sets captions in type, and keeps the recent ones. */

@@ -4,7 +4,7 @@ import { chevron, marksAlong, type Patch, toPlane } from "@ggr/domain/map/plane"
 import { clipLine } from "@ggr/domain/map/shapes";
 import type { SkCanvas } from "@shopify/react-native-skia";
 import type { MapInk } from "../../../theme/mapInk";
-import { strokeLines } from "../brushes";
+import { strokeJoined } from "../brushes";
 
 const ARROW_SPACING = 110;
 const ARROW_SIZE = 10;
@@ -38,6 +38,10 @@ export function drawPath(
     const lines = place <= (current ?? 0) ? done : ahead;
     lines.push(...arrowsOn(leg, patch), ...clipLine(leg, patch.frame));
   });
-  strokeLines(canvas, done, { color: ink.pathDone, width: 3 * patch.boldness, casing: ink.casing });
-  strokeLines(canvas, ahead, { color: ink.path, width: 4 * patch.boldness, casing: ink.casing });
+  strokeJoined(canvas, done, {
+    color: ink.pathDone,
+    width: 3 * patch.boldness,
+    casing: ink.casing,
+  });
+  strokeJoined(canvas, ahead, { color: ink.path, width: 3.5 * patch.boldness, casing: ink.casing });
 }
