@@ -11,6 +11,7 @@ import { databaseRoutes } from "./database/routes";
 import { achievementRoutes } from "./achievements/routes";
 import { updateRoutes } from "./updates/routes";
 import { shelfRoutes } from "./shelf/routes";
+import { adRoutes } from "./ads/routes";
 import { billingRoutes } from "./billing/routes";
 import { downloadRoutes } from "./downloads/routes";
 import { syncRoutes } from "./sync/routes";
@@ -28,6 +29,7 @@ export const FEATURES: ((router: Router, context: Context) => void | Promise<voi
   updateRoutes,
   shelfRoutes,
   billingRoutes,
+  adRoutes,
   downloadRoutes,
   syncRoutes,
 ];

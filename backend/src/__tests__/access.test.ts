@@ -105,6 +105,13 @@ const table = (it) => ({
   "PUT /api/shelf/:id": [MEMBERS, { ...game, body: { status: "playing" } }],
   "DELETE /api/shelf/:id": [MEMBERS, game],
   "POST /api/shelf/import": [membersGet(503), { body: { profile: "someone" } }],
+  "GET /api/ads": [EVERYONE],
+  "GET /api/stores": [EVERYONE],
+  "POST /api/stores/apple/notifications": [everyoneGets(400), { body: { signedPayload: "x" } }],
+  "POST /api/receipts": [
+    membersGet(400),
+    { body: { store: "local", productId: "legend", proof: "1" } },
+  ],
   "GET /api/entitlements": [MEMBERS],
   "POST /api/sync": [PAYING, { body: { userId: it.owner.id, cursor: 0, changes: [] } }],
 });

@@ -5,7 +5,7 @@ import type { Context } from "../context";
 import { Refusal } from "../http/refusal";
 
 export async function listEntitlements(
-  { db, now }: Context,
+  { db, demo, now }: Context,
   userId: string,
 ): Promise<Entitlement[]> {
   const rows = await db
@@ -14,9 +14,11 @@ export async function listEntitlements(
     .where("userId", "=", userId)
     .orderBy("id")
     .execute();
-  return rows.map(({ renews, ...row }) => {
+  // Pretend purchases count for nothing once the same data is served for real.
+  const real = rows.filter(({ id }) => demo || !id.startsWith("local:"));
+  return real.map(({ renews, ...row }) => {
     const active = row.endsAt === null || row.endsAt > now().toISOString();
-    return { ...row, active, renewsAt: active && renews ? row.endsAt : null };
+    return { ...row, userId, active, renewsAt: active && renews ? row.endsAt : null };
   });
 }
 

@@ -21,6 +21,15 @@ export async function grant(
         } as const);
   await db
     .insertInto("entitlements")
-    .values({ id: `test:${randomUUID()}`, userId, kind, gameId, ...term })
+    .values({
+      id: `test:${randomUUID()}`,
+      userId,
+      kind,
+      gameId,
+      productId: kind,
+      periodAt: 0,
+      knownAt: 0,
+      ...term,
+    })
     .execute();
 }

@@ -13,7 +13,9 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useOnline } from "../../data/api/connection";
 import type { RowSource } from "../../data/guides/rowSource";
 import { type Browse, type BrowseAnswer, useBrowse } from "../../data/guides/useBrowse";
+import { isAd, useRowsWithAds } from "../../data/membership/ads";
 import { GUTTER } from "../../theme/metrics";
+import { AdRow } from "../membership/AdRow";
 import { Button } from "../shared/Button";
 import type { IconName } from "../shared/Icon";
 import { SearchField } from "../shared/SearchField";
@@ -102,6 +104,7 @@ function Results<Row extends { id: string }>(props: ResultsProps<Row>): ReactEle
   const { Row, header, browse, answer } = props;
   const { t } = useTranslation("guides");
   const terms = useMemo(() => searchTerms(answer.query), [answer.query]);
+  const rows = useRowsWithAds(answer.items, answer.query === "");
   const { loadMore, error } = browse;
   const matchCount = answer.total > 0 && (
     <Text type="label" color="muted" aria-live="polite" style={styles.total}>
@@ -113,8 +116,11 @@ function Results<Row extends { id: string }>(props: ResultsProps<Row>): ReactEle
     (browse.loadMoreFailed && error ? <Failure error={error} onRetry={loadMore} /> : <Loading />);
   return (
     <RowGrid
-      rows={answer.items}
-      renderRow={(row, index) => <Row row={row} index={index} terms={terms} />}
+      rows={rows}
+      getItemType={(row) => (isAd(row) ? "ad" : "row")}
+      renderRow={(row, index) =>
+        isAd(row) ? <AdRow ad={row.ad} /> : <Row row={row} index={index} terms={terms} />
+      }
       showing={`${answer.sort} ${answer.query}`}
       onRefresh={browse.refetch}
       onEndReached={loadMore}

@@ -20,7 +20,11 @@ const FROM_THE_TOP = { disabled: true };
 
 interface Props<Row> extends Pick<
   FlashListProps<Row>,
-  "ListHeaderComponent" | "ListFooterComponent" | "ListEmptyComponent" | "onEndReached"
+  | "ListHeaderComponent"
+  | "ListFooterComponent"
+  | "ListEmptyComponent"
+  | "onEndReached"
+  | "getItemType"
 > {
   rows: readonly Row[];
   renderRow: (row: Row, index: number) => ReactElement;

@@ -45,6 +45,8 @@ export function MapPanel({ session, onHeight }: Props): ReactElement | null {
     case "paths":
       return <PathsSheet session={session} />;
     case "locked":
+      // Back from buying them, the player finds the extras among the filters.
+      if (markers?.includesExtras) break;
       return (
         <Sheet key="locked" title={t("filters.extras")} onClose={close}>
           <LockedExtra gameId={map.gameId} />
@@ -61,6 +63,7 @@ export function MapPanel({ session, onHeight }: Props): ReactElement | null {
   }
   const loaded = { ...session, markers, counts };
   switch (panel.kind) {
+    case "locked":
     case "filters":
       return <FilterSheet session={loaded} />;
     case "reset":

@@ -4,9 +4,9 @@ import { publicQuery } from "../api/queries";
 import { latestRows, savedPages } from "./rowSource";
 
 /** Starts from the guide's browse row where there is one, so it shows at once and offline. */
-export function useGuide(id: string): UseQueryResult<Guide> {
+export function useGuide(id = ""): UseQueryResult<Guide> {
   return useQuery({
-    ...publicQuery("GET /api/guides/:id", { params: { id } }, { keep: true }),
+    ...publicQuery("GET /api/guides/:id", { params: { id } }, { keep: true, enabled: id !== "" }),
     initialData: () =>
       latestRows(savedPages<Guide>({ route: "GET /api/guides" })).find((row) => row.id === id),
     initialDataUpdatedAt: 0,

@@ -5,4 +5,6 @@ export type MembershipParams = {
   Membership: { gameId?: string } | undefined;
 };
 
-export const membershipScreens: ScreenTable<MembershipParams> = {};
+export const membershipScreens: ScreenTable<MembershipParams> = {
+  Membership: { path: "membership", load: () => import("./MembershipScreen") },
+};

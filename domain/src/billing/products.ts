@@ -1,0 +1,46 @@
+import { BENEFITS, type EntitlementKind, hasBenefit } from "./benefits";
+
+export type Period = "month" | "year" | "life";
+
+export interface Product {
+  /** As it is registered with the stores. */
+  id: string;
+  kind: EntitlementKind;
+  period: Period;
+  gameId: string | null;
+}
+
+const MAP_PASS = "mappass.";
+
+export const MEMBERSHIPS: readonly Product[] = [
+  ...(["adfree", "mapexplorer", "premium"] as const).flatMap((kind) =>
+    (["month", "year"] as const).map((period) => ({
+      id: `${kind}.${period}`,
+      kind,
+      period,
+      gameId: null,
+    })),
+  ),
+  { id: "legend", kind: "legend", period: "life", gameId: null },
+];
+
+/** The stores allow no hyphen in a product's id, so a dot stands for each. */
+export function mapPass(gameId: string): Product {
+  return { id: MAP_PASS + gameId.replace(/-/g, "."), kind: "mappass", period: "life", gameId };
+}
+
+export function findProduct(id: string): Product | undefined {
+  if (id.startsWith(MAP_PASS)) return mapPass(id.slice(MAP_PASS.length).replace(/\./g, "-"));
+  return MEMBERSHIPS.find((product) => product.id === id);
+}
+
+/** Whether buying it would give nothing. What lasts for life still adds to a subscription. */
+export function isCovered(
+  product: Product,
+  held: readonly (Omit<Product, "id"> & { active: boolean })[],
+): boolean {
+  const rivals = product.period === "life" ? held.filter(({ period }) => period === "life") : held;
+  return BENEFITS[product.kind].every((benefit) =>
+    hasBenefit(rivals, benefit, product.gameId ?? undefined),
+  );
+}

@@ -1,0 +1,41 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { api } from "../api/client";
+import { publicQuery } from "../api/queries";
+import { queryClient } from "../api/queryClient";
+import type { Billing, PricedProduct } from "./billing";
+import { localBilling } from "./localBilling";
+
+const billing: Billing = localBilling();
+
+/** Whether purchases here are pretend ones. */
+export const TAKES_NO_MONEY = billing.store === "local";
+
+billing.onEntitlementChanged(async (receipt) => {
+  await api("POST /api/receipts", { body: receipt });
+  // Ads, maps and downloads all answer differently now.
+  await queryClient.invalidateQueries({ predicate: ({ queryKey: [, , userId] }) => !!userId });
+});
+
+export function useProducts(gameId: string | undefined): UseQueryResult<PricedProduct[]> {
+  return useQuery({ queryKey: ["products", gameId], queryFn: () => billing.getProducts(gameId) });
+}
+
+/** Whether the server takes this store's receipts; undefined until it has said. */
+export function useStoreAccepted(): boolean | undefined {
+  return useQuery(publicQuery("GET /api/stores", {}, { keep: true })).data?.items.includes(
+    billing.store,
+  );
+}
+
+export function usePurchase(): UseMutationResult<boolean, Error, string> {
+  return useMutation({ mutationFn: (productId) => billing.purchase(productId) });
+}
+
+export function useRestore(): UseMutationResult<number, Error, void> {
+  return useMutation({ mutationFn: () => billing.restore() });
+}

@@ -1,0 +1,45 @@
+import { screen, userEvent } from "@testing-library/react-native";
+import { Linking, Platform } from "react-native";
+import { launch } from "../../../testing/launch";
+import { withStandIn } from "../../../testing/standIn";
+
+jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+
+const backend = withStandIn({ demo: true });
+const press = async (name) =>
+  userEvent.press(await screen.findByRole("button", { name, disabled: false }));
+
+test("a cancelled or failed purchase changes nothing, and a good one shows its renewal", async () => {
+  const member = await backend.signIn();
+  const held = async () =>
+    (await backend.server.call("GET /api/entitlements", {}, member)).body.items;
+  await launch("/membership");
+  await press("Buy Premium, $24.99 a year");
+  await press("Cancel");
+
+  await press("Buy Premium, $24.99 a year");
+  backend.switches.refuseWith = 403;
+  await press("Confirm purchase");
+  await screen.findByText("The server refused.");
+  backend.switches.refuseWith = null;
+  expect(await held()).toEqual([]);
+
+  await press("Confirm purchase");
+  await screen.findByText(/^Annual · Renews \d+ \w+ \d{4}$/);
+  await press("Restore purchases");
+  await screen.findByText("1 purchase restored");
+  expect(await held()).toMatchObject([{ kind: "premium", period: "year", active: true }]);
+});
+
+test("offline nothing can be bought, and the phone's own store is still linked", async () => {
+  backend.switches.networkError = true;
+  await launch("/membership");
+  await screen.findByText("Purchases need a connection.");
+  expect(await screen.findByRole("button", { name: /^Buy Legend/ })).toBeDisabled();
+
+  const open = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+  await press(/^Manage subscriptions/);
+  expect(open.mock.calls[0][0]).toContain(
+    Platform.OS === "ios" ? "apps.apple.com" : "play.google.com",
+  );
+});
