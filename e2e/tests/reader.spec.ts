@@ -103,7 +103,8 @@ test("a page turns by swipe, key or tap, and not in motion where that is reduced
   expect(await turnIsAnimated(page, "Chapter 11")).toBe(false);
   await swipe(page, openLeaf(page), -160);
   await expect(title(page)).toHaveText("Chapter 12");
-  await page.keyboard.press("ArrowLeft");
+  for (const key of ["ArrowLeft", "ArrowLeft", "ArrowRight"]) await page.keyboard.press(key);
+  await expect(page).toHaveURL(addresses[10]);
   await expect(title(page)).toHaveText("Chapter 11");
 
   await page.goto("/preferences");

@@ -6,6 +6,7 @@ import {
   useLayoutEffect,
   useRef,
 } from "react";
+import { flushSync } from "react-dom";
 import type { PageFrameProps } from "./pageFrameProps";
 
 /** Without `allow-same-origin`, nothing in the frame can reach the site or its storage. */
@@ -24,7 +25,9 @@ export function PageFrame({ ref, html, label, onEvent }: PageFrameProps): ReactE
   );
 
   const hear = useEffectEvent(({ source, data }: MessageEvent<FrameEvent>) => {
-    if (source && source === frame.current?.contentWindow) onEvent(data);
+    if (!source || source !== frame.current?.contentWindow) return;
+    // As React treats a click: drawn before the next one, so that quick turns all count.
+    flushSync(() => onEvent(data));
   });
   useLayoutEffect(() => {
     const listener = (message: MessageEvent<FrameEvent>): void => hear(message);

@@ -53,11 +53,11 @@ const placeIn = (id) => progress().get("position", id)?.title;
 
 /** Waits until both the title bar and the WebView show this page, and gives its elements. */
 async function shown(title) {
-  return waitFor(async () => {
+  const { document } = await pageWindow();
+  return waitFor(() => {
     expect(screen.getByTestId("reader-title")).toHaveTextContent(title);
-    const leaf = (await pageWindow()).document.querySelector(".leaf.open");
-    expect(leaf.querySelector("h1").textContent).toBe(title);
-    return leaf;
+    expect(document.querySelector(".leaf.open h1")?.textContent).toBe(title);
+    return document.querySelector(".leaf.open");
   });
 }
 const link = (leaf, words) => [...leaf.querySelectorAll("a")].find((a) => a.textContent === words);
@@ -239,4 +239,5 @@ test.each([
       { name, params },
     ]),
   );
+  screen.unmount();
 });
