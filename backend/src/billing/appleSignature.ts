@@ -31,7 +31,7 @@ export async function openAppleSigned(jws: string, roots: X509Certificate[]): Pr
       [leaf, authority].every(wasValid) &&
       issues(authority, leaf) &&
       roots.some((root) => issues(root, authority));
-    if (!trusted) throw new Error("Untrusted chain");
+    if (!leaf || !trusted) throw new Error("Untrusted chain");
     await compactVerify(jws, leaf.publicKey, { algorithms: ["ES256"] });
     return payload;
   } catch {
