@@ -66,7 +66,7 @@ test("a marker is pending for its author alone until staff approve it @acceptanc
   await expect(page.getByText("Pending review")).toBeVisible();
   await expectAccessible(page);
   await button(page, "Show on map").click();
-  await expect(page.getByText("Pending review. Only you can see it.")).toBeVisible();
+  await expect(page.getByText("Pending review. Other players can't see it yet.")).toBeVisible();
   await expect(photo).toHaveJSProperty("naturalWidth", 1600);
   const link = page.url();
 
@@ -81,6 +81,9 @@ test("a marker is pending for its author alone until staff approve it @acceptanc
   await button(page, "Review queue").click();
   await expect(photo).toHaveJSProperty("naturalWidth", 1600);
   await expectAccessible(page);
+  await button(page, "Show on map").click();
+  await expect(page.getByRole("dialog", { name: "Hidden chest" })).toBeVisible();
+  await button(page, "Back").last().click();
   await button(page, "Approve").click();
   await expect(page.getByText("No markers are waiting")).toBeVisible();
 

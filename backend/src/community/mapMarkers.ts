@@ -1,5 +1,6 @@
 import type { Category, GameMap, Marker } from "@ggr/domain/content/map";
-import { childId } from "@ggr/domain/ids";
+import { childId, nameOf } from "@ggr/domain/ids";
+import type { Viewer } from "../accounts/sessions";
 import type { Db } from "../db/database";
 import type { Tables } from "../db/tables";
 
@@ -30,6 +31,25 @@ export async function submittedMarkers(db: Db, map: GameMap, authorId?: string):
     .orderBy("id")
     .execute();
   return rows.filter((row) => categoryOn(map, row)).map(toMarker);
+}
+
+/** A pending marker is shown to its author, and to staff, who must see where it is. */
+export async function findSubmitted(
+  db: Db,
+  viewer: Viewer | null,
+  map: GameMap,
+  id: string,
+): Promise<Marker | null> {
+  const row = await db
+    .selectFrom("submissions")
+    .selectAll()
+    .where((row) => row.and({ id: nameOf(id), mapId: map.id }))
+    .executeTakeFirst();
+  if (!row || !categoryOn(map, row)) return null;
+  const seesPending = row.authorId === viewer?.id || viewer?.role === "staff";
+  return row.status === "approved" || (row.status === "pending" && seesPending)
+    ? toMarker(row)
+    : null;
 }
 
 /** Adds players' approved markers to the counts of these maps, in place. */

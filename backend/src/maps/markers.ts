@@ -3,12 +3,12 @@ import type { GameMap, Marker } from "@ggr/domain/content/map";
 import { ownerOf } from "@ggr/domain/ids";
 import { packMarkers } from "@ggr/domain/map/markerTable";
 import type { Viewer } from "../accounts/sessions";
+import { findSubmitted, submittedMarkers } from "../community/mapMarkers";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { notFound } from "../http/refusal";
 import { contentHash } from "../media/mediaStore";
 import { locked, withheldCategories } from "./access";
-import { playerMarkers } from "./playerMarkers";
 import { getMap } from "./service";
 
 const DRAWN = ["id", "floorId", "x", "y", "categoryId", "title"] as const;
@@ -19,7 +19,6 @@ const BY_EDITORS = { status: "approved", authorId: null, rejectReason: null } as
 export interface Sight {
   map: GameMap;
   withheld: string[];
-  added: Marker[];
 }
 
 export async function sightOf(
@@ -29,12 +28,15 @@ export async function sightOf(
 ): Promise<Sight> {
   const map = await getMap(context.db, mapId);
   const withheld = await withheldCategories(context, viewer, map);
-  return { map, withheld, added: await playerMarkers(context, viewer, map) };
+  return { map, withheld };
 }
 
-/** Equal for viewers who get the same answer, so that they share its cached bytes. */
-export function variantOf({ withheld, added }: Sight): string {
-  return contentHash(JSON.stringify([withheld, added]));
+/**
+ * Equal for viewers who get the same answer, so that they share its cached bytes. Players'
+ * approved markers need no part in it, as a change to them raises the catalogue's revision.
+ */
+export function variantOf({ withheld }: Sight, pending: Marker[] = []): string {
+  return contentHash(JSON.stringify([withheld, pending]));
 }
 
 function visible<Row extends Pick<Marker, "categoryId">>(rows: Row[], { withheld }: Sight): Row[] {
@@ -46,15 +48,15 @@ function markersOf(db: Db, mapId: string) {
   return db.selectFrom("markers").where("mapId", "=", mapId).orderBy("position");
 }
 
-export async function listMarkers(db: Db, sight: Sight): Promise<Marker[]> {
+export async function listMarkers(db: Db, sight: Sight, pending: Marker[]): Promise<Marker[]> {
   const rows = await markersOf(db, sight.map.id).select(WHOLE).execute();
   const published: Marker[] = rows.map((row) => Object.assign(row, BY_EDITORS));
-  return visible(published.concat(sight.added), sight);
+  return visible(published.concat(await submittedMarkers(db, sight.map), pending), sight);
 }
 
 export async function packedMarkers(db: Db, sight: Sight): Promise<PackedMarkers> {
   const rows = await markersOf(db, sight.map.id).select(DRAWN).execute();
-  const markers = visible(rows.concat(sight.added), sight);
+  const markers = visible(rows.concat(await submittedMarkers(db, sight.map)), sight);
   return packMarkers(sight.map, markers, sight.withheld.length === 0);
 }
 
@@ -64,9 +66,9 @@ export async function getMarker(
   id: string,
 ): Promise<MarkerDetail> {
   const { db } = context;
-  const { map, withheld, added } = await sightOf(context, viewer, ownerOf(id));
+  const { map, withheld } = await sightOf(context, viewer, ownerOf(id));
   const row = await db.selectFrom("markers").select(WHOLE).where("id", "=", id).executeTakeFirst();
-  const marker = row ? { ...row, ...BY_EDITORS } : added.find((marker) => marker.id === id);
+  const marker = row ? { ...row, ...BY_EDITORS } : await findSubmitted(db, viewer, map, id);
   if (!marker) throw notFound("marker");
   if (withheld.includes(marker.categoryId)) throw locked();
   const pages = await db

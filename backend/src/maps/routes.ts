@@ -1,4 +1,4 @@
-import { countSubmitted } from "../community/mapMarkers";
+import { countSubmitted, submittedMarkers } from "../community/mapMarkers";
 import type { Context } from "../context";
 import { notFound } from "../http/refusal";
 import type { Router } from "../http/router";
@@ -27,14 +27,14 @@ export function mapRoutes(router: Router, context: Context): void {
 
   router.handle("GET /api/maps/:id/markers", async ({ params, viewer, reply }) => {
     const sight = await sightOf(context, viewer, params.id);
-    return router.shared(reply, variantOf(sight), async () => ({
-      items: await listMarkers(db, sight),
+    const pending = viewer ? await submittedMarkers(db, sight.map, viewer.id) : [];
+    return router.shared(reply, variantOf(sight, pending), async () => ({
+      items: await listMarkers(db, sight, pending),
     }));
   });
 
   router.handle("GET /api/maps/:id/marker-table", async ({ params, viewer, reply }) => {
-    const seen = await sightOf(context, viewer, params.id);
-    const sight = { ...seen, added: seen.added.filter(({ status }) => status === "approved") };
+    const sight = await sightOf(context, viewer, params.id);
     return router.shared(reply, variantOf(sight), () => packedMarkers(db, sight));
   });
 

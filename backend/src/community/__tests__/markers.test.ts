@@ -50,6 +50,9 @@ test("a marker and its photo are private until staff approve, and then count lik
     listed: [false, true, false, false],
     photo: [false, true, false, true],
   });
+  const open = async (as?: Member) =>
+    (await cast.server.call("GET /api/markers/:id", { params: { id: marker.id } }, as)).status;
+  expect(await cast.eachRole(open)).toEqual([404, 200, 404, 200]);
   expect(await totals()).toEqual([2, 2, 1]);
   expect(
     (await cast.server.call("GET /api/review/markers", {}, cast.staff)).body.items,

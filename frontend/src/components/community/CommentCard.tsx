@@ -22,7 +22,7 @@ export function CommentCard({ comment, children }: Props): ReactElement {
       <Row columnGap={12} flexWrap="wrap" justifyContent="space-between" minHeight={44}>
         {userId ? (
           <Touch
-            style={{ justifyContent: "center", flexShrink: 1 }}
+            style={{ justifyContent: "center", flexShrink: 1, paddingVertical: 8 }}
             onPress={() => navigation.navigate("Profile", { id: userId })}
           >
             <Text type="strong" color="cyanText">

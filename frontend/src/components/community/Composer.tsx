@@ -12,6 +12,9 @@ import { FormField } from "../shared/FormField";
 import { Column } from "../shared/Stack";
 import { useBottomSpace } from "../shared/useBottomSpace";
 
+/** Low enough that Post stays above a small phone's keyboard, however long the text is. */
+const BOX = { minHeight: 70, maxHeight: 92 };
+
 interface Props {
   pageId: string;
   onPosted: () => void;
@@ -34,6 +37,7 @@ function CommentForm({ pageId, onPosted }: Props): ReactElement {
         label={t("write")}
         limit={LIMITS.comment}
         multiline
+        style={BOX}
       />
       <SubmitButton form={form} label={t("post")} />
     </>

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { randomId } from "../../data/account/randomId";
 import { notesShown, useNotes } from "../../data/community/notes";
 import { usePendingMarkers } from "../../data/community/submissions";
+import { useMarkerDetail } from "../../data/maps/maps";
 import { showNotice } from "../../data/notices";
 import { useUserId } from "../../data/session/session";
 import type { MapSession } from "../map/session";
@@ -33,17 +34,22 @@ export function usePlayerLayers({
   const notes = useNotes(map.id).data?.items;
   const shown = notesShown.useValue();
   const pending = usePendingMarkers(map.id);
+  // A reviewer opens a pending marker that is not their own.
+  const opened = useMarkerDetail(panel?.kind === "marker" ? panel.id : null).data;
+  const reviewed = opened?.status === "pending" && opened.authorId !== userId ? opened : null;
   const placed = panel?.kind === "placing" ? panel.point : null;
 
   const pins = useMemo(
     (): OverlayPin[] => [
       ...(shown ? (notes ?? []) : []).map((note) => ({ ...note, kind: "note" as const })),
-      ...(pending ?? []).map((marker) => ({ ...marker, kind: "pending" as const })),
+      ...(pending ?? [])
+        .concat(reviewed ?? [])
+        .map((marker) => ({ ...marker, kind: "pending" as const })),
       ...(placed
         ? [{ id: "", kind: "draft" as const, floorId: floor.id, x: placed[0], y: placed[1] }]
         : []),
     ],
-    [shown, notes, pending, placed, floor.id],
+    [shown, notes, pending, reviewed, placed, floor.id],
   );
 
   const place = ([x, y]: Point): void => open({ kind: "placing", point: [onFloor(x), onFloor(y)] });

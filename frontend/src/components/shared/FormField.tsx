@@ -22,6 +22,7 @@ export function FormField<Values extends FieldValues>({
   name,
   label,
   limit,
+  style,
   ...input
 }: Props<Values>): ReactElement {
   const palette = usePalette();
@@ -54,7 +55,7 @@ export function FormField<Values extends FieldValues>({
         onChangeText={onChange}
         onBlur={onBlur}
         placeholderTextColor={palette.muted}
-        style={[TYPE.input, styles.input, input.multiline && styles.multiline, colors]}
+        style={[TYPE.input, styles.input, input.multiline && styles.multiline, colors, style]}
         {...input}
       />
       <ErrorText error={error} />

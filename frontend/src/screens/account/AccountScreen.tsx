@@ -16,6 +16,16 @@ import { useGoBack } from "../../components/shared/useGoBack";
 import { setEmail, useAccount } from "../../data/account/account";
 import { signOut, useSignInMethods } from "../../data/account/signIn";
 
+function SignOutButton(): ReactElement {
+  const { t } = useTranslation("account");
+  const goBack = useGoBack();
+  const leave = (): void => {
+    goBack();
+    void signOut();
+  };
+  return <Button icon="logout" label={t("security.signOut")} onPress={leave} />;
+}
+
 function Details({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation("account", { keyPrefix: "security" });
   const [open, setOpen] = useState<"name" | "email" | "deletion" | null>(null);
@@ -38,6 +48,7 @@ function Details({ account }: { account: Account }): ReactElement {
         />
       </Section>
       <LinkedMethods account={account} />
+      <SignOutButton />
       <Button look="danger" label={t("delete")} onPress={() => setOpen("deletion")} />
       {open === "name" && <NameDialog displayName={account.displayName} onClose={close} />}
       {open === "email" && (
@@ -51,18 +62,13 @@ function Details({ account }: { account: Account }): ReactElement {
 }
 
 export default function AccountScreen(): ReactElement {
-  const { t } = useTranslation(["account", "common"]);
+  const { t } = useTranslation();
   const account = useAccount();
-  const goBack = useGoBack();
-  const leave = (): void => {
-    goBack();
-    void signOut();
-  };
   return (
-    <Screen title={t("common:settings.security")} scroll>
+    <Screen title={t("settings.security")} scroll>
       <MembersOnly>
         <Loaded query={account}>{(details) => <Details account={details} />}</Loaded>
-        <Button icon="logout" label={t("security.signOut")} onPress={leave} />
+        {!account.data && <SignOutButton />}
       </MembersOnly>
     </Screen>
   );
