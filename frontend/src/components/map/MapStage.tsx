@@ -112,8 +112,9 @@ export function MapStage({ session, sheetHeight }: Props): ReactElement {
 /** A map without its markers must not pass for an empty one. */
 function MarkersFailure({ mapId }: { mapId: string }): ReactElement | null {
   const { t } = useTranslation("map");
-  const { data, error, isFetching, refetch } = useMarkerTable(mapId);
-  if (data || !error) return null;
+  const { data, errorUpdateCount, isFetching, refetch } = useMarkerTable(mapId);
+  // The error itself is cleared at every new try.
+  if (data || errorUpdateCount === 0) return null;
   return (
     <Floating style={styles.failure}>
       <Button

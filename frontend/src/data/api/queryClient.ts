@@ -1,4 +1,5 @@
 import { QueryClient } from "@tanstack/react-query";
+import debounce from "lodash.debounce";
 import { session$ } from "../session/session";
 import { online$ } from "./connection";
 
@@ -10,8 +11,16 @@ export const queryClient = new QueryClient({
   },
 });
 
+const REREAD_GAP_MS = 2000;
+
+// One route that keeps failing beside others that answer flips the connection at every read.
+const readAllAgain = debounce(() => void queryClient.invalidateQueries(), REREAD_GAP_MS, {
+  leading: true,
+  maxWait: REREAD_GAP_MS,
+});
+
 online$.onChange(({ value: online }) => {
-  if (online) void queryClient.invalidateQueries();
+  if (online) readAllAgain();
 });
 
 // One account's answers are not kept for the next person to hold the device.
