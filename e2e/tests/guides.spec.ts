@@ -19,7 +19,7 @@ test.beforeAll(async () => {
   await site.publish("crepe", CREPE);
 });
 
-/** The titles in view and where they are, in the order they are drawn. */
+/** The titles in view and where they are, in the order that a screen reader meets them. */
 function rowsInView(page: Page): Promise<{ title: string; x: number; y: number }[]> {
   return page.getByTestId("guide-row").evaluateAll((rows) =>
     rows
@@ -27,8 +27,7 @@ function rowsInView(page: Page): Promise<{ title: string; x: number; y: number }
         const { x, y } = row.getBoundingClientRect();
         return { title: row.ariaLabel?.split(",")[0] ?? "", x, y };
       })
-      .filter(({ y }) => y > 0 && y < innerHeight)
-      .sort((a, b) => a.y - b.y || a.x - b.x),
+      .filter(({ y }) => y > 0 && y < innerHeight),
   );
 }
 
@@ -111,7 +110,9 @@ test("going back restores the search and the scroll position", async ({ page }) 
   await scrollTo(page, 2500);
   await expect.poll(async () => (await rowsInView(page)).length).toBeGreaterThan(2);
   await page.evaluate(() => document.fonts.ready);
-  const [before] = await rowsInView(page);
+  const inView = await rowsInView(page);
+  expect(inView).toEqual([...inView].sort((a, b) => a.y - b.y));
+  const [before] = inView;
   await page.mouse.click(200, 400);
   await page.getByRole("button", { name: "Back" }).click();
   await expect(field).toHaveValue("r");

@@ -3,6 +3,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import { type ReactElement, useEffect, useLayoutEffect, useRef, useState } from "react";
 import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { PullToRefresh } from "../../platform/PullToRefresh";
+import { cellMark, sortCells } from "../../platform/readingOrder";
 import { GUTTER } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 import { useBottomSpace } from "../shared/useBottomSpace";
@@ -70,10 +71,15 @@ export function RowGrid<Row extends { id: string }>({
       drawDistance={drawsAhead ? DRAW_AHEAD : 0}
       overrideProps={SCREENFUL_AT_ONCE}
       keyExtractor={(row) => row.id}
-      renderItem={({ item, index }) => <View style={styles.cell}>{renderRow(item, index)}</View>}
+      renderItem={({ item, index }) => (
+        <View {...cellMark(index)} style={styles.cell}>
+          {renderRow(item, index)}
+        </View>
+      )}
       contentContainerStyle={{ flexGrow: 1, paddingHorizontal: GUTTER - GAP / 2, paddingBottom }}
       ListHeaderComponentStyle={styles.header}
       maintainVisibleContentPosition={FROM_THE_TOP}
+      onCommitLayoutEffect={() => sortCells(list.current?.getScrollableNode())}
       onEndReachedThreshold={LOAD_AHEAD}
       // On the web any scroll counts as a drag, even the one to the top of new results.
       keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
