@@ -18,7 +18,7 @@ const resolver = zodResolver(z.object({ hours: TypedHours }), undefined, { raw: 
 
 export function HoursForm({ hours, onSave, disabled }: Props): ReactElement {
   const { t } = useTranslation("achievements");
-  const { control, handleSubmit } = useForm({
+  const { control, formState: { isDirty }, handleSubmit } = useForm({
     resolver,
     values: { hours: String(hours ?? "") },
     // What was typed stays when a save fails and the stored value comes back.
@@ -33,6 +33,8 @@ export function HoursForm({ hours, onSave, disabled }: Props): ReactElement {
         label={t("myHours")}
         inputMode="decimal"
         onSubmitEditing={save}
+        // So that leaving the screen does not lose what was typed.
+        onBlur={() => isDirty && !disabled && save()}
       />
       <Button label={t("saveHours")} disabled={disabled} onPress={save} />
     </Column>
