@@ -4,6 +4,8 @@ const dark = {
   tile: "#1f1f26",
   card: "#25252c",
   border: "#2e2e38",
+  /** Around a button, where a border would be lost on a card. */
+  outline: "#50505e",
   text: "#e8e8f0",
   muted: "#a0a0ac",
   cyan: "#8ff5ff",
@@ -33,6 +35,7 @@ const light: Palette = {
   tile: "#eddfbf",
   card: "#fff8e8",
   border: "#d8c9a6",
+  outline: "#b3a17a",
   text: "#1a1412",
   muted: "#6b5e4a",
   cyan: "#1bc5d4",

@@ -33,7 +33,7 @@ export function Button({
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[styles.pill, outlined && { borderWidth: 1, borderColor: palette.border }, style]}
+      style={[styles.pill, outlined && { borderWidth: 1, borderColor: palette.outline }, style]}
       {...rest}
     >
       {look === "primary" && <AccentFill />}
