@@ -1,1 +1,28 @@
-export function downloadRoutes(): void {}
+import { DOWNLOAD_FORMAT } from "@ggr/domain/downloads/parts";
+import { requirePremium } from "../billing/entitlements";
+import type { Context } from "../context";
+import { getGuide } from "../guides/service";
+import type { Router } from "../http/router";
+import { editions } from "./editions";
+import { zipPart } from "./zipPart";
+
+export function downloadRoutes(router: Router, context: Context): void {
+  const editionOf = editions(context);
+
+  router.handle("GET /api/guides/:id/download", async ({ params, viewer }) => {
+    await requirePremium(context, viewer, "downloads");
+    const { id, pages, files } = await editionOf(params.id);
+    const guide = await getGuide(context.db, params.id);
+    return { format: DOWNLOAD_FORMAT, edition: id, guide, pages, files: [...files.values()] };
+  });
+
+  router.handle("POST /api/guides/:id/download/part", async ({ params, body, viewer, reply }) => {
+    await requirePremium(context, viewer, "downloads");
+    const zip = await zipPart(context, await editionOf(params.id), body.names);
+    await reply.type("application/zip").header("cache-control", "private, no-store").send(zip);
+  });
+
+  router.handle("GET /api/guides/:id/download/edition", async ({ params }) => ({
+    edition: (await editionOf(params.id)).id,
+  }));
+}

@@ -4,4 +4,6 @@ export type DownloadParams = {
   Downloads: undefined;
 };
 
-export const downloadScreens: ScreenTable<DownloadParams> = {};
+export const downloadScreens: ScreenTable<DownloadParams> = {
+  Downloads: { path: "downloads", load: () => import("./DownloadsScreen") },
+};

@@ -1,0 +1,52 @@
+import i18next from "i18next";
+import { useEffect } from "react";
+import { AppState } from "react-native";
+import { reportFault } from "../../platform/crashReports";
+import { useOnline } from "../api/connection";
+import { useHoldings } from "../membership/entitlements";
+import { useUserId } from "../session/session";
+import { reviewLapse } from "./lapse";
+import { changeDownload, downloads, isPending, useOwnDownloads } from "./records";
+
+const REVIEW_EVERY_MS = 3_600_000;
+
+/** One at a time. A download that the app was closed on goes on from the files it has. */
+function useQueue(): void {
+  const own = useOwnDownloads();
+  const online = useOnline();
+  const next = own.find(({ status }) => status === "downloading") ?? own.find(isPending);
+  const { id, status } = next ?? {};
+  useEffect(() => {
+    if (!id || !online) return;
+    import("./runDownload")
+      .then(({ runDownload }) => runDownload(id))
+      .catch(() =>
+        changeDownload(id, { status: "failed", failure: i18next.t("downloads:interrupted") }),
+      );
+  }, [id, status, online]);
+}
+
+function useLapse(): void {
+  const userId = useUserId();
+  const hasAny = downloads.useValue().some((download) => download.userId === userId);
+  const { data, dataUpdatedAt: at, refetch } = useHoldings();
+  useEffect(() => {
+    if (!userId || !hasAny) return;
+    const review = (): void =>
+      void reviewLapse(data ? { userId, held: data.items, at } : null).catch(reportFault);
+    const askAgain = (): void => void refetch().then(({ isError }) => isError && review());
+    review();
+    const timer = setInterval(askAgain, REVIEW_EVERY_MS);
+    const appState = AppState.addEventListener("change", (now) => now === "active" && askAgain());
+    return () => {
+      clearInterval(timer);
+      appState.remove();
+    };
+  }, [userId, hasAny, data, at, refetch]);
+}
+
+/** Works through the queue of downloads, and follows the membership that they depend on. */
+export function useDownloadWork(): void {
+  useQueue();
+  useLapse();
+}

@@ -1,0 +1,129 @@
+// The website's service worker. It is built by itself: see scripts/buildServiceWorker.ts.
+
+/** Addresses that hold a hash of their contents, so a stored one never goes stale. */
+declare const RELEASE: {
+  /** What the page loads before its first screen. */
+  shell: string[];
+  /** Every screen and font. */
+  reading: string[];
+  /** Those, and the map's engine. */
+  all: string[];
+  id: string;
+};
+
+interface WorkerEvent {
+  waitUntil(work: Promise<unknown>): void;
+  addRoutes?(routes: object[]): Promise<void>;
+  request: Request;
+  preloadResponse?: Promise<Response | undefined>;
+  respondWith(response: Promise<Response>): void;
+  ports: MessagePort[];
+}
+
+declare const self: {
+  addEventListener(type: string, listener: (event: WorkerEvent) => void): void;
+  skipWaiting(): Promise<void>;
+  clients: { claim(): Promise<void> };
+  registration: ServiceWorkerRegistration;
+};
+
+const PAGE = `/stored-page-${RELEASE.id}`;
+/** Stored once a guide is downloaded: from then on, a release installs only as a whole. */
+const WHOLE = "/stored-whole";
+const NEVER_STORED = ["/api/", "/media/"];
+/** On a connection this slow, the stored page is used. */
+const PATIENCE_MS = 4000;
+const ANY_ENCODING = { ignoreVary: true };
+
+const openCache = (): Promise<Cache> => caches.open("app-v1");
+
+async function keep(addresses: string[], init?: RequestInit): Promise<void> {
+  const cache = await openCache();
+  await Promise.all(
+    addresses.map(async (address) => {
+      if (!(await cache.match(address, ANY_ENCODING))) await cache.add(new Request(address, init));
+    }),
+  );
+}
+
+async function install(): Promise<void> {
+  const cache = await openCache();
+  const page = await fetch("/");
+  const html = await page.clone().text();
+  if (!RELEASE.shell.every((address) => html.includes(address))) {
+    throw new Error("The server has moved on to another release.");
+  }
+  await keep((await cache.match(WHOLE)) ? RELEASE.reading : RELEASE.shell);
+  // What the browser has already fetched costs nothing to keep.
+  await Promise.allSettled(
+    RELEASE.all.map((address) => keep([address], { cache: "only-if-cached", mode: "same-origin" })),
+  );
+  await cache.put(PAGE, page);
+  await self.skipWaiting();
+}
+
+async function activate(): Promise<void> {
+  await Promise.all([self.clients.claim(), self.registration.navigationPreload?.enable()]);
+  const cache = await openCache();
+  const current = new Set([...RELEASE.all, PAGE, WHOLE]);
+  for (const request of await cache.keys()) {
+    if (!current.has(new URL(request.url).pathname)) await cache.delete(request, ANY_ENCODING);
+  }
+}
+
+async function stored(address: string): Promise<Response | undefined> {
+  return caches.match(address, ANY_ENCODING).catch(() => undefined);
+}
+
+/** The server's page whenever it answers, so that nobody online stays on an old release. */
+async function page(event: WorkerEvent): Promise<Response> {
+  const asked = (async () => (await event.preloadResponse) ?? fetch(event.request))();
+  const answer = await Promise.race([
+    asked.catch(() => undefined),
+    new Promise<undefined>((resolve) => setTimeout(resolve, PATIENCE_MS)),
+  ]);
+  return answer && answer.status < 500 ? answer : ((await stored(PAGE)) ?? asked);
+}
+
+async function file(event: WorkerEvent, address: string): Promise<Response> {
+  const kept = await stored(address);
+  if (kept) return kept;
+  const response = await fetch(event.request);
+  if (response.ok) {
+    const copy = response.clone();
+    event.waitUntil(openCache().then((cache) => cache.put(address, copy)));
+  }
+  return response;
+}
+
+async function keepEverything(): Promise<void> {
+  await keep(RELEASE.reading);
+  await (await openCache()).put(WHOLE, new Response());
+}
+
+self.addEventListener("install", (event) => {
+  // Where the browser can, these skip the worker instead of waiting for it to wake.
+  const direct = NEVER_STORED.map((start) => ({
+    condition: { urlPattern: `${start}*` },
+    source: "network",
+  }));
+  event.addRoutes?.(direct).catch(() => {});
+  event.waitUntil(install());
+});
+
+self.addEventListener("activate", (event) => event.waitUntil(activate()));
+
+self.addEventListener("fetch", (event) => {
+  const { method, mode, url } = event.request;
+  const { origin, pathname } = new URL(url);
+  if (method !== "GET" || origin !== location.origin) return;
+  if (RELEASE.all.includes(pathname)) event.respondWith(file(event, pathname));
+  else if (mode === "navigate") event.respondWith(page(event));
+});
+
+self.addEventListener("message", (event) => {
+  const reply = (kept: boolean) => (): void => event.ports[0]?.postMessage(kept);
+  event.waitUntil(keepEverything().then(reply(true), reply(false)));
+});
+
+export {};

@@ -1,0 +1,52 @@
+import { createStore, del, delMany, get, promisifyRequest, setMany } from "idb-keyval";
+import type { UseStore } from "idb-keyval";
+import type { StoredFiles } from "./storedFilesApi";
+
+type Key = [folder: string, name: string];
+
+let opened: UseStore | undefined;
+const store = (): UseStore => (opened ??= createStore("downloads-v1", "files"));
+
+/** An array sorts after every string. */
+const within = (folder: string): IDBKeyRange => IDBKeyRange.bound([folder], [folder, []]);
+
+function keys(range?: IDBKeyRange): Promise<Key[]> {
+  return store()("readonly", (files) => promisifyRequest(files.getAllKeys(range))) as Promise<
+    Key[]
+  >;
+}
+
+function read(...key: Key): Promise<Uint8Array<ArrayBuffer> | string | undefined> {
+  return get(key, store());
+}
+
+// Browsers offer `storage` and `locks` only over HTTPS and on localhost.
+export const storedFiles: StoredFiles = {
+  folders: async () => [...new Set((await keys()).map(([folder]) => folder))],
+  names: async (folder) => (await keys(within(folder))).map(([, name]) => name),
+  write: (folder, files) =>
+    setMany(
+      files.map(([name, contents]) => [[folder, name], contents]),
+      store(),
+    ),
+  async text(folder, name) {
+    const contents = await read(folder, name);
+    return typeof contents === "object" ? new TextDecoder().decode(contents) : (contents ?? null);
+  },
+  async picture(folder, name) {
+    const contents = await read(folder, name);
+    return contents ? new Blob([contents], { type: "image/webp" }) : null;
+  },
+  remove: (folder, names) =>
+    delMany(
+      names.map((name) => [folder, name]),
+      store(),
+    ),
+  removeFolder: (folder) => del(within(folder) as unknown as IDBValidKey, store()),
+  async freeBytes() {
+    const { quota = Infinity, usage = 0 } = (await navigator.storage?.estimate()) ?? {};
+    return quota - usage;
+  },
+  isFull: (error) => error instanceof DOMException && error.name === "QuotaExceededError",
+  alone: async (folder, job) => navigator.locks?.request(`download ${folder}`, job) ?? job(),
+};
