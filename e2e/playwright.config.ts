@@ -13,6 +13,8 @@ export default defineConfig({
   use: {
     ...PHONE,
     launchOptions: browserOptions(),
+    // It starts at a moment of its own. The tests of offline use turn it on.
+    serviceWorkers: "block",
     screenshot: "only-on-failure",
     actionTimeout: 20_000,
   },

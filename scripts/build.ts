@@ -27,6 +27,7 @@ if (wanted("website")) {
     ...app.map((path) => `frontend/${path}`),
     "domain/src",
     "scripts/buildWebsite.ts",
+    "scripts/buildServiceWorker.ts",
   ];
   await whenStale("website", sources, async (folder) =>
     (await import("./buildWebsite")).buildWebsite(folder),

@@ -2,6 +2,7 @@ import { readdir, readFile, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
+import { buildServiceWorker } from "./buildServiceWorker";
 import { compileAhead } from "./compileAhead";
 import { ROOT, run } from "./run";
 
@@ -15,6 +16,7 @@ export async function buildWebsite(folder: string): Promise<void> {
   await deferSharedChunk(join(folder, "index.html"));
   await compileAhead(folder);
   await nameBridgeScript(folder);
+  await buildServiceWorker(folder);
   await precompress(folder);
 }
 

@@ -13,7 +13,8 @@ export function downloadRoutes(router: Router, context: Context): void {
     await requirePremium(context, viewer, "downloads");
     const { id, pages, files } = await editionOf(params.id);
     const guide = await getGuide(context.db, params.id);
-    return { format: DOWNLOAD_FORMAT, edition: id, guide, pages, files: [...files.values()] };
+    const listed = [...files.values()].map(({ name, bytes }) => ({ name, bytes }));
+    return { format: DOWNLOAD_FORMAT, edition: id, guide, pages, files: listed } as const;
   });
 
   router.handle("POST /api/guides/:id/download/part", async ({ params, body, viewer, reply }) => {

@@ -3,13 +3,14 @@ import { reportFault } from "../platform/crashReports";
 import { api } from "./api/client";
 import { watchConnection } from "./api/connection";
 import { restoreAnswers } from "./api/keptAnswers";
+import { downloads } from "./downloads/records";
 import { prefetchGuides } from "./guides/sources";
 import { prefs } from "./prefs/prefs";
 import { loadProgress } from "./progress/progress";
 import { loadSession } from "./session/session";
 
 async function loadDeviceState(): Promise<void> {
-  await Promise.all([prefs.loaded, loadSession()]);
+  await Promise.all([prefs.loaded, downloads.loaded, loadSession()]);
   await Promise.all([restoreAnswers(), loadProgress()]);
   prefetchGuides();
 }

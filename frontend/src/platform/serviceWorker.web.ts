@@ -76,8 +76,9 @@ async function stored(address: string): Promise<Response | undefined> {
 }
 
 /** The server's page whenever it answers, so that nobody online stays on an old release. */
-async function page(event: WorkerEvent): Promise<Response> {
+async function page(event: WorkerEvent, address: string): Promise<Response> {
   const asked = (async () => (await event.preloadResponse) ?? fetch(event.request))();
+  if (NEVER_STORED.some((start) => address.startsWith(start))) return asked;
   const answer = await Promise.race([
     asked.catch(() => undefined),
     new Promise<undefined>((resolve) => setTimeout(resolve, PATIENCE_MS)),
@@ -118,7 +119,7 @@ self.addEventListener("fetch", (event) => {
   const { origin, pathname } = new URL(url);
   if (method !== "GET" || origin !== location.origin) return;
   if (RELEASE.all.includes(pathname)) event.respondWith(file(event, pathname));
-  else if (mode === "navigate") event.respondWith(page(event));
+  else if (mode === "navigate") event.respondWith(page(event, pathname));
 });
 
 self.addEventListener("message", (event) => {

@@ -4,6 +4,7 @@ import manrope700 from "@expo-google-fonts/manrope/700Bold/Manrope_700Bold.ttf";
 import spaceGrotesk700 from "@expo-google-fonts/space-grotesk/700Bold/SpaceGrotesk_700Bold.ttf";
 import "expo";
 import { Asset } from "expo-asset";
+import { keepShellOffline } from "./offlineApp.web";
 
 type LoadChunk = (path: string) => Promise<void>;
 
@@ -28,3 +29,5 @@ if (sharedChunk) {
   runtime.__loadBundleAsync = async (path) =>
     void (await Promise.all([load(sharedChunk), load(path)]));
 }
+
+keepShellOffline();

@@ -1,7 +1,7 @@
 import { randomBytes } from "node:crypto";
 import JSZip from "jszip";
 import { afterAll, beforeAll, expect, test } from "vitest";
-import { unpublish } from "../../publish/unpublish";
+import { unpublishGame } from "../../publish/unpublish";
 import { grant, plainPicture, publishFiles, startTestServer } from "../../testing";
 
 let server, member;
@@ -73,7 +73,7 @@ test("only Premium and Legend download, and only what is published", async () =>
   expect(await statuses(other)).toEqual([403, 403]);
   server.skip(-31 * 24 * 3_600_000);
 
-  await unpublish(server.context, "gone");
+  await unpublishGame(server.context.db, "gone");
   expect([...(await statuses(member)), (await editionOf("gone")).status]).toEqual([404, 404, 404]);
 });
 

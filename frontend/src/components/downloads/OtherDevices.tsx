@@ -11,7 +11,7 @@ import { COVER_WIDTH } from "./DownloadRow";
 import { useStartDownload } from "./useStartDownload";
 
 function OfferRow({ userId, guideId }: { userId: string; guideId: string }): ReactElement {
-  const { t } = useTranslation("downloads");
+  const { t } = useTranslation(["downloads", "guides"]);
   const { data: guide, error } = useGuide(guideId);
   const start = useStartDownload();
   const title = guide?.title ?? guideId;

@@ -19,7 +19,7 @@ export interface DownloadState {
 
 /** Where a download stands, in words, and the one thing to do about it. */
 export function useDownloadState(download: Download): DownloadState {
-  const { t } = useTranslation("downloads");
+  const { t } = useTranslation(["downloads", "common"]);
   const { id, guide, copy, status, failure } = download;
   const online = useOnline();
   const fetched = useFetched(id);
@@ -32,7 +32,7 @@ export function useDownloadState(download: Download): DownloadState {
       headline: t(copy ? "updating" : "downloading"),
       detail: fetched
         ? t("fetched", { bytes: sizeWords(fetched.bytes), total: sizeWords(fetched.total) })
-        : t(online ? status === "queued" ? "queued" : "starting" : "waitingForConnection"),
+        : t(online ? (status === "queued" ? "queued" : "starting") : "waitingForConnection"),
       color: "muted",
       share: fetched?.total ? fetched.bytes / fetched.total : 0,
       action: { label: t("common:cancel"), run: () => cancelDownload(download) },

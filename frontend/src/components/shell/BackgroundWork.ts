@@ -1,7 +1,9 @@
+import { useDownloadWork } from "../../data/downloads/useDownloadWork";
 import { useSync } from "../../data/sync/useSync";
 
 /** What runs whichever screen is open. A component, so that its renders touch no other. */
 export function BackgroundWork(): null {
   useSync();
+  useDownloadWork();
   return null;
 }

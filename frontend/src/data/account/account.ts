@@ -9,6 +9,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { api } from "../api/client";
 import { refresh, usePersonalQuery } from "../api/queries";
+import { dropDownloads } from "../downloads/folders";
 import { dropBook } from "../progress/progress";
 import { session$, setSession, useUserId } from "../session/session";
 import { dropDrafts } from "./drafts";
@@ -49,6 +50,10 @@ export async function removeMethod(name: string): Promise<void> {
 export async function deleteAccount(userId: string, body: DeletionInput): Promise<void> {
   await api("DELETE /api/me", { body });
   await setSession(null);
-  await Promise.all([dropBook(userId), dropDrafts(userId)]);
+  await Promise.all([
+    dropBook(userId),
+    dropDrafts(userId),
+    dropDownloads((download) => download.userId === userId),
+  ]);
   void refresh("GET /api/pages/:id/comments");
 }

@@ -102,7 +102,7 @@ export async function transfer(id: string, manifest: Manifest, signal: AbortSign
   const errors: unknown[] = [];
   // Every lane ends before this does, so that nothing writes to the folder out of turn.
   const lanes = Array.from({ length: PARTS_AT_ONCE }, async () => {
-    for (let part; errors.length === 0 && (part = parts.shift()); ) {
+    for (let part; errors.length === 0 && (part = parts.shift());) {
       await bring(part).catch((error: unknown) => errors.push(error));
     }
   });

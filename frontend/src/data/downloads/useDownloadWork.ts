@@ -15,7 +15,7 @@ function useQueue(): void {
   const own = useOwnDownloads();
   const online = useOnline();
   const next = own.find(({ status }) => status === "downloading") ?? own.find(isPending);
-  const { id, status } = next ?? {};
+  const id = next?.id;
   useEffect(() => {
     if (!id || !online) return;
     import("./runDownload")
@@ -23,7 +23,7 @@ function useQueue(): void {
       .catch(() =>
         changeDownload(id, { status: "failed", failure: i18next.t("downloads:interrupted") }),
       );
-  }, [id, status, online]);
+  }, [id, online]);
 }
 
 function useLapse(): void {

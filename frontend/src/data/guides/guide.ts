@@ -1,14 +1,16 @@
 import type { Guide } from "@ggr/domain/content/guide";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { publicQuery } from "../api/queries";
+import { ownDownload } from "../downloads/records";
 import { latestRows, savedPages } from "./rowSource";
 
-/** Starts from the guide's browse row where there is one, so it shows at once and offline. */
+/** Starts from the guide's browse row or its download, so it shows at once and offline. */
 export function useGuide(id = ""): UseQueryResult<Guide> {
   return useQuery({
     ...publicQuery("GET /api/guides/:id", { params: { id } }, { keep: true, enabled: id !== "" }),
     initialData: () =>
-      latestRows(savedPages<Guide>({ route: "GET /api/guides" })).find((row) => row.id === id),
+      latestRows(savedPages<Guide>({ route: "GET /api/guides" })).find((row) => row.id === id) ??
+      ownDownload(id)?.guide,
     initialDataUpdatedAt: 0,
   });
 }

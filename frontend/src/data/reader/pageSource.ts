@@ -5,6 +5,7 @@ import type { UseQueryOptions } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { absoluteUrl, api } from "../api/client";
 import { publicQuery } from "../api/queries";
+import { useCopySource } from "../downloads/copySource";
 
 /** A page with the pictures it needs, ready for the frame. */
 export type ReadyPage = Page & FramePage;
@@ -41,5 +42,6 @@ function serverSource(guideId: string): PageSource {
 }
 
 export function usePageSource(guideId: string): PageSource {
-  return useMemo(() => serverSource(guideId), [guideId]);
+  const server = useMemo(() => serverSource(guideId), [guideId]);
+  return useCopySource(guideId, server);
 }

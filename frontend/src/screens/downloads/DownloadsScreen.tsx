@@ -18,7 +18,7 @@ import { useBenefit } from "../../data/membership/entitlements";
 import { useUserId } from "../../data/session/session";
 
 export default function DownloadsScreen(): ReactElement {
-  const { t } = useTranslation("downloads");
+  const { t } = useTranslation(["downloads", "guides"]);
   const navigation = useNavigation();
   const userId = useUserId();
   const allowed = useBenefit("downloads");

@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { DownloadButton } from "../../components/downloads/DownloadButton";
+import { GuideDownload } from "../../components/downloads/GuideDownload";
 import { BookmarksRow } from "../../components/guides/BookmarksRow";
 import { OverviewHeader } from "../../components/guides/OverviewHeader";
 import { OverviewTiles } from "../../components/guides/OverviewTiles";
@@ -14,12 +16,17 @@ export default function GuideOverviewScreen({ route }: RouteProps<"GuideOverview
   const { t } = useTranslation("guides");
   const query = useGuide(route.params.id);
   return (
-    <Screen title={query.data?.title ?? t("guide")} scroll>
+    <Screen
+      title={query.data?.title ?? t("guide")}
+      actions={!!query.data?.pageCount && <DownloadButton guide={query.data} />}
+      scroll
+    >
       <Loaded query={query}>
         {(guide) => (
           <>
             <OverviewHeader guide={guide} />
             {guide.pageCount > 0 && <ReadButtons guide={guide} />}
+            <GuideDownload guideId={guide.id} />
             <OverviewTiles guide={guide} />
             {guide.pageCount > 0 && <BookmarksRow guideId={guide.id} />}
             <WhatChanged key={guide.id} guide={guide} />
