@@ -24,9 +24,14 @@ export async function keepAppOffline(): Promise<void> {
   if (!worker) return;
   const { port1, port2 } = new MessageChannel();
   const kept = await new Promise<boolean>((resolve) => {
+    // Only a worker that has finished installing can start the website offline.
+    const follow = (): void => {
+      if (worker.state === "activated") worker.postMessage("keep everything", [port2]);
+      if (worker.state === "redundant") resolve(false);
+    };
     port1.onmessage = ({ data }) => resolve(data === true);
-    worker.addEventListener("statechange", () => worker.state === "redundant" && resolve(false));
-    worker.postMessage("keep everything", [port2]);
+    worker.addEventListener("statechange", follow);
+    follow();
   });
   if (!kept) throw new Error("The website's files could not be stored.");
 }
