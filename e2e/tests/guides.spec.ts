@@ -187,3 +187,20 @@ test("rows fit a small phone, and take three columns on a tablet", async ({ page
   await page.setViewportSize(TABLET.viewport);
   await expect.poll(async () => new Set((await rowsInView(page)).map(({ x }) => x)).size).toBe(3);
 });
+
+test("a tap while the code that screens share is still on its way waits for it", async ({
+  page,
+}) => {
+  const shared = page.waitForRequest("**/__common-*");
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route("**/__common-*", (route) => released.then(() => route.continue()));
+  const ownCode = page.waitForEvent("requestfinished", (request) =>
+    request.url().includes("PickerMenu"),
+  );
+  await page.goto("/");
+  await Promise.all([shared, ownCode]);
+  await page.getByRole("button", { name: /^Sort/ }).click();
+  release();
+  await expect(page.getByRole("radio", { name: "Title" })).toBeVisible();
+});

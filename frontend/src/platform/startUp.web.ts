@@ -26,8 +26,14 @@ const sharedChunk = document.querySelector<HTMLMetaElement>("meta[name=shared-ch
 if (sharedChunk) {
   const runtime = globalThis as unknown as { __loadBundleAsync: LoadChunk };
   const load = runtime.__loadBundleAsync;
-  runtime.__loadBundleAsync = async (path) =>
-    void (await Promise.all([load(sharedChunk), load(path)]));
+  let hasShared = false;
+  runtime.__loadBundleAsync = async (path) => {
+    // A chunk downloads beside the shared one but must run after it: once it has run, a second
+    // `import()` of it succeeds at once, whether or not what it needs has arrived.
+    if (!hasShared) await Promise.all([load(sharedChunk), fetch(path).then((file) => file.blob())]);
+    hasShared = true;
+    await load(path);
+  };
 }
 
 keepShellOffline();
