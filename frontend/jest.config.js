@@ -1,7 +1,7 @@
 require("./bundling/buildBridge")();
 
 const ES_MODULES =
-  "react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|tamagui|@tamagui|@shopify|@gorhom|uuid|open-dyslexic|kdbush|flatbush|flatqueue";
+  "react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|tamagui|@tamagui|@shopify|@gorhom|uuid|open-dyslexic|earcut|kdbush|flatbush|flatqueue";
 
 /** Every test runs once as an iPhone and once as an Android phone. */
 function phone(platform) {

@@ -1,3 +1,4 @@
+import earcut from "earcut";
 import type { Point } from "../content/map";
 import { footprint, type Matrix, type View } from "./camera";
 import { between, type Bounds, boundsOf, distance } from "./geometry";
@@ -136,6 +137,22 @@ export function strokeStrip(lines: readonly (readonly Point[])[], width: number)
       inX = outX;
       inY = outY;
     }
+  }
+  return strip;
+}
+
+/** Polygons as one triangle strip of x, y pairs. Each triangle is set off by doubled corners. */
+export function fillStrip(polygons: readonly (readonly Point[])[]): number[] {
+  const strip: number[] = [];
+  for (const polygon of polygons) {
+    const flat: number[] = [];
+    for (const point of polygon) flat.push(point[0], point[1]);
+    earcut(flat).forEach((corner, place) => {
+      const x = flat[2 * corner]!;
+      const y = flat[2 * corner + 1]!;
+      strip.push(x, y);
+      if (place % 3 !== 1) strip.push(x, y);
+    });
   }
   return strip;
 }

@@ -43,6 +43,7 @@ function eachEdge(polygon: readonly Point[], visit: (from: Point, to: Point) => 
 export function clipPolygon(polygon: readonly Point[], frame: readonly Point[]): readonly Point[] {
   let kept = polygon;
   eachEdge(frame, (a, b) => {
+    if (kept.every((point) => side(a, b, point) >= 0)) return;
     const next: Point[] = [];
     eachEdge(kept, (from, to) => {
       const before = side(a, b, from);

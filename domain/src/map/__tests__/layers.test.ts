@@ -5,8 +5,8 @@ import { MAX_PITCH, unproject } from "../camera";
 import { placeCaptions } from "../captions";
 import { cornersOf } from "../geometry";
 import { zoneAt } from "../hit";
-import { chevron, marksAlong, strokeStrip, traced } from "../plane";
-import { clipLine, clipPolygon, contains, innerPoint, ShapeIndex } from "../shapes";
+import { chevron, fillStrip, marksAlong, strokeStrip, traced } from "../plane";
+import { areaOf, clipLine, clipPolygon, contains, innerPoint, ShapeIndex } from "../shapes";
 import { tileBounds, tilesInView } from "../tiles";
 import { anySight, floorOf, onScreen, PHONE_VIEW, point } from "./arbitraries";
 
@@ -75,6 +75,12 @@ describe("shapes", () => {
   it("put a horseshoe's title inside it", () => {
     const horseshoe = pairs(0, 0, 1, 0, 1, 9, 9, 9, 9, 0, 10, 0, 10, 10, 0, 10);
     expect(contains(horseshoe, innerPoint(horseshoe))).toBe(true);
+  });
+
+  it("are filled by triangles of the same area, with nothing between two of them", () => {
+    const corners = pairs(...fillStrip([pairs(0, 0, 4, 0, 4, 4, 2, 1, 0, 4), square(10, 12)]));
+    const areas = corners.slice(2).map((_, n) => areaOf(corners.slice(n, n + 3)));
+    expect(areas.reduce((sum, area) => sum + area)).toBe(10 + 4);
   });
 
   it("give a tap to the innermost zone", () => {

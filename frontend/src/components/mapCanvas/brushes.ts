@@ -1,8 +1,7 @@
 import type { Point } from "@ggr/domain/content/map";
-import { strokeStrip } from "@ggr/domain/map/plane";
+import { fillStrip, strokeStrip } from "@ggr/domain/map/plane";
 import {
   BlendMode,
-  FillType,
   type SkCanvas,
   type SkColor,
   Skia,
@@ -45,24 +44,21 @@ export function record(draw: (canvas: SkCanvas) => void): SkPicture {
   return picture;
 }
 
-/** Its edges are left rough, for a stroke to cover: smooth ones are drawn in software. */
-export function fillPolygon(
+function drawStrip(canvas: SkCanvas, strip: number[], paint: SkPaint): void {
+  if (strip.length === 0) return;
+  const vertices = makeStrip(strip);
+  canvas.drawVertices(vertices, BlendMode.Modulate, paint);
+  vertices.dispose();
+}
+
+/** All the polygons in one call. Their edges are left rough, for a stroke to cover. */
+export function fillPolygons(
   canvas: SkCanvas,
-  polygon: readonly Point[],
+  polygons: readonly (readonly Point[])[],
   color: string,
   opacity = 1,
 ): void {
-  if (polygon.length < 3) return;
-  const builder = Skia.PathBuilder.Make().setFillType(FillType.EvenOdd);
-  const corners = polygon.map(([x, y]) => ({ x, y }));
-  const path = builder.addPoly(corners, true).detach();
-  const fill = (paint: SkPaint): void => {
-    paint.setAntiAlias(false);
-    canvas.drawPath(path, paint);
-  };
-  withPaint(color, fill, opacity);
-  path.dispose();
-  builder.dispose();
+  withPaint(color, (paint) => drawStrip(canvas, fillStrip(polygons), paint), opacity);
 }
 
 /** All the lines in one call. A gradient across the strip gives it its casing and smooth edges. */
@@ -71,10 +67,10 @@ export function strokeLines(
   lines: readonly (readonly Point[])[],
   { color, width, casing }: Stroke,
 ): void {
+  if (lines.length === 0) return;
   const rim = casing ? FEATHER + 1 : FEATHER;
   const whole = width + 2 * rim - FEATHER;
-  const strip = strokeStrip(lines, whole);
-  if (strip.length === 0) return;
+
   const outer = casing ?? color;
   const half = [colorOf(outer, 0), colorOf(outer, casing ? 0.7 : 0.5), colorOf(color, 1)];
   const stops = [0, (casing ? FEATHER : FEATHER / 2) / whole, rim / whole];
@@ -85,12 +81,10 @@ export function strokeLines(
     [...stops, ...stops.map((stop) => 1 - stop).reverse()],
     TileMode.Clamp,
   );
-  const vertices = makeStrip(strip);
   withPaint(color, (paint) => {
     paint.setShader(shader);
-    canvas.drawVertices(vertices, BlendMode.Modulate, paint);
+    drawStrip(canvas, strokeStrip(lines, whole), paint);
   });
-  vertices.dispose();
   shader.dispose();
 }
 
@@ -104,16 +98,16 @@ export function strokeJoined(
   strokeLines(canvas, lines, { color: stroke.color, width: stroke.width });
 }
 
-/** Lines of many colours, in one call for each colour. */
-export function strokeByColor(
-  canvas: SkCanvas,
-  shapes: readonly { color: string; runs: Point[][] }[],
-  stroke: Omit<Stroke, "color">,
-): void {
-  const byColor = new Map<string, Point[][]>();
-  for (const { color, runs } of shapes) {
-    if (!byColor.has(color)) byColor.set(color, []);
-    for (const run of runs) byColor.get(color)!.push(run);
+/** Groups shapes, so that each colour takes one call. */
+export function byColor<Shape>(
+  shapes: readonly Shape[],
+  choose: (shape: Shape) => string,
+): Map<string, Shape[]> {
+  const groups = new Map<string, Shape[]>();
+  for (const shape of shapes) {
+    const color = choose(shape);
+    if (!groups.has(color)) groups.set(color, []);
+    groups.get(color)!.push(shape);
   }
-  for (const [color, runs] of byColor) strokeLines(canvas, runs, { ...stroke, color });
+  return groups;
 }

@@ -4,7 +4,7 @@ import { type Patch, toPlane } from "@ggr/domain/map/plane";
 import { clipLine, clipPolygon } from "@ggr/domain/map/shapes";
 import type { SkCanvas } from "@shopify/react-native-skia";
 import type { MapInk } from "../../../theme/mapInk";
-import { fillPolygon, strokeLines } from "../brushes";
+import { fillPolygons, strokeLines } from "../brushes";
 
 /** Fine squares are from half this to this many points wide. */
 const WIDEST_SQUARE = 44;
@@ -16,7 +16,7 @@ function outlineOf(patch: Patch): Point[] {
 
 /** A bare sheet in the floor's shape, which also stands in until a picture's first tile arrives. */
 export function drawSheet(canvas: SkCanvas, patch: Patch, ink: MapInk): void {
-  fillPolygon(canvas, clipPolygon(outlineOf(patch), patch.frame), ink.floor);
+  fillPolygons(canvas, [clipPolygon(outlineOf(patch), patch.frame)], ink.floor);
 }
 
 /** Squared paper, for a floor without a picture. The squares halve as the player zooms in. */

@@ -3,7 +3,7 @@ import { type Patch, traced } from "@ggr/domain/map/plane";
 import { clipLine } from "@ggr/domain/map/shapes";
 import type { SkCanvas } from "@shopify/react-native-skia";
 import type { MapInk } from "../../../theme/mapInk";
-import { strokeByColor } from "../brushes";
+import { byColor, strokeLines } from "../brushes";
 
 export function drawLines(
   canvas: SkCanvas,
@@ -11,9 +11,8 @@ export function drawLines(
   patch: Patch,
   ink: MapInk,
 ): void {
-  const shapes = lines.map(({ color, points }) => ({
-    color: color ?? ink.line,
-    runs: clipLine(traced(patch, points), patch.frame),
-  }));
-  strokeByColor(canvas, shapes, { width: 1.75 });
+  for (const [color, group] of byColor(lines, (line) => line.color ?? ink.line)) {
+    const runs = group.flatMap(({ points }) => clipLine(traced(patch, points), patch.frame));
+    strokeLines(canvas, runs, { color, width: 1.75 });
+  }
 }

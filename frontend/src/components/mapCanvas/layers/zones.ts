@@ -4,10 +4,10 @@ import { type Patch, traced } from "@ggr/domain/map/plane";
 import { clipLine, clipPolygon } from "@ggr/domain/map/shapes";
 import type { SkCanvas } from "@shopify/react-native-skia";
 import type { MapInk } from "../../../theme/mapInk";
-import { fillPolygon, strokeByColor } from "../brushes";
+import { byColor, fillPolygons, strokeLines } from "../brushes";
 
-const FILL = 0.14;
-const SELECTED_FILL = 0.36;
+const PLAIN = { fill: 0.14, width: 1.75 };
+const SELECTED = { fill: 0.26, width: 4 };
 
 export function drawZones(
   canvas: SkCanvas,
@@ -16,15 +16,28 @@ export function drawZones(
   patch: Patch,
   ink: MapInk,
 ): void {
-  const outlines = zones.map((zone) => {
-    const polygon = traced(patch, zone.polygon);
-    const color = zone.color ?? ink.zones[hashText(zone.id) % ink.zones.length]!;
-    const selected = zone.id === selectedId;
-    fillPolygon(canvas, clipPolygon(polygon, patch.frame), color, selected ? SELECTED_FILL : FILL);
-    // It goes one point past its start, so that the first corner is joined like the rest.
-    return { color, selected, runs: clipLine([...polygon, ...polygon.slice(0, 2)], patch.frame) };
-  });
-  strokeByColor(canvas, outlines, { width: 1.75 * patch.boldness, casing: ink.casing });
-  const selected = outlines.filter((outline) => outline.selected);
-  strokeByColor(canvas, selected, { width: 4 * patch.boldness, casing: ink.casing });
+  const { frame, boldness } = patch;
+  const colorOf = (zone: Zone): string =>
+    zone.color ?? ink.zones[hashText(zone.id) % ink.zones.length]!;
+
+  const draw = (some: readonly Zone[], { fill, width }: typeof PLAIN): void => {
+    const groups = [...byColor(some, colorOf)].map(([color, group]) => ({
+      color,
+      polygons: group.map(({ polygon }) => traced(patch, polygon)),
+    }));
+    for (const { color, polygons } of groups) {
+      const clipped = polygons.map((polygon) => clipPolygon(polygon, frame));
+      fillPolygons(canvas, clipped, color, fill);
+    }
+    for (const { color, polygons } of groups) {
+      // An outline goes one point past its start, so that the first corner is joined like the rest.
+      const runs = polygons.flatMap((points) =>
+        clipLine([...points, ...points.slice(0, 2)], frame),
+      );
+      strokeLines(canvas, runs, { color, width: width * boldness, casing: ink.casing });
+    }
+  };
+  const selected = zones.filter(({ id }) => id === selectedId);
+  draw(zones, PLAIN);
+  draw(selected, SELECTED);
 }
