@@ -113,6 +113,9 @@ const table = (it) => ({
     { body: { store: "local", productId: "legend", proof: "1" } },
   ],
   "GET /api/entitlements": [MEMBERS],
+  "GET /api/guides/:id/download": [PAYING, game],
+  "GET /api/guides/:id/download/edition": [MEMBERS, game],
+  "POST /api/guides/:id/download/part": [PAYING, { ...game, body: { names: [it.picture] } }],
   "POST /api/sync": [PAYING, { body: { userId: it.owner.id, cursor: 0, changes: [] } }],
 });
 
