@@ -115,7 +115,10 @@ const table = (it) => ({
   "GET /api/entitlements": [MEMBERS],
   "GET /api/guides/:id/download": [PAYING, game],
   "GET /api/guides/:id/download/edition": [MEMBERS, game],
-  "POST /api/guides/:id/download/part": [PAYING, { ...game, body: { names: [it.picture] } }],
+  "POST /api/guides/:id/download/part": [
+    [401, 403, 403, 409],
+    { ...game, body: { names: [`${"0".repeat(32)}.json`] } },
+  ],
   "POST /api/sync": [PAYING, { body: { userId: it.owner.id, cursor: 0, changes: [] } }],
 });
 
