@@ -79,7 +79,10 @@ export function RowGrid<Row extends { id: string }>({
       contentContainerStyle={{ flexGrow: 1, paddingHorizontal: GUTTER - GAP / 2, paddingBottom }}
       ListHeaderComponentStyle={styles.header}
       maintainVisibleContentPosition={FROM_THE_TOP}
-      onCommitLayoutEffect={() => sortCells(list.current?.getScrollableNode())}
+      // The scroll view's ref is detached until the commit has ended.
+      onCommitLayoutEffect={() =>
+        queueMicrotask(() => sortCells(list.current?.getNativeScrollRef()?.getScrollableNode()))
+      }
       onEndReachedThreshold={LOAD_AHEAD}
       // On the web any scroll counts as a drag, even the one to the top of new results.
       keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
