@@ -1,13 +1,14 @@
-import { openContext } from "@ggr/backend/context";
-import { grant } from "@ggr/backend/testing/grant";
+import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
 import { signInByApi } from "./signIn";
 import type { Site } from "./site";
 
-/** The next address that the page opens has the session of a member with Premium. */
+/** On a `--demo` server. The next address that the page opens has a Premium member's session. */
 export async function signInAsPremium(site: Site, email: string, page: Page): Promise<void> {
-  const { userId } = await signInByApi(site, email, page);
-  const context = await openContext({ DATA_DIR: site.dataDir });
-  await grant(context, userId, "premium");
-  await context.db.destroy();
+  const { token } = await signInByApi(site, email, page);
+  await page.request.post(`${site.url}/api/receipts`, {
+    headers: { authorization: `Bearer ${token}` },
+    data: { store: "local", productId: "premium.month", proof: randomUUID() },
+    failOnStatusCode: true,
+  });
 }

@@ -1,15 +1,20 @@
 /** By then the first screens have what they need, and the worker competes with nothing. */
 const AFTER_LOAD_MS = 2000;
+const FORBIDDEN = ["SecurityError", "NotSupportedError"];
 
 /** Undefined over plain HTTP, in development, and where the browser forbids workers. */
 async function register(): Promise<ServiceWorkerRegistration | undefined> {
   if (__DEV__) return undefined;
-  return navigator.serviceWorker?.register("/service-worker.js").catch(() => undefined);
+  return navigator.serviceWorker?.register("/service-worker.js").catch((error: unknown) => {
+    if (error instanceof DOMException && FORBIDDEN.includes(error.name)) return undefined;
+    throw error;
+  });
 }
 
 /** Lets the website start offline, with the screens that have been used. */
 export function keepShellOffline(): void {
-  const soon = (): void => void setTimeout(register, AFTER_LOAD_MS);
+  // Offline this fails, and the next visit tries again.
+  const soon = (): void => void setTimeout(() => register().catch(() => {}), AFTER_LOAD_MS);
   if (document.readyState === "complete") soon();
   else addEventListener("load", soon);
 }
@@ -23,15 +28,14 @@ export async function keepAppOffline(): Promise<void> {
   const worker = registration?.installing ?? registration?.waiting ?? registration?.active;
   if (!worker) return;
   const { port1, port2 } = new MessageChannel();
-  const kept = await new Promise<boolean>((resolve) => {
+  await new Promise<void>((resolve, reject) => {
     // Only a worker that has finished installing can start the website offline.
     const follow = (): void => {
       if (worker.state === "activated") worker.postMessage("keep everything", [port2]);
-      if (worker.state === "redundant") resolve(false);
+      if (worker.state === "redundant") reject(new Error("The worker did not install."));
     };
-    port1.onmessage = ({ data }) => resolve(data === true);
+    port1.onmessage = ({ data: error }) => (error ? reject(error) : resolve());
     worker.addEventListener("statechange", follow);
     follow();
   });
-  if (!kept) throw new Error("The website's files could not be stored.");
 }

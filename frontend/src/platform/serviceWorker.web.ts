@@ -123,8 +123,8 @@ self.addEventListener("fetch", (event) => {
 });
 
 self.addEventListener("message", (event) => {
-  const reply = (kept: boolean) => (): void => event.ports[0]?.postMessage(kept);
-  event.waitUntil(keepEverything().then(reply(true), reply(false)));
+  const reply = (error: unknown): void => event.ports[0]?.postMessage(error);
+  event.waitUntil(keepEverything().then(reply, reply));
 });
 
 export {};

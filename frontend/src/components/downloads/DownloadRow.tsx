@@ -32,7 +32,7 @@ export function DownloadRow({ download, onPress }: Props): ReactElement {
           {onPress ? (
             <Cover game={guide} width={COVER_WIDTH} />
           ) : (
-            <Icon name="offline-pin" color={download.copy ? "cyanText" : "muted"} />
+            <Icon name={download.copy ? "offline-pin" : "download"} color="cyanText" />
           )}
           <Column flex={1}>
             <Text type="strong" aria-live="polite">

@@ -3,14 +3,16 @@ import { bytesOf } from "@ggr/domain/downloads/parts";
 import i18next from "i18next";
 import { reportFault } from "../../platform/crashReports";
 import { keepAppOffline } from "../../platform/offlineApp";
+import { storedFiles } from "../../platform/storedFiles";
 import { api } from "../api/client";
 import { refresh } from "../api/queries";
 import { bookForSync } from "../progress/progress";
 import { session$ } from "../session/session";
+import { isFinal, isRefusal, noRoom, withRetries } from "./failures";
 import { inTurn, prune, sweep } from "./folders";
 import { fetched$ } from "./progress";
 import { changeDownload, type Download, downloads, isPending, ownDownloads } from "./records";
-import { isRefusal, transfer, withRetries } from "./transfer";
+import { transfer } from "./transfer";
 
 /** How often a guide may be published again under one download before that gives up. */
 const EDITIONS = 4;
@@ -27,8 +29,7 @@ async function bringEdition(download: Download, signal: AbortSignal): Promise<Ma
       return manifest;
     } catch (error) {
       // A part is refused when the guide or the membership has changed. The manifest says which.
-      const changed = isRefusal(error) && error.code !== "download_failed";
-      if (!changed) throw error;
+      if (!isRefusal(error)) throw error;
       if (edition === EDITIONS) throw new Error("The guide keeps changing.");
     }
   }
@@ -39,7 +40,11 @@ async function complete(download: Download, signal: AbortSignal): Promise<void> 
   const { id, userId } = download;
   await changeDownload(id, { status: "downloading" });
   const { guide, edition, files } = await bringEdition(download, signal);
-  await withRetries(signal, keepAppOffline);
+  await withRetries(signal, () =>
+    keepAppOffline().catch((error: unknown) => {
+      throw storedFiles.isFull(error) ? noRoom(0) : error;
+    }),
+  );
   await refresh("GET /api/guides/:id/download/edition");
   if (signal.aborted) return;
   const copy = { edition, bytes: bytesOf(files) };
@@ -64,7 +69,7 @@ export async function runDownload(id: string): Promise<void> {
       await complete(download, controller.signal);
     } catch (error) {
       if (controller.signal.aborted) return;
-      const failure = isRefusal(error) ? error.message : i18next.t("downloads:interrupted");
+      const failure = isFinal(error) ? error.message : i18next.t("downloads:interrupted");
       await changeDownload(id, { status: "failed", failure });
       if (isRefusal(error) && error.status === 403) void refresh("GET /api/entitlements");
     } finally {

@@ -3,52 +3,22 @@ import {
   bytesOf,
   DOWNLOAD_FORMAT,
   type ListedFile,
-  MEGABYTE,
   splitIntoParts,
 } from "@ggr/domain/downloads/parts";
 import i18next from "i18next";
 import { reportFault } from "../../platform/crashReports";
 import { storedFiles } from "../../platform/storedFiles";
-import { ApiError } from "../api/client";
+import { DownloadFailure, hasRoom, noRoom, withRetries } from "./failures";
 import { fetchPart } from "./fetchPart";
 import { manifestFile } from "./folders";
 import { fetched$ } from "./progress";
 
-/** The pause before each retry. */
-const RETRY_MS = [250, 1000, 3000];
 const PARTS_AT_ONCE = 3;
-/** Left free for ticks and bookmarks, which cannot be fetched again. */
-const SPARE_BYTES = 20 * MEGABYTE;
-
-/** A failure that trying again at once would not mend. */
-function final(message: string): ApiError {
-  return new ApiError("download_failed", message, 400);
-}
-
-export function isRefusal(error: unknown): error is ApiError {
-  return error instanceof ApiError && !!error.status && error.status < 500 && error.status !== 429;
-}
-
-/** Tries once and retries three times, unless it is refused or stopped. */
-export async function withRetries<Value>(
-  signal: AbortSignal,
-  attempt: () => Promise<Value>,
-): Promise<Value> {
-  for (let retry = 0; ; retry++) {
-    if (signal.aborted) throw new Error("Stopped");
-    try {
-      return await attempt();
-    } catch (error) {
-      const pause = RETRY_MS[retry];
-      if (pause === undefined || signal.aborted || isRefusal(error)) throw error;
-      await new Promise((resolve) => setTimeout(resolve, pause));
-    }
-  }
-}
 
 /** Adds to a download's folder whatever it lacks of an edition. It changes no file that is there. */
 export async function transfer(id: string, manifest: Manifest, signal: AbortSignal): Promise<void> {
-  if (manifest.format !== DOWNLOAD_FORMAT) throw final(i18next.t("downloads:newerApp"));
+  if (manifest.format !== DOWNLOAD_FORMAT)
+    throw new DownloadFailure(i18next.t("downloads:newerApp"));
   const present = new Set(await storedFiles.names(id));
   const missing = manifest.files.filter(({ name }) => !present.has(name));
   const total = bytesOf(manifest.files);
@@ -60,18 +30,13 @@ export async function transfer(id: string, manifest: Manifest, signal: AbortSign
     fetched$.set({ id, bytes: arrived, total });
   }
 
-  const needed = (): number => left + SPARE_BYTES;
-  const hasRoom = async (): Promise<boolean> => (await storedFiles.freeBytes()) >= needed();
-  const noRoom = (): ApiError =>
-    final(i18next.t("downloads:needSpace", { megabytes: Math.ceil(needed() / MEGABYTE) }));
-
   async function store(files: Parameters<typeof storedFiles.write>[1]): Promise<void> {
     try {
       await storedFiles.write(id, files);
     } catch (error) {
-      if (storedFiles.isFull(error) || !(await hasRoom())) throw noRoom();
+      if (storedFiles.isFull(error) || !(await hasRoom(left))) throw noRoom(left);
       reportFault(error);
-      throw final(i18next.t("downloads:cannotSave"));
+      throw new DownloadFailure(i18next.t("downloads:cannotSave"));
     }
   }
 
@@ -96,7 +61,7 @@ export async function transfer(id: string, manifest: Manifest, signal: AbortSign
     });
   }
 
-  if (left > 0 && !(await hasRoom())) throw noRoom();
+  if (left > 0 && !(await hasRoom(left))) throw noRoom(left);
   report();
   const parts = splitIntoParts(missing);
   const errors: unknown[] = [];

@@ -1,0 +1,248 @@
+import { act, cleanupAsync, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Directory, File, Paths } from "expo-file-system";
+import JSZip from "jszip";
+import { http } from "../../../data/api/client";
+import { refresh } from "../../../data/api/queries";
+import { queryClient } from "../../../data/api/queryClient";
+import { dropDownloads } from "../../../data/downloads/folders";
+import { downloads } from "../../../data/downloads/records";
+import { setSession } from "../../../data/session/session";
+import { storedFiles } from "../../../platform/storedFiles";
+import { launch } from "../../../testing/launch";
+import { withStandIn } from "../../../testing/standIn";
+import { pageWindow } from "../../../testing/webView";
+
+const backend = withStandIn();
+const writeFiles = storedFiles.write;
+const DAY = 24 * 3_600_000;
+let member;
+/** The names in each request for a part. */
+let asked;
+/** Stands between the app and the server for parts. */
+let onPart;
+
+const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+const stored = () => storedFiles.names(downloads.get()[0].id);
+
+async function publish(id, clue = "Bring a rope.") {
+  await backend.publish(id, {
+    "pages/1.md": `# Gate\n\n${clue} ![The gate](gate.png)`,
+    "pages/2.md": "# Stair\n\nMind the café step.",
+    "pages/gate.png": await backend.tools.plainPicture(40, 30),
+  });
+}
+
+async function download(id) {
+  await publish(id);
+  await launch(`/guides/${id}`);
+  await press("Download");
+  await screen.findByText("Downloaded");
+}
+
+async function relaunch(path, { offline = false } = {}) {
+  await cleanupAsync();
+  queryClient.clear();
+  backend.switches.networkError = offline;
+  await launch(path);
+}
+
+async function expectToRead(id, words, options = { offline: true }) {
+  await relaunch(`/guides/${id}/read/${id}~1`, options);
+  const { document } = await pageWindow();
+  expect(document.querySelector(".leaf.open").textContent).toContain(words);
+  return document;
+}
+
+async function spoilPicture(reply, spoil) {
+  const zip = await JSZip.loadAsync(reply.data);
+  for (const { name } of zip.file(/webp$/)) spoil(zip, name);
+  return { ...reply, data: await zip.generateAsync({ type: "arraybuffer" }) };
+}
+
+async function endPremium(daysAgo) {
+  const endsAt = new Date(Date.now() - daysAgo * DAY).toISOString();
+  await backend.server.context.db.updateTable("entitlements").set({ endsAt }).execute();
+  await act(() => refresh("GET /api/entitlements"));
+}
+
+beforeEach(async () => {
+  member = await backend.signIn();
+  await backend.tools.grant(backend.server.context, member.id, "premium");
+  [asked, onPart] = [[], (send) => send()];
+  const adapter = http.defaults.adapter;
+  http.defaults.adapter = (config) => {
+    if (!config.url.endsWith("/part")) return adapter(config);
+    asked.push(JSON.parse(config.data).names);
+    return onPart(() => adapter(config), config);
+  };
+});
+afterEach(async () => {
+  await cleanupAsync();
+  await dropDownloads(() => true);
+});
+
+test("offline, the page loads from a file that may read the downloaded picture", async () => {
+  await download("vale");
+  const document = await expectToRead("vale", "Bring a rope.");
+  const { source, allowingReadAccessToURL, allowFileAccess } = screen.getByTestId("web-view").props;
+  const picture = document.querySelector(".leaf.open img").src;
+  expect(allowFileAccess).toBe(true);
+  for (const uri of [source.uri, picture]) expect(uri).toContain(allowingReadAccessToURL);
+  expect(Buffer.from(await new File(picture).bytes()).toString("latin1", 8, 12)).toBe("WEBP");
+
+  await press(/^Search/);
+  fireEvent.changeText(await screen.findByRole("searchbox"), "CAFE");
+  await screen.findByText(/Mind the café step/);
+});
+
+test("a bad picture is retried three times, fails the download, and is all that is left", async () => {
+  const spoilers = [(zip, name) => zip.remove(name), (zip, name) => zip.file(name, "short")];
+  onPart = async (send) => {
+    const reply = await send();
+    if (asked.length < 4) return spoilPicture(reply, spoilers[asked.length % 2]);
+    const bytes = Buffer.from(reply.data);
+    bytes[bytes.indexOf("WEBP")] ^= 1;
+    return reply;
+  };
+  await publish("kiln");
+  await launch("/guides/kiln");
+  await press("Download");
+  await screen.findByText("Download failed");
+  expect(asked.map((names) => names.length)).toEqual([3, 1, 1, 1]);
+
+  onPart = (send) => send();
+  await press("Try again");
+  await screen.findByText("Downloaded");
+  expect(asked[4]).toEqual(asked[1]);
+});
+
+test("progress counts bytes against the manifest, and a relaunch carries on", async () => {
+  onPart = (_send, { onDownloadProgress, signal }) => {
+    act(() => onDownloadProgress({ progress: 0.25 }));
+    return new Promise((_, reject) => signal.addEventListener("abort", reject));
+  };
+  await backend.publish("long", { "pages/1.md": `# Long\n\n${"word ".repeat(7980)}` });
+  await launch("/guides/long");
+  await press("Download");
+  await screen.findByText("10 KB of 40 KB");
+
+  await act(() => setSession(null));
+  onPart = (send) => send();
+  await cleanupAsync();
+  await setSession({ token: member.token, userId: member.id, role: "user" });
+  await relaunch("/downloads");
+  await screen.findByText("Downloaded · 40 KB");
+});
+
+test("low storage says how much is needed, before or while writing", async () => {
+  const free = jest.spyOn(Paths, "availableDiskSpace", "get").mockReturnValue(5_000_000);
+  await publish("full");
+  await launch("/guides/full");
+  await press("Download");
+  await screen.findByText("Need 21 MB free");
+  expect(asked).toEqual([]);
+
+  free.mockReturnValueOnce(50_000_000);
+  jest.spyOn(storedFiles, "write").mockRejectedValueOnce(new Error("No space left on device"));
+  await press("Try again");
+  await waitFor(() => expect(asked).toHaveLength(1));
+  await screen.findByText("Need 21 MB free");
+  free.mockRestore();
+});
+
+test("a failed update leaves the copy, and a publish during the next gives no mix", async () => {
+  await download("salt");
+  await publish("salt", "Bring a ladder.");
+  await relaunch("/downloads");
+  // The changed page is stored, and then the manifest is not.
+  const write = jest.spyOn(storedFiles, "write");
+  write.mockImplementationOnce(writeFiles).mockRejectedValueOnce(new Error("Cut off"));
+  await press("Update: salt");
+  await screen.findByText(/Update failed/);
+  await expectToRead("salt", "Bring a rope.");
+
+  onPart = async (send) => {
+    await publish("salt", "Bring a lamp.");
+    return send();
+  };
+  await relaunch("/downloads");
+  await press("Try again: salt");
+  await screen.findByText(/Downloaded · /);
+  await waitFor(async () => expect(await stored()).toHaveLength(4));
+  await expectToRead("salt", "Bring a lamp.");
+});
+
+test("online, an outdated copy gives way to the server; a damaged one is mended", async () => {
+  await download("mill");
+  const [{ id }] = downloads.get();
+  for (const name of await stored()) {
+    if (name.endsWith(".json")) await storedFiles.write(id, [[name, "{"]]);
+  }
+  await expectToRead("mill", "Bring a rope.", { offline: false });
+  await waitFor(async () => expect(await stored()).toHaveLength(2));
+  await relaunch("/downloads");
+  await press("Try again: mill");
+  await screen.findByText(/Downloaded · /);
+  await expectToRead("mill", "Bring a rope.");
+
+  await publish("mill", "Bring a lamp.");
+  await relaunch("/guides/mill/read/mill~1");
+  const { document } = await pageWindow();
+  await waitFor(() => expect(document.body.textContent).toContain("Bring a lamp."));
+});
+
+test("after a lapse it is readable for 7 days, with notice, and then deleted", async () => {
+  await download("dusk");
+  await endPremium(6);
+  await screen.findByRole("button", { name: "Renew membership" });
+  await expectToRead("dusk", "Bring a rope.");
+
+  const later = jest.spyOn(Date, "now").mockReturnValue(Date.now() + 2 * DAY);
+  await relaunch("/guides/dusk/read/dusk~1", { offline: true });
+  await screen.findByText("Not downloaded – connect to read");
+  expect(await stored()).toHaveLength(4);
+  await relaunch("/downloads");
+  await waitFor(async () => expect(await storedFiles.folders()).toEqual([]));
+  later.mockRestore();
+});
+
+test("renewing calls the deletion off, and being offline never starts it", async () => {
+  await download("dawn");
+  await endPremium(6);
+  await screen.findByRole("button", { name: "Renew membership" });
+  await endPremium(-30);
+  await waitFor(() => expect(screen.queryByText("Renew membership")).toBeNull());
+
+  const later = jest.spyOn(Date, "now").mockReturnValue(Date.now() + 90 * DAY);
+  await expectToRead("dawn", "Bring a rope.");
+  later.mockRestore();
+});
+
+test("another account cannot read it, and it is there when its owner is back", async () => {
+  await download("mine");
+  await cleanupAsync();
+  await backend.signIn();
+  await relaunch("/downloads");
+  await screen.findByText("Downloads of signed-out accounts");
+  expect(screen.queryByText("mine")).toBeNull();
+  await relaunch("/guides/mine/read/mine~1", { offline: true });
+  await screen.findByText("Not downloaded – connect to read");
+
+  await cleanupAsync();
+  await setSession({ token: member.token, userId: member.id, role: "user" });
+  await expectToRead("mine", "Bring a rope.");
+});
+
+test("a guide downloaded on another device is offered, and deleting frees its files", async () => {
+  await publish("far");
+  const changes = [{ kind: "download", id: "far", updatedAt: Date.now(), value: true }];
+  const body = { userId: member.id, cursor: 0, changes };
+  expect((await backend.server.call("POST /api/sync", { body }, member)).status).toBe(200);
+  await launch("/downloads");
+  await press("Download: far");
+  await press(/Downloaded · /);
+  await press("Delete");
+  await screen.findByText("No downloads yet");
+  await waitFor(() => expect(new Directory(Paths.document, "downloads-v1").list()).toEqual([]));
+  expect(screen.queryByText("Downloaded on other devices")).toBeNull();
+});
