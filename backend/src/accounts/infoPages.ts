@@ -7,7 +7,7 @@ import { notFound } from "../http/refusal";
 import { PACKAGE_ROOT } from "../packageFiles";
 
 /** In the package and, for the operator's own pages, in `DATA_DIR`. */
-export const INFO_FOLDER = "info";
+const INFO_FOLDER = "info";
 const NAMES = ["about", "team", "privacy", "terms"];
 
 interface InfoPage {

@@ -3,9 +3,7 @@ import { cp, mkdir, mkdtemp, rename, rm } from "node:fs/promises";
 import { dirname, join, resolve, sep } from "node:path";
 import Sqlite from "better-sqlite3";
 import { create as createArchive } from "tar";
-import { INFO_FOLDER } from "../accounts/infoPages";
 import { DATABASE_FILE } from "../db/database";
-import { MEDIA_FOLDER } from "../media/mediaStore";
 import { OperatorError, readSettings, ServerSettings } from "../settings";
 
 const ARCHIVE = /\.(tar|tar\.gz|tgz)$/;
@@ -57,11 +55,9 @@ async function snapshot(dataDir: string, folder: string): Promise<void> {
   } finally {
     database.close();
   }
-  for (const name of [MEDIA_FOLDER, INFO_FOLDER]) {
-    if (!existsSync(join(dataDir, name))) continue;
-    await cp(join(dataDir, name), join(folder, name), {
-      recursive: true,
-      filter: (path) => !path.endsWith(".part"),
-    });
-  }
+  const live = join(dataDir, DATABASE_FILE);
+  await cp(dataDir, folder, {
+    recursive: true,
+    filter: (path) => !path.startsWith(live) && !path.endsWith(".part"),
+  });
 }

@@ -16,7 +16,7 @@ export interface MediaStore {
   delete(key: string): Promise<void>;
 }
 
-export const MEDIA_FOLDER = "media";
+const MEDIA_FOLDER = "media";
 const PUBLIC_URL = "/media/";
 
 export async function openMediaStore(dataDir: string, env: Environment): Promise<MediaStore> {
