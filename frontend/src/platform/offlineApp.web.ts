@@ -1,5 +1,7 @@
 /** By then the first screens have what they need, and the worker competes with nothing. */
 const AFTER_LOAD_MS = 2000;
+/** A worker that the browser has ended never answers. The next try keeps what it had stored. */
+const GIVE_UP_MS = 120_000;
 const FORBIDDEN = ["SecurityError", "NotSupportedError"];
 
 /** Undefined over plain HTTP, in development, and where the browser forbids workers. */
@@ -36,6 +38,7 @@ export async function keepAppOffline(): Promise<void> {
     };
     port1.onmessage = ({ data: error }) => (error ? reject(error) : resolve());
     worker.addEventListener("statechange", follow);
+    setTimeout(() => reject(new Error("The worker did not answer.")), GIVE_UP_MS);
     follow();
   });
 }
