@@ -41,6 +41,7 @@ async function download(id) {
 
 async function relaunch(path, { offline = false } = {}) {
   await cleanupAsync();
+  await queryClient.cancelQueries();
   queryClient.clear();
   backend.switches.networkError = offline;
   await launch(path);
@@ -79,6 +80,7 @@ beforeEach(async () => {
 afterEach(async () => {
   await cleanupAsync();
   await dropDownloads(() => true);
+  await queryClient.cancelQueries();
 });
 
 test("offline, the page loads from a file that may read the downloaded picture", async () => {
@@ -161,6 +163,7 @@ test("a failed update leaves the copy, and a publish during the next gives no mi
   await screen.findByText(/Update failed/);
   await expectToRead("salt", "Bring a rope.");
 
+  await publish("salt", "Bring a chain.");
   onPart = async (send) => {
     await publish("salt", "Bring a lamp.");
     return send();
