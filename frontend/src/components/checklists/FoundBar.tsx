@@ -1,7 +1,7 @@
 import type { Tally } from "@ggr/domain/mapView/liveCounts";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccentFill } from "../shared/AccentFill";
+import { Progress } from "tamagui/progress";
 import { Column } from "../shared/Stack";
 import { Text } from "../shared/Text";
 
@@ -13,11 +13,16 @@ export function FoundBar({ found, total }: Tally): ReactElement {
       <Text type="caption" color={found === total ? "success" : "muted"}>
         {t("foundOf", { found, total })}
       </Text>
-      <Column height={6} borderRadius="pill" backgroundColor="border" overflow="hidden">
-        <Column height={6} style={{ width: `${(100 * found) / Math.max(1, total)}%` }}>
-          <AccentFill />
-        </Column>
-      </Column>
+      <Progress
+        aria-hidden
+        value={found}
+        max={Math.max(1, total)}
+        size="sm"
+        minWidth={0}
+        backgroundColor="border"
+      >
+        <Progress.Indicator backgroundColor="cyan" />
+      </Progress>
     </Column>
   );
 }
