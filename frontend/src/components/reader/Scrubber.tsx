@@ -117,7 +117,8 @@ export function Scrubber(props: Props): ReactElement {
     <GestureDetector gesture={drag}>
       <View
         accessible
-        role="slider"
+        // VoiceOver does not take role="slider" for something that it can adjust.
+        accessibilityRole="adjustable"
         tabIndex={0}
         aria-label={t("scrubber.label")}
         aria-disabled={!movable}

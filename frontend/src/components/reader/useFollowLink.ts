@@ -1,15 +1,12 @@
 import { ownerOf } from "@ggr/domain/ids";
 import { parseLink } from "@ggr/domain/reader/links";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
-import { showNotice } from "../../data/notices";
+import { openOutside } from "../shared/openOutside";
 
 /** Opens a page's link over this screen, so that Back returns to the same sentence. */
 export function useFollowLink(
   openPage: (pageId: string | null, fragment: string) => void,
 ): (href: string) => void {
-  const { t } = useTranslation("reader");
   const navigation = useNavigation();
   return (href) => {
     const link = parseLink(href);
@@ -23,8 +20,7 @@ export function useFollowLink(
       case "checklist":
         return navigation.navigate("Checklist", { id: link.id });
       case "outside":
-        // On the web this opens a new tab, where expo-linking would leave the reader.
-        return void Linking.openURL(link.url).catch(() => showNotice({ message: t("linkFailed") }));
+        return openOutside(link.url);
     }
   };
 }

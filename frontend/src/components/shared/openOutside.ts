@@ -1,8 +1,8 @@
 import i18next from "i18next";
-import { Linking } from "react-native";
 import { showNotice } from "../../data/notices";
+import { openAddress } from "../../platform/openAddress";
 
 /** Opens an address in the system's browser, player or store; on the web, in a new tab. */
 export function openOutside(url: string): void {
-  Linking.openURL(url).catch(() => showNotice({ message: i18next.t("linkFailed") }));
+  openAddress(url).catch(() => showNotice({ message: i18next.t("linkFailed") }));
 }

@@ -1,16 +1,15 @@
 import type { ArticleDetail } from "@ggr/domain/api/updates";
-import { openURL } from "expo-linking";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DocumentView } from "../../components/reader/DocumentView";
 import { Button } from "../../components/shared/Button";
+import { openOutside } from "../../components/shared/openOutside";
 import { Screen } from "../../components/shared/Screen";
 import { Column } from "../../components/shared/Stack";
 import { Loaded } from "../../components/shared/States";
 import { Text } from "../../components/shared/Text";
 import { GameLink } from "../../components/shelf/GameLink";
 import { articleDate, scoreWords } from "../../components/updates/articleWords";
-import { showNotice } from "../../data/notices";
 import { useArticle } from "../../data/updates/updates";
 import type { RouteProps } from "../../navigation/screenTable";
 import { COLUMN_WIDTH } from "../../theme/metrics";
@@ -18,8 +17,6 @@ import { COLUMN_WIDTH } from "../../theme/metrics";
 function Article({ article }: { article: ArticleDetail }): ReactElement {
   const { t } = useTranslation("updates");
   const { score, url } = article;
-  const watch = (url: string): void =>
-    void openURL(url).catch(() => showNotice({ message: t("cannotOpen") }));
   const verdict =
     score === null ? undefined : (
       <Text type="title" color="limeText">
@@ -36,7 +33,7 @@ function Article({ article }: { article: ArticleDetail }): ReactElement {
               look="primary"
               icon="play-arrow"
               label={t("watch")}
-              onPress={() => watch(url)}
+              onPress={() => openOutside(url)}
             />
           </Column>
         )}

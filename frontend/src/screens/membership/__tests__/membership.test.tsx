@@ -1,5 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native";
-import { Linking, Platform } from "react-native";
+import { openURL } from "expo-linking";
+import { Platform } from "react-native";
 import { launch } from "../../../testing/launch";
 import { withStandIn } from "../../../testing/standIn";
 
@@ -37,9 +38,8 @@ test("offline nothing can be bought, and the phone's own store is still linked",
   await screen.findByText("Purchases need a connection.");
   expect(await screen.findByRole("button", { name: /^Buy Legend/ })).toBeDisabled();
 
-  const open = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
   await press(/^Manage subscriptions/);
-  expect(open.mock.calls[0][0]).toContain(
+  expect(jest.mocked(openURL).mock.calls[0][0]).toContain(
     Platform.OS === "ios" ? "apps.apple.com" : "play.google.com",
   );
 });

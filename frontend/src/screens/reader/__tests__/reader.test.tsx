@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { Linking } from "react-native";
+import { openURL } from "expo-linking";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { api } from "../../../data/api/client";
@@ -83,7 +83,7 @@ test("pages reach the WebView, and turn by swipe, tap, scrubber and screen reade
   yard.dispatchEvent(new MouseEvent("click", { bubbles: true, clientX: 5 }));
   await shown("Gate");
 
-  const scrubber = screen.getByLabelText("Page scrubber");
+  const scrubber = screen.getByRole("adjustable", { name: "Page scrubber" });
   fireEvent(scrubber, "layout", { nativeEvent: { layout: { width: 320 } } });
   const drag = [{ state: State.BEGAN, x: 10 }, { state: State.ACTIVE, x: 50 }, { x: 310 }];
   act(() =>
@@ -104,9 +104,8 @@ test("the app decides what links do, and peeking leaves the place alone", async 
   await publish("links");
   await launch("/guides/links/read");
   const gate = await shown("Gate");
-  jest.mocked(Linking.openURL).mockResolvedValue(true);
   link(gate, "the wiki").click();
-  await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith("https://example.com/wiki"));
+  await waitFor(() => expect(openURL).toHaveBeenCalledWith("https://example.com/wiki"));
   const { onShouldStartLoadWithRequest: mayLoad, source } = screen.getByTestId("web-view").props;
   expect([source.uri, "https://example.com/"].map((url) => mayLoad({ url }))).toEqual([
     true,

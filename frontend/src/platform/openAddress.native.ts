@@ -1,0 +1,1 @@
+export { openURL as openAddress } from "expo-linking";
