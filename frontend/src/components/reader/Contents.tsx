@@ -49,7 +49,8 @@ export function ContentsPanel({
       role="navigation"
       aria-label={t("contents.title")}
       width={Math.min(PANEL.widest, width * PANEL.share)}
-      paddingTop={top}
+      // The status bar takes its colour from the paper, so paper must lie under all of it.
+      marginTop={top}
       backgroundColor="surface"
     >
       <Column minHeight={TOP_BAR_HEIGHT} justifyContent="center" paddingHorizontal="gutter">
