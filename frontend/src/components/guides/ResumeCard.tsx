@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import type { ApiError } from "../../data/api/client";
+import { isGone } from "../../data/api/client";
 import { useGuide } from "../../data/guides/guide";
 import { useLastGuideRead, useReadingPosition } from "../../data/guides/reading";
 import { RADIUS, TARGET } from "../../theme/metrics";
@@ -30,11 +30,11 @@ function ResumeGuide({ id, onGone }: { id: string; onGone: () => void }): ReactE
   const { width, fontScale } = useWindowDimensions();
   const position = useReadingPosition(id);
   const { data: guide, error } = useGuide(id);
-  const isGone = (error as ApiError | null)?.status === 404 || guide?.pageCount === 0;
+  const unreadable = isGone(error) || guide?.pageCount === 0;
   useEffect(() => {
-    if (isGone) onGone();
-  }, [isGone, onGone]);
-  if (!position || isGone) return null;
+    if (unreadable) onGone();
+  }, [unreadable, onGone]);
+  if (!position || unreadable) return null;
 
   return (
     <Touch

@@ -4,7 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { ApiError, isOffline } from "../../data/api/client";
+import { isGone, isOffline } from "../../data/api/client";
 import { isLocked, useMarkerDetail } from "../../data/maps/maps";
 import { useProgressVersion } from "../../data/progress/useProgress";
 import { Screenshot } from "../checklists/Screenshot";
@@ -40,7 +40,7 @@ export function MarkerSheet({ session, id, stack, onHeight }: Props): ReactEleme
 
   function explain(fault: Error): string {
     if (isOffline(fault)) return t("marker.offline");
-    return fault instanceof ApiError && fault.status === 404 ? t("marker.gone") : fault.message;
+    return isGone(fault) ? t("marker.gone") : fault.message;
   }
 
   return (

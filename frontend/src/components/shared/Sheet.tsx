@@ -6,7 +6,6 @@ import BottomSheet, {
 import { type ReactElement, type ReactNode, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useHeldFocus } from "../../platform/useHeldFocus";
 import { useDismiss } from "../../platform/useDismiss";
@@ -35,7 +34,11 @@ const TALL = ["85%"];
 const GRIP_HEIGHT = 20;
 const SLIDE = { duration: 180 };
 
-/** The app's one bottom sheet. It is open while it is rendered; put it in a screen's `overlay`. */
+/**
+ * The app's one bottom sheet. It is open while it is rendered; put it in a screen's `overlay`.
+ * The screen brings the `GestureHandlerRootView`. Android ignores `pointerEvents` on that view, so
+ * one that lay over the screen would take every touch meant for what is behind the sheet.
+ */
 export function Sheet({
   title,
   onClose,
@@ -90,7 +93,7 @@ export function Sheet({
   );
 
   return (
-    <GestureHandlerRootView accessibilityViewIsModal={!seeThrough} style={styles.layer}>
+    <View accessibilityViewIsModal={!seeThrough} style={styles.layer}>
       <BottomSheet
         accessible={false}
         accessibilityRole="none"
@@ -136,7 +139,7 @@ export function Sheet({
           </BottomSheetScrollView>
         )}
       </BottomSheet>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { isOffline } from "../../data/api/client";
+import { isGone, isOffline } from "../../data/api/client";
 import { RADIUS } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 import { Button } from "./Button";
@@ -66,8 +66,7 @@ export function Loaded<Data>({
   query: { data, error, refetch },
   children,
 }: LoadedProps<Data>): ReactNode {
-  const gone = (error as { status?: number } | null)?.status === 404;
-  if (data !== undefined && !gone) return children(data);
+  if (data !== undefined && !isGone(error)) return children(data);
   return error ? <Failure error={error} onRetry={() => void refetch()} /> : <Loading />;
 }
 

@@ -24,6 +24,11 @@ export function isOffline(error: unknown): boolean {
   return error instanceof ApiError && error.code === "offline";
 }
 
+/** The server no longer has it, so a copy that is still cached must not be shown. */
+export function isGone(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 404;
+}
+
 /** For files and uploads. Everything else goes through `api`. */
 export const http = axios.create({
   baseURL: SERVER_ADDRESS,

@@ -2,6 +2,7 @@ import type { MapRow } from "@ggr/domain/api/guides";
 import type { Guide } from "@ggr/domain/content/guide";
 import { guideEntry, type GuideSort } from "@ggr/domain/guides/guideOrder";
 import { mapEntry } from "@ggr/domain/guides/mapRow";
+import { isGone } from "../api/client";
 import { queryClient } from "../api/queryClient";
 import { prefs } from "../prefs/prefs";
 import { pagesQuery, type RowSource, type SavedRows } from "./rowSource";
@@ -11,8 +12,9 @@ function openedGuides(): SavedRows<Guide>[] {
   const queries = queryClient.getQueryCache().findAll({ queryKey: ["GET /api/guides/:id"] });
   return queries.flatMap(({ state }) => {
     const guide = state.data as Guide | undefined;
-    const gone = (state.error as { status?: number } | null)?.status === 404;
-    return guide?.pageCount && !gone ? [{ at: state.dataUpdatedAt, rows: [guide] }] : [];
+    return guide?.pageCount && !isGone(state.error)
+      ? [{ at: state.dataUpdatedAt, rows: [guide] }]
+      : [];
   });
 }
 

@@ -10,10 +10,9 @@ import {
 } from "@ggr/domain/reader/journey";
 import { nearestPage, positionAt } from "@ggr/domain/reader/place";
 import { countsAsRead, readState } from "@ggr/domain/reader/readState";
-import type { UseQueryResult } from "@tanstack/react-query";
 import i18next from "i18next";
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
-import type { ApiError } from "../api/client";
+import { isGone } from "../api/client";
 import { showNotice } from "../notices";
 import { progress } from "../progress/progress";
 import { afterThePage } from "./afterThePage";
@@ -67,10 +66,6 @@ export function arrivalAt(guideId: string, opening: Opening): Arrival {
   };
 }
 
-function isMissing({ error }: UseQueryResult): boolean {
-  return (error as ApiError | null)?.status === 404;
-}
-
 /** One sitting with a guide: which page is open, how to move, and where Continue reading is. */
 export function useReading(guideId: string, opening: Opening): Reading {
   const [journey, setJourney] = useState<Journey>(() =>
@@ -84,7 +79,8 @@ export function useReading(guideId: string, opening: Opening): Reading {
   const origin = contents.find(({ id }) => id === origins.at(-1)?.pageId);
 
   const pageQuery = usePage(guideId, pageId);
-  const missing = isMissing(pageQuery) || (!!pageQuery.data && pageQuery.data.guideId !== guideId);
+  const missing =
+    isGone(pageQuery.error) || (!!pageQuery.data && pageQuery.data.guideId !== guideId);
   const page = missing ? undefined : pageQuery.data;
   const entry = contents[index] ?? page;
   const next = usePage(guideId, index < 0 ? undefined : contents[index + 1]?.id).data;
@@ -152,7 +148,7 @@ export function useReading(guideId: string, opening: Opening): Reading {
 
   function failure(): Reading["failure"] {
     if (page) return null;
-    if (isMissing(contentsQuery)) return contentsQuery.error;
+    if (isGone(contentsQuery.error)) return contentsQuery.error;
     if (contentsQuery.data?.length === 0) return "empty";
     if (missing && stranded !== visit.serial) return null;
     return pageId ? pageQuery.error : contentsQuery.error;

@@ -1,6 +1,6 @@
 import type { Guide } from "@ggr/domain/content/guide";
 import { useQueries } from "@tanstack/react-query";
-import type { ApiError } from "../api/client";
+import { isGone } from "../api/client";
 import { publicQuery } from "../api/queries";
 import { progress } from "../progress/progress";
 import { useProgressVersion } from "../progress/useProgress";
@@ -18,9 +18,7 @@ export function useStartedGuides(): { guides: Guide[]; loading: boolean } {
       .map(({ id }) => publicQuery("GET /api/guides/:id", { params: { id } }, { keep: true })),
   });
   return {
-    guides: results.flatMap(({ data, error }) =>
-      data && (error as ApiError | null)?.status !== 404 ? [data] : [],
-    ),
+    guides: results.flatMap(({ data, error }) => (data && !isGone(error) ? [data] : [])),
     loading: results.some(({ isPending }) => isPending),
   };
 }

@@ -2,6 +2,7 @@ import type { GameMap } from "@ggr/domain/content/map";
 import { gameOf } from "@ggr/domain/ids";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { LockedExtra } from "../../components/map/LockedExtra";
 import { MapPanel } from "../../components/map/MapPanel";
 import { MapStage } from "../../components/map/MapStage";
@@ -10,6 +11,7 @@ import { useMapLink } from "../../components/map/useMapLink";
 import { IconButton } from "../../components/shared/IconButton";
 import { Screen } from "../../components/shared/Screen";
 import { Loaded, Loading } from "../../components/shared/States";
+import { isGone } from "../../data/api/client";
 import { isLocked, useGameMap, useMapShapes, useMarkerTable } from "../../data/maps/maps";
 import { type RememberedView, useRememberedView } from "../../data/mapView/mapView";
 import type { RouteProps } from "../../navigation/screenTable";
@@ -29,9 +31,8 @@ function MapGate({ link }: { link: Link }): ReactElement {
   useMapShapes(link.id);
   const map = query.data;
   const locked = isLocked(table.error);
-  const gone = (query.error as { status?: number } | null)?.status === 404;
   // An extra map's tiles are refused too, so none is asked for until the server has let us in.
-  const admitted = !locked && !gone && (!map?.isExtra || table.data !== undefined);
+  const admitted = !locked && !isGone(query.error) && (!map?.isExtra || table.data !== undefined);
 
   if (map && remembered && admitted)
     return <OpenMap map={map} remembered={remembered} link={link} />;
@@ -71,12 +72,14 @@ function OpenMap({ map, remembered, link }: Props): ReactElement {
     </>
   );
   return (
-    <Screen
-      title={map.name}
-      actions={actions}
-      overlay={<MapPanel session={session} onHeight={setSheetHeight} />}
-    >
-      <MapStage session={session} sheetHeight={besideMap ? sheetHeight : null} />
-    </Screen>
+    <GestureHandlerRootView>
+      <Screen
+        title={map.name}
+        actions={actions}
+        overlay={<MapPanel session={session} onHeight={setSheetHeight} />}
+      >
+        <MapStage session={session} sheetHeight={besideMap ? sheetHeight : null} />
+      </Screen>
+    </GestureHandlerRootView>
   );
 }
