@@ -45,7 +45,7 @@ export function childrenOf(floor: Floor, { z, x, y }: Tile): Tile[] {
   return z >= floor.maxZoom ? [] : block(floor, { z: z + 1, x: x * 2, y: y * 2 }, 2);
 }
 
-export function coarsestTiles(floor: Floor): Tile[] {
+function coarsestTiles(floor: Floor): Tile[] {
   return block(floor, ROOT_TILE, Infinity);
 }
 

@@ -13,7 +13,7 @@ export interface ImportPlan extends Omit<ImportResult, "added"> {
 }
 
 /** How many games stand in for the current ones of a player who has been away. */
-export const MOST_PLAYED = 5;
+const MOST_PLAYED = 5;
 
 /**
  * Sorts a store library onto the shelves. Recent games are being played, the others that were

@@ -13,9 +13,14 @@ export function databaseSize(guide: Guide): number {
   return guide.itemCount + guide.creatureCount;
 }
 
+/** A whole score keeps its decimal, as in "8.0". */
+export function scoreFigure(score: number): string {
+  return Number.isInteger(score) ? score.toFixed(1) : String(score);
+}
+
 export function reviewFact(t: Translate, { reviewScore }: Guide): Fact {
   if (reviewScore === null) return { icon: "star", text: t("review") };
-  const score = Number.isInteger(reviewScore) ? reviewScore.toFixed(1) : String(reviewScore);
+  const score = scoreFigure(reviewScore);
   return {
     icon: "star",
     text: t("reviewScore", { score }),

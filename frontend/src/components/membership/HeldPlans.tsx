@@ -24,8 +24,10 @@ export function HeldPlans({ held }: { held: Entitlement[] }): ReactElement {
 }
 
 function HeldPlan({ kind, period, renewsAt, endsAt }: Entitlement): ReactElement {
-  const { t } = useTranslation("membership");
-  const date = endsAt && t(renewsAt ? "renews" : "ends", { date: format(endsAt, "d MMMM yyyy") });
+  const { t } = useTranslation(["membership", "guides"]);
+  const date =
+    endsAt &&
+    t(renewsAt ? "renews" : "ends", { date: format(endsAt, t("guides:dateFormat.long")) });
   return (
     <ListRow
       icon="workspace-premium"

@@ -3,6 +3,7 @@ import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import i18next, { type TFunction } from "i18next";
 import type { Fact } from "../guides/BrowseRow";
+import { scoreFigure } from "../guides/guideWords";
 
 const ICONS = {
   news: "article",
@@ -17,7 +18,7 @@ export function articleDate({ date }: ArticleRow): string {
 
 /** "8.0 / 10". */
 export function scoreWords(t: TFunction<"updates">, score: number): string {
-  return t("score", { score: Number.isInteger(score) ? score.toFixed(1) : score });
+  return t("score", { score: scoreFigure(score) });
 }
 
 /** Its kind, and its score where it has one. */
