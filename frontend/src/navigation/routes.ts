@@ -12,7 +12,7 @@ import { type AccountParams, accountScreens } from "../screens/account/routes";
 import { type CommunityParams, communityScreens } from "../screens/community/routes";
 import { type MembershipParams, membershipScreens } from "../screens/membership/routes";
 import { type DownloadParams, downloadScreens } from "../screens/downloads/routes";
-import type { ScreenEntry } from "./screenTable";
+import type { ScreenTable } from "./screenTable";
 
 type AllParams = SettingsParams &
   GuideParams &
@@ -28,7 +28,7 @@ type AllParams = SettingsParams &
   MembershipParams &
   DownloadParams;
 
-export const SCREENS: Record<string, ScreenEntry> = {
+export const SCREENS: ScreenTable<AllParams> = {
   ...settingsScreens,
   ...guideScreens,
   ...readerScreens,
@@ -60,9 +60,7 @@ declare global {
   }
 }
 
-export const TAB_SCREENS = TABS.flatMap((name) =>
-  SCREENS[name] ? [[name, SCREENS[name]] as const] : [],
-);
+export const TAB_SCREENS = TABS.map((name) => [name, SCREENS[name]] as const);
 export const STACK_SCREENS = Object.entries(SCREENS).filter(
   ([name]) => !TABS.includes(name as TabName),
 );

@@ -7,7 +7,7 @@ export interface ScreenEntry {
 }
 
 /** An area's screens, by route name. Params are strings, so that every screen has an address. */
-export type ScreenTable<Params> = { [Name in keyof Params]?: ScreenEntry };
+export type ScreenTable<Params> = Record<keyof Params, ScreenEntry>;
 
 /** What a screen's component is given. It navigates with `useNavigation()`. */
 export interface RouteProps<Name extends keyof ReactNavigation.RootParamList> {

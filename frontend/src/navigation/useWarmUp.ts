@@ -5,14 +5,14 @@ import { SCREENS } from "./routes";
 /** Long enough for the first rows and their covers to be on screen. */
 const AFTER_FIRST_SCREEN_MS = 600;
 /** The screens a player is likely to open next, likeliest first. */
-const LIKELY = ["GuideOverview", "Reader", "Maps"];
+const LIKELY = ["GuideOverview", "Reader", "Maps"] as const;
 
 /** Loads, once the first screen has settled, the code that the next taps will need. */
 export function useWarmUp(): void {
   useEffect(() => {
     const timer = setTimeout(async () => {
       // Offline this fails, and the screen tries again when it is opened.
-      for (const name of LIKELY) if (SCREENS[name]) await preload(SCREENS[name]).catch(() => {});
+      for (const name of LIKELY) await preload(SCREENS[name]).catch(() => {});
     }, AFTER_FIRST_SCREEN_MS);
     return () => clearTimeout(timer);
   }, []);

@@ -9,7 +9,10 @@ let server: TestServer;
 const PAGE = { "pages/start.md": "# Start\n\nGo north." };
 const map = (...ids: string[]) => ({
   "maps/vale/map.yaml": "name: Cinder Vale\nbounds: { left: 0, top: 0, right: 9, bottom: 9 }",
-  "maps/vale/chests.csv": ["id,title,x,y", ...ids.map((id) => `${id},Chest ${id},${id},${id}`)].join("\n"),
+  "maps/vale/chests.csv": [
+    "id,title,x,y",
+    ...ids.map((id) => `${id},Chest ${id},${id},${id}`),
+  ].join("\n"),
 });
 
 const list = async (query: InputOf<"GET /api/guides">["query"]) =>
@@ -30,7 +33,10 @@ describe("the lists", () => {
       await publishFiles(server, id, { "guide.yaml": yaml, ...PAGE });
       server.skip(1000);
     }
-    await publishFiles(server, "atlas", { "guide.yaml": "title: Atlas\npublisher: Zenith", ...map("1", "2") });
+    await publishFiles(server, "atlas", {
+      "guide.yaml": "title: Atlas\npublisher: Zenith",
+      ...map("1", "2"),
+    });
   });
   afterAll(() => server.close());
 
@@ -68,7 +74,13 @@ describe("the lists", () => {
 
   test("a bad sort, limit, search or cursor is refused", async () => {
     const { nextCursor } = await list({ sort: "title", limit: 1 });
-    const queries = ["sort=size", "limit=201", `q=${"a".repeat(201)}`, "cursor=x", `cursor=${nextCursor}`];
+    const queries = [
+      "sort=size",
+      "limit=201",
+      `q=${"a".repeat(201)}`,
+      "cursor=x",
+      `cursor=${nextCursor}`,
+    ];
     for (const query of queries) {
       const reply = await server.app.inject(`/api/guides?${query}`);
       expect([reply.statusCode, reply.json().code]).toEqual([400, "invalid"]);
@@ -104,8 +116,11 @@ describe("updates", () => {
     await publish("saga", { ...PAGE, "pages/tomb.md": "# Tomb\n\nDig." });
     const params = { id: "saga" };
     const read = async (cursor?: string) =>
-      (await server.call("GET /api/guides/:id/changes", { params, query: { limit: 1, cursor } })).body;
-    expect((await read()).items[0]?.changes).toMatchObject([{ action: "added", targetId: "saga~tomb" }]);
+      (await server.call("GET /api/guides/:id/changes", { params, query: { limit: 1, cursor } }))
+        .body;
+    expect((await read()).items[0]?.changes).toMatchObject([
+      { action: "added", targetId: "saga~tomb" },
+    ]);
 
     await publish("saga", PAGE);
     const latest = await read();
@@ -117,7 +132,8 @@ describe("updates", () => {
 
   test("a marker counts as removed only while it is gone", async () => {
     const removed = async () =>
-      (await server.call("GET /api/maps/:id/removed-markers", { params: { id: "cave~vale" } })).body.items;
+      (await server.call("GET /api/maps/:id/removed-markers", { params: { id: "cave~vale" } })).body
+        .items;
     await publish("cave", map("1", "2"));
     await publish("cave", map("1"));
     expect(await removed()).toEqual(["cave~vale~2"]);
@@ -129,7 +145,9 @@ describe("updates", () => {
     await publish("gone", { ...PAGE, ...map("1") });
     const paths = ["guides/gone", "guides/gone/changes", "maps/gone~vale/removed-markers"];
     const look = async () => [
-      ...(await Promise.all(paths.map(async (path) => (await server.app.inject(`/api/${path}`)).statusCode))),
+      ...(await Promise.all(
+        paths.map(async (path) => (await server.app.inject(`/api/${path}`)).statusCode),
+      )),
       (await list({ q: "gone" })).total,
       (await server.call("GET /api/maps", { query: { q: "gone" } })).body.total,
       (await list({ q: "gonne" })).suggestion,

@@ -27,18 +27,24 @@ const listingOf = (guides: Guide[], sort: GuideSort) =>
 
 test("pages of any size add up to one order, whatever order the rows came in", () => {
   fc.assert(
-    fc.property(catalogue, anySort, words, fc.integer({ min: 1, max: 5 }), (guides, sort, q, limit) => {
-      const listing = listingOf([...guides].reverse(), sort);
-      const paged: Guide[] = [];
-      for (let after: string | undefined = ""; after !== undefined; ) {
-        const page = listing.find(q, after, limit);
-        paged.push(...page.items);
-        after = page.nextAfter;
-      }
-      const whole = listingOf(guides, sort).find(q);
-      expect(paged).toEqual(whole.items);
-      expect(paged).toHaveLength(whole.total);
-    }),
+    fc.property(
+      catalogue,
+      anySort,
+      words,
+      fc.integer({ min: 1, max: 5 }),
+      (guides, sort, q, limit) => {
+        const listing = listingOf([...guides].reverse(), sort);
+        const paged: Guide[] = [];
+        for (let after: string | undefined = ""; after !== undefined;) {
+          const page = listing.find(q, after, limit);
+          paged.push(...page.items);
+          after = page.nextAfter;
+        }
+        const whole = listingOf(guides, sort).find(q);
+        expect(paged).toEqual(whole.items);
+        expect(paged).toHaveLength(whole.total);
+      },
+    ),
   );
 });
 
@@ -47,7 +53,10 @@ test("a row that goes between two pages makes no other repeat or vanish", () => 
     fc.property(catalogue, anySort, (guides, sort) => {
       fc.pre(guides.length > 2);
       const { items, nextAfter } = listingOf(guides, sort).find("", "", 2);
-      const rest = listingOf(guides.filter((guide) => guide !== items[1]), sort).find("", nextAfter);
+      const rest = listingOf(
+        guides.filter((guide) => guide !== items[1]),
+        sort,
+      ).find("", nextAfter);
       expect([...items, ...rest.items]).toEqual(listingOf(guides, sort).find("").items);
     }),
   );
@@ -56,8 +65,12 @@ test("a row that goes between two pages makes no other repeat or vanish", () => 
 test("dates run newest first, with unknown ones last", () => {
   fc.assert(
     fc.property(catalogue, (guides) => {
-      const released = listingOf(guides, "releaseDate").find("").items.map((g) => g.releaseDate ?? "");
-      const updated = listingOf(guides, "updated").find("").items.map((g) => g.contentUpdatedAt);
+      const released = listingOf(guides, "releaseDate")
+        .find("")
+        .items.map((g) => g.releaseDate ?? "");
+      const updated = listingOf(guides, "updated")
+        .find("")
+        .items.map((g) => g.contentUpdatedAt);
       expect(released).toEqual([...released].sort().reverse());
       expect(updated).toEqual([...updated].sort().reverse());
     }),
@@ -65,12 +78,21 @@ test("dates run newest first, with unknown ones last", () => {
 });
 
 test("ticks of markers that have gone are not counted", () => {
-  const ticks = new Map([["a", true], ["b", true]]);
+  const ticks = new Map([
+    ["a", true],
+    ["b", true],
+  ]);
   expect(countFound(ticks, ["b", "never-ticked"])).toBe(1);
 });
 
 test("pages edited since they were read come first, once, with their latest date", () => {
-  const edit = (id: string): Change => ({ subject: "page", action: "changed", targetId: id, title: id, count: 1 });
+  const edit = (id: string): Change => ({
+    subject: "page",
+    action: "changed",
+    targetId: id,
+    title: id,
+    count: 1,
+  });
   const page = (id: string) => ({ id, title: id, order: 1, depth: 0, revision: "" });
   const updates = [
     { at: "march", changes: [edit("b"), edit("a")] },

@@ -5,7 +5,8 @@ import { matches, matchRanges, searchKey, searchTerms } from "../search";
 import { compareKeys, sortKey } from "../sortKey";
 import { nearSpelling, vocabularyOf } from "../spelling";
 
-const finds = (query: string, ...fields: string[]) => matches(searchKey(...fields), searchTerms(query));
+const finds = (query: string, ...fields: string[]) =>
+  matches(searchKey(...fields), searchTerms(query));
 const marked = (query: string, text: string) =>
   matchRanges(text, searchTerms(query)).map((range) => text.slice(...range));
 
@@ -58,7 +59,9 @@ describe("search", () => {
         const ranges = matchRanges(text, terms);
         const edges = ranges.flat();
         expect(edges).toEqual([...new Set(edges)].sort((a, b) => a - b));
-        expect(matches(searchKey(...ranges.map((range) => text.slice(...range))), terms)).toBe(true);
+        expect(matches(searchKey(...ranges.map((range) => text.slice(...range))), terms)).toBe(
+          true,
+        );
       }),
     );
   });
@@ -66,7 +69,15 @@ describe("search", () => {
 
 describe("natural order", () => {
   test("ignores case, accents and punctuation, and reads digits as numbers", () => {
-    const ordered = ["Éclair", "ember", "Half-Life 2", "Half Life 10", "Hearts 1.5", "Hearts 2", "Zed"];
+    const ordered = [
+      "Éclair",
+      "ember",
+      "Half-Life 2",
+      "Half Life 10",
+      "Hearts 1.5",
+      "Hearts 2",
+      "Zed",
+    ];
     const byKey = (a: string, b: string) => compareKeys(sortKey(a), sortKey(b));
     expect([...ordered].reverse().sort(byKey)).toEqual(ordered);
   });
@@ -83,7 +94,9 @@ describe("natural order", () => {
 });
 
 describe("near spellings", () => {
-  const keys = ["Dark Souls", "Dark Cloud", "Rich Soils", "Pokémon Red", "Zelda"].map((t) => searchKey(t));
+  const keys = ["Dark Souls", "Dark Cloud", "Rich Soils", "Pokémon Red", "Zelda"].map((t) =>
+    searchKey(t),
+  );
   const suggest = (query: string) => nearSpelling(searchTerms(query), vocabularyOf(keys));
 
   test.each([

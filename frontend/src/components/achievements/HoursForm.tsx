@@ -18,7 +18,11 @@ const resolver = zodResolver(z.object({ hours: TypedHours }), undefined, { raw: 
 
 export function HoursForm({ hours, onSave, disabled }: Props): ReactElement {
   const { t } = useTranslation("achievements");
-  const { control, formState: { isDirty }, handleSubmit } = useForm({
+  const {
+    control,
+    formState: { isDirty },
+    handleSubmit,
+  } = useForm({
     resolver,
     values: { hours: String(hours ?? "") },
     // What was typed stays when a save fails and the stored value comes back.
