@@ -48,4 +48,9 @@ test("a link opens a long checklist at its location", async ({ page }) => {
     await page.goto(`/checklists/long~seeds?marker=long~all~${name}`);
     await expect(page.getByRole("checkbox", { name, exact: true })).toBeInViewport({ ratio: 1 });
   }
+  // Cards have been recycled on the way here, and the Tab key follows the document.
+  const numbers = (await page.getByRole("checkbox").allTextContents()).map((text) =>
+    Number(/\d+/.exec(text)),
+  );
+  expect(numbers).toEqual([...numbers].sort((a, b) => a - b));
 });

@@ -2,13 +2,13 @@ import type { ChecklistDetail, ChecklistLocation } from "@ggr/domain/api/checkli
 import { type ScreenshotGroup, screenshotGroups } from "@ggr/domain/checklists/screenshotGroups";
 import { ownerOf } from "@ggr/domain/ids";
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useCallback, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { isFound, useFoundCount } from "../../data/progress/ticks";
 import { COLUMN_WIDTH, GUTTER } from "../../theme/metrics";
 import { Button } from "../shared/Button";
+import { RecycledList } from "../shared/RecycledList";
 import { Column, Row } from "../shared/Stack";
 import { Empty } from "../shared/States";
 import { Toggle } from "../shared/Toggle";
@@ -64,8 +64,7 @@ export function ChecklistBody({ checklist, markerId }: Props): ReactElement {
         <Toggle label={t("hideFound")} value={hideFound} onChange={setHideFound} />
       </Row>
       <View ref={frame} style={styles.frame}>
-        <FlashList
-          maintainVisibleContentPosition={{ disabled: true }}
+        <RecycledList
           ref={list}
           data={cards}
           keyExtractor={(group) => String(group.start)}

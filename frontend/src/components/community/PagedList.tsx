@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import type { ReactElement, Ref } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import type { Paged } from "../../data/community/usePaged";
 import { COLUMN_WIDTH, GUTTER } from "../../theme/metrics";
+import { RecycledList } from "../shared/RecycledList";
 import { Loaded, Loading } from "../shared/States";
 import { useBottomSpace } from "../shared/useBottomSpace";
 
@@ -26,7 +27,7 @@ export function PagedList<Row extends { id: string }>({
         rows.length === 0 ? (
           empty
         ) : (
-          <FlashList
+          <RecycledList
             ref={ref}
             data={rows}
             keyExtractor={({ id }) => id}
@@ -36,7 +37,6 @@ export function PagedList<Row extends { id: string }>({
                 {children(item, index)}
               </View>
             )}
-            maintainVisibleContentPosition={{ disabled: true }}
             onEndReached={list.loadMore}
             ListFooterComponent={list.loadMore && !list.error ? Loading : null}
             tabIndex={Platform.OS === "web" ? 0 : undefined}

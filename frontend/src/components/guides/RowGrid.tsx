@@ -1,11 +1,11 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useEffect, useLayoutEffect, useRef, useState } from "react";
 import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { PullToRefresh } from "../../platform/PullToRefresh";
-import { cellMark, sortCells } from "../../platform/readingOrder";
 import { GUTTER } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
+import { RecycledList } from "../shared/RecycledList";
 import { useBottomSpace } from "../shared/useBottomSpace";
 
 const LEAST_COLUMN_WIDTH = 360;
@@ -16,8 +16,6 @@ const DRAW_AHEAD = 500;
 const SCREENFUL_AT_ONCE = { initialDrawBatchSize: 6 };
 /** Rows out of view are drawn this long after those in view, so as not to hold them up. */
 const DRAW_AHEAD_AFTER_MS = 120;
-/** A refreshed list shows its new first rows, instead of holding the old ones in place. */
-const FROM_THE_TOP = { disabled: true };
 
 interface Props<Row> extends Pick<
   FlashListProps<Row>,
@@ -64,25 +62,16 @@ export function RowGrid<Row extends { id: string }>({
     void onRefresh().finally(() => setRefreshing(false));
   };
   return (
-    <FlashList
+    <RecycledList
       ref={list}
       data={rows}
       numColumns={Math.max(1, Math.floor(width / (leastColumnWidth * Math.max(1, fontScale))))}
       drawDistance={drawsAhead ? DRAW_AHEAD : 0}
       overrideProps={SCREENFUL_AT_ONCE}
       keyExtractor={(row) => row.id}
-      renderItem={({ item, index }) => (
-        <View {...cellMark(index)} style={styles.cell}>
-          {renderRow(item, index)}
-        </View>
-      )}
+      renderItem={({ item, index }) => <View style={styles.cell}>{renderRow(item, index)}</View>}
       contentContainerStyle={{ flexGrow: 1, paddingHorizontal: GUTTER - GAP / 2, paddingBottom }}
       ListHeaderComponentStyle={styles.header}
-      maintainVisibleContentPosition={FROM_THE_TOP}
-      // The scroll view's ref is detached until the commit has ended.
-      onCommitLayoutEffect={() =>
-        queueMicrotask(() => sortCells(list.current?.getNativeScrollRef()?.getScrollableNode()))
-      }
       onEndReachedThreshold={LOAD_AHEAD}
       // On the web any scroll counts as a drag, even the one to the top of new results.
       keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}

@@ -1,7 +1,7 @@
 import type { MapEntry } from "@ggr/domain/mapView/nameSearch";
 import type { Place } from "@ggr/domain/mapView/places";
 import { matchRanges } from "@ggr/domain/text/search";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
@@ -11,6 +11,7 @@ import { usePalette } from "../../theme/usePalette";
 import { CategoryBadge } from "../mapCanvas/CategoryBadge";
 import { Icon, type IconName } from "../shared/Icon";
 import { Marked } from "../shared/Marked";
+import { RecycledList } from "../shared/RecycledList";
 import { Text } from "../shared/Text";
 import { Tick } from "../shared/Tick";
 import { Touch } from "../shared/Touch";
@@ -48,14 +49,13 @@ export function EntryList({
   const data = useMemo(() => entries.slice(0, rows).map((entry) => ({ entry })), [entries, rows]);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [entries]);
   return (
-    <FlashList
+    <RecycledList
       ref={list}
       data={data}
       renderItem={({ item }) => <EntryRow entry={item.entry} {...row} />}
       onEndReached={() => rows < entries.length && setGrown({ entries, rows: rows * 2 })}
       onEndReachedThreshold={2}
       ListEmptyComponent={empty}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}

@@ -1,7 +1,8 @@
 import type { PageEntry } from "@ggr/domain/content/page";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { RecycledList } from "../shared/RecycledList";
 import { useBottomSpace } from "../shared/useBottomSpace";
 import { ContentsRow } from "./ContentsRow";
 
@@ -11,7 +12,6 @@ const ROW_HEIGHT = 48;
 const STAYS_PUT_MS = 3000;
 /** Scroll events this soon after we moved the list may still be about that. */
 const OWN_SCROLL_MS = 400;
-const NO_ANCHORING = { disabled: true };
 
 interface Props {
   pages: readonly PageEntry[];
@@ -55,11 +55,10 @@ export function ContentsList({ pages, highlightedId, onOpen }: Props): ReactElem
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       {...{ onWheel: byHand }}
     >
-      <FlashList
+      <RecycledList
         ref={list}
         data={pages}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={NO_ANCHORING}
         contentContainerStyle={{ paddingBottom }}
         onLoad={() => setDrawn(true)}
         onScrollBeginDrag={byHand}

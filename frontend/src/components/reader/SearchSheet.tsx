@@ -1,6 +1,5 @@
 import type { SearchHit, SearchResults } from "@ggr/domain/reader/guideSearch";
 import { matchRanges, searchTerms } from "@ggr/domain/text/search";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -9,6 +8,7 @@ import { SheetInput } from "../../platform/SheetInput";
 import { GUTTER } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 import { Marked } from "../shared/Marked";
+import { RecycledList } from "../shared/RecycledList";
 import { SearchField } from "../shared/SearchField";
 import { Sheet } from "../shared/Sheet";
 import { Column } from "../shared/Stack";
@@ -91,7 +91,7 @@ function Hits({ results: { items, total }, query, onOpen }: HitsProps): ReactEle
           ? t("search.best", { shown: items.length, total })
           : t("search.count", { count: total })}
       </Text>
-      <FlashList
+      <RecycledList
         // New results start from their best.
         key={`${items[0]?.pageId} ${total}`}
         data={items}

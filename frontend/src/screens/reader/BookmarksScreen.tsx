@@ -1,11 +1,11 @@
 import type { PageEntry } from "@ggr/domain/content/page";
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "../../components/shared/Button";
 import { IconButton } from "../../components/shared/IconButton";
+import { RecycledList } from "../../components/shared/RecycledList";
 import { Screen } from "../../components/shared/Screen";
 import { Row } from "../../components/shared/Stack";
 import { Empty, Loaded } from "../../components/shared/States";
@@ -63,7 +63,7 @@ function BookmarkList({
     );
   }
   return (
-    <FlashList
+    <RecycledList
       data={pages}
       keyExtractor={({ id }) => id}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
