@@ -7,13 +7,16 @@ function family(name: string): string {
 
 export const FAMILIES = { heading: family("Space Grotesk"), body: family("Manrope") };
 
+/** Manrope would join "(c)", "(R)" and "->" into signs, which changes what people wrote. */
+const AS_TYPED: TextStyle["fontVariant"] = ["no-common-ligatures", "no-contextual"];
+
 function style(
   fontFamily: string,
   fontWeight: TextStyle["fontWeight"],
   fontSize: number,
   lineHeight: number,
 ): TextStyle {
-  return { fontFamily, fontWeight, fontSize, lineHeight };
+  return { fontFamily, fontWeight, fontSize, lineHeight, fontVariant: AS_TYPED };
 }
 
 export const TYPE = {
