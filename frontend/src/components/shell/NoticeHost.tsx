@@ -1,6 +1,6 @@
 import { useSelector } from "@legendapp/state/react";
 import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { currentNotice, noticeCount$, showNotice } from "../../data/notices";
 import { GUTTER, RADIUS, TOP_BAR_HEIGHT } from "../../theme/metrics";
@@ -9,8 +9,13 @@ import { Button } from "../shared/Button";
 import { Text } from "../shared/Text";
 
 const SHOWN_MS = { plain: 4000, withAction: 8000 };
+const HEIGHT = 48;
+const PAST_BACK = 56;
 
-/** Draws the current notice under the top bar, where no sheet, scrubber or tab bar is. */
+/**
+ * Draws the current notice over the top bar's title, clear of Back and of the rows and ticks below.
+ * A tap on its words takes it away.
+ */
 export function NoticeHost(): ReactElement {
   useSelector(noticeCount$);
   const notice = currentNotice();
@@ -33,14 +38,19 @@ export function NoticeHost(): ReactElement {
   }
 
   return (
-    <View role="status" style={[styles.layer, { top: top + TOP_BAR_HEIGHT + 64 }]}>
+    <View role="status" style={[styles.layer, { top: top + (TOP_BAR_HEIGHT - HEIGHT) / 2 }]}>
       {notice && (
         <View
           style={[styles.notice, { backgroundColor: palette.card, borderColor: palette.cyanText }]}
         >
-          <Text type="strong" style={styles.message}>
-            {notice.message}
-          </Text>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => showNotice(null)}
+            style={styles.message}
+          >
+            <Text type="strong">{notice.message}</Text>
+          </Pressable>
           {notice.action && <Button look="quiet" label={notice.action.label} onPress={act} />}
         </View>
       )}
@@ -51,8 +61,8 @@ export function NoticeHost(): ReactElement {
 const styles = StyleSheet.create({
   layer: {
     position: "absolute",
-    left: GUTTER,
-    right: GUTTER,
+    left: PAST_BACK,
+    right: 8,
     flexDirection: "row",
     justifyContent: "center",
     pointerEvents: "box-none",
@@ -60,11 +70,17 @@ const styles = StyleSheet.create({
   notice: {
     flexShrink: 1,
     maxWidth: 480,
-    minHeight: 48,
+    minHeight: HEIGHT,
     flexDirection: "row",
     alignItems: "center",
     borderRadius: RADIUS.tile,
     borderWidth: 1,
   },
-  message: { flexShrink: 1, paddingVertical: 8, paddingHorizontal: GUTTER },
+  message: {
+    flexShrink: 1,
+    alignSelf: "stretch",
+    justifyContent: "center",
+    paddingVertical: 8,
+    paddingHorizontal: GUTTER,
+  },
 });
