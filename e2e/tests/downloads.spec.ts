@@ -85,6 +85,9 @@ test("7: Download takes a free member, and a guest, to the membership screen @ac
     await page.goto("/guides/vale");
     await button(page, "Download").click();
     await expect(page.getByRole("heading", { name: "Membership & Billing" })).toBeVisible();
+    await expect(page.getByRole("button", { name: /^Buy / }).first()).toHaveAccessibleName(
+      /Premium/,
+    );
   }
 });
 

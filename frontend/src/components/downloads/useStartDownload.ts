@@ -7,5 +7,7 @@ export function useStartDownload(): (guide: Guide) => void {
   const navigation = useNavigation();
   const enqueue = useEnqueue();
   return (guide) =>
-    void enqueue(guide).then((queued) => queued || navigation.navigate("Membership"));
+    void enqueue(guide).then(
+      (queued) => queued || navigation.navigate("Membership", { wants: "downloads" }),
+    );
 }

@@ -13,7 +13,7 @@ export function LockedExtra({ gameId }: { gameId: string }): ReactElement {
       <Button
         look="primary"
         label={t("action")}
-        onPress={() => navigate("Membership", { gameId })}
+        onPress={() => navigate("Membership", { gameId, wants: "mapExtras" })}
       />
     </Empty>
   );

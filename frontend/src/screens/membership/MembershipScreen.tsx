@@ -1,3 +1,4 @@
+import { BENEFITS, type EntitlementKind } from "@ggr/domain/billing/benefits";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
@@ -47,6 +48,8 @@ export default function MembershipScreen({
   const asMember = useMemberAction();
   const [buying, setBuying] = useState<PricedProduct | null>(null);
   const canBuy = online && accepted === true;
+  const gives = (kind: EntitlementKind): boolean =>
+    BENEFITS[kind].some((benefit) => benefit === params?.wants);
   const announce = (count: number): void => showNotice({ message: t("restored", { count }) });
 
   return (
@@ -59,23 +62,26 @@ export default function MembershipScreen({
         )}
       </Section>
       <Section title={t("plans")} gap={12}>
+        {params?.wants === "downloads" && <Text>{t("downloadsHint")}</Text>}
         {!online && <Text color="muted">{t("offline")}</Text>}
         {accepted === false && <Text color="muted">{t("unavailable")}</Text>}
         {accepted && TAKES_NO_MONEY && <Text color="limeText">{t("demo")}</Text>}
         <Loaded query={products}>
           {(all) =>
-            [...new Set(all.map(({ kind }) => kind))].map((kind, index) => (
-              <PlanCard
-                key={kind}
-                kind={kind}
-                products={all.filter((product) => product.kind === kind)}
-                held={holdings.data?.items ?? []}
-                game={game}
-                stripe={index}
-                disabled={!canBuy}
-                onBuy={(product) => asMember(() => setBuying(product))}
-              />
-            ))
+            [...new Set(all.map(({ kind }) => kind))]
+              .sort((a, b) => Number(gives(b)) - Number(gives(a)))
+              .map((kind, index) => (
+                <PlanCard
+                  key={kind}
+                  kind={kind}
+                  products={all.filter((product) => product.kind === kind)}
+                  held={holdings.data?.items ?? []}
+                  game={game}
+                  stripe={index}
+                  disabled={!canBuy}
+                  onBuy={(product) => asMember(() => setBuying(product))}
+                />
+              ))
           }
         </Loaded>
         {!gameId && <Text color="muted">{t("passHint")}</Text>}
