@@ -76,8 +76,8 @@ function LocationRow({
       </Tick>
       <Column paddingLeft={46} paddingRight={6}>
         {!!text && <Text color={found ? "muted" : "text"}>{text}</Text>}
-        <Row>
-          <Text type="caption" color="muted" style={styles.grow}>
+        <Row flexWrap="wrap" rowGap={0}>
+          <Text type="caption" color="muted" style={styles.place}>
             {[mapName, floorName].filter(Boolean).join(" · ")}
           </Text>
           <Button
@@ -99,5 +99,7 @@ const styles = StyleSheet.create({
   card: { padding: 12, paddingBottom: 6, gap: 4 },
   row: { borderRadius: RADIUS.tile },
   grow: { flex: 1 },
+  // The button drops to a line of its own before the place is squeezed to a word a line.
+  place: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   show: { minHeight: 44, paddingHorizontal: 4, gap: 4 },
 });
