@@ -3,8 +3,10 @@ import { gameOf } from "@ggr/domain/ids";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useMemo, useState } from "react";
 import { servedImages } from "../../data/reader/pageSource";
+import type { Paper } from "../../theme/papers";
 import { PageView } from "./PageView";
 import { useFollowLink } from "./useFollowLink";
+import { useDocumentPaper } from "./usePaper";
 
 const PICTURE_ADDRESSES = /(?<=<img [^<>]*src=")\/media\/[^"]+/g;
 
@@ -13,11 +15,14 @@ interface Props {
   title: string;
   /** As publishing writes it: see `Page`. */
   html: string;
+  /** In place of the one that suits the theme. */
+  paper?: Paper;
 }
 
 /** One document, drawn as a guide's pages are. It fills its parent and scrolls by itself. */
-export function DocumentView({ title, html }: Props): ReactElement {
+export function DocumentView({ title, html, paper }: Props): ReactElement {
   const navigation = useNavigation();
+  const usualPaper = useDocumentPaper();
   const [{ visit, fragment }, setPlace] = useState({ visit: 0, fragment: "" });
   const page = useMemo(() => {
     const images = servedImages(html.match(PICTURE_ADDRESSES) ?? []);
@@ -31,6 +36,7 @@ export function DocumentView({ title, html }: Props): ReactElement {
   return (
     <PageView
       page={page}
+      paper={paper ?? usualPaper}
       visit={visit}
       target={() => ({ fragment })}
       onEvent={(event) => event.type === "link" && follow(event.href)}

@@ -13,14 +13,15 @@ import { StyleSheet, View } from "react-native";
 import { online$ } from "../../data/api/connection";
 import { PageFrame } from "../../platform/PageFrame";
 import type { PageFrameHandle } from "../../platform/pageFrameProps";
+import type { Paper } from "../../theme/papers";
 import { PictureViewer } from "../shared/PictureViewer";
 import { PAGE_DOCUMENT } from "./pageDocument";
 import { type Send, useFrameLook } from "./useFrameLook";
-import { usePaper } from "./usePaper";
 
 interface Props {
   /** While there is none, the frame is bare paper. */
   page: FramePage | undefined;
+  paper: Paper;
   /** A new number shows the page afresh, at `target`. */
   visit: number;
   target: () => PageTarget;
@@ -32,9 +33,10 @@ interface Props {
 
 const NO_PAGES: FramePage[] = [];
 
-/** Draws pages on the chosen paper, and opens their pictures at full screen. */
+/** Draws pages on a paper, and opens their pictures at full screen. */
 export function PageView({
   page,
+  paper,
   visit,
   target,
   onEvent,
@@ -46,7 +48,7 @@ export function PageView({
   const frame = frameRef ?? ownRef;
   const [send, setSend] = useState<Send | null>(null);
   const [picture, setPicture] = useState<{ source: string | Blob; alt: string } | null>(null);
-  useFrameLook(send, !!neighbours);
+  useFrameLook(send, paper, !!neighbours);
 
   const show = useEffectEvent(() =>
     send?.(page ? { type: "show", visit, page, target: target() } : { type: "clear" }),
@@ -72,7 +74,7 @@ export function PageView({
   }
 
   return (
-    <View style={[styles.fill, { backgroundColor: usePaper().ground }]}>
+    <View style={[styles.fill, { backgroundColor: paper.ground }]}>
       <PageFrame
         ref={frame}
         html={PAGE_DOCUMENT}

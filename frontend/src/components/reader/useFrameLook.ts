@@ -5,7 +5,7 @@ import { useOnline } from "../../data/api/connection";
 import { prefs } from "../../data/prefs/prefs";
 import { readFont } from "../../platform/readFont";
 import { pageVariables } from "../../theme/pageCss";
-import { PAPERS } from "../../theme/papers";
+import type { Paper } from "../../theme/papers";
 import { TYPEFACES } from "../../theme/typefaces";
 
 /** Reaches one life of a frame: a frame that starts over gets a new one. */
@@ -30,16 +30,16 @@ function withFontFile(asset: number, take: (file: FontFile) => void): void {
   );
 }
 
-/** Keeps a frame's paper, text size and typeface as the preferences have them. */
-export function useFrameLook(send: Send | null, turns: boolean): void {
+/** Keeps a frame on its paper, in the text size and typeface of the preferences. */
+export function useFrameLook(send: Send | null, paper: Paper, turns: boolean): void {
   const { t } = useTranslation("reader");
-  const { paper, typeface, textSize, navMode } = prefs.useValue();
+  const { typeface, textSize, navMode } = prefs.useValue();
   const online = useOnline();
 
   useLayoutEffect(() => {
     send?.({
       type: "look",
-      variables: pageVariables(PAPERS[paper], TYPEFACES[typeface], textSize),
+      variables: pageVariables(paper, TYPEFACES[typeface], textSize),
       turnBy: turns ? navMode : "none",
       words: t("inPage", { returnObjects: true }),
     });

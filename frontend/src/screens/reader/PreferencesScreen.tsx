@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { DocumentView } from "../../components/reader/DocumentView";
 import { PreferencesForm } from "../../components/reader/PreferencesForm";
+import { usePaper } from "../../components/reader/usePaper";
 import { Screen, ScrollColumn } from "../../components/shared/Screen";
 import { Column } from "../../components/shared/Stack";
 
@@ -19,7 +20,7 @@ export default function PreferencesScreen(): ReactElement {
         borderBottomWidth={1}
         borderColor="border"
       >
-        <DocumentView title={t("preview")} html={`<p>${t("previewText")}</p>`} />
+        <DocumentView paper={usePaper()} title={t("preview")} html={`<p>${t("previewText")}</p>`} />
       </Column>
       <ScrollColumn>
         <PreferencesForm />

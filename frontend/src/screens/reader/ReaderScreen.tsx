@@ -120,6 +120,7 @@ function Reader({ route: { params } }: RouteProps<"Reader">): ReactElement {
               aria-hidden={!page}
             >
               <PageView
+                paper={paper}
                 frameRef={frame}
                 page={page}
                 neighbours={reading.neighbours}
