@@ -11,6 +11,10 @@ export default defineConfig({
       reporter: ["text-summary"],
       thresholds: { lines: 80 },
     },
+    // Each test has a server of its own, so files can share the modules that are slow to load.
+    isolate: false,
+    restoreMocks: true,
+    maxWorkers: "100%",
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

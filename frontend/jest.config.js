@@ -26,4 +26,11 @@ function phone(platform) {
   };
 }
 
-module.exports = { projects: [phone("ios"), phone("android")], testTimeout: 120_000 };
+module.exports = {
+  projects: [phone("ios"), phone("android")],
+  // A file's first test compiles most of the app when the cache is cold.
+  testTimeout: 300_000,
+  maxWorkers: "100%",
+  // The app's caches keep timers of minutes running, as they do on a phone.
+  forceExit: true,
+};

@@ -1,6 +1,6 @@
 import type { GuideFiles } from "@ggr/backend/testing/guideFolder";
 import type { PageEntry } from "@ggr/domain/content/page";
-import type { FrameLocator, Locator, Page } from "@playwright/test";
+import { expect, type FrameLocator, type Locator, type Page } from "@playwright/test";
 import type { Site } from "./site";
 
 export function paragraphs(name: string, count: number): string {
@@ -43,6 +43,10 @@ export function topParagraph(page: Page): Promise<string | undefined> {
 }
 
 export async function scrollToParagraph(page: Page, words: string): Promise<void> {
+  // The app sends the typeface after the page, and it moves every line.
+  const hasTypeface = (): boolean =>
+    [...document.fonts].some(({ status, weight }) => status === "loaded" && weight === "400");
+  await expect.poll(() => openLeaf(page).evaluate(hasTypeface)).toBe(true);
   await openLeaf(page)
     .getByText(`${words}.`)
     .evaluate(async (paragraph) => {

@@ -66,14 +66,21 @@ export function withStandIn(options?: Parameters<Backend["startTestServer"]>[0])
     },
   } as StandIn;
 
+  const calls: Promise<unknown>[] = [];
   beforeEach(async () => {
     standIn.tools = await loadBackend();
     standIn.server = await standIn.tools.startTestServer(options);
     standIn.switches = { delayMs: 0, networkError: false, refuseWith: null };
-    http.defaults.adapter = adapterFor(standIn.server, standIn.switches);
+    const send = adapterFor(standIn.server, standIn.switches);
+    http.defaults.adapter = (config) => {
+      const call = send(config);
+      calls.push(call);
+      return call;
+    };
   });
   afterEach(async () => {
     standIn.switches.networkError = true;
+    await Promise.allSettled(calls.splice(0));
     await standIn.server.close();
   });
   return standIn;
