@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useDraftForm } from "../../data/account/useDraftForm";
+import { useOnline } from "../../data/api/connection";
 import { postComment } from "../../data/community/comments";
 import { useUserId } from "../../data/session/session";
 import { COLUMN_WIDTH } from "../../theme/metrics";
@@ -49,6 +50,7 @@ export function Composer(props: Props): ReactElement {
   const { t } = useTranslation("community", { keyPrefix: "comments" });
   const navigation = useNavigation();
   const userId = useUserId();
+  const online = useOnline();
   const paddingBottom = useBottomSpace();
   return (
     <Column backgroundColor="surface" alignItems="center" paddingBottom={paddingBottom}>
@@ -62,7 +64,12 @@ export function Composer(props: Props): ReactElement {
         {userId ? (
           <CommentForm key={`${userId} ${props.pageId}`} {...props} />
         ) : (
-          <Button icon="edit" label={t("write")} onPress={() => navigation.navigate("SignIn")} />
+          <Button
+            icon="edit"
+            label={t("write")}
+            disabled={!online}
+            onPress={() => navigation.navigate("SignIn")}
+          />
         )}
       </Column>
     </Column>
