@@ -1,5 +1,6 @@
 import { type Db, openDatabase } from "./db/database";
-import { type MediaStore, openMediaStore } from "./media/mediaStore";
+import type { MediaStore } from "./media/mediaStore";
+import { openMediaStore } from "./media/openMediaStore";
 import { type Environment, readSettings, ServerSettings } from "./settings";
 
 /** What every service works with. */

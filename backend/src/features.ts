@@ -6,8 +6,9 @@ import { pageRoutes } from "./pages/routes";
 import { mapRoutes } from "./maps/routes";
 import { checklistRoutes } from "./checklists/routes";
 import { accountRoutes } from "./accounts/routes";
+import { uploadRoutes } from "./uploads/routes";
 import { communityRoutes } from "./community/routes";
-import { databaseRoutes } from "./database/routes";
+import { entryRoutes } from "./entries/routes";
 import { achievementRoutes } from "./achievements/routes";
 import { updateRoutes } from "./updates/routes";
 import { shelfRoutes } from "./shelf/routes";
@@ -23,8 +24,9 @@ export const FEATURES: ((router: Router, context: Context) => void | Promise<voi
   mapRoutes,
   checklistRoutes,
   accountRoutes,
+  uploadRoutes,
   communityRoutes,
-  databaseRoutes,
+  entryRoutes,
   achievementRoutes,
   updateRoutes,
   shelfRoutes,

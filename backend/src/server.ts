@@ -5,6 +5,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from "fastify-type-provider-zod";
+import { findViewer } from "./accounts/sessions";
 import type { Context } from "./context";
 import { FEATURES } from "./features";
 import { guardInput } from "./http/inputGuards";
@@ -42,7 +43,7 @@ export async function createServer(
       components: { securitySchemes: { session: { type: "http", scheme: "bearer" } } },
     },
   });
-  const router = createRouter(app, context);
+  const router = createRouter(app, context, (token) => findViewer(context, token));
   for (const addRoutes of FEATURES) await addRoutes(router, context);
   await serveWebsite(app, context, websiteDir);
   repeat(app, HOUR_MS, () => forgetEndedLimits(context));

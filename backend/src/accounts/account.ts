@@ -1,9 +1,9 @@
 import type { NameInput, ProfileInput } from "@ggr/domain/accounts/inputs";
 import type { Account } from "@ggr/domain/api/accounts";
-import { disownSubmissions } from "../community/submissions";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { toJson } from "../db/json";
+import { disownSubmissions } from "../maps/submittedMarkers";
 import { sweepUploads } from "../uploads/service";
 import { revokeTokens } from "./appleTokens";
 import { identitiesOf } from "./methods";

@@ -2,7 +2,6 @@ import type { Context } from "../context";
 import { Refusal } from "../http/refusal";
 import { repeat } from "../http/repeat";
 import type { Router } from "../http/router";
-import { uploadRoutes } from "../uploads/routes";
 import { changeAccount, deleteAccount, getAccount } from "./account";
 import { revokeTokens } from "./appleTokens";
 import { browserReturnRoute } from "./browserReturn";
@@ -23,7 +22,7 @@ async function forgetEnded({ db, now }: Context): Promise<void> {
   }
 }
 
-export async function accountRoutes(router: Router, context: Context): Promise<void> {
+export function accountRoutes(router: Router, context: Context): void {
   const { db } = context;
   const mail = openMailer(context.env);
   const providers = openProviders(context.env);
@@ -70,6 +69,5 @@ export async function accountRoutes(router: Router, context: Context): Promise<v
 
   router.handle("GET /api/info/:name", ({ params }) => infoPage(context, params.name));
   browserReturnRoute(router);
-  await uploadRoutes(router, context);
   repeat(router.app, TIDY_EVERY_MS, () => forgetEnded(context));
 }

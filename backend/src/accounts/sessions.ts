@@ -1,11 +1,6 @@
 import { createHash, randomBytes } from "node:crypto";
 import type { Context } from "../context";
-
-/** The signed-in member behind a request. */
-export interface Viewer {
-  id: string;
-  role: "user" | "staff";
-}
+import type { Viewer } from "../http/viewer";
 
 export function sha256(text: string): string {
   return createHash("sha256").update(text).digest("hex");

@@ -1,5 +1,5 @@
 import type { Context } from "../context";
-import { listRecords } from "../database/records";
+import { listRecords } from "../entries/records";
 import type { Router } from "../http/router";
 import { changeProgress, listProgress } from "./progress";
 import { browseAchievements } from "./search";

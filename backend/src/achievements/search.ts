@@ -2,11 +2,13 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { achievementEntry } from "@ggr/domain/achievements/achievementRow";
 import type { AchievementRow } from "@ggr/domain/api/achievements";
 import type { BrowsePage, BrowseQuery } from "@ggr/domain/api/guides";
-import { type Entry, Listing } from "@ggr/domain/guides/listing";
+import { type Entry, Listing } from "@ggr/domain/listing/listing";
 import type { Db } from "../db/database";
 import { fromJson } from "../db/json";
 import type { ContentTables } from "../db/tables/content";
-import { listedGames, pageOf, perRevision } from "../guides/browse";
+import { perRevision } from "../db/perRevision";
+import { listedGames } from "../guides/browse";
+import { pageOf } from "../listing/pageOf";
 
 const BATCH = 2000;
 

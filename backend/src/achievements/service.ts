@@ -1,7 +1,7 @@
 import { communityRating } from "@ggr/domain/achievements/ratings";
 import type { AchievementDetail, WrittenGuides } from "@ggr/domain/api/achievements";
 import type { Achievement } from "@ggr/domain/content/achievement";
-import { findRecord, listRecords } from "../database/records";
+import { findRecord, listRecords } from "../entries/records";
 import type { Db } from "../db/database";
 import { getGuide } from "../guides/service";
 import { notFound } from "../http/refusal";

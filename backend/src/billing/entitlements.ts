@@ -1,6 +1,6 @@
 import type { Entitlement } from "@ggr/domain/api/billing";
 import { type Benefit, hasBenefit } from "@ggr/domain/billing/benefits";
-import type { Viewer } from "../accounts/sessions";
+import type { Viewer } from "../http/viewer";
 import type { Context } from "../context";
 import { Refusal } from "../http/refusal";
 

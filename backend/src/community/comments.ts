@@ -3,7 +3,7 @@ import { asMember } from "../accounts/users";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { notFound, Refusal } from "../http/refusal";
-import { type Listed, pageFrom, type Paging, timedId } from "./paging";
+import { type Listed, pageFrom, type Paging, timedId } from "../listing/paging";
 
 /** A player whose call timed out sends the same text again. */
 const RESEND_WINDOW_MS = 120_000;

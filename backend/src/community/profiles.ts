@@ -1,5 +1,5 @@
 import type { Profile } from "@ggr/domain/api/community";
-import type { Viewer } from "../accounts/sessions";
+import type { Viewer } from "../http/viewer";
 import { asMember } from "../accounts/users";
 import type { Context } from "../context";
 import type { Db } from "../db/database";

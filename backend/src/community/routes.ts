@@ -10,7 +10,7 @@ import {
   listReported,
   reportComment,
 } from "./comments";
-import { submittedMarkers } from "./mapMarkers";
+import { submittedMarkers } from "../maps/submittedMarkers";
 import { deleteNote, listNotes, saveNote } from "./notes";
 import { follow, getProfile, unfollow } from "./profiles";
 import { approveMarker, rejectMarker } from "./review";

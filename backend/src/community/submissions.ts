@@ -1,17 +1,16 @@
 import type { NewMarker, Submission } from "@ggr/domain/api/community";
 import type { Marker } from "@ggr/domain/content/map";
-import type { Viewer } from "../accounts/sessions";
+import type { Viewer } from "../http/viewer";
 import { asMember } from "../accounts/users";
 import type { Context } from "../context";
-import { raiseCatalogueRevision } from "../db/catalogueRevision";
 import type { Db } from "../db/database";
 import { fromJson } from "../db/json";
 import { Refusal } from "../http/refusal";
 import { locked, withheldCategories } from "../maps/access";
 import { getMap } from "../maps/service";
 import { attachUpload } from "../uploads/service";
-import { categoryOn, toMarker } from "./mapMarkers";
-import { type Listed, pageFrom, type Paging, timedId } from "./paging";
+import { categoryOn, toMarker } from "../maps/submittedMarkers";
+import { type Listed, pageFrom, type Paging, timedId } from "../listing/paging";
 import { refusePast } from "./quota";
 
 const MOST_PENDING = 200;
@@ -94,19 +93,4 @@ export async function listSubmissions(
       };
     }),
   };
-}
-
-/** Approved markers outlive their author, without the photo, since others' ticks hang on them. */
-export async function disownSubmissions(db: Db, authorId: string): Promise<void> {
-  await db
-    .deleteFrom("submissions")
-    .where("authorId", "=", authorId)
-    .where("status", "!=", "approved")
-    .execute();
-  const { numUpdatedRows } = await db
-    .updateTable("submissions")
-    .set({ authorId: null, imageUrl: null })
-    .where("authorId", "=", authorId)
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows) await raiseCatalogueRevision(db);
 }

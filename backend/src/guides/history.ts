@@ -3,7 +3,7 @@ import type { Change } from "@ggr/domain/content/guide";
 import type { Db } from "../db/database";
 import { fromJson } from "../db/json";
 import { notFound } from "../http/refusal";
-import { readCursor, writeCursor } from "./cursor";
+import { readCursor, writeCursor } from "../listing/cursor";
 import { getGuide } from "./service";
 
 type Route = "GET /api/guides/:id/changes";

@@ -1,6 +1,6 @@
 import type { Context } from "../context";
 import type { Router } from "../http/router";
-import { listGuides, listMapRows } from "./browse";
+import { listGuides } from "./browse";
 import { listRemovedMarkers, listUpdates } from "./history";
 import { getGuide } from "./service";
 
@@ -10,7 +10,6 @@ export function guideRoutes(router: Router, { db }: Context): void {
   router.handle("GET /api/guides/:id/changes", ({ params, query }) =>
     listUpdates(db, params.id, query),
   );
-  router.handle("GET /api/maps", ({ query }) => listMapRows(db, query));
   router.handle("GET /api/maps/:id/removed-markers", async ({ params }) => ({
     items: await listRemovedMarkers(db, params.id),
   }));

@@ -9,11 +9,11 @@ import {
 import { type Access, type Endpoint, Problem } from "@ggr/domain/api/endpoint";
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from "fastify";
 import { z } from "zod";
-import { findViewer, type Viewer } from "../accounts/sessions";
 import type { Context } from "../context";
 import { type RateLimit, spend } from "./rateLimit";
 import { Refusal } from "./refusal";
 import { encodeJson, ReplyCache, sendJson } from "./replyCache";
+import type { FindViewer, Viewer } from "./viewer";
 
 export interface Call<Key extends RouteKey> {
   params: ParamsOf<Key>;
@@ -45,7 +45,11 @@ export interface Router {
 
 const DEFAULT_WRITE_LIMIT: RateLimit = { max: 600, perSeconds: 60 };
 
-export function createRouter(app: FastifyInstance, context: Context): Router {
+export function createRouter(
+  app: FastifyInstance,
+  context: Context,
+  findViewer: FindViewer,
+): Router {
   const cache = new ReplyCache(context.db);
   const viewers = new WeakMap<FastifyRequest, Viewer | null>();
 
@@ -61,7 +65,7 @@ export function createRouter(app: FastifyInstance, context: Context): Router {
       const limit = endpoint.rateLimit ?? (method === "GET" ? null : DEFAULT_WRITE_LIMIT);
 
       async function admit(request: FastifyRequest): Promise<void> {
-        const viewer = await identify(context, endpoint.access, request);
+        const viewer = await identify(findViewer, endpoint.access, request);
         viewers.set(request, viewer);
         if (limit) await spend(context, `${key} ${viewer?.id ?? request.ip}`, limit);
       }
@@ -98,13 +102,13 @@ export function createRouter(app: FastifyInstance, context: Context): Router {
 }
 
 async function identify(
-  context: Context,
+  findViewer: FindViewer,
   access: Access,
   request: FastifyRequest,
 ): Promise<Viewer | null> {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
   if (access === "public" || (access === "viewer" && !token)) return null;
-  const viewer = token ? await findViewer(context, token) : null;
+  const viewer = token ? await findViewer(token) : null;
   if (!viewer) throw new Refusal(401, "sign_in_required", "Sign in to do this.");
   if (access === "staff" && viewer.role !== "staff") {
     throw new Refusal(403, "staff_only", "Only staff can do this.");

@@ -1,5 +1,5 @@
 import type { GameMap } from "@ggr/domain/content/map";
-import type { Viewer } from "../accounts/sessions";
+import type { Viewer } from "../http/viewer";
 import { viewerHas } from "../billing/entitlements";
 import type { Context } from "../context";
 import { Refusal } from "../http/refusal";

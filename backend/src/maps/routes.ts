@@ -1,9 +1,10 @@
-import { countSubmitted, submittedMarkers } from "../community/mapMarkers";
+import { countSubmitted, submittedMarkers } from "./submittedMarkers";
+import { listMapRows } from "./browse";
 import type { Context } from "../context";
 import { notFound } from "../http/refusal";
 import type { Router } from "../http/router";
 import { tileKey, tileUrlTemplate } from "../media/mediaStore";
-import { sendMedia } from "../media/sendMedia";
+import { sendMedia } from "../http/sendMedia";
 import { withheldCategories } from "./access";
 import { getMarker, listMarkers, packedMarkers, sightOf, variantOf } from "./markers";
 import { getMap, getShapes, listMaps } from "./service";
@@ -13,6 +14,7 @@ const WHOLE_NUMBER = /^\d{1,7}$/;
 export function mapRoutes(router: Router, context: Context): void {
   const { db } = context;
 
+  router.handle("GET /api/maps", ({ query }) => listMapRows(db, query));
   router.handle("GET /api/games/:id/maps", async ({ params }) => ({
     items: await countSubmitted(db, await listMaps(db, params.id)),
   }));

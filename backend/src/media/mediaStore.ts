@@ -1,7 +1,4 @@
 import { createHash } from "node:crypto";
-import { join } from "node:path";
-import type { Environment } from "../settings";
-import { diskStore } from "./diskStore";
 
 /**
  * Files that never change once written. `public/` is served to anyone as `/media/…`; `tiles/` and
@@ -16,14 +13,7 @@ export interface MediaStore {
   delete(key: string): Promise<void>;
 }
 
-const MEDIA_FOLDER = "media";
 const PUBLIC_URL = "/media/";
-
-export async function openMediaStore(dataDir: string, env: Environment): Promise<MediaStore> {
-  if (!env.S3_BUCKET) return diskStore(join(dataDir, MEDIA_FOLDER));
-  const { s3Store } = await import("./s3Store");
-  return s3Store(env);
-}
 
 export function contentHash(bytes: Buffer | string): string {
   return createHash("sha256").update(bytes).digest("hex").slice(0, 32);

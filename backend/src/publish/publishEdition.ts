@@ -9,7 +9,7 @@ import type { BuiltMap } from "./maps/readMaps";
 import { Pictures } from "./media/pictures";
 import { Fault, type Problems } from "./problems";
 import { type Content, readContent } from "./readContent";
-import { receiptFor } from "./receipt";
+import { stampOf } from "./sourceStamp";
 import type { PublishOptions, PublishReport, Totals } from "./report";
 import { loadPrevious } from "./store/load";
 import { gameRowOf, guideOf, rowsOf } from "./store/rows";
@@ -56,7 +56,7 @@ export async function publishEdition(
     const publication = {
       gameId,
       folderName: folder.name,
-      receipt: toJson(receiptFor(folder, totals, problems.list)),
+      receipt: toJson(stampOf(folder, totals, problems.list)),
       ledger: toJson(ledger.toStored()),
     };
     const edition = { game: gameRowOf(content, guide), publication, rows, changes };

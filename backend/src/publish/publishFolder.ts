@@ -1,7 +1,7 @@
 import type { Context } from "../context";
 import { GuideFolder } from "./folder/guideFolder";
 import { Abandoned, Fault, type Problem, Problems } from "./problems";
-import { reportIfUnchanged } from "./receipt";
+import { reportIfUnchanged } from "./sourceStamp";
 import { NO_TOTALS, type PublishOptions, type PublishReport } from "./report";
 
 /**

@@ -3,7 +3,7 @@ import { join } from "node:path";
 import type { Db } from "../db/database";
 import { fromJson } from "../db/json";
 import { GuideFolder } from "./folder/guideFolder";
-import { type Receipt, reportIfUnchanged } from "./receipt";
+import { type SourceStamp, reportIfUnchanged } from "./sourceStamp";
 
 /** The sample folders that need publishing, but for any unpublished or replaced from elsewhere. */
 export async function staleSamples(db: Db, samplesDir: string): Promise<string[]> {
@@ -20,7 +20,8 @@ export async function staleSamples(db: Db, samplesDir: string): Promise<string[]
     const folder = new GuideFolder(location);
     if (game) {
       const isOurs =
-        fromJson(game.record).isSample || (fromJson(game.receipt) as Receipt).root === folder.root;
+        fromJson(game.record).isSample ||
+        (fromJson(game.receipt) as SourceStamp).root === folder.root;
       if (!game.listed || !isOurs) continue;
     }
     if (!(await reportIfUnchanged(db, folder))) stale.push(location);

@@ -10,7 +10,7 @@ import { asMember } from "../accounts/users";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { fromJson } from "../db/json";
-import { perRevision } from "../guides/browse";
+import { perRevision } from "../db/perRevision";
 import { notFound, Refusal } from "../http/refusal";
 import type { SteamLibrary } from "./steam";
 

@@ -3,7 +3,7 @@ import { catalogueRevision } from "../db/catalogueRevision";
 import { notFound } from "../http/refusal";
 import type { Router } from "../http/router";
 import { publicKey, publicUrl } from "../media/mediaStore";
-import { sendMedia } from "../media/sendMedia";
+import { sendMedia } from "../http/sendMedia";
 
 export function systemRoutes(router: Router, { db, media }: Context): void {
   router.handle("GET /api/health", async () => {

@@ -1,9 +1,9 @@
 import type { ResponseOf } from "@ggr/domain/api/index";
 import type { ArticleDetail, UpdateQuery } from "@ggr/domain/api/updates";
-import { findRecord } from "../database/records";
+import { findRecord } from "../entries/records";
 import type { Db } from "../db/database";
 import { fromJson } from "../db/json";
-import { readCursor, writeCursor } from "../guides/cursor";
+import { readCursor, writeCursor } from "../listing/cursor";
 import { getGuide } from "../guides/service";
 import { notFound } from "../http/refusal";
 

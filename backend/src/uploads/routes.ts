@@ -4,7 +4,7 @@ import type { Context } from "../context";
 import { Refusal } from "../http/refusal";
 import { repeat } from "../http/repeat";
 import type { Router } from "../http/router";
-import { sendMedia } from "../media/sendMedia";
+import { sendMedia } from "../http/sendMedia";
 import { cleanPhoto } from "./cleanPhoto";
 import { findUpload, storeUpload, sweepUploads } from "./service";
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { UPLOAD_PATH } from "@ggr/domain/accounts/photos";
-import type { Viewer } from "../accounts/sessions";
+import type { Viewer } from "../http/viewer";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { notFound, Refusal } from "../http/refusal";

@@ -1,6 +1,6 @@
 import type { AchievementRow } from "../api/achievements";
 import { placeOf } from "../guides/guideOrder";
-import type { Entry } from "../guides/listing";
+import type { Entry } from "../listing/listing";
 import { searchKey } from "../text/search";
 import { sortKey } from "../text/sortKey";
 

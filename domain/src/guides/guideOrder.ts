@@ -1,7 +1,7 @@
 import type { Guide } from "../content/guide";
 import { searchKey } from "../text/search";
 import { sortKey } from "../text/sortKey";
-import type { Entry } from "./listing";
+import type { Entry } from "../listing/listing";
 
 export const GUIDE_SORTS = ["updated", "title", "releaseDate", "publisher"] as const;
 export type GuideSort = (typeof GUIDE_SORTS)[number];

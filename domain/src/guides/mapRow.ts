@@ -4,7 +4,7 @@ import type { GameMap } from "../content/map";
 import { searchKey } from "../text/search";
 import { sortKey } from "../text/sortKey";
 import { placeOf } from "./guideOrder";
-import type { Entry } from "./listing";
+import type { Entry } from "../listing/listing";
 
 export function toMapRow(map: GameMap, game: Guide): MapRow {
   return {

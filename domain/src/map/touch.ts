@@ -23,7 +23,7 @@ interface Finger {
   at: Point;
 }
 
-export interface Hand {
+export interface GestureState {
   fingers: Finger[];
   /** `still` until the fingers have moved enough to say; `held` after a long press. */
   grip: "still" | "drag" | "pinch" | "tilt" | "slideZoom" | "held";
@@ -37,7 +37,7 @@ export interface Hand {
   lastTap: { at: Point; time: number } | null;
 }
 
-export const NO_HAND: Hand = {
+export const NO_GESTURE: GestureState = {
   fingers: [],
   grip: "still",
   twists: false,
@@ -64,36 +64,40 @@ function regripped(fingers: Finger[]): Finger[] {
   return fingers.map(({ id, at }) => ({ id, start: at, followed: at, at }));
 }
 
-export function touchDown(hand: Hand, touch: Touch, time: number): Hand {
+export function touchDown(gesture: GestureState, touch: Touch, time: number): GestureState {
   "worklet";
   const at: Point = [touch.x, touch.y];
-  const others = hand.fingers.filter(({ id }) => id !== touch.id);
+  const others = gesture.fingers.filter(({ id }) => id !== touch.id);
   const fingers = regripped([...others, { id: touch.id, start: at, followed: at, at }]);
   if (others.length === 0) {
-    const tap = hand.lastTap;
+    const tap = gesture.lastTap;
     const again = tap && time - tap.time < DOUBLE_TAP_MS && distance(tap.at, at) < DOUBLE_TAP_REACH;
-    return { ...NO_HAND, fingers, downAt: time, mostFingers: 1, lastTap: again ? tap : null };
+    return { ...NO_GESTURE, fingers, downAt: time, mostFingers: 1, lastTap: again ? tap : null };
   }
   return {
-    ...NO_HAND,
+    ...NO_GESTURE,
     fingers,
-    // A hand that has already moved the map cannot end as a two-finger tap.
-    downAt: hand.grip === "still" ? hand.downAt : -Infinity,
-    mostFingers: Math.max(hand.mostFingers, fingers.length),
+    // A gesture that has already moved the map cannot end as a two-finger tap.
+    downAt: gesture.grip === "still" ? gesture.downAt : -Infinity,
+    mostFingers: Math.max(gesture.mostFingers, fingers.length),
   };
 }
 
-export function touchMove(hand: Hand, touches: readonly Touch[], time: number): Hand {
+export function touchMove(
+  gesture: GestureState,
+  touches: readonly Touch[],
+  time: number,
+): GestureState {
   "worklet";
-  const fingers = hand.fingers.map((finger): Finger => {
+  const fingers = gesture.fingers.map((finger): Finger => {
     const touch = touches.find(({ id }) => id === finger.id);
     return touch ? { ...finger, at: [touch.x, touch.y] } : finger;
   });
-  if (fingers.length !== 1) return { ...hand, fingers };
-  const recent = hand.trail.filter(
-    (mark, place) => time - mark.time < FLICK_MS || place === hand.trail.length - 1,
+  if (fingers.length !== 1) return { ...gesture, fingers };
+  const recent = gesture.trail.filter(
+    (mark, place) => time - mark.time < FLICK_MS || place === gesture.trail.length - 1,
   );
-  return { ...hand, fingers, trail: [...recent, { at: fingers[0]!.at, time }] };
+  return { ...gesture, fingers, trail: [...recent, { at: fingers[0]!.at, time }] };
 }
 
 function angleOf(a: Point, b: Point): number {
@@ -101,12 +105,12 @@ function angleOf(a: Point, b: Point): number {
   return Math.atan2(b[1] - a[1], b[0] - a[0]);
 }
 
-function gripOf(hand: Hand): Hand["grip"] {
+function gripOf(gesture: GestureState): GestureState["grip"] {
   "worklet";
-  const [a, b] = hand.fingers;
-  if (!a || hand.grip !== "still") return hand.grip;
+  const [a, b] = gesture.fingers;
+  if (!a || gesture.grip !== "still") return gesture.grip;
   const movedA = distance(a.start, a.at);
-  if (!b) return movedA < SLOP ? "still" : hand.lastTap ? "slideZoom" : "drag";
+  if (!b) return movedA < SLOP ? "still" : gesture.lastTap ? "slideZoom" : "drag";
   const movedB = distance(b.start, b.at);
   // One finger usually leads, so the other is given a moment to show what it does.
   if (Math.min(movedA, movedB) < SLOP && Math.max(movedA, movedB) < 3 * SLOP) return "still";
@@ -117,53 +121,60 @@ function gripOf(hand: Hand): Hand["grip"] {
 }
 
 /** Moves the camera with the fingers. Called once a frame, so that both fingers count together. */
-export function follow(hand: Hand, camera: Camera, stage: Stage): { hand: Hand; camera: Camera } {
+export function follow(
+  gesture: GestureState,
+  camera: Camera,
+  stage: Stage,
+): { gesture: GestureState; camera: Camera } {
   "worklet";
-  const [a, b] = hand.fingers;
-  const grip = gripOf(hand);
-  if (!a || grip === "still" || grip === "held") return { hand, camera };
-  if (hand.fingers.every(({ at, followed }) => at === followed)) return { hand, camera };
+  const [a, b] = gesture.fingers;
+  const grip = gripOf(gesture);
+  if (!a || grip === "still" || grip === "held") return { gesture, camera };
+  if (gesture.fingers.every(({ at, followed }) => at === followed)) return { gesture, camera };
 
-  const fingers = hand.fingers.map((finger) => ({ ...finger, followed: finger.at }));
-  const next = { ...hand, fingers, grip };
+  const fingers = gesture.fingers.map((finger) => ({ ...finger, followed: finger.at }));
+  const next = { ...gesture, fingers, grip };
   const from = b ? between(a.followed, b.followed, 0.5) : a.followed;
   const to = b ? between(a.at, b.at, 0.5) : a.at;
 
   if (grip === "slideZoom") {
     const zoom = camera.zoom + (to[1] - from[1]) * LEVELS_PER_POINT;
-    return { hand: next, camera: shift(camera, stage, a.start, a.start, { zoom }) };
+    return { gesture: next, camera: shift(camera, stage, a.start, a.start, { zoom }) };
   }
   if (grip === "tilt") {
     const pitch = camera.pitch + (from[1] - to[1]) * PITCH_PER_POINT;
-    return { hand: next, camera: shift(camera, stage, focusOf(stage), focusOf(stage), { pitch }) };
+    return {
+      gesture: next,
+      camera: shift(camera, stage, focusOf(stage), focusOf(stage), { pitch }),
+    };
   }
-  if (!b) return { hand: next, camera: shift(camera, stage, from, to, {}) };
+  if (!b) return { gesture: next, camera: shift(camera, stage, from, to, {}) };
 
   const angle = angleOf(a.at, b.at);
   const twist = wrapAngle(angle - angleOf(a.start, b.start));
-  const twists = hand.twists || Math.abs(twist) > TWIST_FROM;
-  const turn = hand.twists
+  const twists = gesture.twists || Math.abs(twist) > TWIST_FROM;
+  const turn = gesture.twists
     ? angle - angleOf(a.followed, b.followed)
     : twists
       ? twist - Math.sign(twist) * TWIST_FROM
       : 0;
   const spread = Math.max(1, distance(a.at, b.at)) / Math.max(1, distance(a.followed, b.followed));
   const change = { zoom: camera.zoom + Math.log2(spread), bearing: camera.bearing + turn };
-  return { hand: { ...next, twists }, camera: shift(camera, stage, from, to, change) };
+  return { gesture: { ...next, twists }, camera: shift(camera, stage, from, to, change) };
 }
 
 /** True while a lone finger rests where it came down. */
-export function mayLongPress(hand: Hand): boolean {
+export function mayLongPress(gesture: GestureState): boolean {
   "worklet";
-  return hand.grip === "still" && hand.fingers.length === 1 && hand.mostFingers === 1;
+  return gesture.grip === "still" && gesture.fingers.length === 1 && gesture.mostFingers === 1;
 }
 
-export function isLongPress(hand: Hand, time: number): boolean {
+export function isLongPress(gesture: GestureState, time: number): boolean {
   "worklet";
-  return mayLongPress(hand) && time - hand.downAt >= LONG_PRESS_MS;
+  return mayLongPress(gesture) && time - gesture.downAt >= LONG_PRESS_MS;
 }
 
-function flickOf({ trail }: Hand, time: number): Move | undefined {
+function flickOf({ trail }: GestureState, time: number): Move | undefined {
   "worklet";
   const first = trail[0];
   const last = trail[trail.length - 1];
@@ -180,26 +191,35 @@ function flickOf({ trail }: Hand, time: number): Move | undefined {
 
 /** Call `follow` first, so that the last of the movement is not lost. */
 export function touchUp(
-  hand: Hand,
+  gesture: GestureState,
   id: number,
   time: number,
-): { hand: Hand; tap?: Point; move?: Move } {
+): { gesture: GestureState; tap?: Point; move?: Move } {
   "worklet";
-  const lifted = hand.fingers.find((finger) => finger.id === id);
-  if (!lifted) return { hand };
-  const rest = hand.fingers.filter((finger) => finger !== lifted);
+  const lifted = gesture.fingers.find((finger) => finger.id === id);
+  if (!lifted) return { gesture };
+  const rest = gesture.fingers.filter((finger) => finger !== lifted);
 
   if (rest.length > 0) {
     const tapped =
-      hand.grip === "still" && hand.mostFingers === 2 && time - hand.downAt < DOUBLE_TAP_MS;
+      gesture.grip === "still" &&
+      gesture.mostFingers === 2 &&
+      time - gesture.downAt < DOUBLE_TAP_MS;
     const about = between(lifted.at, rest[0]!.at, 0.5);
     return {
-      hand: { ...hand, fingers: regripped(rest), grip: "still", trail: [], downAt: -Infinity },
+      gesture: {
+        ...gesture,
+        fingers: regripped(rest),
+        grip: "still",
+        trail: [],
+        downAt: -Infinity,
+      },
       move: tapped ? { kind: "zoom", levels: -1, about } : undefined,
     };
   }
-  if (hand.grip === "drag") return { hand: NO_HAND, move: flickOf(hand, time) };
-  if (hand.grip !== "still" || hand.mostFingers > 1) return { hand: NO_HAND };
-  if (hand.lastTap) return { hand: NO_HAND, move: { kind: "zoom", levels: 1, about: lifted.at } };
-  return { hand: { ...NO_HAND, lastTap: { at: lifted.at, time } }, tap: lifted.at };
+  if (gesture.grip === "drag") return { gesture: NO_GESTURE, move: flickOf(gesture, time) };
+  if (gesture.grip !== "still" || gesture.mostFingers > 1) return { gesture: NO_GESTURE };
+  if (gesture.lastTap)
+    return { gesture: NO_GESTURE, move: { kind: "zoom", levels: 1, about: lifted.at } };
+  return { gesture: { ...NO_GESTURE, lastTap: { at: lifted.at, time } }, tap: lifted.at };
 }

@@ -11,12 +11,14 @@ export interface ReadingPosition {
 
 /** What each kind of progress stores, and under which id. */
 export interface ProgressValues {
-  /** By marker id. */
+  /** By the id of anything that can be ticked: a marker, step, checklist row, item or creature. */
   found: true;
-  /** By page id. */
-  bookmark: true;
+  /** By page id, with the paragraph unless it is the page's top. */
+  bookmark: true | { anchor: string };
   /** By page id: the revision that was read. */
   read: string;
+  /** By page id: the anchor at which reading stopped on that page. */
+  spot: string;
   /** By guide id. */
   position: ReadingPosition;
   /** By guide id: downloaded on one of the player's devices. */
@@ -61,8 +63,9 @@ function isPosition(value: unknown): boolean {
 // Written without zod, which the app does not load before its first screen.
 const VALUE_CHECKS: Record<ProgressKind, (value: unknown) => boolean> = {
   found: (value) => value === true,
-  bookmark: (value) => value === true,
+  bookmark: (value) => value === true || typeof Object(value).anchor === "string",
   read: (value) => typeof value === "string",
+  spot: (value) => typeof value === "string",
   position: isPosition,
   download: (value) => value === true,
 };

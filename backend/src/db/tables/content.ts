@@ -45,7 +45,7 @@ export interface ContentTables {
     /** Counts the game's publishes, so that two at once cannot both build on the same ids. */
     serial: number;
     folderName: string;
-    /** See publish/receipt.ts. */
+    /** See publish/sourceStamp.ts. */
     receipt: Json<unknown>;
     /** See publish/identity/ledger.ts. */
     ledger: Json<unknown>;

@@ -1,6 +1,6 @@
 import type { InputOf } from "@ggr/domain/api/index";
 import { GUIDE_SORTS, guideEntry } from "@ggr/domain/guides/guideOrder";
-import { Listing } from "@ggr/domain/guides/listing";
+import { Listing } from "@ggr/domain/listing/listing";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { unpublishGame } from "../../publish/unpublish";
 import { publishFiles, startTestServer, type TestServer } from "../../testing";

@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import { beforeAll, expect, test } from "vitest";
 import { plainPicture } from "../../testing/guideFolder";
-import { useDesk } from "./desk";
+import { usePublisher } from "./publisher";
 
-const desk = useDesk();
+const publisher = usePublisher();
 let original;
 let otherPicture;
 
@@ -87,7 +87,7 @@ const apply = (edits) => edits.reduce((files, edit) => edit(files), original);
 
 test("no mix of cosmetic edits moves the date", async () => {
   for (const edit of COSMETIC) expect(edit(original)).not.toEqual(original);
-  const game = desk.newGame();
+  const game = publisher.newGame();
   await game.publish(original);
   await fc.assert(
     fc.asyncProperty(fc.subarray(COSMETIC), async (edits) => {
@@ -100,7 +100,7 @@ test("no mix of cosmetic edits moves the date", async () => {
 });
 
 test("each real edit moves it, and is the one thing listed, among any cosmetic edits", async () => {
-  const game = desk.newGame();
+  const game = publisher.newGame();
   const mixes = fc.sample(fc.subarray(COSMETIC), REAL.length * 2);
   for (const [index, cosmetic] of mixes.entries()) {
     const [expected, edit] = REAL[index % REAL.length];
@@ -114,7 +114,7 @@ test("each real edit moves it, and is the one thing listed, among any cosmetic e
 });
 
 test("a check lists what the publish then records, and writes nothing", async () => {
-  const game = desk.newGame();
+  const game = publisher.newGame();
   await game.publish(original);
   const edited = apply([
     swap("pages/one.md", "north", "south"),
@@ -135,7 +135,7 @@ test("a check lists what the publish then records, and writes nothing", async ()
     { subject: "page", count: 2 },
     { subject: "item", count: 6 },
   ]);
-  const updates = desk
+  const updates = publisher
     .context()
     .db.selectFrom("contentUpdates")
     .selectAll()

@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { GRID, useDesk } from "./desk";
+import { GRID, usePublisher } from "./publisher";
 
-const desk = useDesk();
+const publisher = usePublisher();
 
 /** Sixty words that no other seed shares. */
 const prose = (seed) => Array.from({ length: 60 }, (_, index) => `${seed}${index}`).join(" ");
@@ -10,7 +10,7 @@ const prose = (seed) => Array.from({ length: 60 }, (_, index) => `${seed}${index
 describe("pages", () => {
   /** Publishes each edition in turn, and gives the last one's ids without the game's. */
   async function idsAfter(...editions) {
-    const game = desk.newGame();
+    const game = publisher.newGame();
     for (const pages of editions) {
       await game.publish(
         Object.fromEntries(Object.entries(pages).map(([path, text]) => [`pages/${path}.md`, text])),
@@ -73,7 +73,7 @@ describe("pages", () => {
 
 describe("markers", () => {
   async function editions(header, ...tables) {
-    const game = desk.newGame();
+    const game = publisher.newGame();
     const ids = [];
     for (const rows of tables) {
       await game.publish({ ...GRID, "maps/m/a.csv": [header, ...rows].join("\n") });
@@ -158,7 +158,7 @@ describe("markers", () => {
 });
 
 test("a map, its floor and its category keep their ids when all are renamed", async () => {
-  const game = desk.newGame();
+  const game = publisher.newGame();
   await game.publish({ ...GRID, "maps/m/pots.csv": "title,x,y\nA,1,1" });
   const before = await game.markers();
   await game.publish({
@@ -169,7 +169,7 @@ test("a map, its floor and its category keep their ids when all are renamed", as
 });
 
 test("an achievement keeps its id when it is renamed or gains an id", async () => {
-  const game = desk.newGame();
+  const game = publisher.newGame();
   await game.publish({ "achievements.csv": "name,requirement\nWinn,Beat it\nLose," });
   await game.publish({ "achievements.csv": "id,name,requirement\nx,Lose,Fall\n,Win,Beat it" });
   expect((await game.rows("achievements")).map(({ id }) => id)).toEqual([

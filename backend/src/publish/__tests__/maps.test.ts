@@ -3,13 +3,13 @@ import sharp from "sharp";
 import { expect, test } from "vitest";
 import { tileKey } from "../../media/mediaStore";
 import { plainPicture } from "../../testing/guideFolder";
-import { GRID, useDesk } from "./desk";
+import { GRID, usePublisher } from "./publisher";
 
-const desk = useDesk();
+const publisher = usePublisher();
 
 async function pixel(floor, [z, x, y], [left, top]) {
   const set = floor.tileUrlTemplate.split("/")[5];
-  const tile = sharp(await desk.context().media.get(tileKey(set, z, x, y)));
+  const tile = sharp(await publisher.context().media.get(tileKey(set, z, x, y)));
   expect(await tile.metadata()).toMatchObject({ width: floor.tileSize, height: floor.tileSize });
   const [red, , blue, alpha] = await tile
     .ensureAlpha()
@@ -24,7 +24,7 @@ function feature(type, coordinates, properties = {}) {
 }
 
 test("a picture is cut from its top left corner, and is clear past its edge", async () => {
-  const game = await desk.published({
+  const game = await publisher.published({
     "maps/m/map.yaml": "image: m.svg",
     "maps/m/m.svg": `<svg xmlns="http://www.w3.org/2000/svg" width="600" height="300">
       <rect width="600" height="300" fill="blue"/><rect x="512" width="88" height="100" fill="red"/></svg>`,
@@ -46,7 +46,7 @@ test.each([
   [257, 3, 1],
   [100, 513, 2],
 ])("a picture of %i x %i ends at level %i", async (width, height, maxZoom) => {
-  const game = await desk.published({
+  const game = await publisher.published({
     "maps/m/map.yaml": "image: m.png",
     "maps/m/m.png": await plainPicture(width, height),
   });
@@ -56,7 +56,7 @@ test.each([
 });
 
 test("a folder of tiles keeps its addresses", async () => {
-  const game = await desk.published({
+  const game = await publisher.published({
     "maps/m/map.yaml": "floors: [{id: a, tiles: t}]",
     "maps/m/t/0/0/0.png": await plainPicture(64, 64),
     "maps/m/t/1/1/0.png": await plainPicture(30, 64, "red"),
@@ -68,7 +68,7 @@ test("a folder of tiles keeps its addresses", async () => {
 });
 
 test("everything on a map is placed in the editor's units, with y pointing up", async () => {
-  const game = await desk.published({
+  const game = await publisher.published({
     "maps/m/map.yaml": `
 bounds: {left: 0, top: 100, right: 200, bottom: 0}
 floors: [{id: 0}, {id: -1, name: Cellar}]
@@ -166,7 +166,7 @@ routes: [{name: Run, steps: [a, {marker: b, text: Down}]}]`,
 
 test("categories that are not listed differ in icon and colour, and bounds can be left out", async () => {
   const rows = Array.from({ length: 30 }, (_, index) => `Kind ${index},${index},-${index}`);
-  const game = await desk.published({ "maps/m/a.csv": ["category,x,y", ...rows].join("\n") });
+  const game = await publisher.published({ "maps/m/a.csv": ["category,x,y", ...rows].join("\n") });
   const [{ categories }] = await game.records("maps");
   expect(new Set(categories.map(({ icon }) => icon)).size).toBe(30);
   expect(new Set(categories.map(({ color }) => color)).size).toBe(30);
@@ -195,5 +195,5 @@ test.each([
     /c\.csv:2 .*more than one marker/,
   ],
 ])("%j is refused with its cause", async (files, cause) => {
-  expect(await desk.refusal({ ...GRID, ...files })).toMatch(cause);
+  expect(await publisher.refusal({ ...GRID, ...files })).toMatch(cause);
 });

@@ -1,17 +1,17 @@
 import { describe, expect, test } from "vitest";
 import { plainPicture } from "../../testing/guideFolder";
 import { markdownToSafeHtml } from "../pages/standalone";
-import { GRID, useDesk } from "./desk";
+import { GRID, usePublisher } from "./publisher";
 
-const desk = useDesk();
+const publisher = usePublisher();
 
 async function htmlOf(source, file = "pages/a.md") {
-  const game = await desk.published({ [file]: source });
+  const game = await publisher.published({ [file]: source });
   return (await game.rows("pages"))[0].html;
 }
 
 async function outline(files) {
-  const game = await desk.published(files);
+  const game = await publisher.published(files);
   return (await game.rows("pages")).map(({ depth, title }) => "-".repeat(depth) + title);
 }
 
@@ -107,7 +107,7 @@ describe("contents", () => {
 
   test("one file is split into chapters, long ones further, and its links follow", async () => {
     const long = `<p>${"word ".repeat(25_000)}</p>`;
-    const game = await desk.published({
+    const game = await publisher.published({
       "guide.yaml": "title: T\npages: all.html",
       "all.html": `<h1>Book</h1><a href="#two">2</a> <a href="#spot">s</a>
         <div><h2>One</h2><p id="spot">Here</p></div>
@@ -130,7 +130,7 @@ describe("contents", () => {
 
 describe("links and pictures", () => {
   test("resolve as documentation generators resolve them, and reach other content", async () => {
-    const game = await desk.published({
+    const game = await publisher.published({
       ...GRID,
       "maps/m/a.csv": "id,x,y\nk1,1,1",
       "items.csv": "name\nOld Key",
@@ -155,7 +155,7 @@ describe("links and pictures", () => {
     expect(html).toContain(
       `<img src="${JSON.parse(imageUrls)[0]}" alt="p" width="1600" height="50" />`,
     );
-    const mentions = desk
+    const mentions = publisher
       .context()
       .db.selectFrom("pageMentions")
       .selectAll()
@@ -165,7 +165,7 @@ describe("links and pictures", () => {
   });
 
   test("what is broken is a warning with its line, and stays as text", async () => {
-    const game = await desk.published({
+    const game = await publisher.published({
       "pages/a.md":
         "---\ntitle: A\n---\n[one](no.md)\n\n![two](../../../secret.png)\n\n[three](no.md) [four](marker:x)",
     });
@@ -180,7 +180,7 @@ describe("links and pictures", () => {
 });
 
 test("updates give the row its videos and its latest score, and summaries hide spoilers", async () => {
-  const game = await desk.published({
+  const game = await publisher.published({
     "updates/a.md": "---\nkind: review\ndate: 2024-01-01\nscore: 6\n---\n# Early\nRough.",
     "updates/b.md":
       "---\nkind: Review\ntitle: Again\ndate: 2024/2/1\nscore: 8.5\n---\n||He dies.||\n\nBetter.",

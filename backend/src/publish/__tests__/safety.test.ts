@@ -5,38 +5,40 @@ import { expect, test } from "vitest";
 import { publicKey } from "../../media/mediaStore";
 import { plainPicture, writeGuideFolder } from "../../testing/guideFolder";
 import { publishFolder } from "../publishFolder";
-import { GRID, useDesk } from "./desk";
+import { GRID, usePublisher } from "./publisher";
 
-const desk = useDesk();
+const publisher = usePublisher();
 const svg = (size, body = "") =>
   `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}">${body}</svg>`;
 
 test("a symbolic link may not lead out of the folder", async () => {
-  await writeGuideFolder(desk.scratch(), {
+  await writeGuideFolder(publisher.scratch(), {
     "private.md": "secret",
     "linked/guide.yaml": "title: T",
     "linked/pages/a.md": "A",
   });
-  await symlink("a.md", desk.scratch("linked/pages/again.md"));
-  expect((await publishFolder(desk.context(), desk.scratch("linked"))).guide.pageCount).toBe(2);
-  await symlink(desk.scratch("private.md"), desk.scratch("linked/pages/b.md"));
-  expect(await publishFolder(desk.context(), desk.scratch("linked"))).toMatchObject({
+  await symlink("a.md", publisher.scratch("linked/pages/again.md"));
+  expect(
+    (await publishFolder(publisher.context(), publisher.scratch("linked"))).guide.pageCount,
+  ).toBe(2);
+  await symlink(publisher.scratch("private.md"), publisher.scratch("linked/pages/b.md"));
+  expect(await publishFolder(publisher.context(), publisher.scratch("linked"))).toMatchObject({
     outcome: "refused",
     problems: [{ file: "pages/b.md", message: expect.stringContaining("symbolic link") }],
   });
 });
 
 test("an SVG cannot draw another file", async () => {
-  await writeGuideFolder(desk.scratch(), { "private.png": await plainPicture(8, 8) });
-  const path = desk.scratch("private.png");
+  await writeGuideFolder(publisher.scratch(), { "private.png": await plainPicture(8, 8) });
+  const path = publisher.scratch("private.png");
   const images = [path, `file://${path}`].map(
     (href) => `<image width="8" height="8" href="${href}"/>`,
   );
-  const { report } = await desk.published({
+  const { report } = await publisher.published({
     "guide.yaml": "title: T\ncover: c.svg",
     "c.svg": svg(8, images.join("")),
   });
-  const cover = await desk.context().media.get(publicKey(report.guide.coverUrl));
+  const cover = await publisher.context().media.get(publicKey(report.guide.coverUrl));
   expect((await sharp(cover).stats()).channels[3].max).toBe(0);
 });
 
@@ -70,10 +72,12 @@ test.each([
   ],
   ["a huge line", { "items.csv": `name\n${",".repeat(2 << 20)}` }, /csv:2 A line may take 1 MB/],
   ["too many rows", { "items.csv": `name\n${"a\n".repeat(300_001)}` }, /300,000 table rows/],
-])("%s is refused", async (_, files, cause) => expect(await desk.refusal(files)).toMatch(cause));
+])("%s is refused", async (_, files, cause) =>
+  expect(await publisher.refusal(files)).toMatch(cause),
+);
 
 test("a picture that breaks off is an error to check and publish alike, and the old guide stays", async () => {
-  const game = await desk.published({ "pages/a.md": "Old" });
+  const game = await publisher.published({ "pages/a.md": "Old" });
   const picture = await plainPicture(900, 900);
   const files = {
     "pages/a.md": "![](a.png)",
@@ -89,7 +93,7 @@ test("a picture that breaks off is an error to check and publish alike, and the 
 });
 
 test("two publishes of one game at once leave one of them whole", async () => {
-  const game = await desk.published({ "pages/a.md": "# A\nfirst" });
+  const game = await publisher.published({ "pages/a.md": "# A\nfirst" });
   const edition = (name) => ({
     [`pages/${name}.md`]: `# ${name}\n${name}`,
     "items.csv": `name\n${name}`,
@@ -144,7 +148,7 @@ test("a damaged folder is published safely or refused, and never crashes", async
     cut: fc.nat(6),
     splinter: fc.constantFrom("", ...SPLINTERS),
   });
-  const game = await desk.published(SEED_FILES);
+  const game = await publisher.published(SEED_FILES);
   await fc.assert(
     fc.asyncProperty(fc.array(damage, { minLength: 1, maxLength: 3 }), async (damages) => {
       const files = { ...SEED_FILES };

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
-import { GRID, useDesk } from "./desk";
+import { GRID, usePublisher } from "./publisher";
 
-const desk = useDesk();
+const publisher = usePublisher();
 const CLEAN = 'title,x,y\n"Café, north",12.5,100\nWell,0.125,7';
 
 test.each([
@@ -14,7 +14,7 @@ test.each([
   ["a separator hint", `sep=,\n${CLEAN}`],
   ["decomposed accents", CLEAN.normalize("NFD")],
 ])("a table with %s reads like a clean one", async (_, table) => {
-  const game = await desk.published({ ...GRID, "maps/m/a.csv": table });
+  const game = await publisher.published({ ...GRID, "maps/m/a.csv": table });
   expect(await game.markers()).toMatchObject([
     { title: "Café, north", x: 0.0125, y: 0.1 },
     { title: "Well", x: 0.000125, y: 0.007 },
@@ -33,18 +33,21 @@ test.each([
   ["x,y\n1,5000", /is off the map/],
   [Buffer.from("title,x,y\nCaf\xe9,1,2", "latin1"), /a\.csv:2 This is not UTF-8/],
 ])("%j is refused with its cause", async (table, cause) => {
-  expect(await desk.refusal({ ...GRID, "maps/m/a.csv": table })).toMatch(cause);
+  expect(await publisher.refusal({ ...GRID, "maps/m/a.csv": table })).toMatch(cause);
 });
 
 test("a column that is not used is a warning", async () => {
-  const { report } = await desk.published({ ...GRID, "maps/m/a.csv": "x,y,catagory\n1,1,Keys" });
+  const { report } = await publisher.published({
+    ...GRID,
+    "maps/m/a.csv": "x,y,catagory\n1,1,Keys",
+  });
   expect(report.problems).toMatchObject([
     { line: 1, message: 'The column "catagory" is not used.' },
   ]);
 });
 
 test("items and creatures have stats, matchups, evolutions and locations", async () => {
-  const game = await desk.published({
+  const game = await publisher.published({
     ...GRID,
     "maps/m/a.csv": "id,x,y,item\nnest,1,1,Ash Wyrm",
     "items/long-swords.csv": "id,name,Weight,Note\nwyrm,Wyrm Fang,3,",
@@ -69,7 +72,7 @@ test("items and creatures have stats, matchups, evolutions and locations", async
 });
 
 test("achievements link to pages, and each platform has its own ids", async () => {
-  const game = await desk.published({
+  const game = await publisher.published({
     "pages/boss.md": "# Boss",
     "achievements.csv":
       "id,name,platform,difficulty,hours,page\nwin,Win,PS5,7,1.5,boss.md\nwin,Win,,,,",
@@ -85,13 +88,13 @@ test("achievements link to pages, and each platform has its own ids", async () =
     { id: `${game.id}~win-2`, platform: "pc", difficulty: null, guidePageId: null },
   ]);
   expect(game.report.guide).toMatchObject({ achievementCount: 2, hasAchievementGuide: true });
-  expect(await desk.refusal({ "achievements.csv": "name,difficulty\nA,11" })).toMatch(
+  expect(await publisher.refusal({ "achievements.csv": "name,difficulty\nA,11" })).toMatch(
     /from 1 to 10/,
   );
 });
 
 test("settings stay as they were typed, and a stray one is a warning", async () => {
-  const { report } = await desk.published({
+  const { report } = await publisher.published({
     "guide.yaml": "Title: 007\npublisher: No\nrelease_date: March 9th, 2024\ncover:\npubisher: x",
   });
   expect(report.guide).toMatchObject({ title: "007", publisher: "No", releaseDate: "2024-03-09" });
@@ -108,5 +111,5 @@ test.each([
   ["title: T\nid: a~b", /"id" may have/],
   ["title: T\npages: missing", /no Markdown or HTML pages/],
 ])("the settings %j are refused with their cause", async (settings, cause) => {
-  expect(await desk.refusal({ "guide.yaml": settings })).toMatch(cause);
+  expect(await publisher.refusal({ "guide.yaml": settings })).toMatch(cause);
 });

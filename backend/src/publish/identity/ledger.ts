@@ -1,23 +1,6 @@
 import { childId } from "@ggr/domain/ids";
 import { nameDealer } from "../names";
-import { Matching, type Rule } from "./matching";
-
-/** An id that was given out, and what its holder looked like when last published. */
-export interface Holder<Traits> {
-  /** The part of the id after its owner's. */
-  name: string;
-  editorId?: string;
-  traits: Traits;
-  gone?: true;
-}
-
-/** Something in the folder that needs an id. */
-export interface Claimant<Traits> {
-  editorId?: string;
-  traits: Traits;
-  /** The name to give it if it is new. */
-  wanted(): string;
-}
+import { type Claimant, type Holder, Matching, type Rule } from "./matching";
 
 export const LEDGER_VERSION = 1;
 

@@ -1,7 +1,15 @@
 import { distance as editDistance } from "fastest-levenshtein";
 import Flatbush from "flatbush";
-import type { Claimant, Holder } from "./ledger";
-import { type Candidate, groupBy, type Matching, type Rule, same, sameAndUnique } from "./matching";
+import {
+  type Claimant,
+  type Holder,
+  type Candidate,
+  groupBy,
+  type Matching,
+  type Rule,
+  same,
+  sameAndUnique,
+} from "./matching";
 
 export interface MarkerTraits {
   floor: string;

@@ -1,5 +1,21 @@
 import { append } from "../directory";
-import type { Claimant, Holder } from "./ledger";
+
+/** An id that was given out, and what its holder looked like when last published. */
+export interface Holder<Traits> {
+  /** The part of the id after its owner's. */
+  name: string;
+  editorId?: string;
+  traits: Traits;
+  gone?: true;
+}
+
+/** Something in the folder that needs an id. */
+export interface Claimant<Traits> {
+  editorId?: string;
+  traits: Traits;
+  /** The name to give it if it is new. */
+  wanted(): string;
+}
 
 /** One way to recognise that a claimant is an earlier holder. */
 export type Rule<Traits> = (matching: Matching<Traits>) => void;

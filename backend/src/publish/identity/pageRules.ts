@@ -2,8 +2,14 @@ import { posix } from "node:path";
 import { hashText } from "@ggr/domain/hash";
 import { append } from "../directory";
 import { looseName, shortHash } from "../names";
-import type { Holder } from "./ledger";
-import { type Candidate, type Matching, type Rule, same, sameAndUnique } from "./matching";
+import {
+  type Holder,
+  type Candidate,
+  type Matching,
+  type Rule,
+  same,
+  sameAndUnique,
+} from "./matching";
 
 export interface PageTraits {
   /** Its file, followed by its heading when it is a part of one. */

@@ -4,7 +4,7 @@ import type { Build } from "../build";
 import { append, Directory } from "../directory";
 import { TABLE_FILE } from "../folder/table";
 import { readYaml } from "../folder/yaml";
-import type { Claimant } from "../identity/ledger";
+import type { Claimant } from "../identity/matching";
 import { FILE_RULES, type NamedTraits, namedTraits } from "../identity/namedRules";
 import { readable, safeName } from "../names";
 import type { Database } from "../tables/readDatabase";

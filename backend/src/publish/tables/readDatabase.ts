@@ -3,7 +3,7 @@ import { matchupsOf, weaknessesIn } from "@ggr/domain/database/matchups";
 import type { Build } from "../build";
 import { Directory, uniqueIds } from "../directory";
 import { type Row, titleIn } from "../folder/row";
-import type { Claimant } from "../identity/ledger";
+import type { Claimant } from "../identity/matching";
 import { type NamedTraits, namedTraits, ROW_RULES } from "../identity/namedRules";
 import { readable, safeName, slug, stemOf } from "../names";
 import { Fault } from "../problems";

@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import type { Change, Guide } from "../../content/guide";
 import { changeLines } from "../changeLines";
 import { GUIDE_SORTS, guideEntry, type GuideSort } from "../guideOrder";
-import { Listing } from "../listing";
+import { Listing } from "../../listing/listing";
 import { countFound } from "../mapRow";
 
 const day = fc

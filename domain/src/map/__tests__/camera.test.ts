@@ -15,7 +15,7 @@ import {
   type Stage,
   unproject,
 } from "../camera";
-import { keyMove, wheelMove } from "../desk";
+import { keyMove, wheelMove } from "../mouseAndKeys";
 import { cameraAt, type Move, plan } from "../flight";
 import { boundsOf, cornersOf, distance, WHOLE_FLOOR } from "../geometry";
 import { planeMatrix, patchFor, toPlane } from "../plane";

@@ -3,7 +3,7 @@ import { expect, it } from "vitest";
 import type { Point } from "../../content/map";
 import { matrixOf, project, unproject } from "../camera";
 import { between, distance } from "../geometry";
-import { follow, isLongPress, NO_HAND, touchDown, touchMove, touchUp } from "../touch";
+import { follow, isLongPress, NO_GESTURE, touchDown, touchMove, touchUp } from "../touch";
 import { PHONE_VIEW, real } from "./arbitraries";
 
 const { stage } = PHONE_VIEW;
@@ -11,31 +11,31 @@ const { stage } = PHONE_VIEW;
 function screen(camera = PHONE_VIEW.camera) {
   const state = {
     camera,
-    hand: NO_HAND,
+    gesture: NO_GESTURE,
     time: 1000,
     down(...points: Point[]) {
       points.forEach(
-        ([x, y], id) => (state.hand = touchDown(state.hand, { id, x, y }, state.time)),
+        ([x, y], id) => (state.gesture = touchDown(state.gesture, { id, x, y }, state.time)),
       );
       return state;
     },
     /** Over ten frames. */
     slide(...ends: Point[]) {
-      const starts = state.hand.fingers.map(({ at }) => at);
+      const starts = state.gesture.fingers.map(({ at }) => at);
       for (let frame = 1; frame <= 10; frame++) {
         const touches = ends.map((end, place) => {
           const [x, y] = between(starts[place], end, frame / 10);
-          return { id: state.hand.fingers[place].id, x, y };
+          return { id: state.gesture.fingers[place].id, x, y };
         });
-        state.hand = touchMove(state.hand, touches, (state.time += 16));
-        Object.assign(state, follow(state.hand, state.camera, stage));
+        state.gesture = touchMove(state.gesture, touches, (state.time += 16));
+        Object.assign(state, follow(state.gesture, state.camera, stage));
       }
       return state;
     },
     wait: (milliseconds: number) => ((state.time += milliseconds), state),
     up(id = 0) {
-      const lifted = touchUp(state.hand, id, state.time);
-      state.hand = lifted.hand;
+      const lifted = touchUp(state.gesture, id, state.time);
+      state.gesture = lifted.gesture;
       return lifted;
     },
     /** Where the floor that began under `at` is now. */
@@ -97,8 +97,8 @@ it("tells taps, double taps, two-finger taps and long presses apart", () => {
   expect(touch.wait(100).down([300, 95]).up().tap).toBeDefined();
   expect(touch.wait(500).down([90, 90], [190, 90]).up(1).move).toMatchObject({ levels: -1 });
   expect(touch.up(0).tap).toBeUndefined();
-  expect(isLongPress(touch.down([90, 90]).wait(300).hand, touch.time)).toBe(false);
-  expect(isLongPress(touch.wait(300).hand, touch.time)).toBe(true);
+  expect(isLongPress(touch.down([90, 90]).wait(300).gesture, touch.time)).toBe(false);
+  expect(isLongPress(touch.wait(300).gesture, touch.time)).toBe(true);
   expect(touch.camera).toBe(PHONE_VIEW.camera);
 });
 

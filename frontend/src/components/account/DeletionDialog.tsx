@@ -9,7 +9,7 @@ import { showNotice } from "../../data/notices";
 import { Button } from "../shared/Button";
 import { Dialog } from "../shared/Dialog";
 import { ErrorText } from "../shared/ErrorText";
-import { FormField } from "../shared/FormField";
+import { FormField } from "../forms/FormField";
 import { Text } from "../shared/Text";
 import { useGoBack } from "../shared/useGoBack";
 

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { requestCode } from "../../data/account/signIn";
 import { Button } from "../shared/Button";
 import { ErrorText } from "../shared/ErrorText";
-import { FormField } from "../shared/FormField";
+import { FormField } from "../forms/FormField";
 import { Column } from "../shared/Stack";
 import { Text } from "../shared/Text";
 import { CodeField } from "./CodeField";

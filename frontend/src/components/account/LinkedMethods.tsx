@@ -6,7 +6,7 @@ import { useSignInMethods } from "../../data/account/signIn";
 import { ListRow } from "../shared/ListRow";
 import { Section } from "../shared/Section";
 import { Text } from "../shared/Text";
-import { ActionButton } from "./ActionButton";
+import { ActionButton } from "../forms/ActionButton";
 import { ProviderButton } from "./ProviderButton";
 
 export function LinkedMethods({ account }: { account: Account }): ReactElement {

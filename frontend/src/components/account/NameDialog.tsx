@@ -2,10 +2,10 @@ import { NameInput, PROFILE_LIMITS } from "@ggr/domain/accounts/inputs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { changeAccount } from "../../data/account/account";
-import { useDraftForm } from "../../data/account/useDraftForm";
+import { useDraftForm } from "../../data/forms/useDraftForm";
 import { Dialog } from "../shared/Dialog";
-import { FormField } from "../shared/FormField";
-import { SubmitButton } from "./SubmitButton";
+import { FormField } from "../forms/FormField";
+import { SubmitButton } from "../forms/SubmitButton";
 
 export function NameDialog({
   displayName,

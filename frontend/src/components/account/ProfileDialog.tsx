@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { changeAccount } from "../../data/account/account";
-import { useDraftForm } from "../../data/account/useDraftForm";
+import { useDraftForm } from "../../data/forms/useDraftForm";
 import { Dialog } from "../shared/Dialog";
-import { FormField } from "../shared/FormField";
+import { FormField } from "../forms/FormField";
 import { Section } from "../shared/Section";
 import { Toggle } from "../shared/Toggle";
-import { SubmitButton } from "./SubmitButton";
+import { SubmitButton } from "../forms/SubmitButton";
 
 interface Props {
   profile: ProfileInput;

@@ -1,7 +1,7 @@
 import type { OfferedProvider, ProviderProof } from "@ggr/domain/api/accounts";
 import type { ReactElement } from "react";
 import { askProvider } from "../../data/account/providers";
-import { ActionButton } from "./ActionButton";
+import { ActionButton } from "../forms/ActionButton";
 
 interface Props {
   offer: OfferedProvider;

@@ -2,8 +2,8 @@ import type { AchievementRow } from "@ggr/domain/api/achievements";
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { RowProps } from "../guides/BrowseList";
-import { BrowseRow, type Fact } from "../guides/BrowseRow";
+import type { RowProps } from "../listing/BrowseList";
+import { BrowseRow, type Fact } from "../listing/BrowseRow";
 import { AchievementLine } from "./AchievementLine";
 
 /** A row of the Achievements tab: a game, or an achievement that a search found. */

@@ -5,7 +5,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { Button } from "../shared/Button";
-import { FormField } from "../shared/FormField";
+import { FormField } from "../forms/FormField";
 import { Column } from "../shared/Stack";
 
 interface Props {

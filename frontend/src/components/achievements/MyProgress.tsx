@@ -8,7 +8,7 @@ import { useOnline } from "../../data/api/connection";
 import { showNotice } from "../../data/notices";
 import { useUserId } from "../../data/session/session";
 import { TARGET } from "../../theme/metrics";
-import { PhotoField } from "../account/PhotoField";
+import { PhotoField } from "../forms/PhotoField";
 import { Button } from "../shared/Button";
 import { Column, Row } from "../shared/Stack";
 import { Loaded } from "../shared/States";

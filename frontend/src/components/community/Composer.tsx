@@ -2,14 +2,14 @@ import { CommentInput, LIMITS } from "@ggr/domain/community/inputs";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useDraftForm } from "../../data/account/useDraftForm";
+import { useDraftForm } from "../../data/forms/useDraftForm";
 import { useOnline } from "../../data/api/connection";
 import { postComment } from "../../data/community/comments";
 import { useUserId } from "../../data/session/session";
 import { COLUMN_WIDTH } from "../../theme/metrics";
-import { SubmitButton } from "../account/SubmitButton";
+import { SubmitButton } from "../forms/SubmitButton";
 import { Button } from "../shared/Button";
-import { FormField } from "../shared/FormField";
+import { FormField } from "../forms/FormField";
 import { Column } from "../shared/Stack";
 import { useBottomSpace } from "../shared/useBottomSpace";
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { judgeComment } from "../../data/community/comments";
 import { showNotice } from "../../data/notices";
-import { ActionButton } from "../account/ActionButton";
+import { ActionButton } from "../forms/ActionButton";
 
 /** For staff. */
 export function HideButton({ commentId }: { commentId: string }): ReactElement {

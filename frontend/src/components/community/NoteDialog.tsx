@@ -5,16 +5,16 @@ import { useIsFocused } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useDraftForm } from "../../data/account/useDraftForm";
+import { useDraftForm } from "../../data/forms/useDraftForm";
 import { deleteNote, saveNote, useNotes } from "../../data/community/notes";
 import { showNotice } from "../../data/notices";
 import { useUserId } from "../../data/session/session";
-import { SubmitButton } from "../account/SubmitButton";
+import { SubmitButton } from "../forms/SubmitButton";
 import type { MapSession } from "../map/session";
 import { Button } from "../shared/Button";
 import { Dialog } from "../shared/Dialog";
 import { ErrorText } from "../shared/ErrorText";
-import { FormField } from "../shared/FormField";
+import { FormField } from "../forms/FormField";
 
 interface Props {
   /** A new one has no text yet. */

@@ -1,7 +1,7 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import type { ReactElement, Ref } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import type { Paged } from "../../data/community/usePaged";
+import type { Paged } from "../../data/api/pagedQuery";
 import { COLUMN_WIDTH, GUTTER } from "../../theme/metrics";
 import { RecycledList } from "../shared/RecycledList";
 import { Loaded, Loading } from "../shared/States";

@@ -1,7 +1,7 @@
 import type { Marker } from "@ggr/domain/content/map";
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { PrivatePicture } from "../account/PrivatePicture";
+import { PrivatePicture } from "../shared/PrivatePicture";
 import type { MapSession } from "../map/session";
 import { Text } from "../shared/Text";
 

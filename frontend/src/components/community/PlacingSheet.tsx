@@ -2,7 +2,7 @@ import type { Point } from "@ggr/domain/content/map";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { randomId } from "../../data/account/randomId";
+import { randomId } from "../../data/randomId";
 import type { MapSession } from "../map/session";
 import { Button } from "../shared/Button";
 import { Sheet } from "../shared/Sheet";

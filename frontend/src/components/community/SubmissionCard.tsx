@@ -2,7 +2,7 @@ import type { Submission } from "@ggr/domain/api/community";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { PrivatePicture } from "../account/PrivatePicture";
+import { PrivatePicture } from "../shared/PrivatePicture";
 import { Button } from "../shared/Button";
 import { Card } from "../shared/Card";
 import { Column } from "../shared/Stack";

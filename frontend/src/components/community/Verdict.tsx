@@ -3,14 +3,14 @@ import { LIMITS, RejectionInput } from "@ggr/domain/community/inputs";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useDraftForm } from "../../data/account/useDraftForm";
+import { useDraftForm } from "../../data/forms/useDraftForm";
 import { approveMarker, rejectMarker } from "../../data/community/submissions";
 import { showNotice } from "../../data/notices";
-import { ActionButton } from "../account/ActionButton";
-import { SubmitButton } from "../account/SubmitButton";
+import { ActionButton } from "../forms/ActionButton";
+import { SubmitButton } from "../forms/SubmitButton";
 import { Button } from "../shared/Button";
 import { Dialog } from "../shared/Dialog";
-import { FormField } from "../shared/FormField";
+import { FormField } from "../forms/FormField";
 import { Row } from "../shared/Stack";
 import { Text } from "../shared/Text";
 

@@ -2,7 +2,7 @@ import type { Point } from "@ggr/domain/content/map";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { randomId } from "../../data/account/randomId";
+import { randomId } from "../../data/randomId";
 import { notesShown, useNotes } from "../../data/community/notes";
 import { usePendingMarkers } from "../../data/community/submissions";
 import { useMarkerDetail } from "../../data/maps/maps";

@@ -2,7 +2,7 @@ import { EntryFinder, type EntryRow, groupsOf } from "@ggr/domain/database/entry
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { RowGrid } from "../guides/RowGrid";
+import { RowGrid } from "../listing/RowGrid";
 import { ListRow } from "../shared/ListRow";
 import { Picker } from "../shared/Picker";
 import { SearchField } from "../shared/SearchField";

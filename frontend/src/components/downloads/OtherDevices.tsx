@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { unlist } from "../../data/downloads/actions";
 import { useGuide } from "../../data/guides/guide";
-import { Cover } from "../guides/Cover";
+import { Cover } from "../listing/Cover";
 import { IconButton } from "../shared/IconButton";
 import { ListRow } from "../shared/ListRow";
 import { Section } from "../shared/Section";

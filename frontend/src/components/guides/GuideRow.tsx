@@ -3,8 +3,8 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useReadingPosition } from "../../data/guides/reading";
-import type { RowProps } from "./BrowseList";
-import { BrowseRow } from "./BrowseRow";
+import type { RowProps } from "../listing/BrowseList";
+import { BrowseRow } from "../listing/BrowseRow";
 import { guideFacts, updatedWords } from "./guideWords";
 
 export const GuideRow = memo(function GuideRow({

@@ -4,8 +4,8 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useFoundCount } from "../../data/guides/foundCount";
 import { prefetchMap } from "../../data/maps/maps";
-import type { RowProps } from "./BrowseList";
-import { BrowseRow, type Fact } from "./BrowseRow";
+import type { RowProps } from "../listing/BrowseList";
+import { BrowseRow, type Fact } from "../listing/BrowseRow";
 
 export const MapListRow = memo(function MapListRow({
   row: map,

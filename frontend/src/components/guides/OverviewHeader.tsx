@@ -10,8 +10,8 @@ import { Icon } from "../shared/Icon";
 import { Column, Row } from "../shared/Stack";
 import { Text } from "../shared/Text";
 import { Touch } from "../shared/Touch";
-import type { Fact } from "./BrowseRow";
-import { Cover } from "./Cover";
+import type { Fact } from "../listing/BrowseRow";
+import { Cover } from "../listing/Cover";
 import { reviewFact, videoFact } from "./guideWords";
 
 /** A longer title is set smaller, so that its words stay whole beside the cover. */

@@ -11,7 +11,7 @@ import { AccentFill } from "../shared/AccentFill";
 import { Icon } from "../shared/Icon";
 import { Text } from "../shared/Text";
 import { Touch } from "../shared/Touch";
-import { Cover } from "./Cover";
+import { Cover } from "../listing/Cover";
 
 /** In less room, as with large text, the words need the cover's place. */
 const COVER_FROM = 300;

@@ -2,7 +2,7 @@ import type { Guide } from "@ggr/domain/content/guide";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import type { TFunction } from "i18next";
-import type { Fact } from "./BrowseRow";
+import type { Fact } from "../listing/BrowseRow";
 
 type Translate = TFunction<"guides">;
 

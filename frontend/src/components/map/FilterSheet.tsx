@@ -4,7 +4,8 @@ import { FOUND_MODES } from "@ggr/domain/mapView/view";
 import { type ReactElement, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
-import { useProgress, useProgressVersion } from "../../data/progress/useProgress";
+import { foundWithin, useTicks } from "../../data/progress/ticks";
+import { useProgressVersion } from "../../data/progress/useProgress";
 import { GUTTER } from "../../theme/metrics";
 import { NotesFilter } from "../community/NotesSheet";
 import { CategoryBadge } from "../mapCanvas/CategoryBadge";
@@ -25,7 +26,7 @@ export function FilterSheet({ session }: { session: LoadedSession }): ReactEleme
   const { map, markers, counts, filter, change, open, close } = session;
   const paddingBottom = useBottomSpace();
   useProgressVersion();
-  const hasTicks = useProgress((book) => book.within("found", map.id).size > 0);
+  const hasTicks = useTicks(() => foundWithin(map.id).size > 0);
   const ids = map.categories.map(({ id }) => id);
   const hide = (hiddenCategoryIds: string[]): void => change({ hiddenCategoryIds });
   const extras = map.categories.filter(({ isExtra }) => isExtra);

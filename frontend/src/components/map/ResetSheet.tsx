@@ -2,8 +2,7 @@ import type { Tally } from "@ggr/domain/mapView/liveCounts";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { showNotice } from "../../data/notices";
-import { progress } from "../../data/progress/progress";
-import { resetFound } from "../../data/progress/ticks";
+import { foundWithin, resetFound } from "../../data/progress/ticks";
 import { useProgressVersion } from "../../data/progress/useProgress";
 import { CategoryBadge } from "../mapCanvas/CategoryBadge";
 import { Button } from "../shared/Button";
@@ -31,7 +30,7 @@ export function ResetSheet({ session }: { session: LoadedSession }): ReactElemen
           badge={<Icon name="map" size={32} color="cyanText" />}
           tally={{ found, total: markers.count }}
           // Also the ticks of markers that are locked or gone, which would otherwise come back.
-          markerIds={() => [...progress().within("found", map.id).keys()]}
+          markerIds={() => [...foundWithin(map.id).keys()]}
         />
         {categories.map((category) => (
           <ResetRow

@@ -11,17 +11,17 @@ import {
   State,
 } from "react-native-gesture-handler";
 import { scheduleOnUI } from "react-native-worklets";
-import { useMapDesk } from "../../platform/useMapDesk";
+import { useMouseAndKeys } from "../../platform/useMouseAndKeys";
 import { mapInkFor } from "../../theme/mapInk";
 import { usePalette } from "../../theme/usePalette";
 import type { HitTester } from "./MapPainter";
 import { PainterHost } from "./PainterHost";
-import type { Rig } from "./rig";
+import type { CameraDriver } from "./cameraDriver";
 import type { MapCanvasProps } from "./types";
 import { useCamera } from "./useCamera";
-import { useRig } from "./useRig";
+import { useCameraDriver } from "./useCameraDriver";
 
-function touchesFor({ down, moved, up, cancel }: Rig): ManualGesture {
+function touchesFor({ down, moved, up, cancel }: CameraDriver): ManualGesture {
   const { ACTIVE } = State;
   return Gesture.Manual()
     .withTestId("map-touches")
@@ -59,14 +59,14 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
       width > 0 ? stageFor(floor, map.markerCount, { width, height, topInset, bottomInset }) : null,
     [floor, map.markerCount, width, height, topInset, bottomInset],
   );
-  const rig = useRig(props, hitTester);
-  useCamera(rig, stage, props);
-  const touches = useMemo(() => touchesFor(rig), [rig]);
+  const driver = useCameraDriver(props, hitTester);
+  useCamera(driver, stage, props);
+  const touches = useMemo(() => touchesFor(driver), [driver]);
   const move = useCallback(
-    (asked: Move, animate: boolean) => scheduleOnUI(rig.move, asked, animate),
-    [rig],
+    (asked: Move, animate: boolean) => scheduleOnUI(driver.move, asked, animate),
+    [driver],
   );
-  useMapDesk(surface, move, t("keys"));
+  useMouseAndKeys(surface, move, t("keys"));
 
   // A screen that is covered by another measures nothing on the web.
   const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
@@ -85,7 +85,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
           style={StyleSheet.absoluteFill}
         >
           {stage && (
-            <PainterHost ref={hitTester} content={props} stage={stage} ink={ink} rig={rig} />
+            <PainterHost ref={hitTester} content={props} stage={stage} ink={ink} driver={driver} />
           )}
         </View>
       </GestureDetector>

@@ -12,9 +12,9 @@ import {
 import { scheduleOnUI } from "react-native-worklets";
 import { useSkiaSurface } from "../../platform/useSkiaSurface";
 import type { MapInk } from "../../theme/mapInk";
-import { openEasel } from "./easel";
+import { startDrawLoop } from "./drawLoop";
 import type { Hit } from "./hitTest";
-import type { Rig } from "./rig";
+import type { CameraDriver } from "./cameraDriver";
 import type { SceneBuilder } from "./sceneBuilder";
 import type { MapContent } from "./types";
 
@@ -25,26 +25,26 @@ export interface PainterProps {
   content: MapContent;
   stage: Stage;
   ink: MapInk;
-  rig: Rig;
+  driver: CameraDriver;
 }
 
 /** The part of the map that needs Skia. */
-export function MapPainter({ ref, content, stage, ink, rig }: PainterProps): ReactElement {
+export function MapPainter({ ref, content, stage, ink, driver }: PainterProps): ReactElement {
   const builder = useRef<SceneBuilder>(null);
-  const redraw = useCallback(() => scheduleOnUI(rig.redraw), [rig]);
+  const redraw = useCallback(() => scheduleOnUI(driver.redraw), [driver]);
   const { element, paint } = useSkiaSurface(stage, redraw);
   const [, raise] = useState();
 
   useLayoutEffect(() => {
     // Scenes are also built outside React's calls, from where a fault would reach no boundary.
-    const easel = openEasel(rig, paint, (fault) =>
+    const drawLoop = startDrawLoop(driver, paint, (fault) =>
       raise(() => {
         throw fault;
       }),
     );
-    builder.current = easel.builder;
-    return easel.close;
-  }, [rig, paint]);
+    builder.current = drawLoop.builder;
+    return drawLoop.close;
+  }, [driver, paint]);
 
   useLayoutEffect(() => builder.current?.show({ ...content, stage, ink }));
   useImperativeHandle(ref, () => (at, view) => builder.current?.hit(at, view), []);

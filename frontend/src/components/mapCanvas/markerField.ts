@@ -2,8 +2,7 @@ import type { Point } from "@ggr/domain/content/map";
 import type { View } from "@ggr/domain/map/camera";
 import { Clusters, type Pin } from "@ggr/domain/map/clusters";
 import type { MarkerTable } from "@ggr/domain/map/markerTable";
-import type { ProgressRecord } from "@ggr/domain/progress/record";
-import { progress } from "../../data/progress/progress";
+import { foundWithin, type TickChange } from "../../data/progress/ticks";
 import { Kept } from "./kept";
 import { SCENE_MARGIN } from "./scene";
 import type { MapContent } from "./types";
@@ -33,12 +32,15 @@ export class MarkerField {
   }
 
   /** Takes a change of progress, and says whether it touched this map. */
-  tick(changed: readonly ProgressRecord[]): boolean {
-    if (changed.length === 0) this.readTicks();
-    let touched = changed.length === 0;
-    for (const { kind, id, value } of changed) {
-      const marker = kind === "found" ? this.table.indexOf(id) : -1;
-      const step = marker < 0 ? 0 : Number(value !== null) - this.found[marker]!;
+  tick(changes: readonly TickChange[] | "all"): boolean {
+    if (changes === "all") {
+      this.readTicks();
+      return true;
+    }
+    let touched = false;
+    for (const { id, found } of changes) {
+      const marker = this.table.indexOf(id);
+      const step = marker < 0 ? 0 : Number(found) - this.found[marker]!;
       if (step === 0) continue;
       touched = true;
       this.found[marker]! += step;
@@ -108,7 +110,7 @@ export class MarkerField {
 
   private readTicks(): void {
     this.found.fill(0);
-    for (const id of progress().within("found", this.table.mapId).keys()) {
+    for (const id of foundWithin(this.table.mapId).keys()) {
       const marker = this.table.indexOf(id);
       if (marker >= 0) this.found[marker] = 1;
     }

@@ -6,7 +6,7 @@ import { ShapeIndex } from "@ggr/domain/map/shapes";
 import type { Tile } from "@ggr/domain/map/tiles";
 import { Skia, type SkImage, type SkPicture } from "@shopify/react-native-skia";
 import { PixelRatio } from "react-native";
-import { onProgress } from "../../data/progress/progress";
+import { onTicks } from "../../data/progress/ticks";
 import type { MapInk } from "../../theme/mapInk";
 import { record } from "./brushes";
 import { type Hit, hitTest, type Targets } from "./hitTest";
@@ -95,7 +95,7 @@ export class SceneBuilder {
     selected: new Kept<SkImage[]>((images) => images.forEach(this.retire)),
   };
 
-  private readonly stopListening = onProgress((changed) => {
+  private readonly stopListening = onTicks((changed) => {
     if (this.kept.field.value?.tick(changed)) this.build();
   });
 

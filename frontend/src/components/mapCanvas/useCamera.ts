@@ -4,7 +4,7 @@ import type { Move } from "@ggr/domain/map/flight";
 import { clamp } from "@ggr/domain/map/geometry";
 import { useImperativeHandle, useLayoutEffect, useReducer, useRef } from "react";
 import { scheduleOnUI } from "react-native-worklets";
-import type { Rig } from "./rig";
+import type { CameraDriver } from "./cameraDriver";
 import type { MapCanvasProps } from "./types";
 
 /** A sheet reports its height a little after the flight that it was opened with has begun. */
@@ -20,8 +20,8 @@ function selectedPoint({ markers, selectedMarkerId, floor }: MapCanvasProps): Po
   return index >= 0 && markers?.floorId(index) === floor.id ? markers.point(index) : null;
 }
 
-/** Gives the rig its stage and the handle's moves, in that order, and keeps the selection in view. */
-export function useCamera(rig: Rig, stage: Stage | null, props: MapCanvasProps): void {
+/** Gives the driver its stage and the handle's moves, in that order, and keeps the selection in view. */
+export function useCamera(driver: CameraDriver, stage: Stage | null, props: MapCanvasProps): void {
   const orders = useRef<Order[]>([]);
   const aimed = useRef<Order & { until: number }>(null);
   const staged = useRef<Stage>(null);
@@ -42,13 +42,13 @@ export function useCamera(rig: Rig, stage: Stage | null, props: MapCanvasProps):
         toggleTilt: () => order({ kind: "toggleTilt" }),
         reset: () => order({ kind: "reset" }),
         centre() {
-          const now = rig.frame.get();
+          const now = driver.frame.get();
           const [x, y] = now ? unproject(now.camera, now.stage, focusOf(now.stage)) : [0.5, 0.5];
           return [clamp(x, 0, 1), clamp(y, 0, 1)];
         },
       };
     },
-    [rig],
+    [driver],
   );
 
   useLayoutEffect(() => {
@@ -57,15 +57,15 @@ export function useCamera(rig: Rig, stage: Stage | null, props: MapCanvasProps):
     const due = orders.current.splice(0);
     if (staged.current !== stage) {
       staged.current = stage;
-      scheduleOnUI(rig.setStage, stage, props.initialCamera ?? null);
+      scheduleOnUI(driver.setStage, stage, props.initialCamera ?? null);
       const last = aimed.current;
       if (last && Date.now() < last.until) due.unshift(last);
       else if (!opens) {
-        scheduleOnUI(rig.move, { kind: "reveal", point: selectedPoint(props) }, true);
+        scheduleOnUI(driver.move, { kind: "reveal", point: selectedPoint(props) }, true);
       }
     }
     for (const { move, animate } of due) {
-      scheduleOnUI(rig.move, move, animate && !opens);
+      scheduleOnUI(driver.move, move, animate && !opens);
       const aims = move.kind === "show" || move.kind === "fit";
       aimed.current = aims ? { move, animate, until: Date.now() + RE_AIM_MS } : null;
     }

@@ -26,13 +26,13 @@ export function ContentsList({ pages, highlightedId, onOpen }: Props): ReactElem
   const paddingBottom = useBottomSpace();
   const [height, setHeight] = useState(0);
   const [drawn, setDrawn] = useState(false);
-  const scrolling = useRef({ offset: 0, wanted: 0, movedAt: 0, handAt: -Infinity });
-  const byHand = (): void => void (scrolling.current.handAt = Date.now());
+  const scrolling = useRef({ offset: 0, wanted: 0, movedAt: 0, draggedAt: -Infinity });
+  const byHand = (): void => void (scrolling.current.draggedAt = Date.now());
 
   const follow = useEffectEvent(() => {
     const state = scrolling.current;
     const index = pages.findIndex(({ id }) => id === highlightedId);
-    if (index < 0 || height === 0 || Date.now() - state.handAt < STAYS_PUT_MS) return;
+    if (index < 0 || height === 0 || Date.now() - state.draggedAt < STAYS_PUT_MS) return;
     const top = index * rowHeight;
     const margin = Math.min(rowHeight, top);
     const inView = top - margin >= state.offset && top + 2 * rowHeight <= state.offset + height;

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
-import { Cover, type CoverProps } from "../guides/Cover";
+import { Cover, type CoverProps } from "../listing/Cover";
 import { ListRow } from "../shared/ListRow";
 
 interface Props {

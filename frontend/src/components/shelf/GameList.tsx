@@ -2,7 +2,7 @@ import type { Guide } from "@ggr/domain/content/guide";
 import type { ComponentType, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { GAME_SOURCE } from "../../data/shelf/shelf";
-import { BrowseList, type RowProps } from "../guides/BrowseList";
+import { BrowseList, type RowProps } from "../listing/BrowseList";
 
 /** Every game of the catalogue, searchable. */
 export function GameList({ Row }: { Row: ComponentType<RowProps<Guide>> }): ReactElement {

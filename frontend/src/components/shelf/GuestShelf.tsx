@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { refresh } from "../../data/api/queries";
 import { useStartedGuides } from "../../data/shelf/startedGuides";
 import { GuideRow } from "../guides/GuideRow";
-import { RowGrid } from "../guides/RowGrid";
+import { RowGrid } from "../listing/RowGrid";
 import { Button } from "../shared/Button";
 import { Card } from "../shared/Card";
 import { Section } from "../shared/Section";

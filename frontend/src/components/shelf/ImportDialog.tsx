@@ -9,7 +9,7 @@ import { useSteamImport } from "../../data/shelf/shelf";
 import { Button } from "../shared/Button";
 import { Dialog } from "../shared/Dialog";
 import { ErrorText } from "../shared/ErrorText";
-import { FormField } from "../shared/FormField";
+import { FormField } from "../forms/FormField";
 import { Column } from "../shared/Stack";
 import { Text } from "../shared/Text";
 

@@ -4,7 +4,7 @@ import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useOnline } from "../../data/api/connection";
-import { RowGrid } from "../guides/RowGrid";
+import { RowGrid } from "../listing/RowGrid";
 import { Button } from "../shared/Button";
 import { Choices } from "../shared/Choices";
 import { Column, Row } from "../shared/Stack";

@@ -2,7 +2,7 @@ import type { ArticleRow } from "@ggr/domain/api/updates";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import i18next, { type TFunction } from "i18next";
-import type { Fact } from "../guides/BrowseRow";
+import type { Fact } from "../listing/BrowseRow";
 import { scoreFigure } from "../guides/guideWords";
 
 const ICONS = {

@@ -12,7 +12,7 @@ import { refresh, usePersonalQuery } from "../api/queries";
 import { dropDownloads } from "../downloads/folders";
 import { dropBook } from "../progress/progress";
 import { session$, setSession, useUserId } from "../session/session";
-import { dropDrafts } from "./drafts";
+import { dropDrafts } from "../forms/drafts";
 
 /** Also brings the session's role up to date, since the operator can change it at any time. */
 export function useAccount(): UseQueryResult<Account> {

@@ -11,7 +11,7 @@ import {
 } from "../../platform/providerLibraries";
 import { absoluteUrl } from "../api/client";
 import { parseStored } from "../storage/deviceStorage";
-import { randomId } from "./randomId";
+import { randomId } from "../randomId";
 
 const ASKS = {
   apple: { response_type: "code id_token", scope: "name email" },

@@ -7,7 +7,7 @@ import type {
 import type { Achievement } from "@ggr/domain/content/achievement";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { publicQuery } from "../api/queries";
-import type { RowSource } from "../guides/rowSource";
+import type { RowSource } from "../listing/rowSource";
 
 const KEPT = { keep: true };
 

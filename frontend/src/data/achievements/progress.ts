@@ -3,7 +3,7 @@ import type { AchievementProgress, ProgressChange } from "@ggr/domain/api/achiev
 import { useMutation, useMutationState, useQuery } from "@tanstack/react-query";
 import i18next from "i18next";
 import { useCallback, useMemo } from "react";
-import { uploadPhoto } from "../account/photos";
+import { uploadPhoto } from "../forms/photos";
 import { api } from "../api/client";
 import { personalQuery, refresh } from "../api/queries";
 import { queryClient } from "../api/queryClient";

@@ -3,7 +3,7 @@ import type { CommentInput } from "@ggr/domain/community/inputs";
 import { api } from "../api/client";
 import { refresh } from "../api/queries";
 import { useUserId } from "../session/session";
-import { type Paged, usePaged } from "./usePaged";
+import { type Paged, usePaged } from "../api/pagedQuery";
 
 function refreshComments(): Promise<void> {
   return refresh("GET /api/pages/:id/comments", "GET /api/review/comments");

@@ -2,12 +2,12 @@ import type { NewMarker, Submission } from "@ggr/domain/api/community";
 import type { RejectionInput } from "@ggr/domain/community/inputs";
 import type { Marker } from "@ggr/domain/content/map";
 import { useState } from "react";
-import { uploadPhoto } from "../account/photos";
+import { uploadPhoto } from "../forms/photos";
 import { api } from "../api/client";
 import { refresh, usePersonalQuery } from "../api/queries";
 import { refreshMaps } from "../maps/maps";
 import { useUserId } from "../session/session";
-import { type Paged, usePaged } from "./usePaged";
+import { type Paged, usePaged } from "../api/pagedQuery";
 
 /** A chosen photo is a temporary file, so it is remembered only while the app runs. */
 const chosenPhotos = new Map<string, string | null>();

@@ -1,7 +1,7 @@
 import { hasBenefit } from "@ggr/domain/billing/benefits";
 import type { Guide } from "@ggr/domain/content/guide";
 import { reportFault } from "../../platform/crashReports";
-import { randomId } from "../account/randomId";
+import { randomId } from "../randomId";
 import { useBenefit, useHoldings } from "../membership/entitlements";
 import { bookForSync } from "../progress/progress";
 import { useUserId } from "../session/session";

@@ -2,7 +2,7 @@ import type { Guide } from "@ggr/domain/content/guide";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { publicQuery } from "../api/queries";
 import { ownDownload } from "../downloads/records";
-import { latestRows, savedPages } from "./rowSource";
+import { latestRows, savedPages } from "../listing/rowSource";
 
 /** Starts from the guide's browse row or its download, so it shows at once and offline. */
 export function useGuide(id = ""): UseQueryResult<Guide> {

@@ -5,7 +5,7 @@ import { mapEntry } from "@ggr/domain/guides/mapRow";
 import { isGone } from "../api/client";
 import { queryClient } from "../api/queryClient";
 import { prefs } from "../prefs/prefs";
-import { pagesQuery, type RowSource, type SavedRows } from "./rowSource";
+import { pagesQuery, type RowSource, type SavedRows } from "../listing/rowSource";
 
 /** Guides that the player has opened are found offline, however far down the list they are. */
 function openedGuides(): SavedRows<Guide>[] {

@@ -1,7 +1,7 @@
 import i18next from "i18next";
 import { feelTick } from "../../platform/haptics";
 import { currentNotice, type Notice, showNotice } from "../notices";
-import { progress } from "./progress";
+import { onProgress, progress } from "./progress";
 import { useProgress } from "./useProgress";
 
 type Undo = () => void;
@@ -18,6 +18,30 @@ export function useFound(markerId: string): boolean {
 
 export function useFoundCount(markerIds: readonly string[]): number {
   return useProgress(() => markerIds.reduce((count, id) => count + Number(isFound(id)), 0));
+}
+
+/** What is ticked of a map's markers, or of any other owner's ids. Do not hold on to it. */
+export function foundWithin(ownerId: string): ReadonlyMap<string, true> {
+  return progress().within("found", ownerId);
+}
+
+/** Renders again when a figure worked out from the ticks changes. */
+export function useTicks<Value>(select: () => Value): Value {
+  return useProgress(select);
+}
+
+export interface TickChange {
+  id: string;
+  found: boolean;
+}
+
+/** Hears each change of ticks. `"all"` means that any may differ, as in another run or account. */
+export function onTicks(listener: (changes: TickChange[] | "all") => void): () => void {
+  return onProgress((changed) => {
+    if (changed.length === 0) return listener("all");
+    const ticks = changed.filter(({ kind }) => kind === "found");
+    if (ticks.length > 0) listener(ticks.map(({ id, value }) => ({ id, found: value !== null })));
+  });
 }
 
 /** Ticks or unticks a marker. With its title, a notice offers to undo that. */

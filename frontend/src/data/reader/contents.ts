@@ -1,6 +1,6 @@
 import type { PageEntry } from "@ggr/domain/content/page";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { usePageSource } from "./pageSource";
+import { usePageSource } from "./usePageSource";
 
 const itemsOf = ({ items }: { items: PageEntry[] }): PageEntry[] => items;
 

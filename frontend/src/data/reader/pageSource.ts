@@ -2,10 +2,8 @@ import type { Page, PageEntry } from "@ggr/domain/content/page";
 import type { FramePage } from "@ggr/domain/reader/frameMessages";
 import type { SearchResults } from "@ggr/domain/reader/guideSearch";
 import type { UseQueryOptions } from "@tanstack/react-query";
-import { useMemo } from "react";
 import { absoluteUrl, api } from "../api/client";
 import { publicQuery } from "../api/queries";
-import { useCopySource } from "../downloads/copySource";
 
 /** A page with the pictures it needs, ready for the frame. */
 export type ReadyPage = Page & FramePage;
@@ -25,7 +23,7 @@ export function servedImages(urls: readonly string[]): FramePage["images"] {
   return Object.fromEntries(urls.map((url) => [url, absoluteUrl(url)]));
 }
 
-function serverSource(guideId: string): PageSource {
+export function serverSource(guideId: string): PageSource {
   const params = { id: guideId };
   return {
     contents: publicQuery("GET /api/guides/:id/pages", { params }, { keep: true }),
@@ -39,9 +37,4 @@ function serverSource(guideId: string): PageSource {
     }),
     search: (q) => publicQuery("GET /api/guides/:id/search", { params, query: { q } }),
   };
-}
-
-export function usePageSource(guideId: string): PageSource {
-  const server = useMemo(() => serverSource(guideId), [guideId]);
-  return useCopySource(guideId, server);
 }

@@ -1,6 +1,7 @@
 import type { SearchResults } from "@ggr/domain/reader/guideSearch";
 import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { type ReadyPage, usePageSource } from "./pageSource";
+import type { ReadyPage } from "./pageSource";
+import { usePageSource } from "./usePageSource";
 
 /** A page is dropped this soon after the reader has moved away, so that memory stays flat. */
 const KEPT_MS = 1000;

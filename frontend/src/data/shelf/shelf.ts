@@ -4,7 +4,7 @@ import { guideEntry } from "@ggr/domain/guides/guideOrder";
 import { useMutation, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
 import { api } from "../api/client";
 import { refresh, usePersonalQuery } from "../api/queries";
-import type { RowSource } from "../guides/rowSource";
+import type { RowSource } from "../listing/rowSource";
 import { useUserId } from "../session/session";
 
 export const GAME_SOURCE: RowSource<Guide> = {

@@ -34,7 +34,9 @@ export function storedValue<Value>(
 
   return {
     loaded: deviceStorage.read(key).then(
-      (text) => void (touched || adopt(restore(parseStored(text)))),
+      (text) => {
+        if (!touched) adopt(restore(parseStored(text)));
+      },
       () => {},
     ),
     get: () => current,

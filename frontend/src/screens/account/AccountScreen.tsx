@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { DeletionDialog } from "../../components/account/DeletionDialog";
 import { EmailCodeForm } from "../../components/account/EmailCodeForm";
 import { LinkedMethods } from "../../components/account/LinkedMethods";
-import { MembersOnly } from "../../components/account/MembersOnly";
+import { MembersOnly } from "../../components/shared/MembersOnly";
 import { NameDialog } from "../../components/account/NameDialog";
 import { Button } from "../../components/shared/Button";
 import { Dialog } from "../../components/shared/Dialog";

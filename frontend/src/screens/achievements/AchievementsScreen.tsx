@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AchievementListRow } from "../../components/achievements/AchievementListRow";
-import { BrowseList } from "../../components/guides/BrowseList";
+import { BrowseList } from "../../components/listing/BrowseList";
 import { TabScreen } from "../../components/shared/TabScreen";
 import { ACHIEVEMENT_SOURCE } from "../../data/achievements/achievements";
 

@@ -1,7 +1,7 @@
 import { Spot } from "@ggr/domain/community/inputs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MembersOnly } from "../../components/account/MembersOnly";
+import { MembersOnly } from "../../components/shared/MembersOnly";
 import { MarkerForm } from "../../components/community/MarkerForm";
 import { Screen } from "../../components/shared/Screen";
 import { Empty, Loaded } from "../../components/shared/States";

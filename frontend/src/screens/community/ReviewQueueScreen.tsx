@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "../../components/account/ActionButton";
-import { MembersOnly } from "../../components/account/MembersOnly";
+import { ActionButton } from "../../components/forms/ActionButton";
+import { MembersOnly } from "../../components/shared/MembersOnly";
 import { CommentCard } from "../../components/community/CommentCard";
 import { HideButton } from "../../components/community/HideButton";
 import { PagedList } from "../../components/community/PagedList";

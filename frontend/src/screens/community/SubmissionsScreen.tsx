@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MembersOnly } from "../../components/account/MembersOnly";
+import { MembersOnly } from "../../components/shared/MembersOnly";
 import { PagedList } from "../../components/community/PagedList";
 import { SubmissionCard } from "../../components/community/SubmissionCard";
 import { Screen } from "../../components/shared/Screen";

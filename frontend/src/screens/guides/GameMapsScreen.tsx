@@ -2,7 +2,7 @@ import { toMapRow } from "@ggr/domain/guides/mapRow";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { MapListRow } from "../../components/guides/MapListRow";
-import { RowGrid } from "../../components/guides/RowGrid";
+import { RowGrid } from "../../components/listing/RowGrid";
 import { Screen } from "../../components/shared/Screen";
 import { Column } from "../../components/shared/Stack";
 import { Empty, Loaded } from "../../components/shared/States";

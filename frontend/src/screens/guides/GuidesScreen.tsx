@@ -1,7 +1,7 @@
 import { GUIDE_SORTS } from "@ggr/domain/guides/guideOrder";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { BrowseList } from "../../components/guides/BrowseList";
+import { BrowseList } from "../../components/listing/BrowseList";
 import { GuideRow } from "../../components/guides/GuideRow";
 import { ResumeCard } from "../../components/guides/ResumeCard";
 import { Picker } from "../../components/shared/Picker";

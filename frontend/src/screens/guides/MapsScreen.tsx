@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { BrowseList } from "../../components/guides/BrowseList";
+import { BrowseList } from "../../components/listing/BrowseList";
 import { MapListRow } from "../../components/guides/MapListRow";
 import { TabScreen } from "../../components/shared/TabScreen";
 import { MAP_SOURCE } from "../../data/guides/sources";

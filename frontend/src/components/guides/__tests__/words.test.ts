@@ -1,7 +1,7 @@
 import type { Guide } from "@ggr/domain/content/guide";
 import i18next from "i18next";
-import { latestRows } from "../../../data/guides/rowSource";
-import { letterCover } from "../generatedCover";
+import { latestRows } from "../../../data/listing/rowSource";
+import { letterCover } from "../../listing/generatedCover";
 import { updatedWords, whenWords } from "../guideWords";
 
 const t = i18next.getFixedT(null, "guides");

@@ -3,7 +3,7 @@ import { parseSync, traverse } from "@babel/core";
 import { makeMutable } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { drawScene } from "../scene";
-import { createRig } from "../rig";
+import { createCameraDriver } from "../cameraDriver";
 import { drift } from "@ggr/domain/map/camera";
 
 // A phone runs worklets in a runtime of their own, where a browser and Jest run them as plain
@@ -27,10 +27,10 @@ function freeNames(code: string): string[] {
 
 test("all that the UI thread runs is a worklet, and holds all that it uses", () => {
   const events = { touched() {}, tapped() {}, held() {}, settled() {} };
-  const { frame: _frame, ...rig } = createRig(events, makeMutable(0), true);
+  const { frame: _frame, ...driver } = createCameraDriver(events, makeMutable(0), true);
   const calledBack = new Set<unknown>([scheduleOnRN, ...Object.values(events)]);
   const reached = new Map<any, string>(
-    Object.entries({ ...rig, drawScene, drift }).map(([name, value]) => [value, name]),
+    Object.entries({ ...driver, drawScene, drift }).map(([name, value]) => [value, name]),
   );
   const faults: string[] = [];
 

@@ -1,6 +1,6 @@
 import type { InputOf, ResponseOf } from "@ggr/domain/api/index";
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { api, type InputArgument } from "../api/client";
+import { api, type InputArgument } from "./client";
 
 type PagedKey =
   | "GET /api/pages/:id/comments"

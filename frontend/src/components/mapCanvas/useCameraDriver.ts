@@ -4,26 +4,29 @@ import { type RefObject, useEffect, useLayoutEffect, useRef, useState } from "re
 import { useReducedMotion } from "react-native-reanimated";
 import { scheduleOnUI } from "react-native-worklets";
 import type { HitTester } from "./MapPainter";
-import { createRig, type Rig, type RigEvents } from "./rig";
+import { createCameraDriver, type CameraDriver, type CameraEvents } from "./cameraDriver";
 import type { MapCanvasProps } from "./types";
 
-/** One rig for the canvas's life, whose events reach the latest props. */
-export function useRig(props: MapCanvasProps, hitTester: RefObject<HitTester | null>): Rig {
+/** One driver for the canvas's life, whose events reach the latest props. */
+export function useCameraDriver(
+  props: MapCanvasProps,
+  hitTester: RefObject<HitTester | null>,
+): CameraDriver {
   const animates = !useReducedMotion();
   const latest = useRef<MapCanvasProps>(null);
   const waitingTap = useRef<ReturnType<typeof setTimeout>>(undefined);
   useLayoutEffect(() => void (latest.current = props));
   useEffect(() => () => clearTimeout(waitingTap.current), []);
 
-  const [rig] = useState((): Rig => {
-    const events: RigEvents = {
+  const [driver] = useState((): CameraDriver => {
+    const events: CameraEvents = {
       touched: () => clearTimeout(waitingTap.current),
       tapped(at, view) {
         const hit = hitTester.current?.(at, view);
         if (!hit) return;
         if (hit.kind === "cluster") {
           const leastZoom = view.camera.zoom + 1;
-          return scheduleOnUI(rig.move, { kind: "fit", bounds: hit.bounds, leastZoom }, true);
+          return scheduleOnUI(driver.move, { kind: "fit", bounds: hit.bounds, leastZoom }, true);
         }
         const report = (): void => latest.current?.onTap?.(hit);
         // A tap on the ground may be the first half of a double tap, which only zooms.
@@ -36,7 +39,7 @@ export function useRig(props: MapCanvasProps, hitTester: RefObject<HitTester | n
       },
       settled: (camera) => latest.current?.onCameraSettled?.(camera),
     };
-    return createRig(events, props.bearing, animates);
+    return createCameraDriver(events, props.bearing, animates);
   });
-  return rig;
+  return driver;
 }

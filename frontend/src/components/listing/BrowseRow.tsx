@@ -8,7 +8,7 @@ import { Marked } from "../shared/Marked";
 import { Text } from "../shared/Text";
 import { Touch } from "../shared/Touch";
 import { Cover, type CoverProps } from "./Cover";
-import { ProgressBar } from "./ProgressBar";
+import { ProgressBar } from "../shared/ProgressBar";
 
 /** One thing that a row's subject holds, such as "48 pages". */
 export interface Fact {

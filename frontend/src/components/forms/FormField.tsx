@@ -4,9 +4,9 @@ import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { RADIUS } from "../../theme/metrics";
 import { TYPE } from "../../theme/typography";
 import { usePalette } from "../../theme/usePalette";
-import { ErrorText } from "./ErrorText";
-import { Column, Row } from "./Stack";
-import { Text } from "./Text";
+import { ErrorText } from "../shared/ErrorText";
+import { Column, Row } from "../shared/Stack";
+import { Text } from "../shared/Text";
 
 interface Props<Values extends FieldValues> extends TextInputProps {
   control: Control<Values>;

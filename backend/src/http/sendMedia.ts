@@ -1,6 +1,6 @@
 import type { FastifyReply } from "fastify";
-import { notFound } from "../http/refusal";
-import type { MediaStore } from "./mediaStore";
+import { notFound } from "./refusal";
+import type { MediaStore } from "../media/mediaStore";
 
 /** Every stored picture is WebP. `private` keeps shared caches from passing it to others. */
 export async function sendMedia(

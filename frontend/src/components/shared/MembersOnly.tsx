@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { Fragment, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useUserId } from "../../data/session/session";
-import { Button } from "../shared/Button";
-import { Empty } from "../shared/States";
+import { Button } from "./Button";
+import { Empty } from "./States";
 
 /** Offers a guest sign-in. Its children start afresh for each account, and keep nothing of the last. */
 export function MembersOnly({ children }: { children: ReactNode }): ReactElement {

@@ -6,7 +6,7 @@ import {
   follow,
   isLongPress,
   mayLongPress,
-  NO_HAND,
+  NO_GESTURE,
   type Touch,
   touchDown,
   touchMove,
@@ -20,7 +20,7 @@ export interface Frame extends View {
 }
 
 /** Called on the JavaScript thread. Points are on the screen. */
-export interface RigEvents {
+export interface CameraEvents {
   touched(): void;
   tapped(at: Point, view: View): void;
   held(at: Point, view: View): void;
@@ -28,7 +28,7 @@ export interface RigEvents {
 }
 
 /** The camera and what drives it. Every function is a worklet, to be called on the UI thread. */
-export interface Rig {
+export interface CameraDriver {
   /** Set once for each frame to be drawn, and never while the map is at rest. */
   frame: SharedValue<Frame | null>;
   /** Only the first call reads `initial`. */
@@ -41,13 +41,13 @@ export interface Rig {
   cancel(): void;
 }
 
-export function createRig(
-  { touched, tapped, held, settled }: RigEvents,
+export function createCameraDriver(
+  { touched, tapped, held, settled }: CameraEvents,
   bearing: SharedValue<number> | undefined,
   animates: boolean,
-): Rig {
+): CameraDriver {
   const frame = makeMutable<Frame | null>(null);
-  const hand = makeMutable(NO_HAND);
+  const gesture = makeMutable(NO_GESTURE);
   const flying = makeMutable<{ flight: Flight; since: number | null } | null>(null);
   const queued = makeMutable(false);
   const stale = makeMutable(false);
@@ -59,10 +59,10 @@ export function createRig(
     bearing?.set(next.camera.bearing);
   }
 
-  function followHand(now: Frame): Camera {
+  function followGesture(now: Frame): Camera {
     "worklet";
-    const followed = follow(hand.get(), now.camera, now.stage);
-    hand.set(followed.hand);
+    const followed = follow(gesture.get(), now.camera, now.stage);
+    gesture.set(followed.gesture);
     return followed.camera;
   }
 
@@ -71,10 +71,10 @@ export function createRig(
     queued.set(false);
     const now = frame.get();
     if (!now) return;
-    let camera = followHand(now);
-    if (isLongPress(hand.get(), Date.now())) {
-      hand.set({ ...hand.get(), grip: "held" });
-      scheduleOnRN(held, hand.get().fingers[0]!.at, now);
+    let camera = followGesture(now);
+    if (isLongPress(gesture.get(), Date.now())) {
+      gesture.set({ ...gesture.get(), grip: "held" });
+      scheduleOnRN(held, gesture.get().fingers[0]!.at, now);
     }
     const trip = flying.get();
     if (trip) {
@@ -85,13 +85,13 @@ export function createRig(
     }
 
     const changed = camera !== now.camera;
-    const busy = flying.get() !== null || hand.get().fingers.length > 0;
+    const busy = flying.get() !== null || gesture.get().fingers.length > 0;
     const settles = !busy && (changed || now.moving);
     if (changed || settles || stale.get()) {
       show({ camera, stage: now.stage, moving: busy && (changed || now.moving) });
     }
     if (settles) scheduleOnRN(settled, camera);
-    if (flying.get() || mayLongPress(hand.get())) {
+    if (flying.get() || mayLongPress(gesture.get())) {
       queued.set(true);
       requestAnimationFrame(step);
     }
@@ -140,25 +140,25 @@ export function createRig(
       "worklet";
       flying.set(null);
       // The system can take a touch away without a word, and it must not linger as a second finger.
-      if (fingers === touches.length) hand.set({ ...hand.get(), fingers: [] });
-      for (const touch of touches) hand.set(touchDown(hand.get(), touch, Date.now()));
+      if (fingers === touches.length) gesture.set({ ...gesture.get(), fingers: [] });
+      for (const touch of touches) gesture.set(touchDown(gesture.get(), touch, Date.now()));
       scheduleOnRN(touched);
       wake();
     },
     moved(touches) {
       "worklet";
-      hand.set(touchMove(hand.get(), touches, Date.now()));
+      gesture.set(touchMove(gesture.get(), touches, Date.now()));
       wake();
     },
     up(touches) {
       "worklet";
       const before = frame.get();
-      if (!before) return hand.set(NO_HAND);
-      const camera = followHand(before);
+      if (!before) return gesture.set(NO_GESTURE);
+      const camera = followGesture(before);
       if (camera !== before.camera) show({ camera, stage: before.stage, moving: true });
       for (const touch of touches) {
-        const lifted = touchUp(hand.get(), touch.id, Date.now());
-        hand.set(lifted.hand);
+        const lifted = touchUp(gesture.get(), touch.id, Date.now());
+        gesture.set(lifted.gesture);
         if (lifted.tap) scheduleOnRN(tapped, lifted.tap, before);
         if (lifted.move) move(lifted.move, true);
       }
@@ -167,7 +167,7 @@ export function createRig(
     cancel() {
       "worklet";
       // Ending a gesture also cancels its lifted touches, which must not undo half a double tap.
-      if (hand.get().fingers.length > 0) hand.set(NO_HAND);
+      if (gesture.get().fingers.length > 0) gesture.set(NO_GESTURE);
       wake();
     },
   };

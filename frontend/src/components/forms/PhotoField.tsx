@@ -1,12 +1,12 @@
 import { openSettings } from "expo-linking";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { choosePhoto, useGalleryDenied } from "../../data/account/gallery";
+import { choosePhoto, useGalleryDenied } from "../../data/forms/gallery";
 import { Button } from "../shared/Button";
 import { ErrorText } from "../shared/ErrorText";
 import { Column, Row } from "../shared/Stack";
 import { Text } from "../shared/Text";
-import { PrivatePicture } from "./PrivatePicture";
+import { PrivatePicture } from "../shared/PrivatePicture";
 
 interface Props {
   label: string;

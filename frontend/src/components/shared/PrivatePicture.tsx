@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { usePrivateSource } from "../../data/account/photos";
+import { usePrivateSource } from "../../data/forms/photos";
 import { RADIUS } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 

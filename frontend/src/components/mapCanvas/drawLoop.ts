@@ -2,7 +2,7 @@ import { type Camera, drift } from "@ggr/domain/map/camera";
 import { makeMutable } from "react-native-reanimated";
 import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
 import type { SkiaSurface } from "../../platform/skiaTypes";
-import type { Frame, Rig } from "./rig";
+import type { Frame, CameraDriver } from "./cameraDriver";
 import { type Disposable, drawScene, type Scene, SCENE_MARGIN } from "./scene";
 import { SceneBuilder } from "./sceneBuilder";
 
@@ -15,8 +15,8 @@ const LISTENER_ID = -1;
  * Joins the two threads. The JavaScript thread builds a scene of what is near the view, which is
  * small however large the map is. The UI thread draws it from the live camera on every frame.
  */
-export function openEasel(
-  { frame, redraw }: Rig,
+export function startDrawLoop(
+  { frame, redraw }: CameraDriver,
   paint: SkiaSurface["paint"],
   onFault: (fault: unknown) => void,
 ): { builder: SceneBuilder; close: () => void } {

@@ -9,7 +9,7 @@ import type { PublishReport, Totals } from "./report";
 const RECIPE = `${VERSION}/3`;
 
 /** What a publish read, so that the next can tell without parsing anything that it has no work. */
-export interface Receipt {
+export interface SourceStamp {
   recipe: string;
   /** Where the folder was on disk. */
   root: string;
@@ -19,7 +19,7 @@ export interface Receipt {
   warnings: Problem[];
 }
 
-export function receiptFor(folder: GuideFolder, totals: Totals, warnings: Problem[]): Receipt {
+export function stampOf(folder: GuideFolder, totals: Totals, warnings: Problem[]): SourceStamp {
   const sources = folder.filesRead();
   return {
     recipe: RECIPE,
@@ -44,7 +44,9 @@ export async function reportIfUnchanged(
     .where("listed", "=", 1)
     .execute();
   for (const game of games) {
-    const { recipe, sources, fingerprint, totals, warnings } = fromJson(game.receipt) as Receipt;
+    const { recipe, sources, fingerprint, totals, warnings } = fromJson(
+      game.receipt,
+    ) as SourceStamp;
     if (recipe !== RECIPE || fingerprint !== folder.fingerprint(sources)) continue;
     const guide = fromJson(game.record);
     return { outcome: "unchanged", guide, totals, changes: [], problems: warnings };

@@ -1,4 +1,4 @@
-import { dragMove, keyMove, wheelMove } from "@ggr/domain/map/desk";
+import { dragMove, keyMove, wheelMove } from "@ggr/domain/map/mouseAndKeys";
 import type { Move } from "@ggr/domain/map/flight";
 import { type RefObject, useEffect } from "react";
 import type { View } from "react-native";
@@ -6,7 +6,7 @@ import type { View } from "react-native";
 const RIGHT_BUTTON = 2;
 
 /** The wheel, the keys, and turning with the right button or with Shift or Control held. */
-export function useMapDesk(
+export function useMouseAndKeys(
   view: RefObject<View | null>,
   move: (move: Move, animate: boolean) => void,
   keysHint: string,

@@ -11,8 +11,8 @@ import {
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useOnline } from "../../data/api/connection";
-import type { RowSource } from "../../data/guides/rowSource";
-import { type Browse, type BrowseAnswer, useBrowse } from "../../data/guides/useBrowse";
+import type { RowSource } from "../../data/listing/rowSource";
+import { type Browse, type BrowseAnswer, useBrowse } from "../../data/listing/useBrowse";
 import { isAd, useRowsWithAds } from "../../data/membership/ads";
 import { GUTTER } from "../../theme/metrics";
 import { AdRow } from "../membership/AdRow";

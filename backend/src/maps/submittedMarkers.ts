@@ -1,6 +1,7 @@
 import type { Category, GameMap, Marker } from "@ggr/domain/content/map";
 import { childId, nameOf } from "@ggr/domain/ids";
-import type { Viewer } from "../accounts/sessions";
+import type { Viewer } from "../http/viewer";
+import { raiseCatalogueRevision } from "../db/catalogueRevision";
 import type { Db } from "../db/database";
 import type { Tables } from "../db/tables";
 
@@ -71,4 +72,19 @@ export async function countSubmitted(db: Db, maps: GameMap[]): Promise<GameMap[]
     map.markerCount += group.count;
   }
   return maps;
+}
+
+/** Approved markers outlive their author, without the photo, since others' ticks hang on them. */
+export async function disownSubmissions(db: Db, authorId: string): Promise<void> {
+  await db
+    .deleteFrom("submissions")
+    .where("authorId", "=", authorId)
+    .where("status", "!=", "approved")
+    .execute();
+  const { numUpdatedRows } = await db
+    .updateTable("submissions")
+    .set({ authorId: null, imageUrl: null })
+    .where("authorId", "=", authorId)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows) await raiseCatalogueRevision(db);
 }

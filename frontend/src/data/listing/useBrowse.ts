@@ -1,4 +1,4 @@
-import { type Found, Listing } from "@ggr/domain/guides/listing";
+import { type Found, Listing } from "@ggr/domain/listing/listing";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useMemo, useRef } from "react";
 import { useOnline } from "../api/connection";

@@ -3,7 +3,7 @@ import type { RefObject } from "react";
 import type { View } from "react-native";
 
 /** A phone moves the map by touch and by buttons alone. */
-export function useMapDesk(
+export function useMouseAndKeys(
   _view: RefObject<View | null>,
   _move: (move: Move, animate: boolean) => void,
   _keysHint: string,

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { DraftForm } from "../../data/account/useDraftForm";
+import type { DraftForm } from "../../data/forms/useDraftForm";
 import { Button } from "../shared/Button";
 import { ErrorText } from "../shared/ErrorText";
 import { Text } from "../shared/Text";

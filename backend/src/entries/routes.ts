@@ -5,7 +5,7 @@ import { getsExtras } from "../maps/access";
 import { listRecords } from "./records";
 import { getEntry, getIndex, listLocations } from "./service";
 
-export function databaseRoutes(router: Router, context: Context): void {
+export function entryRoutes(router: Router, context: Context): void {
   const { db } = context;
 
   router.handle("GET /api/games/:id/items", async ({ params }) => ({

@@ -11,13 +11,13 @@ import type { PublishOptions } from "../report";
 export const GRID = { "maps/m/map.yaml": "bounds: {left: 0, top: 0, right: 1000, bottom: 1000}" };
 
 /** One server for a test file, on which each test publishes games of its own. */
-export function useDesk() {
+export function usePublisher() {
   let server: TestServer;
   let scratch: string;
   let games = 0;
   beforeAll(async () => {
     server = await startTestServer();
-    scratch = await mkdtemp(join(tmpdir(), "guide-desk-"));
+    scratch = await mkdtemp(join(tmpdir(), "guide-publisher-"));
   });
   afterAll(async () => {
     await server.close();

@@ -1,7 +1,7 @@
 import type { BrowsePage } from "@ggr/domain/api/guides";
 import type { ResponseOf, RouteKey } from "@ggr/domain/api/index";
 import { requestLine } from "@ggr/domain/api/requestLine";
-import type { Entry } from "@ggr/domain/guides/listing";
+import type { Entry } from "@ggr/domain/listing/listing";
 import { type InfiniteData, infiniteQueryOptions } from "@tanstack/react-query";
 import { http } from "../api/client";
 import { KEPT_PAGES } from "../api/keptAnswers";

@@ -1,0 +1,8 @@
+/** The signed-in member behind a request. */
+export interface Viewer {
+  id: string;
+  role: "user" | "staff";
+}
+
+/** Null for a token that is not, or is no longer, a sign-in. */
+export type FindViewer = (token: string) => Promise<Viewer | null>;
