@@ -20,7 +20,19 @@ export const Page = PageEntry.extend({
    * `checklist:<id>` (all with full ids), `#anchor`, http(s) or mailto. Images are `/media/…`
    * with `width` and `height`. The only classes are `spoiler` (on a span; a block spoiler is
    * `details`), `callout` with `callout-note`, `-tip` or `-warning` (on an aside), and `task`
-   * with `task-done` (on a list item).
+   * with `task-done` (on a list item), besides `typed` below. Inline text may use `strong`, `em`,
+   * `u`, `del`, `ins`, `mark`, `small`, `sub`, `sup`, `code`, `kbd`, `abbr`, `q` and `ruby`.
+   *
+   * A link may also lead to a picture: `<a href="/media/…" data-width data-height>`. That picture
+   * is in `imageUrls`, and opens in the viewer in place of any thumbnail inside the link.
+   *
+   * Every block made from plain text has the class `typed`, and holds its source lines exactly,
+   * with their indents and line ends. So it reflows under `white-space: normal`, and the blocks
+   * together are the original under `white-space: pre` with no margins. They are prose (`p`),
+   * headings, rules (an empty `p`), lines that may wrap (`ul` with one `li` each, nested by
+   * indent, whose bullets and numbers are in the text) and art or columns (`pre`). What only the
+   * original shows, such as a heading's underline, a rule or blank lines, is the value of an
+   * empty `<span data-raw="…">`, so that search meets each word once.
    */
   html: z.string(),
   imageUrls: z.array(z.string()),
