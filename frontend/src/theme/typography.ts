@@ -7,8 +7,12 @@ function family(name: string): string {
 
 export const FAMILIES = { heading: family("Space Grotesk"), body: family("Manrope") };
 
-/** Manrope would join "(c)", "(R)" and "->" into signs, which changes what people wrote. */
-const AS_TYPED: TextStyle["fontVariant"] = ["no-common-ligatures", "no-contextual"];
+/**
+ * Manrope would join "(c)", "(R)" and "->" into signs, which changes what people wrote. React
+ * Native's types list these values, but its renderer rejects them.
+ */
+const AS_TYPED: TextStyle =
+  Platform.OS === "web" ? { fontVariant: ["no-common-ligatures", "no-contextual"] } : {};
 
 function style(
   fontFamily: string,
@@ -16,7 +20,7 @@ function style(
   fontSize: number,
   lineHeight: number,
 ): TextStyle {
-  return { fontFamily, fontWeight, fontSize, lineHeight, fontVariant: AS_TYPED };
+  return { fontFamily, fontWeight, fontSize, lineHeight, ...AS_TYPED };
 }
 
 export const TYPE = {

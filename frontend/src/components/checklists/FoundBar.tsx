@@ -1,7 +1,7 @@
 import type { Tally } from "@ggr/domain/mapView/liveCounts";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Progress } from "tamagui/progress";
+import { ProgressBar } from "../shared/ProgressBar";
 import { Column } from "../shared/Stack";
 import { Text } from "../shared/Text";
 
@@ -13,16 +13,7 @@ export function FoundBar({ found, total }: Tally): ReactElement {
       <Text type="caption" color={found === total ? "success" : "muted"}>
         {t("foundOf", { found, total })}
       </Text>
-      <Progress
-        aria-hidden
-        value={found}
-        max={Math.max(1, total)}
-        size="sm"
-        minWidth={0}
-        backgroundColor="border"
-      >
-        <Progress.Indicator backgroundColor="cyan" />
-      </Progress>
+      <ProgressBar share={found / total} />
     </Column>
   );
 }

@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { GUTTER, RADIUS } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 import { IconButton } from "./IconButton";
-import { Row } from "./Stack";
 import { Text } from "./Text";
 
 interface Props {
@@ -34,12 +33,12 @@ export function Dialog({ title, onClose, children }: Props): ReactElement {
           style={[styles.box, { backgroundColor: palette.surface }]}
           contentContainerStyle={styles.content}
         >
-          <Row>
+          <View style={styles.top}>
             <Text type="title" heading={2} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" color="muted" label={t("close")} onPress={onClose} />
-          </Row>
+          </View>
           {children}
         </ScrollView>
       </KeyboardAvoidingView>
@@ -51,5 +50,6 @@ const styles = StyleSheet.create({
   ground: { flex: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: GUTTER },
   box: { flexGrow: 0, width: "100%", maxWidth: 440, maxHeight: "85%", borderRadius: RADIUS.dialog },
   content: { padding: 20, paddingTop: 10, gap: 12 },
+  top: { flexDirection: "row", alignItems: "center" },
   title: { flex: 1 },
 });

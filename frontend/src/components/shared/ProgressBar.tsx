@@ -3,7 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { RADIUS } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 
-/** Decoration: words beside it give the same figure. `share` runs from 0 to 1. */
+/**
+ * The app's one progress bar. It is decoration: words beside it give the same figure. `share` runs
+ * from 0 to 1, and 0 of 0 draws it empty.
+ */
 export function ProgressBar({ share }: { share: number }): ReactElement {
   const palette = usePalette();
   const width = `${Math.min(1, share) * 100}%` as const;

@@ -12,7 +12,6 @@ import { useDismiss } from "../../platform/useDismiss";
 import { COLUMN_WIDTH, GUTTER, RADIUS } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 import { IconButton } from "./IconButton";
-import { Column, Row } from "./Stack";
 import { Text } from "./Text";
 import { useDockWidth } from "./useDockWidth";
 
@@ -80,16 +79,16 @@ export function Sheet({
     [],
   );
   const top = (
-    <Row paddingLeft="gutter" paddingRight={6} gap={8}>
-      <Column flex={1}>
+    <View style={styles.top}>
+      <View style={styles.fill}>
         {heading ?? (
           <Text type="title" heading={2}>
             {title}
           </Text>
         )}
-      </Column>
+      </View>
       <IconButton icon="close" color="muted" label={t("close")} onPress={onClose} />
-    </Row>
+    </View>
   );
 
   return (
@@ -144,22 +143,21 @@ export function Sheet({
 }
 
 function Grip(): ReactElement {
-  return (
-    <Column
-      alignSelf="center"
-      width={40}
-      height={4}
-      marginVertical={(GRIP_HEIGHT - 4) / 2}
-      borderRadius="pill"
-      backgroundColor="muted"
-      opacity={0.5}
-    />
-  );
+  return <View style={[styles.grip, { backgroundColor: usePalette().muted }]} />;
 }
 
 const styles = StyleSheet.create({
   layer: { position: "absolute", inset: 0, zIndex: 2, pointerEvents: "box-none" },
   sheet: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  top: { flexDirection: "row", alignItems: "center", gap: 8, paddingLeft: GUTTER, paddingRight: 6 },
+  grip: {
+    alignSelf: "center",
+    width: 40,
+    height: 4,
+    marginVertical: (GRIP_HEIGHT - 4) / 2,
+    borderRadius: RADIUS.pill,
+    opacity: 0.5,
+  },
   fill: { flex: 1 },
   body: { paddingHorizontal: GUTTER, paddingTop: 8, gap: 12 },
 });

@@ -27,15 +27,15 @@ interface EmptyProps {
 
 export function Empty({ icon, title, message, children }: EmptyProps): ReactElement {
   return (
-    <View aria-live="polite" style={styles.middle}>
+    <View style={styles.middle}>
       <View style={[styles.disc, { backgroundColor: usePalette().tile }]}>
         <Icon name={icon} size={32} color="cyanText" />
       </View>
-      <Text type="title" center>
+      <Text type="title" aria-live="polite" center>
         {title}
       </Text>
       {!!message && (
-        <Text color="muted" center style={{ maxWidth: 420 }}>
+        <Text color="muted" aria-live="polite" center style={{ maxWidth: 420 }}>
           {message}
         </Text>
       )}

@@ -19,17 +19,19 @@ export function StatusBanners(): ReactElement {
   return (
     <>
       {!online && (
-        <View role="status" aria-live="polite" style={[styles.offline, ground]}>
+        <View role="status" style={[styles.offline, ground]}>
           <Icon name="cloud-off" size={16} color="limeText" />
-          <Text type="label">{t("offline")}</Text>
+          <Text type="label" aria-live="polite">
+            {t("offline")}
+          </Text>
           <Text type="caption" color="muted">
             {t("offlineDetail")}
           </Text>
         </View>
       )}
       {unsaved && (
-        <View role="alert" aria-live="assertive" style={[styles.unsaved, ground]}>
-          <Text type="caption" color="error" style={{ flex: 1 }}>
+        <View role="alert" style={[styles.unsaved, ground]}>
+          <Text type="caption" color="error" aria-live="assertive" style={{ flex: 1 }}>
             {t("saveFailed")}
           </Text>
           <Button look="quiet" label={t("retry")} onPress={() => void retrySaves()} />
