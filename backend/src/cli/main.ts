@@ -1,6 +1,9 @@
 import { Command } from "commander";
 import { VERSION } from "../packageFiles";
 import { OperatorError } from "../settings";
+import type { Flags } from "./publish";
+
+const ALL_PROBLEMS = "list up to 500 problems of each kind, not only the first few";
 
 const program = new Command("game-guide-reader")
   .description("Publishes game guides, and serves their API and website.")
@@ -37,7 +40,8 @@ program
   .description("check guide folders and publish them; a running server shows them at once")
   .argument("<folder...>", "folders that hold a guide.yaml")
   .option("--force", "read a folder even if no file changed, which restores missing pictures")
-  .action(async (folders: string[], options: { force?: boolean }) =>
+  .option("--all", ALL_PROBLEMS)
+  .action(async (folders: string[], options: Flags) =>
     (await import("./publish")).publish(folders, options),
   );
 
@@ -45,7 +49,10 @@ program
   .command("check")
   .description("check guide folders and list what would change, without writing")
   .argument("<folder...>", "folders that hold a guide.yaml")
-  .action(async (folders: string[]) => (await import("./publish")).check(folders));
+  .option("--all", ALL_PROBLEMS)
+  .action(async (folders: string[], options: Flags) =>
+    (await import("./publish")).check(folders, options),
+  );
 
 program
   .command("unpublish")

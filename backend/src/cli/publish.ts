@@ -2,24 +2,31 @@ import { existsSync } from "node:fs";
 import { join } from "node:path";
 import { type Context, openContext } from "../context";
 import { DATABASE_FILE } from "../db/database";
-import { describeProblems, describeResult } from "../publish/describe";
+import { describeResult } from "../publish/describe";
+import { describeProblems } from "../publish/describeProblems";
 import { publishFolder } from "../publish/publishFolder";
 import type { PublishOptions } from "../publish/report";
 import { unpublishGame } from "../publish/unpublish";
 import { OperatorError, readSettings, ServerSettings } from "../settings";
 import { withContext } from "./withContext";
 
-export function publish(folders: string[], { force }: { force?: boolean }): Promise<void> {
-  return withContext((context) => publishEach(context, folders, { force }));
+export interface Flags {
+  force?: boolean;
+  /** Prints every problem, not only the first of each group. */
+  all?: boolean;
 }
 
-export async function check(folders: string[]): Promise<void> {
+export function publish(folders: string[], flags: Flags): Promise<void> {
+  return withContext((context) => publishEach(context, folders, flags));
+}
+
+export async function check(folders: string[], flags: Flags): Promise<void> {
   // Checking must not even create the database.
   const { DATA_DIR } = readSettings(ServerSettings, process.env);
   const inMemory = !existsSync(join(DATA_DIR, DATABASE_FILE));
   const context = await openContext(process.env, { inMemory });
   try {
-    await publishEach(context, folders, { dryRun: true });
+    await publishEach(context, folders, { ...flags, dryRun: true });
   } finally {
     await context.db.destroy();
   }
@@ -36,7 +43,7 @@ export function unpublish(id: string): Promise<void> {
 async function publishEach(
   context: Context,
   folders: string[],
-  options: PublishOptions,
+  { all, ...options }: PublishOptions & Flags,
 ): Promise<void> {
   const takenIds = new Map<string, string>();
   for (const [index, folder] of folders.entries()) {
@@ -44,7 +51,7 @@ async function publishEach(
     const onProgress = (step: string): void => showStatus(`${prefix}${folder}: ${step}…`);
     const report = await publishFolder(context, folder, { ...options, takenIds, onProgress });
     showStatus("");
-    for (const line of describeProblems(folder, report)) console.error(line);
+    for (const line of describeProblems(folder, report, all)) console.error(line);
     console.log(prefix + describeResult(folder, report, options.dryRun ?? false).join("\n"));
     if (report.guide) takenIds.set(report.guide.id, folder);
   }

@@ -1,7 +1,7 @@
-import { join } from "node:path";
 import type { Change, Guide } from "@ggr/domain/content/guide";
+import { printable } from "./describeProblems";
 import { countInWords } from "./limits";
-import { placeInWords } from "./problems";
+import { countOf } from "./problems";
 import type { PublishReport, Totals } from "./report";
 
 const OUTCOMES: Record<PublishReport["outcome"], [done: string, checked: string]> = {
@@ -12,20 +12,13 @@ const OUTCOMES: Record<PublishReport["outcome"], [done: string, checked: string]
   refused: ["not published; nothing changed", "cannot be published"],
 };
 
-/** In the form that editors and terminals link to the line. */
-export function describeProblems(location: string, { problems }: PublishReport): string[] {
-  return problems.map(({ file, line, severity, message }) =>
-    printable(`${placeInWords({ file: join(location, file), line })}: ${severity}: ${message}`),
-  );
-}
-
 export function describeResult(location: string, report: PublishReport, dryRun: boolean): string[] {
   const { guide, outcome, totals, changes, problems } = report;
-  const errors = problems.filter(({ severity }) => severity === "error").length;
+  const errors = countOf(problems.filter(({ severity }) => severity === "error"));
   const counts = [
     ...(guide ? contentCounts(guide, totals) : []),
     counted(errors, "error"),
-    counted(problems.length - errors, "warning"),
+    counted(countOf(problems) - errors, "warning"),
   ].filter(Boolean);
   const name = guide ? `${guide.title} (${guide.id})` : location;
   return [
@@ -60,9 +53,4 @@ function describeChange({ subject, action, title, count }: Change): string {
 
 function counted(count: number, one: string, many = `${one}s`): string {
   return count > 0 ? `${countInWords(count)} ${count === 1 ? one : many}` : "";
-}
-
-/** An editor's text must not be able to steer the terminal. */
-function printable(line: string): string {
-  return line.replace(/\p{Cc}/gu, " ");
 }

@@ -1,11 +1,19 @@
 import { looseName } from "./names";
-import { Fault, type Place, placeInWords, quote } from "./problems";
+import { Abandoned, Fault, type Place, placeInWords, quote } from "./problems";
+
+const NAMING_COLUMNS = ["id", "title", "name"];
+
+function isRow(place: Place): place is Place & { text(column: string): string } {
+  return "text" in place && typeof place.text === "function";
+}
 
 /** Finds what an editor refers to: by id first, then by name in any letter case. */
 export class Directory<Value> {
   private readonly byId = new Map<string, Value[]>();
   private readonly named: [string, Value][] = [];
   private byName: Map<string, Value[]> | undefined;
+  private readonly excused = new Set<string>();
+  private excusesAll = false;
 
   /** `subject` names the kind of thing in messages. */
   constructor(private readonly subject: string) {}
@@ -14,6 +22,17 @@ export class Directory<Value> {
     if (id) append(this.byId, id, value);
     for (const name of id ? [id, ...names] : names) this.named.push([name, value]);
     this.byName = undefined;
+  }
+
+  /**
+   * Takes the places of the errors met while this was filled, so that a reference to a refused row
+   * is not reported as a second error. After an error in a whole file, any reference may be one.
+   */
+  excuse(refused: Place[]): void {
+    for (const place of refused) {
+      if (!isRow(place)) this.excusesAll = true;
+      else for (const column of NAMING_COLUMNS) this.excused.add(looseName(place.text(column)));
+    }
   }
 
   has(reference: string): boolean {
@@ -30,8 +49,10 @@ export class Directory<Value> {
 
   require(reference: string, place: Place): Value {
     const found = this.find(reference);
-    if ("cause" in found) throw new Fault(place, found.cause);
-    return found.value;
+    if (!("cause" in found)) return found.value;
+    const name = looseName(reference.slice(reference.lastIndexOf("/") + 1));
+    if (this.excusesAll || this.excused.has(name)) throw new Abandoned();
+    throw new Fault(place, found.cause);
   }
 
   private matches(reference: string): Value[] {

@@ -1,3 +1,5 @@
+import { BROKEN_LINK, OTHER, type WarningKind } from "./warningKinds";
+
 /** A path inside the guide folder, and a line from 1 where there is one. */
 export interface Place {
   file: string;
@@ -8,6 +10,10 @@ export interface Problem extends Place {
   /** An error stops the publish; a warning does not. */
   severity: "error" | "warning";
   message: string;
+  /** Of a warning. */
+  kind?: WarningKind;
+  /** How many more followed this one and were only counted. */
+  unlisted?: number;
 }
 
 /** An error that makes the rest of a file or row unreadable. */
@@ -23,34 +29,39 @@ export class Fault extends Error {
   }
 }
 
-/** Ends the reading of a folder whose errors are already recorded. */
+/** Ends the reading of something whose error is already recorded. */
 export class Abandoned extends Error {}
 
-const MOST_ERRORS = 50;
-const MOST_WARNINGS = 500;
+/** Past these, problems are only counted. */
+const MOST_IN_GROUP = 500;
+const MOST_GROUPS = 100;
 const LONGEST_QUOTE = 80;
 
-/** Collects what is wrong with a folder, so that an editor sees many causes in one run. */
+/**
+ * Collects what is wrong with a folder, so that an editor sees every cause in one run. Errors are
+ * grouped by file and warnings by kind, so a flood in one group hides nothing in another.
+ */
 export class Problems {
+  /** In the order found. */
   readonly list: Problem[] = [];
-  private errors = 0;
-  private warnings = 0;
+  /** The place of every error so far. */
+  readonly refused: Place[] = [];
+  private readonly groups = new Map<string, Problem[]>();
 
   get failed(): boolean {
-    return this.errors > 0;
+    return this.refused.length > 0;
   }
 
-  error({ file, line }: Place, message: string): void {
-    this.list.push({ severity: "error", file, line, message });
-    if (++this.errors >= MOST_ERRORS) throw new Abandoned();
+  error(place: Place, message: string): void {
+    this.refused.push(place);
+    const isFlood = this.groups.size >= MOST_GROUPS && !this.groups.has(place.file);
+    this.add(isFlood ? "/" : place.file, place, { severity: "error", message });
   }
 
   /** `place` may be a function when the line is costly to find. */
-  warn(place: Place | (() => Place), message: string): void {
-    if (++this.warnings > MOST_WARNINGS) return;
-    const { file, line } = typeof place === "function" ? place() : place;
-    const last = this.warnings === MOST_WARNINGS ? " Further warnings are not shown." : "";
-    this.list.push({ severity: "warning", file, line, message: message + last });
+  warn(place: Place | (() => Place), message: string, kind: WarningKind = OTHER): void {
+    if (kind === BROKEN_LINK && this.failed) return;
+    this.add(`/${kind.heading}`, place, { severity: "warning", message, kind });
   }
 
   /** Reads each input in turn. One that throws a `Fault` is recorded and left out. */
@@ -64,6 +75,7 @@ export class Problems {
         const output = read(input);
         outputs.push(output instanceof Promise ? await output : output);
       } catch (error) {
+        if (error instanceof Abandoned) continue;
         if (!(error instanceof Fault) || error.isFatal) throw error;
         this.error(error.place, error.message);
       }
@@ -71,10 +83,35 @@ export class Problems {
     return outputs;
   }
 
-  /** Call between steps where the later would only echo the earlier one's errors. */
+  /** Like `each`, for one thing. Undefined when it failed. */
+  async attempt<Output>(read: () => Output | Promise<Output>): Promise<Output | undefined> {
+    return (await this.each([read], (only) => only()))[0];
+  }
+
+  /** Call before the work that only a folder without errors deserves. */
   stopIfFailed(): void {
     if (this.failed) throw new Abandoned();
   }
+
+  private add(
+    key: string,
+    place: Place | (() => Place),
+    problem: Omit<Problem, keyof Place>,
+  ): void {
+    const group = this.groups.get(key) ?? [];
+    this.groups.set(key, group);
+    const last = group[MOST_IN_GROUP - 1];
+    if (last) return void (last.unlisted = (last.unlisted ?? 0) + 1);
+    const { file, line } = typeof place === "function" ? place() : place;
+    const listed = { file, line, ...problem };
+    group.push(listed);
+    this.list.push(listed);
+  }
+}
+
+/** With those that were only counted. */
+export function countOf(problems: Problem[]): number {
+  return problems.reduce((total, { unlisted = 0 }) => total + 1 + unlisted, 0);
 }
 
 /** An editor's text, short and safe to print. */

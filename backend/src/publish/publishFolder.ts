@@ -27,8 +27,8 @@ export async function publishFolder(
     } catch (error) {
       if (error instanceof Abandoned) return refusal(problems.list);
       if (!(error instanceof Fault)) throw error;
-      const { file, line } = error.place;
-      return refusal([...problems.list, { severity: "error", file, line, message: error.message }]);
+      problems.error(error.place, error.message);
+      return refusal(problems.list);
     }
   }
 }

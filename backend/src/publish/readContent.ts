@@ -12,6 +12,7 @@ import { type BuiltPage, readPages } from "./pages/readPages";
 import { pageAt, readAchievements } from "./tables/readAchievements";
 import { readChecklists } from "./tables/readChecklists";
 import { readDatabase } from "./tables/readDatabase";
+import { UNREAD_FILE } from "./warningKinds";
 
 /** A guide folder, checked and with its ids. */
 export interface Content {
@@ -34,11 +35,14 @@ export async function readContent(build: Build, settings: GuideSettings): Promis
   const { cover, roadmap } = settings.value;
   for (const file of build.folder.under(".", WORKBOOK)) {
     if (build.folder.find(`${withoutExtension(file)}.csv`)) continue;
-    build.problems.warn({ file }, 'Workbooks are not read. Save the sheet as "CSV UTF-8".');
+    build.problems.warn(
+      { file },
+      'Workbooks are not read. Save the sheet as "CSV UTF-8".',
+      UNREAD_FILE,
+    );
   }
   const { items, creatures, entries } = await readDatabase(build);
   const { maps, markers } = await readMaps(build, entries);
-  build.problems.stopIfFailed();
   const { checklists, directory } = await readChecklists(build, markers);
   const targets = { marker: markers, item: entries, checklist: directory };
   const { pages, siteMap } = await readPages(build, settings, targets);

@@ -2,7 +2,7 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import type { Guide } from "@ggr/domain/content/guide";
-import { describeProblems } from "../publish/describe";
+import { describeProblems } from "../publish/describeProblems";
 import { publishFolder } from "../publish/publishFolder";
 import type { PublishOptions, PublishReport } from "../publish/report";
 import { type GuideFiles, writeGuideFolder } from "./guideFolder";

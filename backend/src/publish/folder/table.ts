@@ -3,6 +3,7 @@ import type { Build } from "../build";
 import { countInWords, LIMITS, sizeInWords } from "../limits";
 import { fieldKey, oneLine } from "../names";
 import { Fault, type Place, quote } from "../problems";
+import { IGNORED, LOST_DATA } from "../warningKinds";
 import { type DecimalMark, provenMark } from "./numbers";
 import { type Layout, Row } from "./row";
 import { readText } from "./text";
@@ -54,7 +55,7 @@ export function readTable<Name extends string>(
   const header = { file, line: rowsAbove + 1 };
   checkHeadings(headings, header);
   for (const index of columns.othersAllowed ? [] : layout.others) {
-    problems.warn(header, `The column ${quote(headings[index] ?? "")} is not used.`);
+    problems.warn(header, `The column ${quote(headings[index] ?? "")} is not used.`, IGNORED);
   }
   eachRow(text, file, delimiter, (cells, line, index) => {
     if (index <= rowsAbove || cells.every((cell) => !cell)) return;
@@ -72,7 +73,7 @@ export function readTable<Name extends string>(
   });
   const last = rows.at(-1);
   if (last?.isFooter()) {
-    problems.warn(last, "This row looks like a total or a footer, so it is left out.");
+    problems.warn(last, "This row looks like a total or a footer, so it is left out.", LOST_DATA);
     rows.pop();
   }
   return rows;

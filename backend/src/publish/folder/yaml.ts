@@ -4,6 +4,7 @@ import type { Build } from "../build";
 import { LIMITS, sizeInWords } from "../limits";
 import { fieldKey } from "../names";
 import { Abandoned, Fault, lineAt, type Place, type Problems, quote } from "../problems";
+import { IGNORED } from "../warningKinds";
 import { readText, storable } from "./text";
 
 export interface Settings<Value> {
@@ -61,7 +62,7 @@ function parseSettings<Schema extends z.ZodType>(
   const wrong = result.error.issues.filter((issue) => issue.code !== "unrecognized_keys");
   for (const { path, keys } of unknown) {
     for (const key of keys) {
-      problems.warn(at(...path, key), `${quote(key)} is not a setting, so it is ignored.`);
+      problems.warn(at(...path, key), `${quote(key)} is not a setting, so it is ignored.`, IGNORED);
     }
   }
   for (const { path, message } of wrong) {

@@ -9,6 +9,7 @@ import { oneLine, readable, safeName, shortHash, stemOf } from "../names";
 import { Fault } from "../problems";
 import { pictureIn, proseIn, readRows } from "../tables/common";
 import type { Database } from "../tables/readDatabase";
+import { BROKEN_LINK } from "../warningKinds";
 import type { Floors, Plane } from "./floors";
 
 export type BuiltMarker = Tables["markers"];
@@ -127,6 +128,6 @@ function entryOf(
 ): Database["items" | "creatures"][number] | undefined {
   if (!cells.text("item")) return undefined;
   const found = entries.find(cells.text("item"));
-  if ("cause" in found) problems.warn(cells, `Broken link. ${found.cause}`);
+  if ("cause" in found) problems.warn(cells, `Broken link. ${found.cause}`, BROKEN_LINK);
   return found.value;
 }

@@ -29,6 +29,7 @@ export interface BuiltMap {
 }
 
 interface Draft extends Claimant<NamedTraits> {
+  folder: string;
   folderName: string;
   name: string;
   settings: MapSettings;
@@ -44,6 +45,7 @@ export async function readMaps(
   build: Build,
   entries: Database["entries"],
 ): Promise<{ maps: BuiltMap[]; markers: Directory<BuiltMarker> }> {
+  const errorsBefore = build.problems.refused.length;
   const folders = new Map<string, string[]>();
   for (const file of build.folder.under("maps", MAP_FILE))
     append(folders, posix.dirname(file), file);
@@ -54,6 +56,7 @@ export async function readMaps(
   const maps = await build.problems.each(assigned, ([id, draft]) =>
     buildMap(build, id, draft, entries, markers),
   );
+  markers.excuse(build.problems.refused.slice(errorsBefore));
   return { maps, markers };
 }
 
@@ -87,6 +90,7 @@ async function draftMap(build: Build, folder: string, files: string[]): Promise<
       pictures || footprint(markers.map(({ point }) => point)),
     ),
     wanted: () => safeName(folderName),
+    folder,
     folderName,
     name,
     settings,
@@ -99,7 +103,7 @@ async function draftMap(build: Build, folder: string, files: string[]): Promise<
 async function buildMap(
   build: Build,
   id: string,
-  { folderName, name, settings, floors: floorDrafts, markers: sources, features }: Draft,
+  { folder, folderName, name, settings, floors: floorDrafts, markers: sources, features }: Draft,
   entries: Database["entries"],
   gameMarkers: Directory<BuiltMarker>,
 ): Promise<BuiltMap> {
@@ -112,9 +116,9 @@ async function buildMap(
   for (const source of sources) append(used, source.category, source.point);
   const { categories, directory } = buildCategories(build, id, settings, used);
   const built = await buildMarkers(build, id, sources, { floors, categories: directory, entries });
-  problems.stopIfFailed();
 
   const ownMarkers = new Directory<BuiltMarker>("marker on this map");
+  ownMarkers.excuse(problems.refused.filter(({ file }) => posix.dirname(file) === folder));
   for (const [marker, editorId] of built) {
     ownMarkers.add(marker, editorId, marker.title);
     gameMarkers.add(marker, editorId, marker.title, `${folderName}/${editorId ?? marker.title}`);

@@ -6,6 +6,7 @@ import { titleIn } from "../folder/row";
 import { nameDealer, safeName, slug } from "../names";
 import { Fault, type Place, type Problems, quote } from "../problems";
 import { proseIn } from "../tables/common";
+import { IGNORED, LOST_DATA } from "../warningKinds";
 import type { Floors, Plane } from "./floors";
 import type { Feature } from "./geojson";
 import type { MapSettings } from "./mapSettings";
@@ -33,13 +34,17 @@ export async function buildShapes(
     const name = safeName(cells.text("id") || slug(title ?? "untitled"));
     const color = field.hexColour(cells.text("color")) ?? null;
     if (cells.text("color") && !color) {
-      problems.warn(cells, `${quote(cells.text("color"))} is not a colour such as "#e8b84a".`);
+      problems.warn(
+        cells,
+        `${quote(cells.text("color"))} is not a colour such as "#e8b84a".`,
+        IGNORED,
+      );
     }
     const path = points.map((point) => nearby(floor, point, cells));
     const common = { mapId, floorId: floor.id, title, color };
     if (kind === "polygon" && String(path[0]) === String(path.at(-1))) path.pop();
     if (path.length < (kind === "line" ? 2 : 3)) {
-      problems.warn(cells, `A ${kind} with too few points is left out.`);
+      problems.warn(cells, `A ${kind} with too few points is left out.`, LOST_DATA);
     } else if (kind === "line") {
       shapes.lines.push({ id: idFor("line", name), ...common, points: path });
     } else {

@@ -4,6 +4,7 @@ import { contentHash, type MediaStore, publicKey, publicUrl } from "../../media/
 import type { GuideFolder } from "../folder/guideFolder";
 import { LIMITS } from "../limits";
 import type { Place, Problems } from "../problems";
+import { LOST_PICTURE } from "../warningKinds";
 import { decoding, inspect, NotAPicture, type Source } from "./decode";
 
 export interface Picture {
@@ -48,7 +49,11 @@ export class Pictures {
   ): Promise<Picture | null> {
     const file = this.folder.resolve(reference, bases);
     if (!file) {
-      this.problems.warn(place, `The picture ${this.folder.whyMissing(reference, bases)}`);
+      this.problems.warn(
+        place,
+        `The picture ${this.folder.whyMissing(reference, bases)}`,
+        LOST_PICTURE,
+      );
       return null;
     }
     const source = this.sources.get(file) ?? inspect(this.folder, file, PICTURE_LIMITS);
@@ -57,7 +62,7 @@ export class Pictures {
       return this.plan(await source, widest);
     } catch (error) {
       if (!(error instanceof NotAPicture)) throw error;
-      this.problems.warn(place, `${file} is left out. ${error.message}`);
+      this.problems.warn(place, `${file} is left out. ${error.message}`, LOST_PICTURE);
       return null;
     }
   }

@@ -7,6 +7,7 @@ import { safeName, slug } from "../names";
 import { parseAddress } from "../pages/addresses";
 import type { SiteMap } from "../pages/siteMap";
 import { Fault, type Place, quote } from "../problems";
+import { BROKEN_LINK } from "../warningKinds";
 import { proseIn, readRows, tableFiles } from "./common";
 
 type Column = "name" | "id" | "platform" | "requirement" | "difficulty" | "hours" | "page";
@@ -60,7 +61,7 @@ export function pageAt(
   const address = parseAddress(written);
   const found = address.kind === "file" && siteMap.find("", `/${address.path}`, address.anchor);
   if (found && found.pageId) return found.pageId;
-  problems.warn(place, `Broken link. There is no page ${quote(written)}.`);
+  problems.warn(place, `Broken link. There is no page ${quote(written)}.`, BROKEN_LINK);
   return null;
 }
 

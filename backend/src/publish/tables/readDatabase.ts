@@ -7,6 +7,7 @@ import type { Claimant } from "../identity/matching";
 import { type NamedTraits, namedTraits, ROW_RULES } from "../identity/namedRules";
 import { readable, safeName, slug, stemOf } from "../names";
 import { Fault } from "../problems";
+import { BROKEN_LINK } from "../warningKinds";
 import { pictureIn, proseIn, readRows, tableFiles } from "./common";
 import { readTypes, type Types } from "./typeChart";
 
@@ -29,6 +30,7 @@ interface Draft extends Claimant<NamedTraits> {
 }
 
 export async function readDatabase(build: Build): Promise<Database> {
+  const errorsBefore = build.problems.refused.length;
   const drafts = [...(await draftItems(build)), ...(await draftCreatures(build))];
   const entries = new Directory<Item | Creature>("item or creature");
   const creaturesByName = new Directory<Creature>("creature");
@@ -45,13 +47,14 @@ export async function readDatabase(build: Build): Promise<Database> {
       creaturesByName.add(record, reference, record.name);
     }
   }
-  build.problems.stopIfFailed();
+  entries.excuse(build.problems.refused.slice(errorsBefore));
 
   for (const { record, row, evolvesTo } of drafts) {
     if ("category" in record) continue;
     for (const reference of evolvesTo) {
       const found = creaturesByName.find(reference);
-      if ("cause" in found) build.problems.warn(row, `The evolution is left out. ${found.cause}`);
+      if ("cause" in found)
+        build.problems.warn(row, `The evolution is left out. ${found.cause}`, BROKEN_LINK);
       else if (!record.evolvesTo.includes(found.value.id)) record.evolvesTo.push(found.value.id);
     }
   }
