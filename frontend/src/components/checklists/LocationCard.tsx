@@ -66,6 +66,7 @@ function LocationRow({
     >
       <Tick
         label={title}
+        subject={markerId}
         checked={found}
         // A row that vanishes when it is ticked needs a way back.
         onChange={(ticked) => setFound(markerId, ticked, hideFound ? title : undefined)}

@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import type { ComponentProps, ReactElement } from "react";
+import { type ComponentProps, type ReactElement, useId } from "react";
 import { useOnline } from "../../data/api/connection";
 import { showNotice } from "../../data/notices";
 import { Button } from "../shared/Button";
@@ -10,12 +10,19 @@ interface Props extends Omit<ComponentProps<typeof Button>, "onPress" | "busy"> 
 
 /** A button that calls the server: busy meanwhile, disabled offline, and showing any refusal. */
 export function ActionButton({ action, disabled, ...button }: Props): ReactElement {
+  const subject = useId();
   const online = useOnline();
   const { mutate, isPending } = useMutation({
     mutationFn: action,
     onError: ({ message }) => showNotice({ message }),
   });
   return (
-    <Button {...button} busy={isPending} disabled={disabled || !online} onPress={() => mutate()} />
+    <Button
+      subject={subject}
+      {...button}
+      busy={isPending}
+      disabled={disabled || !online}
+      onPress={() => mutate()}
+    />
   );
 }

@@ -112,7 +112,14 @@ export function EntryRow({
 function RowTick({ id, title }: { id: string; title: string }): ReactElement {
   const { t } = useTranslation("map");
   const label = t("foundNamed", { title });
-  return <Tick label={label} checked={useFound(id)} onChange={(found) => setFound(id, found)} />;
+  return (
+    <Tick
+      label={label}
+      subject={id}
+      checked={useFound(id)}
+      onChange={(found) => setFound(id, found)}
+    />
+  );
 }
 
 interface LineProps {

@@ -26,6 +26,7 @@ export function FoundButton({ markerId, title, onFound, style }: Props): ReactEl
   return (
     <Button
       role="checkbox"
+      subject={markerId}
       aria-checked={found}
       look={found ? "outline" : "primary"}
       icon={found ? "check-box" : "check-box-outline-blank"}

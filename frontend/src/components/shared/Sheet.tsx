@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import { type ReactElement, type ReactNode, useCallback } from "react";
+import { type ReactElement, type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -14,6 +14,7 @@ import { usePalette } from "../../theme/usePalette";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { useDockWidth } from "./useDockWidth";
+import { useNoticeClearance } from "./useNoticeClearance";
 
 interface Props {
   title: string;
@@ -64,6 +65,8 @@ export function Sheet({
     "aria-modal": !seeThrough,
   } as const;
   useDismiss(onClose);
+  const [covered, setCovered] = useState(0);
+  useNoticeClearance(covered);
 
   const backdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -126,9 +129,11 @@ export function Sheet({
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View
               {...dialog}
-              onLayout={({ nativeEvent }) =>
-                onHeight?.(Math.min(tallest, nativeEvent.layout.height + GRIP_HEIGHT))
-              }
+              onLayout={({ nativeEvent }) => {
+                const covers = Math.min(tallest, nativeEvent.layout.height + GRIP_HEIGHT);
+                setCovered(covers);
+                onHeight?.(covers);
+              }}
             >
               {top}
               <View style={[styles.body, { paddingBottom: insets.bottom + GUTTER }]}>

@@ -9,6 +9,8 @@ import { Touch } from "./Touch";
 interface Props {
   /** What a screen reader calls it. */
   label: string;
+  /** The id of what it ticks, where labels may repeat. */
+  subject?: string;
   checked: boolean;
   onChange: (checked: boolean) => void;
   disabled?: boolean;
@@ -17,12 +19,21 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Tick({ label, checked, onChange, disabled, children, style }: Props): ReactElement {
+export function Tick({
+  label,
+  subject = label,
+  checked,
+  onChange,
+  disabled,
+  children,
+  style,
+}: Props): ReactElement {
   const empty = { borderWidth: 2, borderColor: usePalette().muted };
   return (
     <Touch
       role="checkbox"
       aria-label={label}
+      subject={subject}
       aria-checked={checked}
       disabled={disabled}
       onPress={() => onChange(!checked)}

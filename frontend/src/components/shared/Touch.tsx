@@ -1,3 +1,4 @@
+import { doubleTapGuard } from "@ggr/domain/input/doubleTap";
 import type { ReactElement, Ref } from "react";
 import {
   type GestureResponderEvent,
@@ -12,17 +13,27 @@ import { TARGET } from "../../theme/metrics";
 
 const CHECKABLE: unknown[] = ["checkbox", "radio", "switch"];
 
+const tapCounts = doubleTapGuard();
+
 export interface TouchProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
+  /** Names what a press changes, so that a double tap cannot also hit whatever takes its place. */
+  subject?: string;
 }
 
 /** The base of everything tappable: a button large enough for a thumb, that shows a press. */
-export function Touch({ style, disabled, ...rest }: TouchProps): ReactElement {
+export function Touch({ style, disabled, subject, onPress, ...rest }: TouchProps): ReactElement {
+  function press(event: GestureResponderEvent): void {
+    const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+    // A key or a screen reader presses at no point.
+    if (!(x || y) || tapCounts({ x, y, at: Date.now(), subject })) onPress?.(event);
+  }
   return (
     <Pressable
       role="button"
-      {...(CHECKABLE.includes(rest.role) && !disabled && pressOnSpace(rest.onPress))}
+      {...(CHECKABLE.includes(rest.role) && !disabled && pressOnSpace(onPress))}
+      onPress={onPress && press}
       disabled={disabled}
       style={({ pressed }) => [
         styles.target,

@@ -1,30 +1,32 @@
 import { useSelector } from "@legendapp/state/react";
 import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { currentNotice, noticeCount$, showNotice } from "../../data/notices";
-import { GUTTER, RADIUS, TOP_BAR_HEIGHT } from "../../theme/metrics";
+import { currentNotice, noticeClearances$, noticeCount$, showNotice } from "../../data/notices";
+import { announce } from "../../platform/announce";
+import { GUTTER, RADIUS, TAB_BAR_HEIGHT } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 import { Button } from "../shared/Button";
 import { Text } from "../shared/Text";
 
 const SHOWN_MS = { plain: 4000, withAction: 8000 };
 const HEIGHT = 48;
-const PAST_BACK = 56;
+const GAP = 8;
 
 /**
- * Draws the current notice over the top bar's title, clear of Back and of the rows and ticks below.
+ * Draws the current notice near the thumb: above the tab bar, the reader's bar or an open sheet.
  * A tap on its words takes it away.
  */
 export function NoticeHost(): ReactElement {
   useSelector(noticeCount$);
   const notice = currentNotice();
   const palette = usePalette();
-  const { top } = useSafeAreaInsets();
+  const bars = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT;
+  const covered = useSelector(() => Math.max(bars, ...Object.values(noticeClearances$.get())));
 
   useEffect(() => {
     if (!notice) return;
-    AccessibilityInfo.announceForAccessibility(notice.message);
+    announce(notice.message);
     const timer = setTimeout(
       () => showNotice(null),
       notice.action ? SHOWN_MS.withAction : SHOWN_MS.plain,
@@ -38,7 +40,7 @@ export function NoticeHost(): ReactElement {
   }
 
   return (
-    <View role="status" style={[styles.layer, { top: top + (TOP_BAR_HEIGHT - HEIGHT) / 2 }]}>
+    <View role="status" style={[styles.layer, { bottom: covered + GAP }]}>
       {notice && (
         <View
           style={[styles.notice, { backgroundColor: palette.card, borderColor: palette.cyanText }]}
@@ -61,8 +63,8 @@ export function NoticeHost(): ReactElement {
 const styles = StyleSheet.create({
   layer: {
     position: "absolute",
-    left: PAST_BACK,
-    right: 8,
+    left: GAP,
+    right: GAP,
     flexDirection: "row",
     justifyContent: "center",
     pointerEvents: "box-none",

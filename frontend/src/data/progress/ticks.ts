@@ -44,12 +44,23 @@ export function onTicks(listener: (changes: TickChange[] | "all") => void): () =
   });
 }
 
-/** Ticks or unticks a marker. With its title, a notice offers to undo that. */
-export function setFound(markerId: string, found: boolean, title?: string): void {
-  const undo = change([markerId], found);
+/**
+ * Ticks or unticks one thing, or one that has several ids. With its title, a notice names it and
+ * offers Undo, which also calls `onUndo`.
+ */
+export function setFound(
+  ids: string | readonly string[],
+  found: boolean,
+  title?: string,
+  onUndo?: () => void,
+): void {
+  const undo = change(typeof ids === "string" ? [ids] : ids, found);
   feelTick(found);
   if (title === undefined) return;
-  offerUndo(i18next.t(found ? "map:ticked" : "map:unticked", { title }), undo);
+  offerUndo(i18next.t(found ? "map:ticked" : "map:unticked", { title }), () => {
+    undo();
+    onUndo?.();
+  });
   tickNotice = currentNotice();
 }
 

@@ -83,6 +83,7 @@ function BookmarkList({
           </Touch>
           <IconButton
             icon="bookmark-remove"
+            subject={item.id}
             color="cyanText"
             label={t("bookmarks.removeNamed", item)}
             onPress={() => remove(item.id)}
