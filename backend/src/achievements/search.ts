@@ -6,9 +6,9 @@ import { type Entry, Listing } from "@ggr/domain/listing/listing";
 import type { Db } from "../db/database";
 import { fromJson } from "../db/json";
 import type { ContentTables } from "../db/tables/content";
-import { perRevision } from "../db/perRevision";
+import { perCatalogue } from "../cache/contentCache";
 import { listedGames } from "../guides/browse";
-import { pageOf } from "../listing/pageOf";
+import { pageOf } from "../listing/paging";
 
 const BATCH = 2000;
 
@@ -27,7 +27,7 @@ async function* inBatches(db: Db): AsyncGenerator<ContentTables["achievements"][
   }
 }
 
-const gameEntries = perRevision(async (db) =>
+const gameEntries = perCatalogue(async (db) =>
   (await listedGames(db))
     .filter(({ guide }) => guide.achievementCount > 0)
     .map(({ guide, keys }) =>
@@ -35,9 +35,9 @@ const gameEntries = perRevision(async (db) =>
     ),
 );
 
-const gamesAlone = perRevision(async (db) => new Listing(await gameEntries(db)));
+const gamesAlone = perCatalogue(async (db) => new Listing(await gameEntries(db)));
 
-const everything = perRevision(async (db) => {
+const everything = perCatalogue(async (db) => {
   const games = await gameEntries(db);
   const gameById = new Map(games.map(({ row }) => [row.id, row.game]));
   const entries: Entry<AchievementRow>[] = [...games];

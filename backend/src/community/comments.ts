@@ -2,8 +2,9 @@ import type { Comment, ReportedComment } from "@ggr/domain/api/community";
 import { asMember } from "../accounts/users";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
+import { timedId } from "../db/timedId";
 import { notFound, Refusal } from "../http/refusal";
-import { type Listed, pageFrom, type Paging, timedId } from "../listing/paging";
+import { type Listed, pageOfStored, type Paging } from "../listing/paging";
 
 /** A player whose call timed out sends the same text again. */
 const RESEND_WINDOW_MS = 120_000;
@@ -50,13 +51,17 @@ export async function listComments(
   paging: Paging,
 ): Promise<Listed<Comment>> {
   await checkPage(db, pageId);
-  const rows = await shown(db)
-    .where("pageId", "=", pageId)
-    .$if(!!paging.cursor, (query) => query.where("comments.id", "<", paging.cursor!))
-    .orderBy("comments.id", "desc")
-    .limit(paging.limit + 1)
-    .execute();
-  return pageFrom(rows, paging);
+  return pageOfStored(paging, {
+    order: "comments",
+    rowsAfter: (id, count) =>
+      shown(db)
+        .where("pageId", "=", pageId)
+        .$if(id !== "", (query) => query.where("comments.id", "<", id))
+        .orderBy("comments.id", "desc")
+        .limit(count)
+        .execute(),
+    placeOf: ({ id }) => id,
+  });
 }
 
 export function addComment(
@@ -101,19 +106,24 @@ export async function reportComment(db: Db, userId: string, commentId: string): 
     .execute();
 }
 
-export async function listReported(db: Db, paging: Paging): Promise<Listed<ReportedComment>> {
-  const reports = db
-    .selectFrom("commentReports")
-    .select(({ fn }) => ["commentId", fn.countAll<number>().as("reportCount")])
-    .where("commentId", ">", paging.cursor ?? "")
-    .groupBy("commentId");
-  const rows = await shown(db)
-    .innerJoin(reports.as("reports"), "reports.commentId", "comments.id")
-    .select(["pages.title as pageTitle", "reportCount"])
-    .orderBy("commentId")
-    .limit(paging.limit + 1)
-    .execute();
-  return pageFrom(rows, paging);
+export function listReported(db: Db, paging: Paging): Promise<Listed<ReportedComment>> {
+  return pageOfStored(paging, {
+    order: "reported",
+    rowsAfter(id, count) {
+      const reports = db
+        .selectFrom("commentReports")
+        .select(({ fn }) => ["commentId", fn.countAll<number>().as("reportCount")])
+        .where("commentId", ">", id)
+        .groupBy("commentId");
+      return shown(db)
+        .innerJoin(reports.as("reports"), "reports.commentId", "comments.id")
+        .select(["pages.title as pageTitle", "reportCount"])
+        .orderBy("commentId")
+        .limit(count)
+        .execute();
+    },
+    placeOf: ({ id }) => id,
+  });
 }
 
 export function judgeComment(db: Db, id: string, hidden: boolean): Promise<void> {

@@ -1,4 +1,4 @@
-import { nameOf, ownerOf } from "@ggr/domain/ids";
+import { gameOf, nameOf, ownerOf } from "@ggr/domain/ids";
 import type { Mailer } from "../accounts/mailer";
 import { raiseCatalogueRevision } from "../db/catalogueRevision";
 import type { Db } from "../db/database";
@@ -35,7 +35,7 @@ export function approveMarker(db: Db, markerId: string): Promise<void> {
   return db.transaction().execute(async (db) => {
     const { imageUrl } = await decide(db, markerId, { status: "approved", rejectReason: null });
     if (imageUrl) await showToEveryone(db, imageUrl);
-    await raiseCatalogueRevision(db);
+    await raiseCatalogueRevision(db, [gameOf(markerId)]);
   });
 }
 

@@ -4,13 +4,14 @@ import type { Viewer } from "../http/viewer";
 import { asMember } from "../accounts/users";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
+import { timedId } from "../db/timedId";
 import { fromJson } from "../db/json";
 import { Refusal } from "../http/refusal";
 import { locked, withheldCategories } from "../maps/access";
 import { getMap } from "../maps/service";
 import { attachUpload } from "../uploads/service";
 import { categoryOn, toMarker } from "../maps/submittedMarkers";
-import { type Listed, pageFrom, type Paging, timedId } from "../listing/paging";
+import { type Listed, pageOfStored, type Paging } from "../listing/paging";
 import { refusePast } from "./quota";
 
 const MOST_PENDING = 200;
@@ -63,7 +64,7 @@ export async function listSubmissions(
   paging: Paging,
   authorId?: string,
 ): Promise<Listed<Submission>> {
-  const rows = await db
+  const listed = db
     .selectFrom("submissions")
     .innerJoin("maps", "maps.id", "submissions.mapId")
     .innerJoin("games", "games.id", "maps.gameId")
@@ -72,13 +73,16 @@ export async function listSubmissions(
     .select(["maps.record as map", "games.record as game", "displayName as authorName"])
     .where("listed", "=", 1)
     .where((row) => (authorId ? row("authorId", "=", authorId) : row("status", "=", "pending")))
-    .$if(!!paging.cursor, (query) =>
-      query.where("submissions.id", authorId ? "<" : ">", paging.cursor!),
-    )
-    .orderBy("submissions.id", authorId ? "desc" : "asc")
-    .limit(paging.limit + 1)
-    .execute();
-  const { items, nextCursor } = pageFrom(rows, paging);
+    .orderBy("submissions.id", authorId ? "desc" : "asc");
+  const { items, nextCursor } = await pageOfStored(paging, {
+    order: authorId ? "mine" : "queue",
+    rowsAfter: (id, count) =>
+      listed
+        .$if(id !== "", (query) => query.where("submissions.id", authorId ? "<" : ">", id))
+        .limit(count)
+        .execute(),
+    placeOf: ({ id }) => id,
+  });
   return {
     nextCursor,
     items: items.map(({ map: record, game, authorName, ...row }) => {

@@ -6,6 +6,7 @@ import * as players from "./migrations/004_players";
 import * as billing from "./migrations/005_billing";
 import * as rateLimits from "./migrations/006_rate_limits";
 import * as sync from "./migrations/007_sync";
+import * as server from "./migrations/009_server";
 
 /** A released migration never changes; add another. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -16,6 +17,7 @@ const MIGRATIONS: Record<string, Migration> = {
   "005_billing": billing,
   "006_rate_limits": rateLimits,
   "007_sync": sync,
+  "009_server": server,
 };
 
 export async function migrate<Tables>(db: Kysely<Tables>): Promise<void> {

@@ -1,21 +1,17 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
 import type { Manifest } from "@ggr/domain/api/downloads";
 import { type ListedFile, pictureFile } from "@ggr/domain/downloads/parts";
-import { LRUCache } from "lru-cache";
 import pMap from "p-map";
+import { cached, forget } from "../cache/contentCache";
 import type { Context } from "../context";
-import { catalogueRevision } from "../db/catalogueRevision";
-import type { Db } from "../db/database";
+import { BATCH, inBatches } from "../db/inBatches";
 import { fromJson } from "../db/json";
 import type { ContentTables } from "../db/tables/content";
 import { getGuide } from "../guides/service";
 import { contentHash, publicKey } from "../media/mediaStore";
 
-/** Across all guides held in memory. */
-const CACHED_FILES = 200_000;
+const CACHE_NAME = "edition";
+const BYTES_PER_ENTRY = 300;
 const SIZES_AT_ONCE = 32;
-/** Other requests are answered after each run of this many pages. */
-const PAGES_PER_TURN = 50;
 
 export type EditionFile = ListedFile & ({ pageId: string } | { mediaKey: string });
 
@@ -35,27 +31,20 @@ export function pageFile(row: Pick<ContentTables["pages"], "html" | "imageUrls">
   return { name: `${contentHash(bytes)}.json`, bytes };
 }
 
-/** One statement, so that it cannot see half of a publish. */
-function readPages(db: Db, guideId: string): Promise<ContentTables["pages"][]> {
-  return db
-    .selectFrom("pages")
-    .selectAll()
-    .where("gameId", "=", guideId)
-    .orderBy("position")
-    .execute();
-}
-
 async function readEdition({ db, media }: Context, guideId: string): Promise<Edition> {
+  await getGuide(db, guideId);
   const pages: Edition["pages"] = [];
   const files: Edition["files"] = new Map();
   const pictures = new Set<string>();
-  for (const row of await readPages(db, guideId)) {
-    const { id, position: order, title, depth, revision } = row;
-    const { name, bytes } = pageFile(row);
-    pages.push({ id, order, title, depth, revision, file: name });
-    files.set(name, { name, bytes: bytes.length, pageId: id });
-    for (const url of fromJson(row.imageUrls)) pictures.add(url);
-    if (pages.length % PAGES_PER_TURN === 0) await nextTurn();
+  const stored = db.selectFrom("pages").selectAll().where("gameId", "=", guideId);
+  for await (const rows of inBatches(stored, BATCH.pages)) {
+    for (const row of rows) {
+      const { id, position: order, title, depth, revision } = row;
+      const { name, bytes } = pageFile(row);
+      pages.push({ id, order, title, depth, revision, file: name });
+      files.set(name, { name, bytes: bytes.length, pageId: id });
+      for (const url of fromJson(row.imageUrls)) pictures.add(url);
+    }
   }
   const measure = async (url: string): Promise<EditionFile> => {
     const mediaKey = publicKey(url);
@@ -67,20 +56,16 @@ async function readEdition({ db, media }: Context, guideId: string): Promise<Edi
   return { id: contentHash(JSON.stringify(pages)), pages, files };
 }
 
-/** A guide's current edition, held from first use to the next publish. 404 when unpublished. */
-export function editions(context: Context): (guideId: string) => Promise<Edition> {
-  const cache = new LRUCache<string, Edition, string>({
-    maxSize: CACHED_FILES,
-    sizeCalculation: ({ files, pages }) => files.size + pages.length + 1,
-    ignoreFetchAbort: true,
-    fetchMethod: (_key, _stale, { context: guideId }) => readEdition(context, guideId),
+/** A guide's current edition. Refuses with 404 when the game is not published. */
+export async function editionOf(context: Context, gameId: string): Promise<Edition> {
+  const edition = await cached(context.db, {
+    gameId,
+    name: CACHE_NAME,
+    load: () => readEdition(context, gameId),
+    bytesOf: ({ files, pages }) => (files.size + pages.length) * BYTES_PER_ENTRY,
   });
-  return async (guideId) => {
-    const key = `${await catalogueRevision(context.db)} ${guideId}`;
-    await getGuide(context.db, guideId);
-    const edition = await cache.forceFetch(key, { context: guideId });
-    // A picture that the store has lost is measured again, so that restoring it is enough.
-    if ([...edition.files.values()].some(({ bytes }) => bytes === 0)) cache.delete(key);
-    return edition;
-  };
+  // A picture that the store has lost is measured again, so that restoring it is enough.
+  const lacksFile = [...edition.files.values()].some(({ bytes }) => bytes === 0);
+  if (lacksFile) forget(context.db, gameId, CACHE_NAME);
+  return edition;
 }

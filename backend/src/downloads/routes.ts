@@ -3,15 +3,13 @@ import { requirePremium } from "../billing/entitlements";
 import type { Context } from "../context";
 import { getGuide } from "../guides/service";
 import type { Router } from "../http/router";
-import { editions } from "./editions";
+import { editionOf } from "./editions";
 import { zipPart } from "./zipPart";
 
 export function downloadRoutes(router: Router, context: Context): void {
-  const editionOf = editions(context);
-
   router.handle("GET /api/guides/:id/download", async ({ params, viewer }) => {
     await requirePremium(context, viewer, "downloads");
-    const { id, pages, files } = await editionOf(params.id);
+    const { id, pages, files } = await editionOf(context, params.id);
     const guide = await getGuide(context.db, params.id);
     const listed = [...files.values()].map(({ name, bytes }) => ({ name, bytes }));
     return { format: DOWNLOAD_FORMAT, edition: id, guide, pages, files: listed } as const;
@@ -19,11 +17,11 @@ export function downloadRoutes(router: Router, context: Context): void {
 
   router.handle("POST /api/guides/:id/download/part", async ({ params, body, viewer, reply }) => {
     await requirePremium(context, viewer, "downloads");
-    const zip = await zipPart(context, await editionOf(params.id), body.names);
+    const zip = await zipPart(context, await editionOf(context, params.id), body.names);
     await reply.type("application/zip").header("cache-control", "private, no-store").send(zip);
   });
 
   router.handle("GET /api/guides/:id/download/edition", async ({ params }) => ({
-    edition: (await editionOf(params.id)).id,
+    edition: (await editionOf(context, params.id)).id,
   }));
 }

@@ -4,11 +4,11 @@ import { GUIDE_SORTS, guideEntry } from "@ggr/domain/guides/guideOrder";
 import { Listing } from "@ggr/domain/listing/listing";
 import type { Db } from "../db/database";
 import { fromJson } from "../db/json";
-import { perRevision } from "../db/perRevision";
-import { pageOf } from "../listing/pageOf";
+import { perCatalogue } from "../cache/contentCache";
+import { pageOf } from "../listing/paging";
 
 // Rows are searched in memory, by the code that the app runs offline, so the two cannot disagree.
-export const listedGames = perRevision(async (db) => {
+export const listedGames = perCatalogue(async (db) => {
   const rows = await db
     .selectFrom("games")
     .select(["record", "searchKey", "titleKey", "publisherKey"])
@@ -24,7 +24,7 @@ export function gameList(
   const listings = new Map(
     GUIDE_SORTS.map((sort) => [
       sort,
-      perRevision(async (db) => {
+      perCatalogue(async (db) => {
         const games = (await listedGames(db)).filter(({ guide }) => includes(guide));
         return new Listing(games.map(({ guide, keys }) => guideEntry(guide, sort, keys)));
       }),

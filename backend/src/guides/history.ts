@@ -3,7 +3,7 @@ import type { Change } from "@ggr/domain/content/guide";
 import type { Db } from "../db/database";
 import { fromJson } from "../db/json";
 import { notFound } from "../http/refusal";
-import { readCursor, writeCursor } from "../listing/cursor";
+import { pageOfStored } from "../listing/paging";
 import { getGuide } from "./service";
 
 type Route = "GET /api/guides/:id/changes";
@@ -38,26 +38,27 @@ async function targetTest(
 export async function listUpdates(
   db: Db,
   gameId: string,
-  { cursor, limit }: Parsed<Route, "query">,
+  paging: Parsed<Route, "query">,
 ): Promise<ResponseOf<Route>> {
   await getGuide(db, gameId);
-  const before = readCursor("changes", cursor);
-  const rows = await db
-    .selectFrom("contentUpdates")
-    .select(["at", "changes"])
-    .where("gameId", "=", gameId)
-    .$if(before !== "", (query) => query.where("at", "<", before.replaceAll("\0", "")))
-    .orderBy("at", "desc")
-    .limit(limit + 1)
-    .execute();
-  const updates = rows
-    .slice(0, limit)
-    .map(({ at, changes }) => ({ at, changes: fromJson(changes) }));
+  const { items, nextCursor } = await pageOfStored(paging, {
+    order: "changes",
+    rowsAfter: (at, count) =>
+      db
+        .selectFrom("contentUpdates")
+        .select(["at", "changes"])
+        .where("gameId", "=", gameId)
+        .$if(at !== "", (query) => query.where("at", "<", at))
+        .orderBy("at", "desc")
+        .limit(count)
+        .execute(),
+    placeOf: ({ at }) => at,
+  });
+  const updates = items.map(({ at, changes }) => ({ at, changes: fromJson(changes) }));
   const changes = updates.flatMap((update) => update.changes);
   const isPresent = await targetTest(db, gameId, changes);
   for (const change of changes) if (!isPresent(change)) change.targetId = null;
-  const last = rows.length > limit ? updates.at(-1) : undefined;
-  return { items: updates, nextCursor: last && writeCursor("changes", last.at) };
+  return { items: updates, nextCursor };
 }
 
 export async function listRemovedMarkers(db: Db, mapId: string): Promise<string[]> {

@@ -7,12 +7,14 @@ import {
   type RouteKey,
 } from "@ggr/domain/api/index";
 import { type Access, type Endpoint, Problem } from "@ggr/domain/api/endpoint";
+import { gameOf } from "@ggr/domain/ids";
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from "fastify";
 import { z } from "zod";
+import { cached } from "../cache/contentCache";
 import type { Context } from "../context";
 import { type RateLimit, spend } from "./rateLimit";
 import { Refusal } from "./refusal";
-import { encodeJson, ReplyCache, sendJson } from "./replyCache";
+import { type Batched, type Encoded, encodedBytes, encodeJson, sendJson } from "./jsonReply";
 import type { FindViewer, Viewer } from "./viewer";
 
 export interface Call<Key extends RouteKey> {
@@ -37,7 +39,7 @@ export interface Router {
   shared<Value>(
     reply: FastifyReply,
     variant: string,
-    compute: () => Promise<Value>,
+    compute: () => Promise<Batched<Value>>,
   ): Promise<Value>;
   /** For plugins and hooks. */
   app: FastifyInstance;
@@ -50,13 +52,31 @@ export function createRouter(
   context: Context,
   findViewer: FindViewer,
 ): Router {
-  const cache = new ReplyCache(context.db);
   const viewers = new WeakMap<FastifyRequest, Viewer | null>();
+
+  /** A route with an `:id` answers about that id's game alone, and outlasts changes to others. */
+  function cachedReply(
+    request: FastifyRequest,
+    variant: string,
+    compute: () => Promise<unknown>,
+  ): Promise<Encoded> {
+    const { id } = request.params as { id?: string };
+    return cached(context.db, {
+      gameId: id === undefined ? null : gameOf(id),
+      name: `${request.url} ${variant}`,
+      load: async () => encodeJson(await compute()),
+      bytesOf: encodedBytes,
+    });
+  }
 
   return {
     app,
-    async shared<Value>(reply: FastifyReply, variant: string, compute: () => Promise<Value>) {
-      sendJson(reply, await cache.get(`${reply.request.url} ${variant}`, compute), "private");
+    async shared<Value>(
+      reply: FastifyReply,
+      variant: string,
+      compute: () => Promise<Batched<Value>>,
+    ) {
+      sendJson(reply, await cachedReply(reply.request, variant, compute), "private");
       return reply as Value;
     },
     handle(key, handler) {
@@ -87,7 +107,7 @@ export function createRouter(
             return reply.sent || !endpoint.response ? null : endpoint.response.parse(result);
           };
           if (endpoint.catalogue) {
-            sendJson(reply, await cache.get(request.url, answer), "public");
+            sendJson(reply, await cachedReply(request, "", answer), "public");
             return reply;
           }
           const result = await answer();

@@ -1,7 +1,8 @@
-import { randomBytes } from "node:crypto";
+import type { BrowsePage, BrowseQuery } from "@ggr/domain/api/guides";
+import type { Listing } from "@ggr/domain/listing/listing";
+import { Refusal } from "../http/refusal";
 
 export interface Paging {
-  /** The id of the last row that was sent. */
   cursor?: string;
   limit: number;
 }
@@ -11,13 +12,53 @@ export interface Listed<Row> {
   nextCursor?: string;
 }
 
-/** An id that sorts by its time, so that it is also a list's order and cursor. */
-export function timedId(time: Date): string {
-  return time.getTime().toString(36).padStart(9, "0") + randomBytes(8).toString("hex");
+/** A list that the database orders. */
+export interface StoredList<Row> {
+  /** Names the list in its cursors. */
+  order: string;
+  /** Up to `count` rows that follow a place, or the first ones when the place is empty. */
+  rowsAfter(place: string, count: number): Promise<Row[]>;
+  placeOf(row: Row): string;
 }
 
-/** Takes one row more than `limit`, which tells whether another page follows. */
-export function pageFrom<Row extends { id: string }>(rows: Row[], { limit }: Paging): Listed<Row> {
-  const items = rows.slice(0, limit);
-  return { items, nextCursor: rows.length > limit ? items.at(-1)?.id : undefined };
+// UTF-16 gives back any string exactly, even a key that was cut between two surrogates.
+const ENCODING = "utf16le";
+
+function foreignCursor(): Refusal {
+  return new Refusal(400, "invalid", "That cursor is not from this list. Start again without it.");
+}
+
+/** A cursor holds the name of a list's order and the last place that was sent. */
+function writeCursor(order: string, place: string): string {
+  return `${order}.${Buffer.from(place, ENCODING).toString("base64url")}`;
+}
+
+function readCursor(order: string, cursor: string | undefined): string {
+  if (!cursor) return "";
+  const place = Buffer.from(cursor.slice(order.length + 1), "base64url").toString(ENCODING);
+  if (writeCursor(order, place) !== cursor) throw foreignCursor();
+  return place;
+}
+
+/** A page of a list in memory. `order` names the list in its cursors. */
+export function pageOf<Row>(
+  listing: Pick<Listing<Row>, "find">,
+  order: string,
+  query: BrowseQuery,
+): BrowsePage<Row> {
+  const after = readCursor(order, query.cursor);
+  const { nextAfter, ...page } = listing.find(query.q, after, query.limit);
+  return { ...page, nextCursor: nextAfter && writeCursor(order, nextAfter) };
+}
+
+export async function pageOfStored<Row>(
+  { cursor, limit }: Paging,
+  { order, rowsAfter, placeOf }: StoredList<Row>,
+): Promise<Listed<Row>> {
+  const place = readCursor(order, cursor);
+  // No stored place holds NUL, which PostgreSQL cannot compare.
+  if (place.includes("\0")) throw foreignCursor();
+  const rows = await rowsAfter(place, limit + 1);
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return { items: rows.slice(0, limit), nextCursor: last && writeCursor(order, placeOf(last)) };
 }

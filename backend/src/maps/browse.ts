@@ -3,12 +3,12 @@ import { mapEntry, toMapRow } from "@ggr/domain/guides/mapRow";
 import { Listing } from "@ggr/domain/listing/listing";
 import type { Db } from "../db/database";
 import { fromJson } from "../db/json";
-import { perRevision } from "../db/perRevision";
+import { perCatalogue } from "../cache/contentCache";
 import { listedGames } from "../guides/browse";
-import { pageOf } from "../listing/pageOf";
+import { pageOf } from "../listing/paging";
 import { countSubmitted } from "./submittedMarkers";
 
-const mapListing = perRevision(async (db) => {
+const mapListing = perCatalogue(async (db) => {
   const games = new Map((await listedGames(db)).map(({ guide }) => [guide.id, guide]));
   const rows = await db.selectFrom("maps").select(["searchKey", "record"]).execute();
   const maps = await countSubmitted(

@@ -1,5 +1,5 @@
 import type { Category, GameMap, Marker } from "@ggr/domain/content/map";
-import { childId, nameOf } from "@ggr/domain/ids";
+import { childId, gameOf, nameOf } from "@ggr/domain/ids";
 import type { Viewer } from "../http/viewer";
 import { raiseCatalogueRevision } from "../db/catalogueRevision";
 import type { Db } from "../db/database";
@@ -81,10 +81,15 @@ export async function disownSubmissions(db: Db, authorId: string): Promise<void>
     .where("authorId", "=", authorId)
     .where("status", "!=", "approved")
     .execute();
-  const { numUpdatedRows } = await db
+  const kept = await db
     .updateTable("submissions")
     .set({ authorId: null, imageUrl: null })
     .where("authorId", "=", authorId)
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows) await raiseCatalogueRevision(db);
+    .returning("mapId")
+    .execute();
+  if (kept.length > 0)
+    await raiseCatalogueRevision(
+      db,
+      kept.map(({ mapId }) => gameOf(mapId)),
+    );
 }

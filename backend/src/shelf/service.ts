@@ -10,7 +10,7 @@ import { asMember } from "../accounts/users";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { fromJson } from "../db/json";
-import { perRevision } from "../db/perRevision";
+import { perCatalogue } from "../cache/contentCache";
 import { notFound, Refusal } from "../http/refusal";
 import type { SteamLibrary } from "./steam";
 
@@ -18,7 +18,7 @@ const MOST_RECORDS = 50_000;
 const ROWS_PER_INSERT = 1000;
 
 /** Each game under its id and its Steam key. Of two with one Steam key, a published one has it. */
-const gamesByKey = perRevision(async (db) => {
+const gamesByKey = perCatalogue(async (db) => {
   const rows = await db
     .selectFrom("games")
     .select(["record", "listed", "steamAppId"])

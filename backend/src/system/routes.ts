@@ -1,5 +1,5 @@
 import type { Context } from "../context";
-import { catalogueRevision } from "../db/catalogueRevision";
+import { currentRevisions } from "../db/catalogueRevision";
 import { notFound } from "../http/refusal";
 import type { Router } from "../http/router";
 import { publicKey, publicUrl } from "../media/mediaStore";
@@ -7,7 +7,7 @@ import { sendMedia } from "../http/sendMedia";
 
 export function systemRoutes(router: Router, { db, media }: Context): void {
   router.handle("GET /api/health", async () => {
-    await catalogueRevision(db);
+    await currentRevisions(db);
     return { status: "ok" as const };
   });
   router.handle("GET /api/openapi.json", async ({ reply }) => {

@@ -20,6 +20,8 @@ interface Published<Value> {
 export interface ContentTables {
   /** One row. Every publish raises `revision` in its transaction; caches hang on it. */
   catalogue: { id: number; revision: number };
+  /** That number at each game's last change. A game without a row counts as 0. */
+  gameRevisions: { gameId: string; revision: number };
   games: {
     id: string;
     /** 0 once unpublished: its rows stay, and no route shows them. */

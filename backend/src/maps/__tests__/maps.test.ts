@@ -137,7 +137,7 @@ describe("without a pass", () => {
 it("hides all of an unpublished game, even what it has just served", async () => {
   const url = await tile(VALE);
   await server.context.db.updateTable("games").set({ listed: 0 }).execute();
-  await raiseCatalogueRevision(server.context.db);
+  await raiseCatalogueRevision(server.context.db, ["ember"]);
   const replies = await Promise.all([
     ...MAP_READS.map((key) => server.call(key, VALE)),
     server.call("GET /api/maps/:id", VALE),

@@ -44,7 +44,7 @@ test("an unpublished guide has no contents, pages or search", async () => {
   const [{ pageId }] = (await search("gone", "hidden")).body.items;
   const { db } = server.context;
   await db.updateTable("games").set({ listed: 0 }).where("id", "=", "gone").execute();
-  await raiseCatalogueRevision(db);
+  await raiseCatalogueRevision(db, ["gone"]);
 
   const replies = await Promise.all([
     search("gone", "hidden"),

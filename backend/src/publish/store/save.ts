@@ -34,7 +34,7 @@ export async function saveEdition(
   const statements = [...statementsFor(db, edition, previous)];
   return db.transaction().execute(async (transaction) => {
     // This comes first because its row lock makes publishes take turns on PostgreSQL.
-    await raiseCatalogueRevision(transaction);
+    await raiseCatalogueRevision(transaction, [edition.game.id]);
     const current = await transaction
       .selectFrom("publications")
       .select("serial")

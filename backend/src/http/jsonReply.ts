@@ -1,0 +1,100 @@
+import { createHash } from "node:crypto";
+import { Readable } from "node:stream";
+import { buffer } from "node:stream/consumers";
+import { promisify } from "node:util";
+import { createGunzip, createGzip, gzip } from "node:zlib";
+import type { FastifyReply } from "fastify";
+import { giveWay } from "../giveWay";
+
+export type Encoded = { etag: string } & (
+  { plain: Buffer; gzipped: Buffer | null } | { plain: null; gzipped: Buffer }
+);
+
+/** A reply whose lists may arrive in batches, so that a long one is never whole in memory. */
+export type Batched<Value> = {
+  [Field in keyof Value]:
+    Value[Field] | (Value[Field] extends readonly unknown[] ? AsyncIterable<Value[Field]> : never);
+};
+
+/** Below this, compression saves less than a packet. */
+const COMPRESS_FROM_BYTES = 1024;
+const COMPRESSION = { level: 4 };
+/** A longer list is written in pieces of this length, giving way in between. */
+const LONG_LIST = 500;
+const compress = promisify(gzip);
+
+function isLong(value: unknown): value is unknown[] | AsyncIterable<unknown[]> {
+  if (Array.isArray(value)) return value.length > LONG_LIST;
+  return typeof value === "object" && value !== null && Symbol.asyncIterator in value;
+}
+
+function* slices(list: unknown[]): Generator<unknown[]> {
+  for (let at = 0; at < list.length; at += LONG_LIST) yield list.slice(at, at + LONG_LIST);
+}
+
+/** What `JSON.stringify` would write, piece by piece. */
+async function* piecesOf(reply: object): AsyncGenerator<string> {
+  const fields = Object.entries(reply).filter(([, value]) => value !== undefined);
+  for (const [place, [name, value]] of fields.entries()) {
+    yield `${place === 0 ? "{" : ","}${JSON.stringify(name)}:`;
+    if (!isLong(value)) {
+      yield JSON.stringify(value);
+      continue;
+    }
+    yield "[";
+    let separator = "";
+    for await (const batch of Array.isArray(value) ? slices(value) : value) {
+      if (batch.length === 0) continue;
+      await giveWay();
+      yield separator + JSON.stringify(batch).slice(1, -1);
+      separator = ",";
+    }
+    yield "]";
+  }
+  yield "}";
+}
+
+/** A reply with a long list is kept compressed only, at about a tenth of its size. */
+export async function encodeJson(value: unknown): Promise<Encoded> {
+  const hash = createHash("sha256");
+  const etag = (): string => `W/"${hash.digest("hex").slice(0, 32)}"`;
+  if (
+    typeof value === "object" &&
+    value &&
+    !Array.isArray(value) &&
+    Object.values(value).some(isLong)
+  ) {
+    const text = Readable.from(piecesOf(value), { highWaterMark: 1 }).map((piece: string) => {
+      hash.update(piece);
+      return piece;
+    });
+    const gzipped = await buffer(text.compose(createGzip(COMPRESSION)));
+    return { etag: etag(), plain: null, gzipped };
+  }
+  const plain = Buffer.from(JSON.stringify(value));
+  hash.update(plain);
+  const gzipped = plain.length < COMPRESS_FROM_BYTES ? null : await compress(plain, COMPRESSION);
+  return { etag: etag(), plain, gzipped };
+}
+
+export function encodedBytes({ plain, gzipped }: Encoded): number {
+  return (plain?.length ?? 0) + (gzipped?.length ?? 0);
+}
+
+/** Answers 304 to a caller who has these bytes, and compresses for one who accepts it. */
+export function sendJson(reply: FastifyReply, body: Encoded, audience: "public" | "private"): void {
+  const { headers, method } = reply.request;
+  reply.headers({
+    etag: body.etag,
+    "cache-control": `${audience}, no-cache`,
+    vary: "accept-encoding",
+  });
+  if (method === "GET" && headers["if-none-match"]?.includes(body.etag)) {
+    return void reply.status(304).send();
+  }
+  reply.type("application/json; charset=utf-8");
+  if (body.gzipped && headers["accept-encoding"]?.includes("gzip")) {
+    return void reply.header("content-encoding", "gzip").send(body.gzipped);
+  }
+  void reply.send(body.plain ?? createGunzip().end(body.gzipped));
+}
