@@ -7,6 +7,7 @@ import * as billing from "./migrations/005_billing";
 import * as rateLimits from "./migrations/006_rate_limits";
 import * as sync from "./migrations/007_sync";
 import * as server from "./migrations/009_server";
+import * as markerDetails from "./migrations/014_marker_details";
 
 /** A released migration never changes; add another. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -18,6 +19,7 @@ const MIGRATIONS: Record<string, Migration> = {
   "006_rate_limits": rateLimits,
   "007_sync": sync,
   "009_server": server,
+  "014_marker_details": markerDetails,
 };
 
 export async function migrate<Tables>(db: Kysely<Tables>): Promise<void> {

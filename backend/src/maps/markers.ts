@@ -6,6 +6,7 @@ import type { Viewer } from "../http/viewer";
 import { findSubmitted, submittedMarkers } from "./submittedMarkers";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
+import { fromJson } from "../db/json";
 import { notFound } from "../http/refusal";
 import { contentHash } from "../media/mediaStore";
 import { locked, withheldCategories } from "./access";
@@ -67,7 +68,11 @@ export async function getMarker(
 ): Promise<MarkerDetail> {
   const { db } = context;
   const { map, withheld } = await sightOf(context, viewer, ownerOf(id));
-  const row = await db.selectFrom("markers").select(WHOLE).where("id", "=", id).executeTakeFirst();
+  const row = await db
+    .selectFrom("markers")
+    .select([...WHOLE, "details"])
+    .where("id", "=", id)
+    .executeTakeFirst();
   const marker = row ? { ...row, ...BY_EDITORS } : await findSubmitted(db, viewer, map, id);
   if (!marker) throw notFound("marker");
   if (withheld.includes(marker.categoryId)) throw locked();
@@ -79,5 +84,5 @@ export async function getMarker(
     .where("targetId", "=", id)
     .orderBy("position")
     .execute();
-  return { ...marker, pages };
+  return { ...marker, details: row?.details ? fromJson(row.details) : [], pages };
 }

@@ -14,6 +14,8 @@ interface Thing {
   id: string;
   title: string;
   substance: string;
+  /** Counts like `substance`, but only when both have it: release 0.1.0 did not store it. */
+  addition?: string;
 }
 
 type Touched<Value> = Record<"added" | "changed" | "removed", Value[]>;
@@ -55,10 +57,14 @@ function compare<Value extends Thing>(before: Value[], after: Value[]): Touched<
   for (const thing of after) {
     const was = old.get(thing.id);
     if (!was) touched.added.push(thing);
-    else if (was.substance !== thing.substance) touched.changed.push(thing);
+    else if (differ(was, thing)) touched.changed.push(thing);
     old.delete(thing.id);
   }
   return { ...touched, removed: [...old.values()] };
+}
+
+function differ(was: Thing, now: Thing): boolean {
+  return was.substance !== now.substance || (was.addition ?? now.addition) !== now.addition;
 }
 
 function linesFor(subject: Change["subject"], touched: Touched<Thing>): Change[] {
@@ -138,10 +144,14 @@ function entrySubstance({ markerIds, stats, ...entry }: Item | Creature): unknow
 function mapThing(row: Tables["maps"]): Thing {
   const { zones, lines, labels }: MapShapes = fromJson(row.shapes);
   // Categories show in their markers' lines; their look and price are not content.
-  return recordThing(row, ({ floors, regions }: GameMap) => [
-    floors,
-    inAnyOrder([...regions, ...zones, ...lines, ...labels].map(({ id, ...shape }) => shape)),
+  const outlines = zones.map(({ holes, ...zone }) => zone);
+  const thing = recordThing(row, ({ floors, regions }: GameMap) => [
+    floors.map(({ bounds, ...floor }) => floor),
+    inAnyOrder([...regions, ...outlines, ...lines, ...labels].map(({ id, ...shape }) => shape)),
   ]);
+  const knowsHoles = zones.every(({ holes }) => holes);
+  const holes = zones.flatMap((zone) => zone.holes ?? []);
+  return { ...thing, addition: knowsHoles ? inAnyOrder(holes).join() : undefined };
 }
 
 function markerThings({ maps, markers }: Rows): (Thing & { mapId: string })[] {
@@ -155,7 +165,8 @@ function markerThings({ maps, markers }: Rows): (Thing & { mapId: string })[] {
     const { id, mapId, floorId, x, y, title, description, imageUrl, itemId } = marker;
     const category = categoryNames.get(mapId)?.get(marker.categoryId);
     const parts = [floorId, x, y, category, title, oneLine(description), imageUrl, itemId];
-    return { id, mapId, title, substance: parts.join("\n") };
+    const addition = marker.details ? inAnyOrder(fromJson(marker.details)).join() : undefined;
+    return { id, mapId, title, substance: parts.join("\n"), addition };
   });
 }
 

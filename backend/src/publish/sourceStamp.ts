@@ -6,7 +6,7 @@ import type { Problem } from "./problems";
 import type { PublishReport, Totals } from "./report";
 
 /** Raise it when the same folder would now publish differently. */
-const RECIPE = `${VERSION}/3`;
+const RECIPE = `${VERSION}/4`;
 
 /** What a publish read, so that the next can tell without parsing anything that it has no work. */
 export interface SourceStamp {

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { Stat } from "../content/database";
 import { GameMap, MapShapes, Marker, Zone } from "../content/map";
 import { PageEntry } from "../content/page";
 import { type Endpoints, listOf } from "./endpoint";
@@ -25,6 +26,8 @@ export const PackedMarkers = z.object({
 export type PackedMarkers = z.infer<typeof PackedMarkers>;
 
 export const MarkerDetail = Marker.extend({
+  /** The other columns of its table, such as an elevation. */
+  details: z.array(Stat),
   /** The pages that link to it, in reading order. */
   pages: z.array(PageEntry.pick({ id: true, order: true, title: true })),
 });

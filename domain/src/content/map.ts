@@ -5,9 +5,20 @@ import { MARKER_ICONS } from "./markerIcons";
 export const Point = z.tuple([z.number(), z.number()]);
 export type Point = z.infer<typeof Point>;
 
+// What release 0.1.0 published lacks every optional field here.
+
+const Edges = z.object({
+  left: z.number(),
+  top: z.number(),
+  right: z.number(),
+  bottom: z.number(),
+});
+
 export const Floor = z.object({
   id: z.string(),
   name: z.string(),
+  /** The floor's edges in the game's own coordinates, where y may point up. */
+  bounds: Edges.optional(),
   /** The picture's size in pixels at `maxZoom`; without a picture, only their ratio matters. */
   width: z.number(),
   height: z.number(),
@@ -26,7 +37,7 @@ export const Region = z.object({
   id: z.string(),
   name: z.string(),
   floorId: z.string(),
-  bounds: z.object({ left: z.number(), top: z.number(), right: z.number(), bottom: z.number() }),
+  bounds: Edges,
 });
 export type Region = z.infer<typeof Region>;
 
@@ -34,9 +45,20 @@ export const Category = z.object({
   id: z.string(),
   name: z.string(),
   icon: z.enum(MARKER_ICONS),
+  /** Drawn in place of `icon`, for a category that no glyph is a picture of. */
+  initials: z.string().optional(),
+  /** The editor's own picture, drawn in place of both. */
+  iconUrl: z.string().optional(),
   /** `#rrggbb`. */
   color: z.string(),
+  /** The name under which the filters list it. */
+  group: z.string().optional(),
   isExtra: z.boolean(),
+  /** Its markers stand above the rest, and join none of their clusters. */
+  isLandmark: z.boolean().optional(),
+  hiddenAtFirst: z.boolean().optional(),
+  /** It is drawn once the floor's longer side is `256 * 2 ** fromZoom` points long. */
+  fromZoom: z.number().optional(),
   markerCount: z.int(),
 });
 export type Category = z.infer<typeof Category>;
@@ -46,6 +68,7 @@ export const GameMap = z.object({
   gameId: z.string(),
   name: z.string(),
   floors: z.array(Floor),
+  openingFloorId: z.string().optional(),
   regions: z.array(Region),
   categories: z.array(Category),
   /** The first floor's. */
@@ -77,6 +100,8 @@ const OnFloor = z.object({ id: z.string(), mapId: z.string(), floorId: z.string(
 
 export const Zone = OnFloor.extend({
   polygon: z.array(Point),
+  /** Outlines within `polygon` that are not part of the zone. */
+  holes: z.array(z.array(Point)).optional(),
   title: z.string().nullable(),
   showTitle: z.boolean(),
   description: z.string(),

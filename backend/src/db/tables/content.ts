@@ -1,6 +1,6 @@
 import type { Achievement } from "@ggr/domain/content/achievement";
 import type { Article } from "@ggr/domain/content/article";
-import type { Creature, Item } from "@ggr/domain/content/database";
+import type { Creature, Item, Stat } from "@ggr/domain/content/database";
 import type { Change, Guide } from "@ggr/domain/content/guide";
 import type { Checklist, GameMap, MapShapes, Marker } from "@ggr/domain/content/map";
 import type { Json } from "../json";
@@ -73,7 +73,11 @@ export interface ContentTables {
     removedMarkerIds: Json<string[]>;
     shapes: Json<MapShapes>;
   };
-  markers: Omit<Marker, "status" | "authorId" | "rejectReason"> & { position: number };
+  markers: Omit<Marker, "status" | "authorId" | "rejectReason"> & {
+    position: number;
+    /** Null where release 0.1.0 published the marker. */
+    details: Json<Stat[]> | null;
+  };
   checklists: Published<Checklist>;
   items: Published<Item>;
   creatures: Published<Creature>;

@@ -164,16 +164,83 @@ routes: [{name: Run, steps: [a, {marker: b, text: Down}]}]`,
   expect(checklist.locations[1].screenshotUrl).toBe(checklist.locations[0].screenshotUrl);
 });
 
-test("categories that are not listed differ in icon and colour, and bounds can be left out", async () => {
+test("categories that are not listed differ in initials and colour, and bounds can be left out", async () => {
   const rows = Array.from({ length: 30 }, (_, index) => `Kind ${index},${index},-${index}`);
   const game = await publisher.published({ "maps/m/a.csv": ["category,x,y", ...rows].join("\n") });
   const [{ categories }] = await game.records("maps");
-  expect(new Set(categories.map(({ icon }) => icon)).size).toBe(30);
+  expect(new Set(categories.map(({ initials }) => initials)).size).toBe(30);
   expect(new Set(categories.map(({ color }) => color)).size).toBe(30);
   expect(game.report.problems[0].message).toMatch(/Set "bounds"/);
 });
 
+test("a category gets a picture only of what it is", async () => {
+  const names = ["Horseshoes", "Hot Springs", "Fairy rings", "Tarot Cards - Swords", "Fire keys"];
+  const rows = [...names, "Red orbs", "Bosses", "Towns"].map((name) => `${name},1,1`);
+  const game = await publisher.published({ "maps/m/a.csv": ["category,x,y", ...rows].join("\n") });
+  const [{ categories }] = await game.records("maps");
+  const looks = categories.map(({ icon, initials }) => initials ?? icon);
+  expect(looks).toEqual(["skull", "FR", "key", "Ho", "HS", "RO", "TS", "home"]);
+  expect(categories[5].color).toBe("#ff6e6e");
+  expect(categories.filter(({ isLandmark }) => isLandmark)).toMatchObject([{ name: "Towns" }]);
+});
+
+const SHAPED = {
+  "maps/m/map.yaml": `
+bounds: {left: 0, top: 100, right: 200, bottom: 0}
+floors: [{id: a}, {id: b}, {id: c}]
+categories:
+  - {name: Ore, group: Raw materials, icon: ore.png, hidden: yes, fromZoom: 3}
+  - {name: Towns, group: raw_materials, landmark: no}`,
+  "maps/m/ore.csv": "x,y,floor,Elevation,_checked by\n1,1,b,40 m,an editor",
+  "maps/m/lake.geojson": `{"type": "Polygon", "coordinates":
+    [[[0,0],[200,0],[0,100],[0,0]], [[20,10],[40,10],[20,20],[20,10]]]}`,
+};
+
+test("editors shape how a map opens, and other columns and holes are kept", async () => {
+  const files = { ...SHAPED, "maps/m/ore.png": await plainPicture(300, 300) };
+  const game = await publisher.published(files);
+  const [row] = await game.rows("maps");
+  expect(JSON.parse(row.record)).toMatchObject({
+    openingFloorId: "b",
+    floors: [{ bounds: { top: 100, right: 200 } }, {}, {}],
+    categories: [
+      { hiddenAtFirst: true, fromZoom: 3, iconUrl: expect.stringMatching(/^\/media\//) },
+      { group: "Raw materials", isLandmark: false },
+    ],
+  });
+  expect(JSON.parse(row.shapes).zones[0].holes.flat(2)).toEqual([0.1, 0.9, 0.2, 0.9, 0.1, 0.8]);
+  const [{ details }] = await game.markers();
+  expect(JSON.parse(details)).toEqual([{ key: "Elevation", value: "40 m" }]);
+
+  const { changes } = await game.publish({
+    ...files,
+    "maps/m/map.yaml": `${SHAPED["maps/m/map.yaml"]}\nopeningFloor: c`,
+    "maps/m/ore.csv": SHAPED["maps/m/ore.csv"].replace("40", "45"),
+  });
+  expect(changes).toMatchObject([{ subject: "marker", action: "changed" }]);
+  expect((await game.records("maps"))[0].openingFloorId).toBe("c");
+});
+
+test("what release 0.1.0 left out of a folder is no update", async () => {
+  const game = await publisher.published(SHAPED);
+  const { db } = publisher.context();
+  const [{ id, record, shapes }] = await game.rows("maps");
+  const older = (json) =>
+    JSON.stringify(JSON.parse(json), (key, value) =>
+      /^(bounds|holes)$/.test(key) ? undefined : value,
+    );
+  await db.updateTable("markers").set({ details: null }).where("mapId", "=", id).execute();
+  await db
+    .updateTable("maps")
+    .set({ record: older(record), shapes: older(shapes) })
+    .where("id", "=", id)
+    .execute();
+  expect((await game.attempt(SHAPED, { force: true })).changes).toEqual([]);
+  expect((await game.markers())[0].details).toContain("Elevation");
+});
+
 test.each([
+  [{ "maps/m/map.yaml": "openingFloor: attic" }, /attic/],
   [{ "maps/m/map.yaml": "image: gone.png" }, /"gone.png" is not in the guide folder/],
   [
     { "maps/m/map.yaml": "categories:\n  - name: A\n    color: #ff0000" },

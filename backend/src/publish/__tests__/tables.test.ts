@@ -36,13 +36,13 @@ test.each([
   expect(await publisher.refusal({ ...GRID, "maps/m/a.csv": table })).toMatch(cause);
 });
 
-test("a column that is not used is a warning", async () => {
+test("a misspelt column is a warning", async () => {
   const { report } = await publisher.published({
     ...GRID,
-    "maps/m/a.csv": "x,y,catagory\n1,1,Keys",
+    "maps/m/a.csv": "x,y,catagory,elevation\n1,1,Keys,4",
   });
   expect(report.problems).toMatchObject([
-    { line: 1, message: 'The column "catagory" is not used.' },
+    { line: 1, message: 'Is the column "catagory" meant to be "category"?' },
   ]);
 });
 

@@ -1,3 +1,4 @@
+import { distance } from "fastest-levenshtein";
 import Papa from "papaparse";
 import type { Build } from "../build";
 import { countInWords, LIMITS, sizeInWords } from "../limits";
@@ -54,8 +55,17 @@ export function readTable<Name extends string>(
 
   const header = { file, line: rowsAbove + 1 };
   checkHeadings(headings, header);
-  for (const index of columns.othersAllowed ? [] : layout.others) {
-    problems.warn(header, `The column ${quote(headings[index] ?? "")} is not used.`, IGNORED);
+  const absent = columns.optional.filter((name) => !indexes.has(name));
+  for (const heading of layout.others.map((index) => headings[index] ?? "")) {
+    const meant = absent.find((name) => isMisspelling(heading, name));
+    if (meant)
+      problems.warn(
+        header,
+        `Is the column ${quote(heading)} meant to be ${quote(meant)}?`,
+        IGNORED,
+      );
+    else if (!columns.othersAllowed)
+      problems.warn(header, `The column ${quote(heading)} is not used.`, IGNORED);
   }
   eachRow(text, file, delimiter, (cells, line, index) => {
     if (index <= rowsAbove || cells.every((cell) => !cell)) return;
@@ -77,6 +87,10 @@ export function readTable<Name extends string>(
     rows.pop();
   }
   return rows;
+}
+
+function isMisspelling(heading: string, name: string): boolean {
+  return distance(fieldKey(heading), fieldKey(name)) <= Math.floor((name.length - 1) / 4);
 }
 
 function checkLines(text: string, file: string): void {

@@ -1,5 +1,6 @@
+import { posix } from "node:path";
 import type { Category, Point } from "@ggr/domain/content/map";
-import { MARKER_ICONS, type MarkerIcon } from "@ggr/domain/content/markerIcons";
+import { MARKER_ICONS } from "@ggr/domain/content/markerIcons";
 import { hashText } from "@ggr/domain/hash";
 import { nameOf } from "@ggr/domain/ids";
 import type { Build } from "../build";
@@ -8,44 +9,30 @@ import { naturalOrder } from "../folder/guideFolder";
 import { namedTraits, ROW_RULES } from "../identity/namedRules";
 import { LIMITS } from "../limits";
 import { fieldKey, looseName, safeName, slug } from "../names";
-import { Fault, quote } from "../problems";
+import { Fault, type Place, quote } from "../problems";
+import { IGNORED } from "../warningKinds";
+import { type GivenLook, headNoun, lookChooser } from "./categoryLooks";
 import type { MapSettings } from "./mapSettings";
 
-/** Light enough to carry a dark glyph, and far apart in hue or lightness. */
-const COLOURS = `#ff8a65 #4fc3f7 #aed581 #ffd54f #ce93d8 #4db6ac #f48fb1 #9fa8da #ffb74d #80deea
-  #dce775 #ef9a9a #b39ddb #81c784 #bcaaa4 #64b5f6 #fff59d #ea80fc #a7ffeb #ff80ab #b0bec5 #ffccbc
-  #69f0ae #82b1ff #e6c229 #f8bbd0 #26c6da #c5e1a5 #ff6e6e #d1c4e9 #d7a86e #b2ff59`.split(/\s+/);
+/** Such places are landmarks unless the editor says otherwise, or there are too many to be. */
+const LANDMARK = /^(town|village|settlement|landmark|capital)s?$|^cit(y|ies)$/;
+const MOST_LANDMARKS = 200;
+/** Pixels: the largest pin on the densest screen. */
+const ICON_WIDTH = 128;
 
-/** Words in a category's name that suggest its glyph, besides the glyph's own name. */
-const SUGGESTIONS: [RegExp, MarkerIcon][] = [
-  [/\b(chest|treasure|loot|coin|bank)/, "treasure-chest"],
-  [/\b(gem|jewel|crystal|ring|necklace)/, "diamond-stone"],
-  [/\b(boss|enem|monster|fossil|bone)/, "skull"],
-  [/\b(weapon|arrow)/, "sword"],
-  [/\b(shop|merchant|vendor|trader)/, "store"],
-  [/\b(npc|people|character)/, "account"],
-  [/\b(city|cities|fort)/, "castle"],
-  [/\b(town|village|house|inn\b)/, "home"],
-  [/\b(ship|boat|canoe|ferry)/, "sail-boat"],
-  [/\b(herb|plant|tree)/, "leaf"],
-  [/\b(ore\b|mine|mining)/, "pickaxe"],
-  [/\b(animal|creature)/, "paw"],
-  [/\b(quest|note|lore|card)/, "script-text"],
-  [/\b(potion|bottle|apothecar)/, "flask"],
-  [/\b(teleport|portal|travel)/, "lightning-bolt"],
-  [/\bcamp/, "tent"],
-];
+type Listed = MapSettings["value"]["categories"][number];
+type Draft = Omit<Listed, "icon"> & GivenLook;
 
 /**
  * The listed categories, then those that only markers name, by name. The result does not depend on
  * the order of `used`, which holds the markers' positions by category. Counts start at 0.
  */
-export function buildCategories(
-  { ledger, problems }: Build,
+export async function buildCategories(
+  build: Build,
   mapId: string,
   { value, at }: MapSettings,
   used: Map<string, Point[]>,
-): { categories: Category[]; directory: Directory<Category> } {
+): Promise<{ categories: Category[]; directory: Directory<Category> }> {
   const known = new Set(
     value.categories.flatMap(({ id, name }) => [id ?? name, name].map(looseName)),
   );
@@ -57,46 +44,42 @@ export function buildCategories(
   }
 
   const checkId = uniqueIds();
-  const listed = value.categories.map((category, index) => {
+  const drafts: Draft[] = [];
+  for (const [index, { icon, ...category }] of value.categories.entries()) {
     checkId(category.id ?? category.name, at("categories", index));
-    const icon = MARKER_ICONS.find((name) => fieldKey(name) === fieldKey(category.icon ?? ""));
-    if (category.icon && !icon) {
-      const message = `There is no icon ${quote(category.icon)}, so another is chosen.`;
-      problems.warn(at("categories", index, "icon"), message);
-    }
-    return { ...category, icon };
-  });
-  const drafts: typeof listed = [
-    ...listed,
-    ...unlisted.map((name) => ({ name, extra: false, icon: undefined })),
-  ];
-  const icons = new Set(drafts.map(({ icon }) => icon));
-  for (const draft of drafts) {
-    draft.icon ??= suggestedIcons(draft.name).find((icon) => !icons.has(icon));
-    icons.add(draft.icon);
+    drafts.push({ ...category, ...(await iconOf(build, icon, at("categories", index, "icon"))) });
   }
+  drafts.push(...unlisted.map((name) => ({ name, extra: false })));
 
-  const colours = new Set(drafts.map(({ color }) => color));
+  const chooseLook = lookChooser(drafts);
+  const groups = new Map<string, string>();
   const directory = new Directory<Category>("category");
   // Players' markers and filters hang on a category's id, so it outlives a change of name.
   const claimants = drafts.map((draft) => {
     const positions = used.get(draft.name) ?? used.get(draft.id ?? "") ?? [];
     return {
       draft,
+      count: positions.length,
       editorId: draft.id,
       traits: namedTraits("category", draft.name, "", footprint(positions)),
       wanted: () => (draft.id ? safeName(draft.id) : slug(draft.name)),
     };
   });
-  const assigned = ledger.assign(mapId, "categories", claimants, ROW_RULES);
-  const categories = assigned.map(([fullId, { draft }]) => {
-    const { id, name, icon, color, extra } = draft;
-    const category = {
+  const assigned = build.ledger.assign(mapId, "categories", claimants, ROW_RULES);
+  const categories = assigned.map(([fullId, { draft, count }]) => {
+    const { id, name, group, extra, hidden, fromZoom, iconUrl } = draft;
+    // Two spellings of a group's name are one group.
+    if (group && !groups.has(looseName(group))) groups.set(looseName(group), group);
+    const category: Category = {
       id: nameOf(fullId),
       name,
-      icon: icon ?? pickUnused(MARKER_ICONS, icons, name),
-      color: color ?? pickUnused(COLOURS, colours, name),
+      ...chooseLook(draft),
+      iconUrl,
+      group: group && groups.get(looseName(group)),
       isExtra: extra,
+      isLandmark: draft.landmark ?? (LANDMARK.test(headNoun(name)) && count <= MOST_LANDMARKS),
+      hiddenAtFirst: hidden,
+      fromZoom,
       markerCount: 0,
     };
     directory.add(category, id, name);
@@ -111,23 +94,23 @@ export function footprint(points: Point[]): string {
   return points.length > 0 ? `${points.length} ${sum}` : "";
 }
 
-function suggestedIcons(name: string): MarkerIcon[] {
-  const words = looseName(name);
-  return [
-    ...MARKER_ICONS.filter((icon) => new RegExp(`\\b${icon}s?\\b`).test(words)),
-    ...SUGGESTIONS.filter(([pattern]) => pattern.test(words)).map(([, icon]) => icon),
-  ];
-}
-
-/** Starts from the name's hash, so that a new category seldom changes the look of the others. */
-function pickUnused<Option>(
-  options: readonly Option[],
-  used: Set<Option | undefined>,
-  name: string,
-): Option {
-  const start = hashText(looseName(name)) % options.length;
-  const rotated = [...options.slice(start), ...options.slice(0, start)];
-  const option = rotated.find((each) => !used.has(each)) ?? (rotated[0] as Option);
-  used.add(option);
-  return option;
+/** An `icon` is one of ours by name, or a picture beside `map.yaml`. */
+async function iconOf(
+  { pictures, problems }: Build,
+  reference: string | undefined,
+  place: Place,
+): Promise<Pick<GivenLook, "icon" | "iconUrl">> {
+  if (!reference) return {};
+  const icon = MARKER_ICONS.find((name) => fieldKey(name) === fieldKey(reference));
+  if (icon) return { icon };
+  if (posix.extname(reference)) {
+    const bases = [posix.dirname(place.file), "."];
+    return { iconUrl: (await pictures.find(reference, bases, place, ICON_WIDTH))?.url };
+  }
+  problems.warn(
+    place,
+    `There is no icon ${quote(reference)}. Name one of ours, or a picture.`,
+    IGNORED,
+  );
+  return {};
 }

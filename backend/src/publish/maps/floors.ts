@@ -34,7 +34,7 @@ export class Plane {
     const { id, name, tiles, bounds } = this;
     if (tiles) {
       const { set, ...geometry } = tiles;
-      return { id, name, ...geometry, tileUrlTemplate: tileUrlTemplate(mapId, set) };
+      return { id, name, bounds, ...geometry, tileUrlTemplate: tileUrlTemplate(mapId, set) };
     }
     const [across, down] = [
       Math.abs(bounds.right - bounds.left),
@@ -45,6 +45,7 @@ export class Plane {
     return {
       id,
       name,
+      bounds,
       width: pixels(across),
       height: pixels(down),
       tileSize: TILE_SIZE,
@@ -131,6 +132,17 @@ export function buildFloors(
     get: (reference = "", place) =>
       (!reference && all[0]) || directory.require(withoutDecimals(reference, directory), place),
   };
+}
+
+/** The editor's choice, or else the first floor that has markers. */
+export function openingFloor(
+  { value, at }: MapSettings,
+  floors: Floors,
+  markers: readonly { floorId: string }[],
+): Plane {
+  const used = new Set(markers.map(({ floorId }) => floorId));
+  const first = value.openingFloor ? undefined : floors.all.find(({ id }) => used.has(id));
+  return first ?? floors.get(value.openingFloor, at("openingFloor"));
 }
 
 /** Spreadsheets may write floor 1 as 1.0. */

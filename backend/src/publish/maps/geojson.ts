@@ -1,3 +1,4 @@
+import type { Stat } from "@ggr/domain/content/database";
 import type { Point } from "@ggr/domain/content/map";
 import type { Build } from "../build";
 import type { Cells } from "../folder/row";
@@ -6,14 +7,19 @@ import { countInWords, LIMITS } from "../limits";
 import { fieldKey } from "../names";
 import { Fault, lineAt } from "../problems";
 
-export type Property =
-  "id" | "title" | "category" | "floor" | "description" | "image" | "item" | "color" | "showTitle";
+// prettier-ignore
+const PROPERTIES = [
+  "id", "title", "category", "floor", "description", "image", "item", "color", "showTitle",
+] as const;
+export type Property = (typeof PROPERTIES)[number];
 
 export interface Feature {
   kind: "point" | "line" | "polygon";
-  /** In the editor's units. A polygon has its outer ring only. */
+  /** In the editor's units. For a polygon, its outer ring. */
   points: Point[];
-  cells: Cells<Property>;
+  /** A polygon's inner rings. */
+  holes: Point[][];
+  cells: Cells<Property> & { others(): Stat[] };
 }
 
 type Json = Record<string, unknown>;
@@ -23,6 +29,9 @@ const ALIASES: Partial<Record<Property, string[]>> = {
   title: ["name"],
   color: ["colour", "fill", "stroke"],
 };
+const KNOWN = new Set([...PROPERTIES, ...Object.values(ALIASES).flat()].map(fieldKey));
+/** What drawing tools save about a feature's look. */
+const STYLING = /^(marker|stroke|fill|icon|style)[-_A-Z]/;
 const KINDS = new Map<unknown, Feature["kind"]>([
   ["Point", "point"],
   ["LineString", "line"],
@@ -40,11 +49,10 @@ export function readGeoJson({ folder }: Build, file: string): Feature[] {
       throw new Fault({ file, line: lines[index] }, `Feature ${index + 1} ${cause}`);
     };
     if (feature.geometry === null) return [];
-    const properties = new Map(
-      [["id", feature.id] as const, ...Object.entries(objectOf(feature.properties))]
-        .filter(([, each]) => each != null && typeof each !== "object")
-        .map(([key, each]) => [fieldKey(key), storable(String(each)).trim()]),
-    );
+    const given = [["id", feature.id] as const, ...Object.entries(objectOf(feature.properties))]
+      .filter(([, each]) => each != null && typeof each !== "object")
+      .map(([key, each]) => ({ key: storable(key), value: storable(String(each)).trim() }));
+    const properties = new Map(given.map(({ key, value }) => [fieldKey(key), value]));
     const shapes = shapesOf(objectOf(feature.geometry ?? feature), fail);
     folder.budget.spend("rows", shapes.length, { file, line: lines[index] });
     return shapes.map((shape, part) => ({
@@ -57,6 +65,10 @@ export function readGeoJson({ folder }: Build, file: string): Feature[] {
           const found = keys.map((key) => properties.get(key)).find(Boolean) ?? "";
           return name === "id" && found && part > 0 ? `${found}-${part + 1}` : found;
         },
+        others: () =>
+          given.filter(
+            ({ key, value }) => value && !KNOWN.has(fieldKey(key)) && !STYLING.test(key),
+          ),
       },
     }));
   });
@@ -81,8 +93,10 @@ function shapesOf(geometry: Json, fail: (cause: string) => never): Omit<Feature,
   const kind = KINDS.get(type.replace(/^Multi/, "")) ?? fail("is not a point, line or polygon.");
   const parts = type.startsWith("Multi") ? listOf(geometry.coordinates) : [geometry.coordinates];
   return parts.map((part) => {
-    const positions = kind === "point" ? [part] : listOf(kind === "line" ? part : listOf(part)[0]);
-    return { kind, points: positions.map(pointOf) };
+    const [outline, ...holes] =
+      kind === "polygon" ? listOf(part) : [kind === "line" ? part : [part]];
+    const ringOf = (ring: unknown): Point[] => listOf(ring).map(pointOf);
+    return { kind, points: ringOf(outline), holes: holes.map(ringOf) };
   });
 }
 

@@ -24,6 +24,7 @@ export const MapFile = field.group({
   extra: field.flag.default(false),
   ...picture,
   floors: field.list(field.group({ id: text.optional(), name: title.optional(), ...picture })),
+  openingFloor: text.optional(),
   regions: field.list(
     field.group({ id: text.optional(), name: title, floor: text.optional(), bounds: Bounds }),
   ),
@@ -34,6 +35,12 @@ export const MapFile = field.group({
       icon: text.optional(),
       color: field.colour.optional(),
       extra: field.flag.default(false),
+      group: title.optional(),
+      hidden: field.flag.optional(),
+      landmark: field.flag.optional(),
+      fromZoom: number
+        .refine((zoom) => zoom >= 0 && zoom <= 20, "must be from 0 to 20.")
+        .optional(),
     }),
   ),
   labels: field.list(

@@ -1,5 +1,7 @@
+import type { Stat } from "@ggr/domain/content/database";
 import type { Category, Point } from "@ggr/domain/content/map";
 import { hashText } from "@ggr/domain/hash";
+import { toJson } from "../../db/json";
 import type { Tables } from "../../db/tables";
 import type { Build } from "../build";
 import { type Directory, uniqueIds } from "../directory";
@@ -18,7 +20,7 @@ type Column = "id" | "title" | "category" | "floor" | "description" | "image" | 
 
 /** A marker as its table or GeoJSON file gives it. */
 export interface MarkerSource {
-  cells: Cells<Column>;
+  cells: Cells<Column> & { others(): Stat[] };
   /** In the editor's units. */
   point: Point;
   category: string;
@@ -26,6 +28,8 @@ export interface MarkerSource {
 
 /** A marker this far past an edge, as a share of the side, is on the edge. */
 const OVERHANG = 0.01;
+/** Starts the heading of a column that is the editors' own. */
+const PRIVATE_MARK = "_";
 const GENERATED_ID_LENGTH = 5;
 
 export async function readMarkerTables(build: Build, files: string[]): Promise<MarkerSource[]> {
@@ -33,6 +37,7 @@ export async function readMarkerTables(build: Build, files: string[]): Promise<M
     required: ["x", "y"],
     optional: ["id", "title", "category", "floor", "description", "image", "item"],
     numeric: ["x", "y"],
+    othersAllowed: true,
     aliases: { name: "title" },
   });
   return build.problems.each(rows, (row) =>
@@ -40,7 +45,7 @@ export async function readMarkerTables(build: Build, files: string[]): Promise<M
   );
 }
 
-export function markerSource(cells: Cells<Column>, point: Point): MarkerSource {
+export function markerSource(cells: MarkerSource["cells"], point: Point): MarkerSource {
   return { cells, point, category: titleIn(cells, "category") || readable(stemOf(cells.file)) };
 }
 
@@ -96,6 +101,7 @@ export async function buildMarkers(
       imageUrl: cells.text("image") ? await pictureIn(build, cells, "image") : null,
       itemId: entry?.id ?? null,
       checklistId: null,
+      details: toJson(cells.others().filter(({ key }) => !key.startsWith(PRIVATE_MARK))),
     };
     markers.push([marker, editorId]);
   }

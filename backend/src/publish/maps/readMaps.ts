@@ -9,7 +9,7 @@ import { FILE_RULES, type NamedTraits, namedTraits } from "../identity/namedRule
 import { readable, safeName } from "../names";
 import type { Database } from "../tables/readDatabase";
 import { buildCategories, footprint } from "./categories";
-import { buildFloors, draftFloors, type FloorDrafts } from "./floors";
+import { buildFloors, draftFloors, type FloorDrafts, openingFloor } from "./floors";
 import { type Feature, readGeoJson } from "./geojson";
 import { MapFile, type MapSettings } from "./mapSettings";
 import {
@@ -114,7 +114,7 @@ async function buildMap(
   ]);
   const used = new Map<string, Point[]>();
   for (const source of sources) append(used, source.category, source.point);
-  const { categories, directory } = buildCategories(build, id, settings, used);
+  const { categories, directory } = await buildCategories(build, id, settings, used);
   const built = await buildMarkers(build, id, sources, { floors, categories: directory, entries });
 
   const ownMarkers = new Directory<BuiltMarker>("marker on this map");
@@ -123,6 +123,7 @@ async function buildMap(
     ownMarkers.add(marker, editorId, marker.title);
     gameMarkers.add(marker, editorId, marker.title, `${folderName}/${editorId ?? marker.title}`);
   }
+  const markers = built.map(([marker]) => marker);
   const floorRecords = floors.all.map((floor) => floor.toFloor(id));
   return {
     map: {
@@ -130,13 +131,14 @@ async function buildMap(
       gameId: build.gameId,
       name,
       floors: floorRecords,
+      openingFloorId: openingFloor(settings, floors, markers).id,
       regions: buildRegions(settings, floors),
       categories,
       tileUrlTemplate: floorRecords[0]?.tileUrlTemplate ?? null,
       isExtra: settings.value.extra,
       markerCount: built.length,
     },
-    markers: built.map(([marker]) => marker),
+    markers,
     shapes: await buildShapes(id, settings, features, floors, ownMarkers, problems),
     removedMarkerIds: build.ledger.goneIds(id, "markers"),
   };

@@ -28,7 +28,7 @@ export async function buildShapes(
   const idFor = (kind: string, name: string): string => childId(mapId, deal(`${kind}.${name}`));
   const shapes: MapShapes = { zones: [], lines: [], labels: [], routes: [] };
 
-  await problems.each(features, ({ kind, points, cells }) => {
+  await problems.each(features, ({ kind, points, holes, cells }) => {
     const floor = floors.get(cells.text("floor"), cells);
     const title = titleIn(cells, "title") || null;
     const name = safeName(cells.text("id") || slug(title ?? "untitled"));
@@ -40,9 +40,13 @@ export async function buildShapes(
         IGNORED,
       );
     }
-    const path = points.map((point) => nearby(floor, point, cells));
+    const place = (ring: Point[]): Point[] => {
+      const path = ring.map((point) => nearby(floor, point, cells));
+      const closes = kind === "polygon" && String(path[0]) === String(path.at(-1));
+      return closes ? path.slice(0, -1) : path;
+    };
+    const path = place(points);
     const common = { mapId, floorId: floor.id, title, color };
-    if (kind === "polygon" && String(path[0]) === String(path.at(-1))) path.pop();
     if (path.length < (kind === "line" ? 2 : 3)) {
       problems.warn(cells, `A ${kind} with too few points is left out.`, LOST_DATA);
     } else if (kind === "line") {
@@ -52,6 +56,7 @@ export async function buildShapes(
         id: idFor("zone", name),
         ...common,
         polygon: path,
+        holes: holes.map(place).filter((ring) => ring.length >= 3),
         showTitle: field.flag.safeParse(cells.text("showTitle")).data ?? false,
         description: proseIn(cells, "description"),
       });
