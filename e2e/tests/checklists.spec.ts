@@ -10,7 +10,7 @@ test("three consecutive locations that share a screenshot are one card @acceptan
 }) => {
   await page.goto("/guides/ember");
   await page.getByRole("button", { name: /checklist/i }).click();
-  await page.getByRole("button", { name: /Shards.*0 of 6 found/ }).click();
+  await page.getByRole("button", { name: /Shards.*0 of 5 found/ }).click();
 
   const cards = page.getByTestId("checklist-card");
   await expect(cards.first().getByRole("checkbox")).toHaveText([/Shard 1/, /Shard 2/, /Shard 3/]);
@@ -29,7 +29,7 @@ test("three consecutive locations that share a screenshot are one card @acceptan
   await expectAccessible(page);
 
   await page.getByRole("button", { name: "Back" }).click();
-  await expect(page.getByRole("button", { name: /Shards.*1 of 6 found/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /Shards.*1 of 5 found/ })).toBeVisible();
   await expectAccessible(page);
 });
 

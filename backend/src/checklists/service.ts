@@ -1,6 +1,9 @@
-import type { ChecklistDetail, ChecklistLocation } from "@ggr/domain/api/checklists";
+import type {
+  ChecklistDetail,
+  ChecklistLocation,
+  ChecklistSummary,
+} from "@ggr/domain/api/checklists";
 import type { Checklist, GameMap } from "@ggr/domain/content/map";
-import { ownerOf } from "@ggr/domain/ids";
 import type { Db } from "../db/database";
 import { fromJson } from "../db/json";
 import type { ContentTables } from "../db/tables/content";
@@ -11,8 +14,13 @@ type MarkerRow = ContentTables["markers"];
 
 /** Well under the number of parameters that either database takes in one query. */
 const IDS_PER_QUERY = 5000;
+const NOWHERE = { markerId: null, isLocked: false, mapName: null, floorName: null };
 
-export async function listChecklists(db: Db, gameId: string): Promise<Checklist[]> {
+export async function listChecklists(
+  db: Db,
+  gameId: string,
+  withExtras: boolean,
+): Promise<ChecklistSummary[]> {
   await getGuide(db, gameId);
   const rows = await db
     .selectFrom("checklists")
@@ -20,10 +28,20 @@ export async function listChecklists(db: Db, gameId: string): Promise<Checklist[
     .where("gameId", "=", gameId)
     .orderBy("position")
     .execute();
-  return rows.map(({ record }) => fromJson(record));
+  const maps = await mapsOf(db, gameId);
+  const summaries: ChecklistSummary[] = [];
+  for (const { record } of rows) {
+    const { locations: _, ...summary } = await detailOf(db, fromJson(record), maps, withExtras);
+    summaries.push(summary);
+  }
+  return summaries;
 }
 
-export async function getChecklist(db: Db, id: string): Promise<ChecklistDetail> {
+export async function getChecklist(
+  db: Db,
+  id: string,
+  withExtras: boolean,
+): Promise<ChecklistDetail> {
   const row = await db
     .selectFrom("checklists")
     .innerJoin("games", "games.id", "checklists.gameId")
@@ -33,33 +51,45 @@ export async function getChecklist(db: Db, id: string): Promise<ChecklistDetail>
     .executeTakeFirst();
   if (!row) throw notFound("checklist");
   const checklist = fromJson(row.record);
-  const maps = await mapsOf(db, checklist.guideId);
-  const markers = await markersById(db, checklist.locationIds);
+  return detailOf(db, checklist, await mapsOf(db, checklist.guideId), withExtras);
+}
 
-  const locations = checklist.locations.flatMap((location) => {
-    const marker = markers.get(location.markerId);
-    const map = maps.get(ownerOf(location.markerId));
-    return marker && map ? [describe(location, marker, map)] : [];
+async function detailOf(
+  db: Db,
+  checklist: Checklist,
+  maps: Map<string, GameMap>,
+  withExtras: boolean,
+): Promise<ChecklistDetail> {
+  const markers = await markersById(db, checklist.locationIds);
+  const locations = checklist.locations.map((location, place): ChecklistLocation => {
+    const id = checklist.locationIds[place]!;
+    const marker = markers.get(id);
+    const map = marker && maps.get(marker.mapId);
+    if (map) return { id, ...describe(location, marker, map, withExtras) };
+    return { ...location, id, title: location.text, text: "", ...NOWHERE };
   });
-  return { ...checklist, locations };
+  const lockedIds = locations.filter(({ isLocked }) => isLocked).map(({ id }) => id);
+  return { ...checklist, lockedIds, locations };
 }
 
 function describe(
   { markerId, text, screenshotUrl }: Checklist["locations"][number],
   marker: MarkerRow,
   map: GameMap,
-): ChecklistLocation {
+  withExtras: boolean,
+): Omit<ChecklistLocation, "id"> {
   const category = map.categories.find(({ id }) => id === marker.categoryId);
   const floor = map.floors.find(({ id }) => id === marker.floorId);
-  // Everyone gets this answer, so it holds nothing of a marker that has to be paid for.
-  const free = map.isExtra || category?.isExtra ? null : marker;
+  const isLocked = !withExtras && (map.isExtra || !!category?.isExtra);
+  const shown = isLocked ? null : marker;
   return {
     markerId,
-    title: free?.title || (category?.name ?? map.name),
-    text: text || (free?.description ?? ""),
-    screenshotUrl: screenshotUrl ?? free?.imageUrl ?? null,
+    isLocked,
+    title: shown?.title || (category?.name ?? map.name),
+    text: text || (shown?.description ?? ""),
+    screenshotUrl: screenshotUrl ?? shown?.imageUrl ?? null,
     mapName: map.name,
-    floorName: free && floor && map.floors.length > 1 ? floor.name : null,
+    floorName: shown && floor && map.floors.length > 1 ? floor.name : null,
   };
 }
 

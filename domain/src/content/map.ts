@@ -54,6 +54,8 @@ export const Category = z.object({
   /** The name under which the filters list it. */
   group: z.string().optional(),
   isExtra: z.boolean(),
+  /** The editor's word, if any. `isCollectible()` adds the default. */
+  isCollectible: z.boolean().optional(),
   /** Its markers stand above the rest, and join none of their clusters. */
   isLandmark: z.boolean().optional(),
   hiddenAtFirst: z.boolean().optional(),
@@ -156,11 +158,15 @@ export const Checklist = z.object({
   id: z.string(),
   guideId: z.string(),
   name: z.string(),
-  /** Marker ids, in order. */
+  /** What each location's tick is stored under, in order: its marker's id, if it has one. */
   locationIds: z.array(z.string()),
   /** What the checklist says at each of `locationIds`. The same screenshot is the same group. */
   locations: z.array(
-    z.object({ markerId: z.string(), text: z.string(), screenshotUrl: z.string().nullable() }),
+    z.object({
+      markerId: z.string().nullable(),
+      text: z.string(),
+      screenshotUrl: z.string().nullable(),
+    }),
   ),
 });
 export type Checklist = z.infer<typeof Checklist>;

@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, expect, test } from "vitest";
+import { grant } from "../../testing/grant";
 import { publishFiles, startTestServer } from "../../testing/index";
 import { MAPPED_GUIDE } from "../../testing/mappedGuide";
 import type { TestServer } from "../../testing/testServer";
@@ -17,7 +18,13 @@ test("a game lists its checklists with their markers and no more", async () => {
   const names = ["shard-1", "shard-2", "shard-3", "shard-4", "shard-6", "secret-1"];
   const locationIds = names.map((name) => `ember~vale~${name}`);
   expect((await list("ember")).body.items).toEqual([
-    { id: "ember~shards", guideId: "ember", name: "Shards", locationIds },
+    {
+      id: "ember~shards",
+      guideId: "ember",
+      name: "Shards",
+      locationIds,
+      lockedIds: locationIds.slice(5),
+    },
   ]);
 });
 
@@ -32,7 +39,22 @@ test("a location has the checklist's own words, or else its marker's", async () 
 
 test("a location that is a map extra gives nothing of its marker away", async () => {
   const { locations } = (await read("ember~shards")).body;
-  expect(locations[5]).toMatchObject({ title: "Secrets", text: "", floorName: null });
+  expect(locations[5]).toMatchObject({
+    isLocked: true,
+    title: "Secrets",
+    text: "",
+    floorName: null,
+  });
+});
+
+test("a member with the extras gets them, and a guest who asks next does not", async () => {
+  const member = await server.addMember();
+  await grant(server.context, member.id, "mapexplorer");
+  const input = { params: { id: "ember~shards" } };
+  const { body } = await server.call("GET /api/checklists/:id", input, member);
+  expect(body.lockedIds).toEqual([]);
+  expect(body.locations[5]).toMatchObject({ title: "False wall", text: "Strike it twice." });
+  expect((await read("ember~shards")).body.locations[5].title).toBe("Secrets");
 });
 
 test("a checklist longer than one query keeps its order", async () => {

@@ -77,6 +77,7 @@ export async function buildCategories(
       iconUrl,
       group: group && groups.get(looseName(group)),
       isExtra: extra,
+      isCollectible: draft.collectible,
       isLandmark: draft.landmark ?? (LANDMARK.test(headNoun(name)) && count <= MOST_LANDMARKS),
       hiddenAtFirst: hidden,
       fromZoom,

@@ -10,6 +10,7 @@ import { Fault, lineAt } from "../problems";
 // prettier-ignore
 const PROPERTIES = [
   "id", "title", "category", "floor", "description", "image", "item", "color", "showTitle",
+  "missable",
 ] as const;
 export type Property = (typeof PROPERTIES)[number];
 

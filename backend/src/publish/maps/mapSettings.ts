@@ -37,6 +37,7 @@ export const MapFile = field.group({
       extra: field.flag.default(false),
       group: title.optional(),
       hidden: field.flag.optional(),
+      collectible: field.flag.optional(),
       landmark: field.flag.optional(),
       fromZoom: number
         .refine((zoom) => zoom >= 0 && zoom <= 20, "must be from 0 to 20.")

@@ -16,7 +16,7 @@ import type { Floors, Plane } from "./floors";
 
 export type BuiltMarker = Tables["markers"];
 
-type Column = "id" | "title" | "category" | "floor" | "description" | "image" | "item";
+type Column = "id" | "title" | "category" | "floor" | "description" | "image" | "item" | "missable";
 
 /** A marker as its table or GeoJSON file gives it. */
 export interface MarkerSource {
@@ -35,7 +35,7 @@ const GENERATED_ID_LENGTH = 5;
 export async function readMarkerTables(build: Build, files: string[]): Promise<MarkerSource[]> {
   const rows = await readRows<Column | "x" | "y">(build, files, {
     required: ["x", "y"],
-    optional: ["id", "title", "category", "floor", "description", "image", "item"],
+    optional: ["id", "title", "category", "floor", "description", "image", "item", "missable"],
     numeric: ["x", "y"],
     othersAllowed: true,
     aliases: { name: "title" },
@@ -55,7 +55,7 @@ export async function buildMarkers(
   mapId: string,
   sources: MarkerSource[],
   { floors, categories, entries }: Surroundings,
-): Promise<[marker: BuiltMarker, editorId: string | undefined][]> {
+): Promise<[marker: BuiltMarker, editorId: string | undefined, cells: Cells<Column>][]> {
   const checkId = uniqueIds();
   const categoryByName = new Map<string, Category>();
   const claimants = await build.problems.each(sources, (source) => {
@@ -85,7 +85,7 @@ export async function buildMarkers(
   });
 
   const assigned = build.ledger.assign(mapId, "markers", claimants, MARKER_RULES);
-  const markers: [BuiltMarker, string | undefined][] = [];
+  const markers: [BuiltMarker, string | undefined, Cells<Column>][] = [];
   for (const [id, { editorId, traits, cells, entry, title, description }] of assigned) {
     entry?.markerIds.push(id);
     const marker = {
@@ -103,7 +103,7 @@ export async function buildMarkers(
       checklistId: null,
       details: toJson(cells.others().filter(({ key }) => !key.startsWith(PRIVATE_MARK))),
     };
-    markers.push([marker, editorId]);
+    markers.push([marker, editorId, cells]);
   }
   return markers;
 }

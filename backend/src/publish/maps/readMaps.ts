@@ -7,6 +7,7 @@ import { readYaml } from "../folder/yaml";
 import type { Claimant } from "../identity/matching";
 import { FILE_RULES, type NamedTraits, namedTraits } from "../identity/namedRules";
 import { readable, safeName } from "../names";
+import type { Place } from "../problems";
 import type { Database } from "../tables/readDatabase";
 import { buildCategories, footprint } from "./categories";
 import { buildFloors, draftFloors, type FloorDrafts, openingFloor } from "./floors";
@@ -25,6 +26,8 @@ export interface BuiltMap {
   map: GameMap;
   markers: BuiltMarker[];
   shapes: MapShapes;
+  /** The markers whose `missable` cell is filled. */
+  missables: { marker: BuiltMarker; written: string; place: Place }[];
   removedMarkerIds: string[];
 }
 
@@ -139,6 +142,10 @@ async function buildMap(
       markerCount: built.length,
     },
     markers,
+    missables: built.flatMap(([marker, , place]) => {
+      const written = place.text("missable");
+      return written ? [{ marker, written, place }] : [];
+    }),
     shapes: await buildShapes(id, settings, features, floors, ownMarkers, problems),
     removedMarkerIds: build.ledger.goneIds(id, "markers"),
   };

@@ -1,6 +1,7 @@
 import type { ChecklistLocation } from "@ggr/domain/api/checklists";
 import type { ScreenshotGroup } from "@ggr/domain/checklists/screenshotGroups";
-import { ownerOf } from "@ggr/domain/ids";
+import { gameOf, ownerOf } from "@ggr/domain/ids";
+import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -9,7 +10,7 @@ import { RADIUS } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 import { Button } from "../shared/Button";
 import { Card } from "../shared/Card";
-import { Column, Row } from "../shared/Stack";
+import { Icon } from "../shared/Icon";
 import { Text } from "../shared/Text";
 import { Tick } from "../shared/Tick";
 import { Screenshot } from "./Screenshot";
@@ -47,7 +48,7 @@ export const LocationCard = memo(function LocationCard({
 });
 
 function LocationRow({
-  location: { markerId, title, text, mapName, floorName },
+  location: { id, markerId, isLocked, title, text, mapName, floorName },
   number,
   currentId,
   currentRef,
@@ -55,42 +56,62 @@ function LocationRow({
   openMap,
 }: RowProps & { location: ChecklistLocation; number: number }): ReactElement | null {
   const { t } = useTranslation("checklists");
-  const found = useFound(markerId);
+  const { navigate } = useNavigation();
+  const found = useFound(id);
   const palette = usePalette();
-  const current = markerId === currentId;
+  const current = id === currentId;
   if (found && hideFound) return null;
+
+  const color = found || isLocked ? "muted" : "text";
+  const heading = (
+    <Text type="strong" color={color} style={styles.grow}>
+      {t("numbered", { number, title })}
+    </Text>
+  );
+  const action = isLocked
+    ? {
+        label: t("unlock"),
+        "aria-label": t("unlockNamed", { title }),
+        onPress: () => navigate("Membership", { gameId: gameOf(id), wants: "mapExtras" }),
+      }
+    : {
+        icon: "place" as const,
+        label: t("showOnMap"),
+        "aria-label": t("showNamed", { title }),
+        onPress: () => openMap(ownerOf(id), id),
+      };
   return (
     <View
       ref={current ? currentRef : undefined}
       style={[styles.row, current && { backgroundColor: palette.selected }]}
     >
-      <Tick
-        label={title}
-        subject={markerId}
-        checked={found}
-        // A row that vanishes when it is ticked needs a way back.
-        onChange={(ticked) => setFound(markerId, ticked, hideFound ? title : undefined)}
-      >
-        <Text type="strong" color={found ? "muted" : "text"} style={styles.grow}>
-          {t("numbered", { number, title })}
-        </Text>
-      </Tick>
-      <Column paddingLeft={46} paddingRight={6}>
-        {!!text && <Text color={found ? "muted" : "text"}>{text}</Text>}
-        <Row flexWrap="wrap" rowGap={0}>
-          <Text type="caption" color="muted" style={styles.place}>
-            {[mapName, floorName].filter(Boolean).join(" · ")}
-          </Text>
-          <Button
-            look="quiet"
-            icon="place"
-            label={t("showOnMap")}
-            aria-label={t("showNamed", { title })}
-            onPress={() => openMap(ownerOf(markerId), markerId)}
-            style={styles.show}
-          />
-        </Row>
-      </Column>
+      {isLocked ? (
+        <View style={styles.locked}>
+          <Icon name="lock" size={24} color="muted" />
+          {heading}
+        </View>
+      ) : (
+        <Tick
+          label={title}
+          subject={id}
+          checked={found}
+          // A row that vanishes when it is ticked needs a way back.
+          onChange={(ticked) => setFound(id, ticked, hideFound ? title : undefined)}
+        >
+          {heading}
+        </Tick>
+      )}
+      <View style={styles.body}>
+        {!!text && <Text color={color}>{text}</Text>}
+        {markerId && (
+          <View style={styles.foot}>
+            <Text type="caption" color="muted" style={styles.place}>
+              {[mapName, isLocked ? t("locked") : floorName].filter(Boolean).join(" · ")}
+            </Text>
+            <Button look="quiet" {...action} style={styles.show} />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
@@ -100,6 +121,9 @@ const styles = StyleSheet.create({
   card: { padding: 12, paddingBottom: 6, gap: 4 },
   row: { borderRadius: RADIUS.tile },
   grow: { flex: 1 },
+  locked: { flexDirection: "row", alignItems: "center", gap: 12, padding: 10 },
+  body: { paddingLeft: 46, paddingRight: 6 },
+  foot: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
   // The button drops to a line of its own before the place is squeezed to a word a line.
   place: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   show: { minHeight: 44, paddingHorizontal: 4, gap: 4 },

@@ -9,9 +9,9 @@ import { Loaded } from "../shared/States";
 import { FilterSheet } from "./FilterSheet";
 import { ListSheet } from "./ListSheet";
 import { LockedExtra } from "./LockedExtra";
+import { MapResetSheet } from "./MapResetSheet";
 import { MarkerSheet } from "./MarkerSheet";
 import { PathsSheet } from "./PathsSheet";
-import { ResetSheet } from "./ResetSheet";
 import { SearchSheet } from "./SearchSheet";
 import type { MapSession } from "./session";
 import { StackSheet } from "./StackSheet";
@@ -67,7 +67,7 @@ export function MapPanel({ session, onHeight }: Props): ReactElement | null {
     case "filters":
       return <FilterSheet session={loaded} />;
     case "reset":
-      return <ResetSheet session={loaded} />;
+      return <MapResetSheet session={loaded} />;
     case "search":
       return <SearchSheet session={loaded} lastQuery={lastQuery} />;
     case "list":

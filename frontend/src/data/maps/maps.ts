@@ -69,5 +69,7 @@ export function refreshMaps(): Promise<void> {
     "GET /api/maps/:id/marker-table",
     "GET /api/maps/:id/shapes",
     "GET /api/markers/:id",
+    "GET /api/games/:id/checklists",
+    "GET /api/checklists/:id",
   );
 }

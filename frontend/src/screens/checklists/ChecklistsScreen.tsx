@@ -1,6 +1,6 @@
 import type { ChecklistSummary } from "@ggr/domain/api/checklists";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { FoundBar } from "../../components/checklists/FoundBar";
 import { Card } from "../../components/shared/Card";
@@ -10,8 +10,7 @@ import { Column, Row } from "../../components/shared/Stack";
 import { Empty, Loaded } from "../../components/shared/States";
 import { Text } from "../../components/shared/Text";
 import { Touch } from "../../components/shared/Touch";
-import { useChecklists } from "../../data/checklists/checklists";
-import { useFoundCount } from "../../data/progress/ticks";
+import { useChecklistProgress, useChecklists } from "../../data/checklists/checklists";
 import type { RouteProps } from "../../navigation/screenTable";
 
 export default function ChecklistsScreen({ route }: RouteProps<"Checklists">): ReactElement {
@@ -34,14 +33,14 @@ export default function ChecklistsScreen({ route }: RouteProps<"Checklists">): R
 
 function ChecklistRow({ list, stripe }: { list: ChecklistSummary; stripe: number }): ReactElement {
   const { navigate } = useNavigation();
-  const found = useFoundCount(list.locationIds);
+  const tally = useChecklistProgress(useMemo(() => [list], [list]));
   return (
     <Touch onPress={() => navigate("Checklist", { id: list.id })}>
       <Card stripe={stripe}>
         <Row gap={12}>
           <Column flex={1} gap={4}>
             <Text type="title">{list.name}</Text>
-            <FoundBar found={found} total={list.locationIds.length} />
+            <FoundBar {...tally} locked={list.lockedIds.length} />
           </Column>
           <Icon name="chevron-right" color="muted" />
         </Row>
