@@ -1,4 +1,5 @@
 require("./bundling/buildBridge")();
+require("./bundling/stampBuild")();
 
 const ES_MODULES =
   "react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|tamagui|@tamagui|@shopify|@gorhom|uuid|open-dyslexic|earcut|kdbush|flatbush|flatqueue";

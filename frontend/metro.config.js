@@ -1,6 +1,7 @@
 const { getDefaultConfig } = require("expo/metro-config");
 
 require("./bundling/buildBridge")();
+require("./bundling/stampBuild")();
 
 const config = getDefaultConfig(__dirname);
 

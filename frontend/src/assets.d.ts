@@ -13,3 +13,9 @@ declare module "*.bridge.json" {
   const bridge: { code: string; hash: string };
   export default bridge;
 }
+
+/** Written by stampBuild.js. */
+declare module "*.build.json" {
+  const build: { id: string };
+  export default build;
+}

@@ -2,6 +2,7 @@ import type { BrowsePage, GuideQuery } from "@ggr/domain/api/guides";
 import type { Guide } from "@ggr/domain/content/guide";
 import { GUIDE_SORTS, guideEntry } from "@ggr/domain/guides/guideOrder";
 import { Listing } from "@ggr/domain/listing/listing";
+import { currentRevisions } from "../db/catalogueRevision";
 import type { Db } from "../db/database";
 import { fromJson } from "../db/json";
 import { perCatalogue } from "../cache/contentCache";
@@ -30,7 +31,10 @@ export function gameList(
       }),
     ]),
   );
-  return async (db, query) => pageOf(await listings.get(query.sort)!(db), query.sort, query);
+  return async (db, query) => {
+    const revision = (await currentRevisions(db)).catalogue;
+    return { ...pageOf(await listings.get(query.sort)!(db), query.sort, query), revision };
+  };
 }
 
 export const listGuides = gameList((game) => game.pageCount > 0);

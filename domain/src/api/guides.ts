@@ -16,6 +16,8 @@ export function browsePageOf<Row extends z.ZodType>(row: Row) {
     total: z.int(),
     /** When nothing matches: a near spelling that does. */
     suggestion: z.string().optional(),
+    /** Pages that carry the same number are of the same catalogue. */
+    revision: z.int().optional(),
   });
 }
 export type BrowsePage<Row> = z.output<ReturnType<typeof browsePageOf<z.ZodType<Row>>>>;

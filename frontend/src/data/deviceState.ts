@@ -2,7 +2,6 @@ import { useEffect, useState } from "react";
 import { reportFault } from "../platform/crashReports";
 import { api } from "./api/client";
 import { watchConnection } from "./api/connection";
-import { restoreAnswers } from "./api/keptAnswers";
 import { downloads } from "./downloads/records";
 import { prefetchGuides } from "./guides/sources";
 import { prefs } from "./prefs/prefs";
@@ -11,8 +10,7 @@ import { loadSession } from "./session/session";
 
 async function loadDeviceState(): Promise<void> {
   await Promise.all([prefs.loaded, downloads.loaded, loadSession()]);
-  await Promise.all([restoreAnswers(), loadProgress()]);
-  prefetchGuides();
+  await Promise.all([prefetchGuides(), loadProgress()]);
 }
 
 /** True once what the device has stored is in memory. The first screen waits for nothing else. */

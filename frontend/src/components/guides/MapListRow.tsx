@@ -2,7 +2,7 @@ import type { MapRow } from "@ggr/domain/api/guides";
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useFoundCount } from "../../data/guides/foundCount";
+import { useFoundOnMap } from "../../data/guides/foundOnMap";
 import { prefetchMap } from "../../data/maps/maps";
 import type { RowProps } from "../listing/BrowseList";
 import { BrowseRow, type Fact } from "../listing/BrowseRow";
@@ -14,7 +14,7 @@ export const MapListRow = memo(function MapListRow({
   const { t } = useTranslation("guides");
   const navigation = useNavigation();
   const total = map.markerCount;
-  const found = useFoundCount(map.id);
+  const found = useFoundOnMap(map.id);
   const facts: (Fact | false)[] = [
     total > 0 && { icon: "place", text: t("count.marker", { count: total }) },
     map.categoryCount > 1 && {

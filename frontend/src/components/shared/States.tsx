@@ -5,6 +5,7 @@ import { isGone, isOffline } from "../../data/api/client";
 import { RADIUS } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 import { Button } from "./Button";
+import { FaultStrip } from "./FaultStrip";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
@@ -62,12 +63,17 @@ interface LoadedProps<Data> {
 }
 
 /** Draws a query's data, even when that is only cached; otherwise its failure or a spinner. */
-export function Loaded<Data>({
-  query: { data, error, refetch },
-  children,
-}: LoadedProps<Data>): ReactNode {
-  if (data !== undefined && !isGone(error)) return children(data);
-  return error ? <Failure error={error} onRetry={() => void refetch()} /> : <Loading />;
+export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode {
+  const { data, error, refetch } = query;
+  if (data === undefined || isGone(error)) {
+    return error ? <Failure error={error} onRetry={() => void refetch()} /> : <Loading />;
+  }
+  return (
+    <>
+      <FaultStrip queries={[query]} />
+      {children(data)}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

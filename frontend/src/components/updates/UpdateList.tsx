@@ -36,20 +36,14 @@ export function UpdateList({ gameId, kind: firstKind }: UpdateFilter): ReactElem
   const navigation = useNavigation();
   const [kind, setKind] = useState(KINDS.find((kind) => kind === firstKind));
   const updates = useUpdates({ gameId, kind });
-  const { isStale, refetch, error } = updates;
+  const { freshen, refetch, loadMore, loadMoreFailed, error } = updates;
   // A tab stays mounted, so coming back to it is when it looks for news.
-  useEffect(
-    () => navigation.addListener("focus", () => isStale && void refetch({ cancelRefetch: false })),
-    [navigation, isStale, refetch],
-  );
+  useEffect(() => navigation.addListener("focus", freshen), [navigation, freshen]);
 
   const options = [undefined, ...KINDS].map((value) => ({
     value,
     label: t(`kinds.${value ?? "all"}`),
   }));
-  const loadMore = updates.hasNextPage
-    ? (): void => void updates.fetchNextPage({ cancelRefetch: false })
-    : undefined;
   return (
     <>
       <Row paddingHorizontal="gutter" paddingTop={12} paddingBottom={6}>
@@ -67,7 +61,8 @@ export function UpdateList({ gameId, kind: firstKind }: UpdateFilter): ReactElem
               <Empty icon="article" title={t("emptyTitle")} message={t("emptyMessage")} />
             }
             ListFooterComponent={
-              loadMore && (error ? <Failure error={error} onRetry={loadMore} /> : <Loading />)
+              loadMore &&
+              (loadMoreFailed && error ? <Failure error={error} onRetry={loadMore} /> : <Loading />)
             }
           />
         )}

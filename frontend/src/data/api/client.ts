@@ -1,12 +1,22 @@
+import type { Problem } from "@ggr/domain/api/endpoint";
 import type { InputOf, ResponseOf, RouteKey } from "@ggr/domain/api/index";
 import { requestLine } from "@ggr/domain/api/requestLine";
-import axios, { type AxiosError, type AxiosRequestConfig } from "axios";
+import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse } from "axios";
 import i18next from "i18next";
 import { SERVER_ADDRESS } from "../../platform/serverAddress";
 import { session$, setSession, signInWanted } from "../session/session";
 import { serverAnswers$ } from "./connection";
 
+declare module "axios" {
+  interface AxiosRequestConfig {
+    /** The token is sent only while this account is signed in. Null asks as a guest. */
+    asUser?: string | null;
+  }
+}
+
 const TIMEOUT_MS = 10_000;
+/** Too large and too many, which a proxy may say on the server's behalf. */
+const PROXY_LIMITS = [413, 429];
 
 /** A call that failed. Its message is fit to show to the player. */
 export class ApiError extends Error {
@@ -24,6 +34,11 @@ export function isOffline(error: unknown): boolean {
   return error instanceof ApiError && error.code === "offline";
 }
 
+/** The server is there, and failed at this one thing. */
+export function isServerFault(error: unknown): boolean {
+  return error instanceof ApiError && (error.status ?? 0) >= 500;
+}
+
 /** The server no longer has it, so a copy that is still cached must not be shown. */
 export function isGone(error: unknown): boolean {
   return error instanceof ApiError && error.status === 404;
@@ -37,39 +52,61 @@ export const http = axios.create({
 });
 
 http.interceptors.request.use((config) => {
-  const token = session$.peek()?.token;
-  if (token) config.headers.Authorization = `Bearer ${token}`;
+  const session = session$.peek();
+  const { asUser = session?.userId } = config;
+  if (session && asUser === session.userId)
+    config.headers.Authorization = `Bearer ${session.token}`;
   return config;
 });
 
 http.interceptors.response.use(
   (response) => {
+    if (!isAnswer(response)) throw unreachable();
     serverAnswers$.set(true);
     return response;
   },
   (error: AxiosError) => {
-    throw axios.isCancel(error) ? error : explain(error);
+    if (axios.isCancel(error)) throw error;
+    const { response } = error as AxiosError;
+    throw response && isRefusal(response) ? explain(response) : unreachable();
   },
 );
 
-function explain({ response, config }: AxiosError): ApiError {
-  const { code = "refused", message } = Object(response?.data) as {
-    code?: string;
-    message?: string;
-  };
-  // A 5xx that gives its reason is the server speaking of another service, such as Steam.
-  if (!response || (response.status >= 500 && (!message || code === "server_error"))) {
-    serverAnswers$.set(false);
-    return new ApiError("offline", message ?? i18next.t("offlineAction"));
-  }
+function isOfType({ headers }: AxiosResponse, type: string): boolean {
+  return String(headers["content-type"]).includes(type);
+}
+
+/** A Wi-Fi login page answers 200 to anything, with a page of its own. */
+function isAnswer(response: AxiosResponse): boolean {
+  const { config, status, data } = response;
+  if (config.responseType) return !isOfType(response, "text/html");
+  return status === 204 ? config.method !== "get" : data !== null && typeof data === "object";
+}
+
+/** Our server always gives its reason. A proxy, or a server that is stopping, does not. */
+function isRefusal(response: AxiosResponse): boolean {
+  const { config, status, data } = response;
+  if (PROXY_LIMITS.includes(status)) return true;
+  if (config.responseType) return status <= 500 && isOfType(response, "json");
+  const { code, message } = Object(data) as Partial<Problem>;
+  return typeof code === "string" && typeof message === "string";
+}
+
+function unreachable(): ApiError {
+  serverAnswers$.set(false);
+  return new ApiError("offline", i18next.t("offlineAction"));
+}
+
+function explain({ data, status, config }: AxiosResponse): ApiError {
   serverAnswers$.set(true);
   const token = session$.peek()?.token;
   // A late refusal of an earlier token must not end the session that replaced it.
-  if (response.status === 401 && config?.headers.Authorization === (token && `Bearer ${token}`)) {
+  if (status === 401 && config.headers.Authorization === (token && `Bearer ${token}`)) {
     void setSession(null);
     signInWanted.fire();
   }
-  return new ApiError(code, message ?? i18next.t("failedTitle"), response.status);
+  const { code = "refused", message = i18next.t("failedTitle") } = Object(data) as Partial<Problem>;
+  return new ApiError(code, message, status);
 }
 
 /** The input may be left out when the route needs none. */

@@ -1,40 +1,82 @@
-import { hashText } from "@ggr/domain/hash";
-import type { InfiniteData, Query, QueryKey } from "@tanstack/react-query";
-import Constants from "expo-constants";
+import type { InfiniteData, Query } from "@tanstack/react-query";
 import { session$ } from "../session/session";
-import { CACHE_PREFIX, deviceStorage, parseStored } from "../storage/deviceStorage";
+import { parseStored } from "../storage/deviceStorage";
+import {
+  deleteAnswer,
+  deleteOthersAnswers,
+  readAnswer,
+  readAnswers,
+  storeAnswer,
+  type StoredAnswer,
+} from "./answerStore";
+import { isGone } from "./client";
 import { queryClient } from "./queryClient";
+import { belongsToAnother, ownerOf, type QueryKey } from "./queryKey";
 
-/** In characters. It leaves three quarters of the smallest platform's storage to progress. */
-const BUDGET = 1_200_000;
-const LARGEST_ENTRY = 600_000;
 /** Of a paged list, only the first pages are kept. */
-export const KEPT_PAGES = 4;
-/** Answers kept by another release may have another shape. */
-const RELEASE = Constants.expoConfig?.version;
+const KEPT_PAGES = 4;
+/** Characters parsed between two chances for the screen to draw. */
+const SLICE = 100_000;
 
-interface Entry {
-  release: string | undefined;
-  queryKey: QueryKey;
-  at: number;
-  data: unknown;
-  /** A hash of `data`, so that a damaged entry is dropped instead of being drawn. */
-  check: number;
+// A cache that cannot be read or written costs only speed, so its failures are not shown.
+const ignore = (): undefined => undefined;
+
+function queryAt(queryKey: QueryKey): Query {
+  return queryClient.getQueryCache().build(queryClient, { queryKey });
 }
 
-/** What is stored, oldest first. */
-const stored = new Map<string, { size: number; userId: unknown }>();
-
-function forget(keys: string[]): Promise<void> {
-  for (const key of keys) stored.delete(key);
-  return deviceStorage.remove(keys);
+function fill(query: Query, stored: StoredAnswer | undefined): void {
+  const { dataUpdatedAt, error } = query.state;
+  if (!stored || stored.at <= dataUpdatedAt) return;
+  const data = parseStored(stored.json);
+  if (data === undefined) return;
+  const status = error ? "error" : "success";
+  query.setState({ data, status, dataUpdatedAt: stored.at, isInvalidated: true });
 }
 
-function keysOfOthers(): string[] {
-  const userId = session$.peek()?.userId;
-  return [...stored].flatMap(([key, entry]) =>
-    entry.userId && entry.userId !== userId ? [key] : [],
-  );
+async function restore(query: Query): Promise<void> {
+  if (query.state.dataUpdatedAt === 0) fill(query, await readAnswer(query.queryHash).catch(ignore));
+}
+
+/**
+ * Query options that keep an answer on the device. It is read back when it is first asked for,
+ * while the server is asked too, so a launch reads only what its first screen shows.
+ */
+export const KEPT_ON_DEVICE = {
+  meta: { keep: true },
+  async persister<Value>(
+    ask: (context: never) => Value | Promise<Value>,
+    context: unknown,
+    query: Query,
+  ): Promise<Value> {
+    const restored = restore(query);
+    try {
+      return await ask(context as never);
+    } catch (error) {
+      await restored;
+      throw error;
+    }
+  },
+};
+
+/** For an answer that must be there when its screen is first drawn. */
+export function restoreAnswer(queryKey: QueryKey): Promise<void> {
+  return restore(queryAt(queryKey));
+}
+
+/** Brings all that is kept of these routes into the query cache, a slice at a time. */
+export async function restoreRoutes(routes: readonly string[]): Promise<void> {
+  let parsed = 0;
+  for (const route of routes) {
+    for (const stored of (await readAnswers(route).catch(ignore)) ?? []) {
+      if ((parsed += stored.json.length) > SLICE) {
+        parsed = stored.json.length;
+        await new Promise((resolve) => setTimeout(resolve));
+      }
+      if (belongsToAnother(ownerOf(stored), session$.peek()?.userId)) continue;
+      fill(queryAt(stored.queryKey), stored);
+    }
+  }
 }
 
 function keptPart(data: unknown): unknown {
@@ -43,80 +85,20 @@ function keptPart(data: unknown): unknown {
   return { pages: pages.slice(0, KEPT_PAGES), pageParams: pageParams.slice(0, KEPT_PAGES) };
 }
 
-async function keep({ queryKey, queryHash, state }: Query): Promise<void> {
-  const key = CACHE_PREFIX + queryHash;
-  const data = keptPart(state.data);
-  const json = JSON.stringify(data);
-  if (json.length > LARGEST_ENTRY) return;
-  const check = hashText(json);
-  const entry: Entry = {
-    release: RELEASE,
-    queryKey,
-    at: state.dataUpdatedAt,
-    data,
-    check,
-  };
-  const text = JSON.stringify(entry);
-  stored.delete(key);
-  stored.set(key, { size: key.length + text.length, userId: queryKey[2] });
-
-  let excess = [...stored.values()].reduce((sum, { size }) => sum + size, -BUDGET);
-  const evicted: string[] = [];
-  for (const [oldKey, { size }] of stored) {
-    if (excess <= 0) break;
-    evicted.push(oldKey);
-    excess -= size;
-  }
-  await forget(evicted);
-  await deviceStorage.write(key, text);
+function keep({ queryKey, queryHash, state }: Query): Promise<void> {
+  if (isGone(state.error)) return deleteAnswer(queryHash);
+  const json = JSON.stringify(keptPart(state.data));
+  return storeAnswer(queryHash, { queryKey, at: state.dataUpdatedAt, json });
 }
-
-function isWhole(value: unknown): value is Entry {
-  const entry = Object(value) as Entry;
-  return (
-    entry.release === RELEASE &&
-    Array.isArray(entry.queryKey) &&
-    entry.check === hashText(JSON.stringify(entry.data) ?? "")
-  );
-}
-
-/** Fills the query cache from the device. Call it after the session has loaded. */
-export async function restoreAnswers(): Promise<void> {
-  const rows = await deviceStorage.readAll(CACHE_PREFIX);
-  const entries = rows.map(([key, text]) => ({
-    key,
-    size: key.length + text.length,
-    entry: parseStored(text),
-  }));
-  const whole = entries.flatMap(({ entry, ...row }) => (isWhole(entry) ? [{ ...row, entry }] : []));
-  stored.clear();
-  for (const { key, size, entry } of whole.sort((a, b) => a.entry.at - b.entry.at)) {
-    const userId = entry.queryKey[2];
-    if (userId && userId !== session$.peek()?.userId) continue;
-    stored.set(key, { size, userId });
-    // Never collected, or it would be gone from memory by the time the player is offline.
-    const query = queryClient
-      .getQueryCache()
-      .build(queryClient, { queryKey: entry.queryKey, gcTime: Infinity });
-    if (query.state.data === undefined)
-      query.setState({
-        data: entry.data,
-        dataUpdatedAt: entry.at,
-        status: "success",
-        isInvalidated: true,
-      });
-  }
-  await forget(rows.map(([key]) => key).filter((key) => !stored.has(key)));
-}
-
-// A cache that cannot be written costs only speed, so its failures are not shown.
-const ignore = (): void => {};
 
 queryClient.getQueryCache().subscribe((change) => {
-  if (change.type !== "updated" || change.action.type !== "success") return;
-  const query = change.query as Query;
+  if (change.type !== "updated" || !change.query.meta?.keep) return;
+  const { action, query } = change;
+  if (action.type !== "success" && !(action.type === "error" && isGone(action.error))) return;
   // After the frame that shows the answer.
-  if (query.meta?.keep) setTimeout(() => keep(query).catch(ignore));
+  setTimeout(() => keep(query as Query).catch(ignore));
 });
 
-session$.onChange(() => void forget(keysOfOthers()).catch(ignore));
+session$.onChange(({ getPrevious }) => {
+  if (getPrevious()) void deleteOthersAnswers().catch(ignore);
+});

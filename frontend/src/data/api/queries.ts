@@ -7,10 +7,14 @@ import {
 } from "@tanstack/react-query";
 import { useUserId } from "../session/session";
 import { api, type InputArgument } from "./client";
+import { KEPT_ON_DEVICE } from "./keptAnswers";
 import { queryClient } from "./queryClient";
+import { queryKeyOf } from "./queryKey";
 
-type ReadKey = Extract<RouteKey, `GET ${string}`>;
-type PublicKey = { [Key in ReadKey]: Api[Key]["access"] extends "public" ? Key : never }[ReadKey];
+export type ReadKey = Extract<RouteKey, `GET ${string}`>;
+export type PublicKey = {
+  [Key in ReadKey]: Api[Key]["access"] extends "public" ? Key : never;
+}[ReadKey];
 
 export interface ReadOptions {
   /** Keeps the answer on the device, to show at once on relaunch and offline. */
@@ -20,7 +24,6 @@ export interface ReadOptions {
   gcTime?: number;
 }
 
-/** Query keys are `[route, input]`, with the account's id third when the answer is personal. */
 function readQuery<Key extends ReadKey>(
   key: Key,
   input: InputOf<Key> | undefined,
@@ -28,9 +31,10 @@ function readQuery<Key extends ReadKey>(
   userId: string | null = null,
 ): UseQueryOptions<ResponseOf<Key>> {
   return queryOptions<ResponseOf<Key>>({
-    queryKey: [key, input ?? {}, userId],
-    queryFn: ({ signal }) => api(key, ...([input, { signal }] as InputArgument<Key, [object]>)),
-    meta: { keep },
+    queryKey: queryKeyOf(key, input, userId),
+    queryFn: ({ signal }) =>
+      api(key, ...([input, { signal, asUser: userId }] as InputArgument<Key, [object]>)),
+    ...(keep && KEPT_ON_DEVICE),
     ...options,
   });
 }

@@ -1,8 +1,9 @@
 import type { QueryFunction, UseQueryOptions } from "@tanstack/react-query";
 import { useMemo } from "react";
-import { isOffline } from "../api/client";
+import { isOffline, isServerFault } from "../api/client";
 import { online$ } from "../api/connection";
 import { usePersonalQuery } from "../api/queries";
+import { queryKeyOf } from "../api/queryKey";
 import type { PageSource } from "../reader/pageSource";
 import { type Download, useDownload } from "./records";
 
@@ -38,12 +39,13 @@ export function useCopySource(guideId: string, server: PageSource): PageSource {
       const fromCopy = (): Promise<Value | undefined> =>
         import("./readCopy").then(read).catch(() => undefined);
       return {
-        queryKey: ["download", { ...own, outdated }, userId, queryKey],
+        queryKey: queryKeyOf("download", { ...own, outdated, of: queryKey }, userId ?? null),
         async queryFn(context) {
           const fromServer = async (): Promise<Value> => (queryFn as QueryFunction<Value>)(context);
           if (!outdated || !online$.peek()) return (await fromCopy()) ?? fromServer();
           return fromServer().catch(async (error: unknown) => {
-            return (isOffline(error) && (await fromCopy())) || Promise.reject(error);
+            const outOfReach = isOffline(error) || isServerFault(error);
+            return (outOfReach && (await fromCopy())) || Promise.reject(error);
           });
         },
       };

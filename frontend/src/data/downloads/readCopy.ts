@@ -11,6 +11,7 @@ import i18next from "i18next";
 import { storedFiles } from "../../platform/storedFiles";
 import { absoluteUrl } from "../api/client";
 import { queryClient } from "../api/queryClient";
+import { queryKeyOf } from "../api/queryKey";
 import type { ReadyPage } from "../reader/pageSource";
 import { manifestFile, readJson } from "./folders";
 import { changeDownload, findDownload } from "./records";
@@ -41,7 +42,7 @@ async function read<Value>(copy: CopyId, name: string): Promise<Value> {
 
 function remembered<Value>(name: string, copy: CopyId, load: () => Promise<Value>): Promise<Value> {
   return queryClient.ensureQueryData({
-    queryKey: [name, copy],
+    queryKey: queryKeyOf(name, copy, null),
     queryFn: load,
     gcTime: IN_MEMORY_MS,
     structuralSharing: false,

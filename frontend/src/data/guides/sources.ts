@@ -3,9 +3,11 @@ import type { Guide } from "@ggr/domain/content/guide";
 import { guideEntry, type GuideSort } from "@ggr/domain/guides/guideOrder";
 import { mapEntry } from "@ggr/domain/guides/mapRow";
 import { isGone } from "../api/client";
+import { restoreAnswer } from "../api/keptAnswers";
 import { queryClient } from "../api/queryClient";
 import { prefs } from "../prefs/prefs";
-import { pagesQuery, type RowSource, type SavedRows } from "../listing/rowSource";
+import { pagesQuery, type RowSource } from "../listing/rowSource";
+import type { SavedRows } from "../listing/savedRows";
 
 /** Guides that the player has opened are found offline, however far down the list they are. */
 function openedGuides(): SavedRows<Guide>[] {
@@ -23,7 +25,7 @@ export function guideSource(sort: GuideSort): RowSource<Guide> {
     route: "GET /api/guides",
     sort,
     entryOf: (guide) => guideEntry(guide, sort),
-    alsoSaved: openedGuides,
+    alsoSaved: { route: "GET /api/guides/:id", rows: openedGuides },
   };
 }
 
@@ -32,7 +34,9 @@ export const MAP_SOURCE: RowSource<MapRow> = {
   entryOf: (row) => mapEntry(row),
 };
 
-/** Asks for the first screen's rows, so that they travel while the screen is being built. */
-export function prefetchGuides(): void {
-  void queryClient.prefetchInfiniteQuery(pagesQuery(guideSource(prefs.get().guideSort)));
+/** Restores the first screen's rows, and asks for new ones to travel while it is being built. */
+export async function prefetchGuides(): Promise<void> {
+  const list = pagesQuery(guideSource(prefs.get().guideSort));
+  await restoreAnswer(list.queryKey);
+  void queryClient.prefetchInfiniteQuery(list);
 }

@@ -1,16 +1,11 @@
+import type { BrowsePage } from "@ggr/domain/api/guides";
 import { type Found, Listing } from "@ggr/domain/listing/listing";
-import { useInfiniteQuery } from "@tanstack/react-query";
 import { useMemo, useRef } from "react";
 import { useOnline } from "../api/connection";
+import { type Pages, readAgain, usePages } from "../api/pagedQuery";
 import { queryClient } from "../api/queryClient";
-import {
-  latestRows,
-  pagesQuery,
-  type Pages,
-  rowsOf,
-  type RowSource,
-  savedPages,
-} from "./rowSource";
+import { pagesQuery, type RowSource, savedRowsOf } from "./rowSource";
+import { useRestored } from "./savedRows";
 
 export interface BrowseAnswer<Row> extends Found<Row> {
   /** The search and sort that these rows answer, which may lag behind what was asked. */
@@ -18,41 +13,32 @@ export interface BrowseAnswer<Row> extends Found<Row> {
   sort?: string;
 }
 
-export interface Browse<Row> {
+export interface Browse<Row> extends Pick<
+  Pages<BrowsePage<Row>>,
+  "error" | "loadMore" | "loadMoreFailed"
+> {
   data: BrowseAnswer<Row> | undefined;
-  error: Error | null;
-  /** Reads the list again from its top. */
+  /** Reads the list again, and marks all else as old, so that what a row opens agrees with it. */
   refetch(): Promise<void>;
-  /** Reads it again only if it is old. */
+  /** For coming back to the list. */
   freshen(): void;
-  /** Absent at the list's end. */
-  loadMore?(): void;
-  loadMoreFailed: boolean;
-}
-
-function answerOf<Row>(data: Pages<Row>, query: string, sort?: string): BrowseAnswer<Row> {
-  const { total = 0, suggestion } = data.pages[0] ?? {};
-  return { items: rowsOf(data), total, suggestion, query, sort };
 }
 
 /** The rows that the device can search by itself: offline all it has, online only a whole list. */
 function useSavedListing<Row extends { id: string }>(
   source: RowSource<Row>,
-  unsearched: Pages<Row> | undefined,
-  online: boolean,
+  { data, pages }: Pages<BrowsePage<Row>>,
+  fromAll: boolean,
 ): () => Listing<Row> | undefined {
   return useMemo(() => {
     const build = (): Listing<Row> | undefined => {
-      const isWhole = unsearched && !source.searchOnly && !unsearched.pages.at(-1)?.nextCursor;
-      const whole = isWhole ? rowsOf(unsearched) : [];
-      const rows = online
-        ? whole
-        : latestRows([...savedPages(source), ...(source.alsoSaved?.() ?? [])]);
+      const whole = source.searchOnly || pages?.at(-1)?.nextCursor ? undefined : data;
+      const rows = fromAll ? savedRowsOf(source) : (whole ?? []);
       return rows.length > 0 ? new Listing(rows.map(source.entryOf)) : undefined;
     };
     let listing: Listing<Row> | undefined;
     return () => (listing ??= build());
-  }, [source, unsearched, online]);
+  }, [source, data, pages, fromAll]);
 }
 
 /**
@@ -65,34 +51,35 @@ export function useBrowse<Row extends { id: string }>(
   settled: string,
 ): Browse<Row> {
   const online = useOnline();
-  const unsearched = useInfiniteQuery(pagesQuery(source));
+  const fromAll = useRestored(!online, source.route, source.alsoSaved?.route);
+  const unsearched = usePages(pagesQuery(source));
   const asked = typed && settled;
-  const live = useInfiniteQuery(pagesQuery(source, asked));
-  const saved = useSavedListing(source, unsearched.data, online);
+  const live = usePages(pagesQuery(source, asked));
+  const saved = useSavedListing(source, unsearched, fromAll);
 
-  const current = asked === typed ? live.data : undefined;
+  const rows = asked === typed ? live.data : undefined;
+  const { total = 0, suggestion } = live.pages?.[0] ?? {};
   const answer = useMemo(() => {
-    const found = online && current ? undefined : saved()?.find(typed);
+    const found = rows && !fromAll ? undefined : saved()?.find(typed);
     if (found && !typed) found.items = found.items.filter((row) => !source.searchOnly?.(row));
-    if (found) return { ...found, query: typed, sort: source.sort };
-    return current && answerOf(current, typed, source.sort);
-  }, [online, current, saved, typed, source]);
+    const shown = found ?? (rows && { items: rows, total, suggestion });
+    return shown && { ...shown, query: typed, sort: source.sort };
+  }, [fromAll, rows, total, suggestion, saved, typed, source]);
 
-  // The last rows stay up while the next are on their way.
+  // The last rows stay up while the next are on their way, from the server or from the device.
+  const error = online || fromAll ? live.error : null;
   const last = useRef(answer);
-  if (answer || live.error) last.current = answer;
+  if (answer || error) last.current = answer;
 
-  const hasMore = online && current && live.hasNextPage;
   return {
     data: last.current,
-    error: live.error,
+    error,
     async refetch() {
-      // Everything is marked old, so that what a row opens agrees with the row.
       await queryClient.invalidateQueries({ refetchType: "none" });
       await queryClient.prefetchInfiniteQuery({ ...pagesQuery(source, asked), pages: 1 });
     },
-    freshen: () => void queryClient.prefetchInfiniteQuery(pagesQuery(source, asked)),
-    loadMore: hasMore ? () => void live.fetchNextPage({ cancelRefetch: false }) : undefined,
-    loadMoreFailed: live.isFetchNextPageError,
+    freshen: () => readAgain(pagesQuery(source, asked)),
+    loadMore: online && rows ? live.loadMore : null,
+    loadMoreFailed: live.loadMoreFailed,
   };
 }

@@ -7,6 +7,7 @@ import {
 import { api } from "../api/client";
 import { publicQuery } from "../api/queries";
 import { queryClient } from "../api/queryClient";
+import { ownerOf, queryKeyOf } from "../api/queryKey";
 import type { Billing, PricedProduct } from "./billing";
 import { localBilling } from "./localBilling";
 
@@ -18,11 +19,14 @@ export const TAKES_NO_MONEY = billing.store === "local";
 billing.onEntitlementChanged(async (receipt) => {
   await api("POST /api/receipts", { body: receipt });
   // Ads, maps and downloads all answer differently now.
-  await queryClient.invalidateQueries({ predicate: ({ queryKey: [, , userId] }) => !!userId });
+  await queryClient.invalidateQueries({ predicate: (query) => ownerOf(query) !== null });
 });
 
 export function useProducts(gameId: string | undefined): UseQueryResult<PricedProduct[]> {
-  return useQuery({ queryKey: ["products", gameId], queryFn: () => billing.getProducts(gameId) });
+  return useQuery({
+    queryKey: queryKeyOf("products", { gameId }, null),
+    queryFn: () => billing.getProducts(gameId),
+  });
 }
 
 /** Whether the server takes this store's receipts; undefined until it has said. */

@@ -4,6 +4,7 @@ import type { SearchResults } from "@ggr/domain/reader/guideSearch";
 import type { UseQueryOptions } from "@tanstack/react-query";
 import { absoluteUrl, api } from "../api/client";
 import { publicQuery } from "../api/queries";
+import { queryKeyOf } from "../api/queryKey";
 
 /** A page with the pictures it needs, ready for the frame. */
 export type ReadyPage = Page & FramePage;
@@ -28,7 +29,7 @@ export function serverSource(guideId: string): PageSource {
   return {
     contents: publicQuery("GET /api/guides/:id/pages", { params }, { keep: true }),
     page: (id) => ({
-      queryKey: ["page from the server", id],
+      queryKey: queryKeyOf("page from the server", { id }, null),
       async queryFn({ signal }) {
         const page = await api("GET /api/pages/:id", { params: { id } }, { signal });
         const key = `${id} ${page.revision} ${page.title}`;

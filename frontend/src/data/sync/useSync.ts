@@ -2,7 +2,7 @@ import debounce from "lodash.debounce";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { reportFault } from "../../platform/crashReports";
-import { api, ApiError, isOffline } from "../api/client";
+import { api, ApiError, isOffline, isServerFault } from "../api/client";
 import { useOnline } from "../api/connection";
 import { refresh } from "../api/queries";
 import { useBenefit } from "../membership/entitlements";
@@ -39,7 +39,12 @@ function linkFor(userId: string): SyncLink {
 function explain(error: unknown): void {
   if (!(error instanceof ApiError)) reportFault(error);
   else if (error.code === "premium_required") void refresh("GET /api/entitlements");
-  else if (!isOffline(error) && error.status !== 401 && error.code !== "other_account")
+  else if (
+    !isOffline(error) &&
+    !isServerFault(error) &&
+    error.status !== 401 &&
+    error.code !== "other_account"
+  )
     showNotice({ message: error.message });
 }
 

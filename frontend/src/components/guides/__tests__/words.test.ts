@@ -1,6 +1,6 @@
 import type { Guide } from "@ggr/domain/content/guide";
 import i18next from "i18next";
-import { latestRows } from "../../../data/listing/rowSource";
+import { latestRows } from "../../../data/listing/savedRows";
 import { letterCover } from "../../listing/generatedCover";
 import { updatedWords, whenWords } from "../guideWords";
 

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/rea
 import { View } from "react-native";
 import { http } from "../../../data/api/client";
 import { queryClient } from "../../../data/api/queryClient";
+import { queryKeyOf } from "../../../data/api/queryKey";
 import { prefs, setPrefs } from "../../../data/prefs/prefs";
 import { progress } from "../../../data/progress/progress";
 import { launch } from "../../../testing/launch";
@@ -92,7 +93,7 @@ test("a slow reply to an old search does not replace a newer one", async () => {
   await waitFor(() =>
     expect(
       queryClient.getQueriesData({
-        queryKey: ["GET /api/guides", { query: { q: "poke" } }],
+        queryKey: queryKeyOf("GET /api/guides", { query: { q: "poke" } }, null),
       })[0]?.[1],
     ).toBeDefined(),
   );

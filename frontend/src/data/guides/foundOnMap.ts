@@ -4,7 +4,7 @@ import { publicQuery } from "../api/queries";
 import { foundWithin, useTicks } from "../progress/ticks";
 
 /** How many of a map's markers the player has found; undefined until it is known which exist. */
-export function useFoundCount(mapId: string): number | undefined {
+export function useFoundOnMap(mapId: string): number | undefined {
   const enabled = useTicks(() => foundWithin(mapId).size > 0);
   const input = { params: { id: mapId } };
   const { data: removed } = useQuery(
