@@ -12,7 +12,8 @@ export interface Cacheable<Value> {
   gameId: string | null;
   /** Tells it from the game's other values. */
   name: string;
-  load(): Promise<Value>;
+  /** Gets the value that it replaces, where that is still held. */
+  load(previous?: Value): Promise<Value>;
   /** Roughly the memory that it holds. Without this it is never evicted. */
   bytesOf?(value: Value): number;
 }
@@ -67,7 +68,7 @@ export async function cached<Value>(db: Db, wanted: Cacheable<Value>): Promise<V
     await giveWay();
     const unpin = (): boolean => pinned.get(key) === loading && pinned.delete(key);
     try {
-      const value = await load();
+      const value = await load((await held?.value.catch(() => undefined)) as Value | undefined);
       // A publish in the middle of the reading would have left half of each edition in it.
       if (gameId !== null && (await revisionOf(db, gameId)) !== revision) {
         unpin();
@@ -98,8 +99,13 @@ export function perGame<Value>(
   return (db, gameId) => cached(db, { gameId, name, load: () => load(db, gameId), bytesOf });
 }
 
-/** Declares a value of the whole catalogue, such as a browse list. It is never evicted. */
-export function perCatalogue<Value>(load: (db: Db) => Promise<Value>): (db: Db) => Promise<Value> {
+/**
+ * Declares a value of the whole catalogue, such as a browse list. It is never evicted. A costly one
+ * takes the unchanged games' parts from `previous`.
+ */
+export function perCatalogue<Value>(
+  load: (db: Db, previous?: Value) => Promise<Value>,
+): (db: Db) => Promise<Value> {
   const name = `value ${++declared}`;
-  return (db) => cached(db, { gameId: null, name, load: () => load(db) });
+  return (db) => cached(db, { gameId: null, name, load: (previous?: Value) => load(db, previous) });
 }

@@ -1,5 +1,5 @@
 import { type SelectQueryBuilder, sql } from "kysely";
-import { giveWay } from "../giveWay";
+import { giveWay, mapInTurns } from "../giveWay";
 
 /** Batch sizes that take a few milliseconds each. */
 export const BATCH = { rows: 500, pages: 25 };
@@ -35,6 +35,7 @@ export async function readInTurns<
   size = BATCH.rows,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for await (const rows of inBatches(query, size)) results.push(...rows.map(convert));
+  for await (const rows of inBatches(query, size))
+    results.push(...(await mapInTurns(rows, convert)));
   return results;
 }

@@ -1,19 +1,64 @@
+import { buffer } from "node:stream/consumers";
 import { splitIntoParts } from "@ggr/domain/downloads/parts";
-import JSZip from "jszip";
+import pLimit from "p-limit";
 import pMap from "p-map";
+import { ZipFile } from "yazl";
 import type { Context } from "../context";
+import type { Db } from "../db/database";
+import { BATCH } from "../db/inBatches";
+import { giveWay } from "../giveWay";
 import { Refusal } from "../http/refusal";
-import { type Edition, pageFile } from "./editions";
+import { type Edition, type EditionFile, pageFile } from "./editions";
 
 const READS_AT_ONCE = 16;
+const PAGE_COMPRESSION = 3;
+
+/** A part is whole in memory while it is made, so the other askers wait their turn. */
+const fewAtOnce = pLimit(4);
 
 function republished(): never {
   throw new Refusal(409, "edition_changed", "The guide has changed. Ask for its manifest again.");
 }
 
+async function readPages(db: Db, ids: string[]): Promise<Map<string, Buffer>> {
+  const stored = db.selectFrom("pages").select(["html", "imageUrls"]);
+  const files = new Map<string, Buffer>();
+  for (let at = 0; at < ids.length; at += BATCH.pages) {
+    await giveWay();
+    const rows = await stored.where("id", "in", ids.slice(at, at + BATCH.pages)).execute();
+    for (const { name, bytes } of rows.map(pageFile)) files.set(name, bytes);
+  }
+  return files;
+}
+
+async function zipOf({ db, media }: Context, files: EditionFile[]): Promise<Buffer> {
+  const pages = await readPages(
+    db,
+    files.flatMap((file) => ("pageId" in file ? file.pageId : [])),
+  );
+  const contents = await pMap(
+    files,
+    (file) =>
+      "mediaKey" in file ? media.get(file.mediaKey) : (pages.get(file.name) ?? republished()),
+    { concurrency: READS_AT_ONCE },
+  );
+  const zip = new ZipFile();
+  for (const [place, file] of files.entries()) {
+    const bytes = contents[place];
+    if (!bytes) continue;
+    await giveWay();
+    // Pictures are compressed already.
+    zip.addBuffer(bytes, file.name, {
+      compressionLevel: "mediaKey" in file ? 0 : PAGE_COMPRESSION,
+    });
+  }
+  zip.end();
+  return buffer(zip.outputStream);
+}
+
 /** A picture that the store has lost is left out, so that the rest of the part still counts. */
-export async function zipPart(
-  { db, media }: Context,
+export function zipPart(
+  context: Context,
   edition: Edition,
   names: readonly string[],
 ): Promise<Buffer> {
@@ -21,25 +66,5 @@ export async function zipPart(
   if (splitIntoParts(files).length > 1) {
     throw new Refusal(413, "too_large", "Ask for fewer files at a time.");
   }
-  const zip = new JSZip();
-
-  const pages = files.filter((file) => "pageId" in file);
-  if (pages.length > 0) {
-    const ids = pages.map(({ pageId }) => pageId);
-    const rows = db.selectFrom("pages").select(["html", "imageUrls"]).where("id", "in", ids);
-    for (const { name, bytes } of (await rows.execute()).map(pageFile)) {
-      zip.file(name, bytes, { compression: "DEFLATE", compressionOptions: { level: 3 } });
-    }
-    if (pages.some(({ name }) => !zip.file(name))) republished();
-  }
-
-  await pMap(
-    files.filter((file) => "mediaKey" in file),
-    async ({ name, mediaKey }) => {
-      const bytes = await media.get(mediaKey);
-      if (bytes) zip.file(name, bytes);
-    },
-    { concurrency: READS_AT_ONCE },
-  );
-  return zip.generateAsync({ type: "nodebuffer" });
+  return fewAtOnce(() => zipOf(context, files));
 }

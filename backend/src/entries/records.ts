@@ -1,5 +1,6 @@
 import { gameOf } from "@ggr/domain/ids";
 import type { Db } from "../db/database";
+import { readInTurns } from "../db/inBatches";
 import { fromJson, type Json } from "../db/json";
 import type { ContentTables } from "../db/tables/content";
 import { getGuide } from "../guides/service";
@@ -14,13 +15,11 @@ export async function listRecords<Table extends RecordTable>(
   gameId: string,
 ): Promise<RecordOf<Table>[]> {
   await getGuide(db, gameId);
-  const rows = await db
+  const stored = db
     .selectFrom<RecordTable>(table)
-    .select("record")
-    .where("gameId", "=", gameId)
-    .orderBy("position")
-    .execute();
-  return rows.map(({ record }) => fromJson(record as Json<RecordOf<Table>>));
+    .select(["record", "position"])
+    .where("gameId", "=", gameId);
+  return readInTurns(stored, ({ record }) => fromJson(record as Json<RecordOf<Table>>));
 }
 
 /** Undefined when there is none, or its game is not published. */

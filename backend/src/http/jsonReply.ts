@@ -4,6 +4,7 @@ import { buffer } from "node:stream/consumers";
 import { promisify } from "node:util";
 import { createGunzip, createGzip, gzip } from "node:zlib";
 import type { FastifyReply } from "fastify";
+import type { z } from "zod";
 import { giveWay } from "../giveWay";
 
 export type Encoded = { etag: string } & (
@@ -23,13 +24,42 @@ const COMPRESSION = { level: 4 };
 const LONG_LIST = 500;
 const compress = promisify(gzip);
 
-function isLong(value: unknown): value is unknown[] | AsyncIterable<unknown[]> {
+type LongList = unknown[] | AsyncIterable<unknown[]>;
+
+function isLong(value: unknown): value is LongList {
   if (Array.isArray(value)) return value.length > LONG_LIST;
   return typeof value === "object" && value !== null && Symbol.asyncIterator in value;
 }
 
-function* slices(list: unknown[]): Generator<unknown[]> {
+function longFields(reply: unknown): [name: string, list: LongList][] {
+  if (typeof reply !== "object" || reply === null || Array.isArray(reply)) return [];
+  return Object.entries(reply).filter(([, value]) => isLong(value));
+}
+
+async function* batchesOf(list: LongList): AsyncGenerator<unknown[]> {
+  if (!Array.isArray(list)) return yield* list;
   for (let at = 0; at < list.length; at += LONG_LIST) yield list.slice(at, at + LONG_LIST);
+}
+
+/**
+ * Parses a reply by its declaration, which drops undeclared fields, so a row's private columns
+ * cannot slip out. A long list is parsed piece by piece, as it is written.
+ */
+export function declaredPart(schema: z.ZodType, reply: unknown): unknown {
+  const lists = longFields(reply);
+  if (lists.length === 0) return schema.parse(reply);
+  const emptied = {
+    ...(reply as object),
+    ...Object.fromEntries(lists.map(([name]) => [name, []])),
+  };
+  const parsed = schema.parse(emptied) as Record<string, unknown>;
+  async function* parseList(name: string, list: LongList): AsyncGenerator<unknown> {
+    for await (const batch of batchesOf(list)) {
+      yield (schema.parse({ ...emptied, [name]: batch }) as typeof parsed)[name];
+    }
+  }
+  for (const [name, list] of lists) if (name in parsed) parsed[name] = parseList(name, list);
+  return parsed;
 }
 
 /** What `JSON.stringify` would write, piece by piece. */
@@ -43,7 +73,7 @@ async function* piecesOf(reply: object): AsyncGenerator<string> {
     }
     yield "[";
     let separator = "";
-    for await (const batch of Array.isArray(value) ? slices(value) : value) {
+    for await (const batch of batchesOf(value)) {
       if (batch.length === 0) continue;
       await giveWay();
       yield separator + JSON.stringify(batch).slice(1, -1);
@@ -58,16 +88,13 @@ async function* piecesOf(reply: object): AsyncGenerator<string> {
 export async function encodeJson(value: unknown): Promise<Encoded> {
   const hash = createHash("sha256");
   const etag = (): string => `W/"${hash.digest("hex").slice(0, 32)}"`;
-  if (
-    typeof value === "object" &&
-    value &&
-    !Array.isArray(value) &&
-    Object.values(value).some(isLong)
-  ) {
-    const text = Readable.from(piecesOf(value), { highWaterMark: 1 }).map((piece: string) => {
-      hash.update(piece);
-      return piece;
-    });
+  if (longFields(value).length > 0) {
+    const text = Readable.from(piecesOf(value as object), { highWaterMark: 1 }).map(
+      (piece: string) => {
+        hash.update(piece);
+        return piece;
+      },
+    );
     const gzipped = await buffer(text.compose(createGzip(COMPRESSION)));
     return { etag: etag(), plain: null, gzipped };
   }

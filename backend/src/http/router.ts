@@ -14,7 +14,14 @@ import { cached } from "../cache/contentCache";
 import type { Context } from "../context";
 import { type RateLimit, spend } from "./rateLimit";
 import { Refusal } from "./refusal";
-import { type Batched, type Encoded, encodedBytes, encodeJson, sendJson } from "./jsonReply";
+import {
+  type Batched,
+  declaredPart,
+  type Encoded,
+  encodedBytes,
+  encodeJson,
+  sendJson,
+} from "./jsonReply";
 import type { FindViewer, Viewer } from "./viewer";
 
 export interface Call<Key extends RouteKey> {
@@ -103,8 +110,9 @@ export function createRouter(
           const answer = async (): Promise<unknown> => {
             const call = { params, query, body, viewer, request, reply } as Call<typeof key>;
             const result: unknown = await handler(call);
-            // Parsing drops undeclared fields, so a row's private columns cannot slip out.
-            return reply.sent || !endpoint.response ? null : endpoint.response.parse(result);
+            return reply.sent || !endpoint.response
+              ? null
+              : declaredPart(endpoint.response, result);
           };
           if (endpoint.catalogue) {
             sendJson(reply, await cachedReply(request, "", answer), "public");

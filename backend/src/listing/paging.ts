@@ -1,5 +1,5 @@
 import type { BrowsePage, BrowseQuery } from "@ggr/domain/api/guides";
-import type { Listing } from "@ggr/domain/listing/listing";
+import type { Found, Listing } from "@ggr/domain/listing/listing";
 import { Refusal } from "../http/refusal";
 
 export interface Paging {
@@ -40,15 +40,26 @@ function readCursor(order: string, cursor: string | undefined): string {
   return place;
 }
 
+function withCursor<Row>(order: string, { nextAfter, ...page }: Found<Row>): BrowsePage<Row> {
+  return { ...page, nextCursor: nextAfter && writeCursor(order, nextAfter) };
+}
+
 /** A page of a list in memory. `order` names the list in its cursors. */
 export function pageOf<Row>(
-  listing: Pick<Listing<Row>, "find">,
+  listing: Listing<Row>,
   order: string,
   query: BrowseQuery,
 ): BrowsePage<Row> {
-  const after = readCursor(order, query.cursor);
-  const { nextAfter, ...page } = listing.find(query.q, after, query.limit);
-  return { ...page, nextCursor: nextAfter && writeCursor(order, nextAfter) };
+  return withCursor(order, listing.find(query.q, readCursor(order, query.cursor), query.limit));
+}
+
+/** A page of a search that takes time. */
+export async function pageFound<Row>(
+  order: string,
+  { cursor }: Paging,
+  find: (after: string) => Promise<Found<Row>>,
+): Promise<BrowsePage<Row>> {
+  return withCursor(order, await find(readCursor(order, cursor)));
 }
 
 export async function pageOfStored<Row>(

@@ -6,6 +6,7 @@ import type { Viewer } from "../http/viewer";
 import { findSubmitted, submittedMarkers } from "./submittedMarkers";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
+import { inBatches } from "../db/inBatches";
 import { fromJson } from "../db/json";
 import { notFound } from "../http/refusal";
 import { contentHash } from "../media/mediaStore";
@@ -14,6 +15,8 @@ import { getMap } from "./service";
 
 const DRAWN = ["id", "floorId", "x", "y", "categoryId", "title"] as const;
 const WHOLE = [...DRAWN, "mapId", "description", "imageUrl", "itemId", "checklistId"] as const;
+const TEXT_COLUMNS = ["names", "titles"] as const;
+const NUMBER_COLUMNS = ["nameLengths", "titleLengths", "x", "y", "floor", "category"] as const;
 const BY_EDITORS = { status: "approved", authorId: null, rejectReason: null } as const;
 
 /** What decides which of a map's markers one viewer sees. */
@@ -45,20 +48,44 @@ function visible<Row extends Pick<Marker, "categoryId">>(rows: Row[], { withheld
   return rows.filter(({ categoryId }) => !hidden.has(categoryId));
 }
 
-function markersOf(db: Db, mapId: string) {
-  return db.selectFrom("markers").where("mapId", "=", mapId).orderBy("position");
+/** What a viewer sees of a map, in batches: the editor's markers, and then players'. */
+async function* visibleBatches<Row extends Pick<Marker, "categoryId">>(
+  db: Db,
+  sight: Sight,
+  published: AsyncIterable<Row[]>,
+): AsyncGenerator<(Row | Marker)[]> {
+  for await (const rows of published) yield visible(rows, sight);
+  yield visible(await submittedMarkers(db, sight.map), sight);
 }
 
-export async function listMarkers(db: Db, sight: Sight, pending: Marker[]): Promise<Marker[]> {
-  const rows = await markersOf(db, sight.map.id).select(WHOLE).execute();
-  const published: Marker[] = rows.map((row) => Object.assign(row, BY_EDITORS));
-  return visible(published.concat(await submittedMarkers(db, sight.map), pending), sight);
+function markersOf(db: Db, mapId: string) {
+  return db.selectFrom("markers").select("position").where("mapId", "=", mapId);
+}
+
+export async function* listMarkers(
+  db: Db,
+  sight: Sight,
+  pending: Marker[],
+): AsyncGenerator<Marker[]> {
+  async function* published(): AsyncGenerator<Marker[]> {
+    for await (const rows of inBatches(markersOf(db, sight.map.id).select(WHOLE))) {
+      yield rows.map(({ position: _, ...row }) => Object.assign(row, BY_EDITORS));
+    }
+  }
+  yield* visibleBatches(db, sight, published());
+  yield visible(pending, sight);
 }
 
 export async function packedMarkers(db: Db, sight: Sight): Promise<PackedMarkers> {
-  const rows = await markersOf(db, sight.map.id).select(DRAWN).execute();
-  const markers = visible(rows.concat(await submittedMarkers(db, sight.map)), sight);
-  return packMarkers(sight.map, markers, sight.withheld.length === 0);
+  const published = inBatches(markersOf(db, sight.map.id).select(DRAWN));
+  const table = packMarkers(sight.map, [], sight.withheld.length === 0);
+  for await (const markers of visibleBatches(db, sight, published)) {
+    const batch = packMarkers(sight.map, markers, table.includesExtras);
+    for (const column of TEXT_COLUMNS) table[column] += batch[column];
+    for (const column of NUMBER_COLUMNS)
+      for (const value of batch[column]) table[column].push(value);
+  }
+  return table;
 }
 
 export async function getMarker(

@@ -31,7 +31,7 @@ export function mapRoutes(router: Router, context: Context): void {
     const sight = await sightOf(context, viewer, params.id);
     const pending = viewer ? await submittedMarkers(db, sight.map, viewer.id) : [];
     return router.shared(reply, variantOf(sight, pending), async () => ({
-      items: await listMarkers(db, sight, pending),
+      items: listMarkers(db, sight, pending),
     }));
   });
 

@@ -4,16 +4,22 @@ import type { Entry } from "../listing/listing";
 import { searchKey } from "../text/search";
 import { sortKey } from "../text/sortKey";
 
-/** Games come first, by title; then achievements, by name. `key` is the stored search key. */
-export function achievementEntry(row: AchievementRow, key?: string): Entry<AchievementRow> {
+/** Achievements follow all the games, and run by their game's title. */
+export function achievementPlace(game: { id: string; title: string }, id: string): string {
+  return placeOf(["1", sortKey(game.title)], `${game.id}\t${id}`);
+}
+
+export function achievementEntry(row: AchievementRow): Entry<AchievementRow> {
   const { game, achievement } = row;
   const texts = achievement
-    ? [achievement.name, achievement.requirement]
+    ? [achievement.name, achievement.requirement, game.title]
     : [game.title, game.publisher];
   return {
     row,
     texts,
-    searchKey: key ?? searchKey(...texts),
-    place: placeOf([achievement ? "1" : "0", sortKey(achievement?.name ?? game.title)], row.id),
+    searchKey: searchKey(...texts),
+    place: achievement
+      ? achievementPlace(game, row.id)
+      : placeOf(["0", sortKey(game.title)], row.id),
   };
 }

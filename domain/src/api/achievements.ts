@@ -57,7 +57,7 @@ export type ProgressChange = z.infer<typeof ProgressChange>;
 export const achievementEndpoints = {
   "GET /api/achievements": {
     summary:
-      "Games that have achievements. A search also finds achievements, by name or requirement",
+      "Games that have achievements. A search also finds achievements, by name, requirement and game",
     access: "public",
     catalogue: true,
     query: BrowseQuery,

@@ -50,10 +50,39 @@ test("the list has games, and a search finds names and requirements in all of th
   expect((await search("bell", { cursor })).items).toMatchObject([{ id: "moss~ring" }]);
 });
 
+test("a search takes a game and a word together, mends a slip, and follows a publish", async () => {
+  await publishFiles(server, "bellwood", BELLWOOD);
+  expect(await found("moss bell")).toEqual(["moss~ring"]);
+  expect(await found("moss")).toEqual(["moss"]);
+  expect((await search("moss regulra")).suggestion).toBe("moss regular");
+
+  const tolls = "id,name,platform,requirement\ntoll,Toll,pc,Ring 100% of them";
+  await publishFiles(server, "bellwood", { ...BELLWOOD, "achievements.csv": tolls });
+  expect([await found("ring"), await found("%"), await found("founder")]).toEqual([
+    ["bellwood~toll", "moss~ring"],
+    ["bellwood~toll"],
+    [],
+  ]);
+});
+
+test.each([1, 2, 3])("pages of %i hold each match once", async (limit) => {
+  await publishFiles(server, "bellwood", BELLWOOD);
+  const ids = [];
+  let cursor;
+  do {
+    const page = await search("e", { limit, cursor });
+    ids.push(...page.items.map(({ id }) => id));
+    cursor = page.nextCursor;
+  } while (cursor);
+  expect(ids).toEqual(["bellwood", "bellwood~bell", "moss~cafe", "moss~ring"]);
+});
+
 test("a search covers thousands of achievements", async () => {
   const rows = Array.from({ length: 2100 }, (_, index) => `Lap ${index},pc`);
   await publishFiles(server, "laps", { "achievements.csv": ["name,platform", ...rows].join("\n") });
   expect((await search("lap")).total).toBe(2101);
+  const { body } = await server.call("GET /api/games/:id/achievements", { params: { id: "laps" } });
+  expect(body.items.map(({ name }) => `${name},pc`)).toEqual(rows);
 });
 
 test("unknown values are null, and the roadmap is apart from the written guides", async () => {
