@@ -28,8 +28,13 @@ const MOST_SHARERS = 2;
 /** Reached by that share of the text alone, or by an unchanged path. */
 const ENOUGH = 0.4;
 
+/** In scripts that leave no space between words, each letter counts as one. */
+export function wordsIn(text: string): string[] {
+  return text.match(WORD) ?? [];
+}
+
 export function pageTraits(path: string, title: string, text: string): PageTraits {
-  const words = text.toLowerCase().match(WORD) ?? [];
+  const words = wordsIn(text.toLowerCase());
   const phrases = new Uint32Array(words.length);
   let before = 0;
   words.forEach((word, index) => {
