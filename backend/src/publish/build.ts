@@ -1,3 +1,4 @@
+import type { ColumnNames } from "./folder/columnNames";
 import type { GuideFolder } from "./folder/guideFolder";
 import type { Ledger } from "./identity/ledger";
 import type { Pictures } from "./media/pictures";
@@ -8,6 +9,7 @@ export interface Build {
   gameId: string;
   folder: GuideFolder;
   problems: Problems;
+  columnNames: ColumnNames;
   ledger: Ledger;
   pictures: Pictures;
 }

@@ -4,7 +4,7 @@ import type { GameMap, MapShapes } from "@ggr/domain/content/map";
 import { fromJson, type Json } from "../db/json";
 import type { Tables } from "../db/tables";
 import { append } from "./directory";
-import { looseName, oneLine } from "./names";
+import { fieldKey, looseName, oneLine } from "./names";
 import type { Previous } from "./store/load";
 
 type Rows = Previous["rows"];
@@ -138,7 +138,7 @@ function recordThing<Value extends { name: string }>(
 
 /** Where an entry is found counts as a change to its markers. */
 function entrySubstance({ markerIds, stats, ...entry }: Item | Creature): unknown {
-  return [entry, inAnyOrder(stats)];
+  return [entry, inAnyOrder(stats.map(({ key, value }) => [fieldKey(key), value]))];
 }
 
 function mapThing(row: Tables["maps"]): Thing {

@@ -44,7 +44,9 @@ export class Directory<Value> {
     const [value, rival] = this.matches(reference);
     if (value === undefined) return { cause: `There is no ${this.subject} ${quote(reference)}.` };
     if (rival === undefined) return { value };
-    return { cause: `${quote(reference)} fits more than one ${this.subject}. Use a unique id.` };
+    return {
+      cause: `${quote(reference)} fits more than one ${this.subject}. Use its id, or file/id.`,
+    };
   }
 
   require(reference: string, place: Place): Value {
@@ -78,14 +80,14 @@ export function append<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Va
 }
 
 /** A check that throws when it is given an id for the second time. */
-export function uniqueIds(): (id: string | undefined, place: Place, scope?: string) => void {
+export function uniqueIds(): (id: string | undefined, place: Place) => void {
   const seen = new Map<string, Place>();
-  return (id, place, scope = "") => {
+  return (id, place) => {
     if (!id) return;
-    const first = seen.get(scope + id);
+    const first = seen.get(id);
     if (first) {
       throw new Fault(place, `The id ${quote(id)} is already used at ${placeInWords(first)}.`);
     }
-    seen.set(scope + id, place);
+    seen.set(id, place);
   };
 }

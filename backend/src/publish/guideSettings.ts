@@ -1,5 +1,6 @@
 import type { z } from "zod";
 import type { Build } from "./build";
+import { ColumnSettings } from "./folder/columnNames";
 import * as field from "./folder/fields";
 import { readYaml, type Settings } from "./folder/yaml";
 import { LIMITS } from "./limits";
@@ -25,16 +26,26 @@ const GuideFile = field.group({
   pages: field.text.optional(),
   roadmap: field.text.optional(),
   updated: field.date.optional(),
+  columns: ColumnSettings,
   sample: field.flag.default(false),
 });
 
 export type GuideSettings = Settings<z.output<typeof GuideFile>> & { gameId: string };
 
-export function readGuideSettings(source: Pick<Build, "folder" | "problems">): GuideSettings {
+/** A wrong setting is recorded and left out, so that the rest of the folder is still checked. */
+export async function readGuideSettings(
+  source: Pick<Build, "folder" | "problems">,
+): Promise<GuideSettings> {
   const file = source.folder.find("guide.yaml") ?? source.folder.find("guide.yml");
   if (!file) {
     throw new Fault({ file: "guide.yaml" }, 'It is missing. It needs one line: "title: My game".');
   }
-  const settings = readYaml(source, file, GuideFile);
+  const spare = { title: "Untitled" };
+  const settings = (await source.problems.attempt(() =>
+    readYaml(source, file, GuideFile, spare),
+  )) ?? {
+    value: GuideFile.parse(spare),
+    at: () => ({ file }),
+  };
   return { ...settings, gameId: settings.value.id ?? safeName(source.folder.name) };
 }

@@ -56,6 +56,20 @@ export function readable(stem: string): string {
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
+/** A column's heading as players see it: `buy_price` is "Buy price". One with spaces stays. */
+function label(heading: string): string {
+  if (/\s/.test(heading)) return heading;
+  if (/^[b-df-hj-np-tv-xz]{2,3}$/.test(heading)) return heading.toUpperCase();
+  if (/^[A-Za-z][a-z]+([A-Z][a-z]+)+$|^[A-Z\d]+(_[A-Z\d]+)+$/.test(heading)) {
+    return readable(heading.replace(/(?<=[a-z])(?=[A-Z])/g, " ").toLowerCase());
+  }
+  return heading.includes("_") || heading === heading.toLowerCase() ? readable(heading) : heading;
+}
+
+export function labelled<Stat extends { key: string }>(stats: Stat[]): Stat[] {
+  return stats.map((stat) => ({ ...stat, key: label(stat.key) }));
+}
+
 /** The form in which two spellings of one name are equal, such as `Fire_Gem` and `fire gem`. */
 export function looseName(text: string): string {
   return foldLetters(text)

@@ -88,11 +88,6 @@ export class Problems {
     return (await this.each([read], (only) => only()))[0];
   }
 
-  /** Call before the work that only a folder without errors deserves. */
-  stopIfFailed(): void {
-    if (this.failed) throw new Abandoned();
-  }
-
   private add(
     key: string,
     place: Place | (() => Place),

@@ -2,15 +2,17 @@ import type { Change, Guide } from "@ggr/domain/content/guide";
 import type { Context } from "../context";
 import { toJson } from "../db/json";
 import { changesBetween, countBySubject } from "./changes";
+import { ColumnNames } from "./folder/columnNames";
 import type { GuideFolder } from "./folder/guideFolder";
 import { readGuideSettings } from "./guideSettings";
 import { Ledger } from "./identity/ledger";
 import type { BuiltMap } from "./maps/readMaps";
 import { Pictures } from "./media/pictures";
-import { Fault, type Problems } from "./problems";
+import { Abandoned, Fault, type Problems } from "./problems";
 import { type Content, readContent } from "./readContent";
 import { stampOf } from "./sourceStamp";
 import type { PublishOptions, PublishReport, Totals } from "./report";
+import { floorMoves } from "./store/floorMoves";
 import { loadPrevious } from "./store/load";
 import { gameRowOf, guideOf, rowsOf } from "./store/rows";
 import { saveEdition } from "./store/save";
@@ -27,7 +29,7 @@ export async function publishEdition(
   { dryRun, takenIds, onProgress = () => {} }: PublishOptions,
 ): Promise<PublishReport | undefined> {
   onProgress("reading");
-  const settings = readGuideSettings({ folder, problems });
+  const settings = await readGuideSettings({ folder, problems });
   const { gameId } = settings;
   const rival = takenIds?.get(gameId);
   if (rival) {
@@ -39,12 +41,16 @@ export async function publishEdition(
   const previous = await loadPrevious(db, gameId);
   const ledger = new Ledger(previous?.ledger);
   const pictures = new Pictures(folder, problems);
-  const content = await readContent({ gameId, folder, problems, ledger, pictures }, settings);
+  const columnNames = new ColumnNames(settings.value.columns);
+  const build = { gameId, folder, problems, columnNames, ledger, pictures };
+  const content = await problems.attempt(() => readContent(build, settings));
+  columnNames.warnOfUnused(problems, settings.at);
+  if (dryRun || problems.failed) await pictures.verify(media);
+  else await pictures.store(media, (done, total) => onProgress(`pictures ${done} of ${total}`));
+  if (!content || problems.failed) throw new Abandoned();
 
   const rows = rowsOf(content);
   const changes = previous ? changesBetween(previous.rows, rows) : [];
-  if (dryRun) await pictures.verify(media);
-  else await pictures.store(media, (done, total) => onProgress(`pictures ${done} of ${total}`));
 
   const guide = guideOf(
     content,
@@ -59,7 +65,8 @@ export async function publishEdition(
       receipt: toJson(stampOf(folder, totals, problems.list)),
       ledger: toJson(ledger.toStored()),
     };
-    const edition = { game: gameRowOf(content, guide), publication, rows, changes };
+    const moves = floorMoves(previous?.rows.maps ?? [], content.maps);
+    const edition = { game: gameRowOf(content, guide), publication, rows, changes, moves };
     if (!(await saveEdition(db, edition, previous))) return undefined;
   }
   const outcome = !previous ? "new" : changes.length > 0 ? "updated" : "refreshed";

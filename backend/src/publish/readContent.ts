@@ -60,6 +60,5 @@ export async function readContent(build: Build, settings: GuideSettings): Promis
     achievements: await readAchievements(build, siteMap),
     articles: await readArticles(build, siteMap, targets),
   };
-  build.problems.stopIfFailed();
   return content;
 }

@@ -7,7 +7,9 @@ import { fieldKey, oneLine } from "../names";
 const NOTHING = new Set<unknown>(["", "~", "null", null]);
 const YES = /^(true|yes|y|on|1)$/i;
 const NO = /^(false|no|n|off|0)$/i;
-const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?:[T ].*)?$/;
+const YEAR_FIRST = /^(\d{4})[-/.年년] ?(\d\d?)[-/.月월] ?(\d\d?)[.日일]?(?:[T ].*)?$/;
+const YEAR_LAST = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4})\.?(?:[T ,].*)?$/;
+const DIGITS_ONLY = /^((?:19|20)\d\d)(\d\d)(\d\d)$/;
 const MONTHS = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
 const COLOUR_HINT = 'must be a colour such as "#e8b84a", in quotes.';
 
@@ -42,10 +44,28 @@ export const flag = converted("true or false", (value) =>
   YES.test(value) ? true : NO.test(value) ? false : undefined,
 );
 
-export const date = converted("a date with the year first, such as 2024-03-09", (value) => {
-  const [year, month = "", day = ""] = YEAR_FIRST.exec(value)?.slice(1) ?? withMonthName(value);
-  return z.iso.date().safeParse(`${year}-${month.padStart(2, "0")}-${day.padStart(2, "0")}`).data;
+export const date = z.string(expected("a date such as 2024-03-09")).transform((value, context) => {
+  const [only, other] = readingsOf(value);
+  if (only && !other) return only;
+  const example = only ? `: ${value} could be ${only} or ${other}` : ", such as 2024-03-09";
+  context.addIssue({ code: "custom", message: `must be a date with the year first${example}.` });
+  return z.NEVER;
 });
+
+/** Every real day that a date could mean. */
+function readingsOf(value: string): string[] {
+  const [a, b, lastYear] = YEAR_LAST.exec(value)?.slice(1) ?? [];
+  const orders = lastYear
+    ? [
+        [lastYear, b, a],
+        [lastYear, a, b],
+      ]
+    : [(YEAR_FIRST.exec(value) ?? DIGITS_ONLY.exec(value))?.slice(1) ?? withMonthName(value)];
+  const days = orders.map(
+    ([year, month = "", day = ""]) => `${year}-${month.padStart(2, "0")}-${day.padStart(2, "0")}`,
+  );
+  return [...new Set(days)].filter((day) => z.iso.date().safeParse(day).success);
+}
 
 /** "9 March 2024" and "Mar 9, 2024" leave no doubt, as 03/09/2024 does. */
 function withMonthName(value: string): (string | undefined)[] {

@@ -1,5 +1,5 @@
 import { LIMITS } from "../limits";
-import { oneLine } from "../names";
+import { fieldKey, oneLine } from "../names";
 import { Fault, type Place, quote } from "../problems";
 import { type DecimalMark, parseNumber } from "./numbers";
 
@@ -37,6 +37,10 @@ export class Row<Name extends string> implements Cells<Name> {
 
   text(column: Name): string {
     return this.cells[this.layout.indexes.get(column) ?? -1] ?? "";
+  }
+
+  has(column: Name): boolean {
+    return this.layout.indexes.has(column);
   }
 
   required(column: Name): string {
@@ -78,12 +82,40 @@ export class Row<Name extends string> implements Cells<Name> {
     return FOOTER.test(this.cells.find(Boolean) ?? "");
   }
 
+  /** True when this row's table has a column that the other's lacks. */
+  addsTo(other: Row<Name>): boolean {
+    const known = columnsOf(other.layout);
+    return [...columnsOf(this.layout).keys()].some((column) => !known.has(column));
+  }
+
+  /** The headings of the columns that both rows fill, and differently. */
+  disagreementsWith(other: Row<Name>, except: Name[]): string[] {
+    const theirs = columnsOf(other.layout);
+    return [...columnsOf(this.layout)].flatMap(([column, index]) => {
+      const [own, rival] = [this.cells[index], other.cells[theirs.get(column) ?? -1]];
+      const differs = own && rival && own !== rival && !except.includes(column as Name);
+      return differs ? (this.layout.headings[index] ?? column) : [];
+    });
+  }
+
   /** The filled cells of the columns that have no set meaning. */
   others(): { key: string; value: string }[] {
     return this.layout.others
       .map((index) => ({ key: this.layout.headings[index] ?? "", value: this.cells[index] ?? "" }))
       .filter(({ value }) => value);
   }
+}
+
+const COLUMNS = new WeakMap<Layout<string>, Map<string, number>>();
+
+/** The index of each column, by its set meaning or else its heading. */
+function columnsOf(layout: Layout<string>): Map<string, number> {
+  const { indexes, others, headings } = layout;
+  const columns =
+    COLUMNS.get(layout) ??
+    new Map([...indexes, ...others.map((at) => [fieldKey(headings[at] ?? ""), at] as const)]);
+  COLUMNS.set(layout, columns);
+  return columns;
 }
 
 /** A cell that is shown as a name: on one line, and of bounded length. */

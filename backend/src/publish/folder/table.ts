@@ -1,50 +1,38 @@
-import { distance } from "fastest-levenshtein";
 import Papa from "papaparse";
 import type { Build } from "../build";
 import { countInWords, LIMITS, sizeInWords } from "../limits";
-import { fieldKey, oneLine } from "../names";
-import { Fault, type Place, quote } from "../problems";
-import { IGNORED, LOST_DATA } from "../warningKinds";
+import { Fault, quote } from "../problems";
+import { LOST_DATA } from "../warningKinds";
+import { type Columns, readHeader } from "./header";
 import { type DecimalMark, provenMark } from "./numbers";
 import { type Layout, Row } from "./row";
 import { readText } from "./text";
 
-export interface Columns<Name extends string> {
-  required: readonly Name[];
-  optional: readonly Name[];
-  /** Those that hold numbers, which together show the file's decimal mark. */
-  numeric?: readonly NoInfer<Name>[];
-  /** True when the other columns are read too; otherwise each is a warning. */
-  othersAllowed?: boolean;
-  /** Other headings for a column, used when its own is absent. */
-  aliases?: Record<string, NoInfer<Name>>;
-}
-
 export const TABLE_FILE = /\.[ct]sv$/i;
-
-const DELIMITERS = [",", ";", "\t", "|"];
-const ROWS_ABOVE_HEADER = 20;
-const HEADER_SEARCH_LENGTH = 64 * 1024;
 
 /** The rows under the header, as any spreadsheet saves them. */
 export function readTable<Name extends string>(
-  { folder, problems }: Build,
+  build: Build,
   file: string,
   columns: Columns<Name>,
 ): Row<Name>[] {
+  const { folder, problems } = build;
   const text = readText(folder, file, LIMITS.tableBytes);
   if (!text.trim()) return [];
   checkLines(text, file);
-  const { delimiter, rowsAbove, headings } = findHeader(text, file, columns);
-  const indexes = columnIndexes(headings, columns);
-  const known = new Set(indexes.values());
+  const { delimiter, rowsAbove, headings, indexes, others } = readHeader(
+    build,
+    text,
+    file,
+    columns,
+  );
   const rows: Row<Name>[] = [];
   let mark: { proven: DecimalMark | undefined } | undefined;
   const layout: Layout<Name> = {
     file,
     headings,
     indexes,
-    others: [...headings.keys()].filter((index) => headings[index] && !known.has(index)),
+    others,
     decimalMark(cell) {
       const numbers = columns.numeric ?? [];
       mark ??= { proven: provenMark(rows.flatMap((row) => numbers.map((name) => row.text(name)))) };
@@ -53,26 +41,12 @@ export function readTable<Name extends string>(
     },
   };
 
-  const header = { file, line: rowsAbove + 1 };
-  checkHeadings(headings, header);
-  const absent = columns.optional.filter((name) => !indexes.has(name));
-  for (const heading of layout.others.map((index) => headings[index] ?? "")) {
-    const meant = absent.find((name) => isMisspelling(heading, name));
-    if (meant)
-      problems.warn(
-        header,
-        `Is the column ${quote(heading)} meant to be ${quote(meant)}?`,
-        IGNORED,
-      );
-    else if (!columns.othersAllowed)
-      problems.warn(header, `The column ${quote(heading)} is not used.`, IGNORED);
-  }
   eachRow(text, file, delimiter, (cells, line, index) => {
     if (index <= rowsAbove || cells.every((cell) => !cell)) return;
     // Tables that were pasted together repeat their header.
     if (headings.length > 1 && headings.every((heading, at) => heading === cells[at])) return;
     if (cells.some((cell, at) => cell && at >= headings.length)) {
-      throw new Fault(
+      return problems.error(
         { file, line },
         `This row has more cells than the header. Put text that holds ${quote(delimiter)} in quotes.`,
       );
@@ -87,10 +61,6 @@ export function readTable<Name extends string>(
     rows.pop();
   }
   return rows;
-}
-
-function isMisspelling(heading: string, name: string): boolean {
-  return distance(fieldKey(heading), fieldKey(name)) <= Math.floor((name.length - 1) / 4);
 }
 
 function checkLines(text: string, file: string): void {
@@ -134,56 +104,4 @@ function eachRow(
       for (; start < meta.cursor; start++) if (text.charCodeAt(start) === 10) line++;
     },
   });
-}
-
-/** The header is the early row that names the most columns, whichever delimiter shows it. */
-function findHeader<Name extends string>(
-  text: string,
-  file: string,
-  columns: Columns<Name>,
-): { delimiter: string; rowsAbove: number; headings: string[] } {
-  const start = text.slice(0, HEADER_SEARCH_LENGTH);
-  const candidates = DELIMITERS.flatMap((delimiter) =>
-    Papa.parse<string[]>(start, { delimiter, newline: "\n", preview: ROWS_ABOVE_HEADER }).data.map(
-      (cells, rowsAbove) => {
-        const headings = cells.map(oneLine);
-        const indexes = columnIndexes(headings, columns);
-        const missing = columns.required.filter((name) => !indexes.has(name));
-        return { delimiter, rowsAbove, headings, missing, known: indexes.size };
-      },
-    ),
-  ).sort(
-    (a, b) => a.missing.length - b.missing.length || b.known - a.known || a.rowsAbove - b.rowsAbove,
-  );
-  const [best] = candidates;
-  if (best?.missing.length === 0) return best;
-  const missing = (best?.missing ?? columns.required).map(quote).join(" and ");
-  throw new Fault(
-    { file, line: (best?.rowsAbove ?? 0) + 1 },
-    `The header has no ${missing} column.`,
-  );
-}
-
-function columnIndexes<Name extends string>(
-  headings: string[],
-  { required, optional, aliases = {} }: Columns<Name>,
-): Map<Name, number> {
-  const keys = headings.map(fieldKey);
-  const own = [...required, ...optional].map((name): [string, Name] => [name, name]);
-  const indexes = new Map<Name, number>();
-  for (const [heading, name] of [...own, ...Object.entries(aliases)]) {
-    const index = keys.indexOf(fieldKey(heading));
-    if (index >= 0 && !indexes.has(name)) indexes.set(name, index);
-  }
-  return indexes;
-}
-
-function checkHeadings(headings: string[], place: Place): void {
-  const named = headings.filter(Boolean);
-  if (named.length > LIMITS.columns) {
-    throw new Fault(place, `A table may have ${LIMITS.columns} columns.`);
-  }
-  const keys = named.map(fieldKey);
-  const repeated = named.find((heading, index) => keys.indexOf(fieldKey(heading)) < index);
-  if (repeated) throw new Fault(place, `Two columns are named ${quote(repeated)}.`);
 }

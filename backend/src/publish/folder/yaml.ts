@@ -17,12 +17,14 @@ const FRONT_MATTER = /^---[ \t]*\n((?:[^\n]*\n)*?)(?:---|\.\.\.)[ \t]*(?:\n|$)/;
 const HAS_SETTING = /^ {0,8}["']?\w[\w -]{0,60}["']?:(\s|$)/m;
 const QUOTING_HINT = " Indent with spaces, and put text that holds a colon in quotes.";
 
+/** With `spare` values for what is required, wrong settings are left out and the rest returned. */
 export function readYaml<Schema extends z.ZodType>(
   { folder, problems }: Pick<Build, "folder" | "problems">,
   file: string,
   schema: Schema,
+  spare?: object,
 ): Settings<z.output<Schema>> {
-  return parseSettings(readText(folder, file, LIMITS.yamlBytes), file, schema, problems);
+  return parseSettings(readText(folder, file, LIMITS.yamlBytes), file, schema, problems, spare);
 }
 
 /** Splits a page into its front matter and the rest. */
@@ -46,6 +48,7 @@ function parseSettings<Schema extends z.ZodType>(
   file: string,
   schema: Schema,
   problems: Problems,
+  spare?: object,
 ): Settings<z.output<Schema>> {
   const document = text ? parse(text, file) : undefined;
   const at = (...path: PropertyKey[]): Place => ({
@@ -69,10 +72,15 @@ function parseSettings<Schema extends z.ZodType>(
     const name = path.findLast((step) => typeof step === "string");
     problems.error(at(...path), `${name ? quote(name) : "The file"} ${message}`);
   }
-  if (wrong.length > 0 || !document) throw new Abandoned();
-  const known = plainValue(document, file);
+  if (!document || (wrong.length > 0 && !spare) || wrong.some(({ path }) => path.length === 0)) {
+    throw new Abandoned();
+  }
+  const known = (plainValue(document, file) || {}) as object;
   for (const { path, keys } of unknown) for (const key of keys) remove(known, path, key);
-  return { value: schema.parse(known), at };
+  const refused = new Set(wrong.map(({ path }) => fieldKey(String(path[0]))));
+  const kept = Object.entries(known).filter(([name]) => !refused.has(fieldKey(name)));
+  const stand = Object.entries(spare ?? {}).filter(([name]) => refused.has(fieldKey(name)));
+  return { value: schema.parse(Object.fromEntries([...kept, ...stand])), at };
 }
 
 /** Every value is read as text, so that `007`, `1.10` and `No` stay as they were typed. */

@@ -43,7 +43,8 @@ export class Ledger {
     const present: Holder<Traits>[] = [];
     const assigned = claimants.map((claimant, index): [string, Thing] => {
       const name = names[index] ?? deal(claimant.wanted());
-      present.push({ name, editorId: claimant.editorId, traits: claimant.traits });
+      const { editorId, idFile, traits } = claimant;
+      present.push({ name, editorId, idFile, traits });
       return [childId(ownerId, name), claimant];
     });
     const gone = matching.freeHolders().map((holder) => ({ ...holder, gone: true as const }));

@@ -1,17 +1,16 @@
 import { append } from "../directory";
+import { type EditorId, withEqualIds } from "./editorIds";
 
 /** An id that was given out, and what its holder looked like when last published. */
-export interface Holder<Traits> {
+export interface Holder<Traits> extends EditorId {
   /** The part of the id after its owner's. */
   name: string;
-  editorId?: string;
   traits: Traits;
   gone?: true;
 }
 
 /** Something in the folder that needs an id. */
-export interface Claimant<Traits> {
-  editorId?: string;
+export interface Claimant<Traits> extends EditorId {
   traits: Traits;
   /** The name to give it if it is new. */
   wanted(): string;
@@ -36,11 +35,7 @@ export class Matching<Traits> {
     readonly holders: Holder<Traits>[],
     readonly claimants: Claimant<Traits>[],
   ) {
-    const byEditorId = new Map(holders.map((holder) => [holder.editorId, holder]));
-    for (const claimant of claimants) {
-      const holder = claimant.editorId && byEditorId.get(claimant.editorId);
-      if (holder) this.pair(holder, claimant);
-    }
+    for (const [holder, claimant] of withEqualIds(holders, claimants)) this.pair(holder, claimant);
   }
 
   get settled(): boolean {

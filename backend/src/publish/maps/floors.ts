@@ -4,9 +4,11 @@ import { tileUrlTemplate } from "../../media/mediaStore";
 import type { Build } from "../build";
 import { Directory, uniqueIds } from "../directory";
 import { FILE_RULES, namedTraits } from "../identity/namedRules";
-import { TILE_SIZE, type TileSet, tilesFromFolder, tilesFromPicture } from "../media/tiles";
+import { tilesFromFolder } from "../media/tileFolder/tilesFromFolder";
+import { TILE_SIZE, type TileSet, tilesFromPicture } from "../media/tiles";
 import { readable, safeName, slug } from "../names";
-import type { Place } from "../problems";
+import { Abandoned, type Place } from "../problems";
+import { advice } from "../warningKinds";
 import type { Bounds, MapSettings } from "./mapSettings";
 
 const GRID_ZOOM = 4;
@@ -33,7 +35,7 @@ export class Plane {
   toFloor(mapId: string): Floor {
     const { id, name, tiles, bounds } = this;
     if (tiles) {
-      const { set, ...geometry } = tiles;
+      const { set, cutFrom, ...geometry } = tiles;
       return { id, name, bounds, ...geometry, tileUrlTemplate: tileUrlTemplate(mapId, set) };
     }
     const [across, down] = [
@@ -74,16 +76,22 @@ export async function draftFloors(
     value.floors.length > 0 ? value.floors : [{ name: "Main", image, tiles }];
   const bases = [folder, "."];
   const checkId = uniqueIds();
-  for (const [index, floor] of listed.entries()) {
-    const place = at("floors", index);
+  const read = await build.problems.each(listed.entries(), async ([index, floor]) => {
+    const place = value.floors.length > 0 ? at("floors", index) : at(image ? "image" : "tiles");
     checkId(floor.id, place);
     if (floor.image) {
       floor.tileSet = await tilesFromPicture(
         build,
         build.folder.require(floor.image, bases, place),
       );
-    } else if (floor.tiles) floor.tileSet = await tilesFromFolder(build, floor.tiles, bases, place);
-  }
+    } else if (floor.tiles) {
+      const { rowsFrom = value.rowsFrom, pictureSize = value.pictureSize } = floor;
+      const settings = { tiles: floor.tiles, rowsFrom, pictureSize };
+      floor.tileSet = await tilesFromFolder(build, settings, bases, place);
+    }
+  });
+  // Without its picture a floor has no edges, and every marker would be refused as well.
+  if (read.length < listed.length) throw new Abandoned();
   return listed;
 }
 
@@ -104,6 +112,7 @@ export function buildFloors(
         at(),
         'With no picture and no "bounds", the edges follow the markers. Set "bounds", so that ' +
           "players' notes stay in place when markers are added.",
+        advice("Maps without edges"),
       );
     }
     return (guessed ??= boundsAround(positions()));

@@ -5,7 +5,8 @@ import type { Cells } from "../folder/row";
 import { readText, storable } from "../folder/text";
 import { countInWords, LIMITS } from "../limits";
 import { fieldKey } from "../names";
-import { Fault, lineAt } from "../problems";
+import { Fault, lineAt, quote } from "../problems";
+import { IGNORED, LOST_DATA } from "../warningKinds";
 
 // prettier-ignore
 const PROPERTIES = [
@@ -39,40 +40,85 @@ const KINDS = new Map<unknown, Feature["kind"]>([
   ["Polygon", "polygon"],
 ]);
 
-export function readGeoJson({ folder }: Build, file: string): Feature[] {
+/** Takes a collection, one feature or geometry, or a bare list of any of these, as Leaflet does. */
+export async function readGeoJson(build: Build, file: string): Promise<Feature[]> {
+  const { folder, problems } = build;
   const text = readText(folder, file, LIMITS.tableBytes);
   const lines = scan(text, file);
-  const root = objectOf(parseJson(text, file));
-  const features = Array.isArray(root.features) ? root.features : [root];
-  return features.flatMap((value: unknown, index) => {
+  const values = [parseJson(text, file)]
+    .flat()
+    .flatMap((part) => (Array.isArray(objectOf(part).features) ? objectOf(part).features : [part]));
+  const keysOf = propertyKeys(build, file);
+  const unused = new Set<string>();
+  const features = await problems.each(values.entries(), ([index, value]) => {
     const feature = objectOf(value);
+    const place = { file, line: lines.length === values.length ? lines[index] : undefined };
     const fail = (cause: string): never => {
-      throw new Fault({ file, line: lines[index] }, `Feature ${index + 1} ${cause}`);
+      throw new Fault(place, `Feature ${index + 1} ${cause}`);
     };
-    if (feature.geometry === null) return [];
-    const given = [["id", feature.id] as const, ...Object.entries(objectOf(feature.properties))]
+    const entries = [["id", feature.id] as const, ...Object.entries(objectOf(feature.properties))];
+    const given = entries
       .filter(([, each]) => each != null && typeof each !== "object")
-      .map(([key, each]) => ({ key: storable(key), value: storable(String(each)).trim() }));
+      .map(([key, each]) => ({ key: storable(key), value: storable(String(each)).trim() }))
+      .filter(({ value }) => value);
     const properties = new Map(given.map(({ key, value }) => [fieldKey(key), value]));
-    const shapes = shapesOf(objectOf(feature.geometry ?? feature), fail);
-    folder.budget.spend("rows", shapes.length, { file, line: lines[index] });
+    const keys = keysOf([...properties.keys()]);
+    const textOf = (name: Property): string => properties.get(keys.byName.get(name) ?? "") ?? "";
+    const others = given.filter(({ key }) => !keys.known.has(fieldKey(key)) && !STYLING.test(key));
+
+    const geometry =
+      feature.type === "Feature" || "geometry" in feature ? feature.geometry : feature;
+    const shapes = geometry ? shapesOf(objectOf(geometry), fail) : [];
+    if (shapes.length === 0) {
+      const name = textOf("title") ? `, ${quote(textOf("title"))},` : "";
+      problems.warn(
+        place,
+        `Feature ${index + 1}${name} has no position, so it is left out.`,
+        LOST_DATA,
+      );
+    }
+    folder.budget.spend("rows", shapes.length, place);
+    // A marker shows its other properties; nothing shows a list or an object.
+    const nested = entries
+      .filter(([, each]) => each && typeof each === "object")
+      .map(([key]) => key);
+    const unshown = shapes.some(({ kind }) => kind !== "point") ? others.map(({ key }) => key) : [];
+    for (const key of [...nested, ...unshown]) {
+      if (key.startsWith("_") || unused.size === unused.add(key).size) continue;
+      problems.warn(place, `The property ${quote(key)} is not used.`, IGNORED);
+    }
     return shapes.map((shape, part) => ({
       ...shape,
       cells: {
-        file,
-        line: lines[index],
-        text(name: Property) {
-          const keys = [fieldKey(name), ...(ALIASES[name] ?? [])];
-          const found = keys.map((key) => properties.get(key)).find(Boolean) ?? "";
-          return name === "id" && found && part > 0 ? `${found}-${part + 1}` : found;
-        },
-        others: () =>
-          given.filter(
-            ({ key, value }) => value && !KNOWN.has(fieldKey(key)) && !STYLING.test(key),
-          ),
+        ...place,
+        text: (name: Property) =>
+          name === "id" && textOf(name) && part > 0 ? `${textOf(name)}-${part + 1}` : textOf(name),
+        others: () => others,
       },
     }));
   });
+  return features.flat();
+}
+
+interface PropertyKeys {
+  byName: Map<Property, string | undefined>;
+  /** The keys that have a set meaning. */
+  known: Set<string | undefined>;
+}
+
+/** Which of a feature's keys is which property. Most features of a file have the same keys. */
+function propertyKeys({ columnNames }: Build, file: string): (keys: string[]) => PropertyKeys {
+  const find = columnNames.finderFor(file);
+  let last: { keys: string; found: PropertyKeys } | undefined;
+  return (keys) => {
+    if (last?.keys === keys.join()) return last.found;
+    const has = (key: string): boolean => keys.includes(key);
+    const byName = new Map(
+      PROPERTIES.map((name) => [name, find([name, ...(ALIASES[name] ?? [])], has)]),
+    );
+    last = { keys: keys.join(), found: { byName, known: new Set([...KNOWN, ...byName.values()]) } };
+    return last.found;
+  };
 }
 
 function objectOf(value: unknown): Json {
@@ -120,6 +166,7 @@ function scan(text: string, file: string): number[] {
   let values = 0;
   let inString = false;
   let inFeatures = false;
+  const isList = text.trimStart().startsWith("[");
   for (let at = 0; at < text.length; at++) {
     const character = text[at];
     if (character === "\n") line++;
@@ -131,7 +178,7 @@ function scan(text: string, file: string): number[] {
       if (depth === 1) inFeatures = text.startsWith('"features"', at);
     } else if (character === "}" || character === "]") depth--;
     else if (character === "{" || character === "[") {
-      if (++depth === 3 && inFeatures) lines.push(line);
+      if (++depth === (isList ? 2 : 3) && (isList || inFeatures)) lines.push(line);
       if (++values > LIMITS.geoJsonPositions) {
         const most = countInWords(LIMITS.geoJsonPositions);
         throw new Fault({ file, line }, `A file may have ${most} positions, lists and objects.`);

@@ -12,7 +12,18 @@ const Bounds = field
   );
 export type Bounds = z.output<typeof Bounds>;
 
-const picture = { image: text.optional(), tiles: text.optional(), bounds: Bounds.optional() };
+const pixels = number.refine(
+  (count) => Number.isInteger(count) && count > 0,
+  "must be whole pixels.",
+);
+
+const picture = {
+  image: text.optional(),
+  tiles: text.optional(),
+  rowsFrom: field.oneOf(["top", "bottom"]).optional(),
+  pictureSize: z.tuple([pixels, pixels], "must be [width, height].").optional(),
+  bounds: Bounds.optional(),
+};
 
 const Step = z.preprocess(
   (step) => (typeof step === "string" ? { marker: step } : step),

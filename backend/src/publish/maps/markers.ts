@@ -4,10 +4,11 @@ import { hashText } from "@ggr/domain/hash";
 import { toJson } from "../../db/json";
 import type { Tables } from "../../db/tables";
 import type { Build } from "../build";
-import { type Directory, uniqueIds } from "../directory";
+import type { Directory } from "../directory";
 import { type Cells, titleIn } from "../folder/row";
+import { rowIds } from "../identity/editorIds";
 import { MARKER_RULES } from "../identity/markerRules";
-import { oneLine, readable, safeName, shortHash, stemOf } from "../names";
+import { labelled, oneLine, readable, shortHash, stemOf } from "../names";
 import { Fault } from "../problems";
 import { pictureIn, proseIn, readRows } from "../tables/common";
 import type { Database } from "../tables/readDatabase";
@@ -56,19 +57,20 @@ export async function buildMarkers(
   sources: MarkerSource[],
   { floors, categories, entries }: Surroundings,
 ): Promise<[marker: BuiltMarker, editorId: string | undefined, cells: Cells<Column>][]> {
-  const checkId = uniqueIds();
+  const idOf = rowIds(sources.map(({ cells }) => cells));
   const categoryByName = new Map<string, Category>();
   const claimants = await build.problems.each(sources, (source) => {
     const { cells, point, category: categoryName } = source;
     const editorId = cells.text("id") || undefined;
-    checkId(editorId, cells);
+    const id = idOf(cells);
     const floor = floors.get(cells.text("floor"), cells);
     const [x, y] = positionOn(floor, source);
     const category = categoryByName.get(categoryName) ?? categories.require(categoryName, cells);
     categoryByName.set(categoryName, category);
     category.markerCount++;
     const entry = entryOf(build, cells, entries);
-    const title = titleIn(cells, "title") || entry?.name || category.name;
+    const given = titleIn(cells, "title") || entry?.name;
+    const title = given || titleFromId(titleIn(cells, "id"), category.name);
     const description = proseIn(cells, "description");
     const traits = {
       floor: floor.id,
@@ -76,12 +78,13 @@ export async function buildMarkers(
       y,
       typed: point.join(),
       category: category.id,
-      title: title.toLowerCase(),
+      // Not the title made from the id, so that adding ids keeps each marker what it was.
+      title: (given || category.name).toLowerCase(),
       note: description ? hashText(oneLine(description)) : 0,
     };
     const wanted = (): string =>
-      editorId ? safeName(editorId) : shortHash(Object.values(traits).join(), GENERATED_ID_LENGTH);
-    return { editorId, traits, wanted, cells, entry, title, description };
+      id?.wanted() ?? shortHash(Object.values(traits).join(), GENERATED_ID_LENGTH);
+    return { editorId, idFile: id?.idFile, traits, wanted, cells, entry, title, description };
   });
 
   const assigned = build.ledger.assign(mapId, "markers", claimants, MARKER_RULES);
@@ -101,11 +104,18 @@ export async function buildMarkers(
       imageUrl: cells.text("image") ? await pictureIn(build, cells, "image") : null,
       itemId: entry?.id ?? null,
       checklistId: null,
-      details: toJson(cells.others().filter(({ key }) => !key.startsWith(PRIVATE_MARK))),
+      details: toJson(labelled(cells.others().filter(({ key }) => !key.startsWith(PRIVATE_MARK)))),
     };
     markers.push([marker, editorId, cells]);
   }
   return markers;
+}
+
+/** "Shells 7" for a number, the id itself for words, and the category's name for a machine's id. */
+function titleFromId(id: string, category: string): string {
+  if (/^[a-z]{0,2}[-_]?\d{1,6}(-\d+)?$|^[a-z]$/i.test(id)) return `${category} ${id}`;
+  const isWords = /^\p{L}[\p{L}\s_'’.-]*\d{0,6}$/u.test(id);
+  return isWords ? readable(id) : category;
 }
 
 interface Surroundings {

@@ -6,11 +6,11 @@ import { TABLE_FILE } from "../folder/table";
 import { readYaml } from "../folder/yaml";
 import type { Claimant } from "../identity/matching";
 import { FILE_RULES, type NamedTraits, namedTraits } from "../identity/namedRules";
-import { readable, safeName } from "../names";
+import { readable, safeName, stemOf } from "../names";
 import type { Place } from "../problems";
 import type { Database } from "../tables/readDatabase";
 import { buildCategories, footprint } from "./categories";
-import { buildFloors, draftFloors, type FloorDrafts, openingFloor } from "./floors";
+import { buildFloors, draftFloors, type FloorDrafts, openingFloor, type Plane } from "./floors";
 import { type Feature, readGeoJson } from "./geojson";
 import { MapFile, type MapSettings } from "./mapSettings";
 import {
@@ -21,9 +21,11 @@ import {
   readMarkerTables,
 } from "./markers";
 import { buildRegions, buildShapes } from "./shapes";
+import { warnOfUnreadFiles } from "./unreadFiles";
 
 export interface BuiltMap {
   map: GameMap;
+  planes: Plane[];
   markers: BuiltMarker[];
   shapes: MapShapes;
   /** The markers whose `missable` cell is filled. */
@@ -42,6 +44,7 @@ interface Draft extends Claimant<NamedTraits> {
   features: Feature[];
 }
 
+const SETTINGS_FILE = /\.ya?ml$/i;
 const MAP_FILE = /^[^/]+\/(map\.ya?ml|[^/]+\.([ct]sv|geojson))$/i;
 
 export async function readMaps(
@@ -50,8 +53,9 @@ export async function readMaps(
 ): Promise<{ maps: BuiltMap[]; markers: Directory<BuiltMarker> }> {
   const errorsBefore = build.problems.refused.length;
   const folders = new Map<string, string[]>();
-  for (const file of build.folder.under("maps", MAP_FILE))
-    append(folders, posix.dirname(file), file);
+  const files = build.folder.under("maps", MAP_FILE);
+  for (const file of files) append(folders, posix.dirname(file), file);
+  warnOfUnreadFiles(build, files);
   build.folder.budget.spend("maps", folders.size, { file: "maps" });
   const drafts = await build.problems.each(folders, (entry) => draftMap(build, ...entry));
   const markers = new Directory<BuiltMarker>("marker");
@@ -64,22 +68,24 @@ export async function readMaps(
 }
 
 async function draftMap(build: Build, folder: string, files: string[]): Promise<Draft> {
-  const settingsFile = files.find((file) => /\.ya?ml$/i.test(file));
+  let markers: MarkerSource[] = [];
+  const features: Feature[] = [];
+  await build.problems.each(
+    files.filter((file) => !SETTINGS_FILE.test(file)),
+    async (file) => {
+      if (TABLE_FILE.test(file)) markers = markers.concat(await readMarkerTables(build, [file]));
+      else {
+        await build.problems.each(await readGeoJson(build, file), (feature) => {
+          if (feature.kind !== "point") features.push(feature);
+          else markers.push(markerSource(feature.cells, feature.points[0] as Point));
+        });
+      }
+    },
+  );
+  const settingsFile = files.find((file) => SETTINGS_FILE.test(file));
   const settings: MapSettings = settingsFile
     ? readYaml(build, settingsFile, MapFile)
     : { value: MapFile.parse({}), at: () => ({ file: folder }) };
-
-  let markers: MarkerSource[] = [];
-  const features: Feature[] = [];
-  for (const file of files.filter((each) => each !== settingsFile)) {
-    if (TABLE_FILE.test(file)) markers = markers.concat(await readMarkerTables(build, [file]));
-    else {
-      for (const feature of readGeoJson(build, file)) {
-        if (feature.kind !== "point") features.push(feature);
-        else markers.push(markerSource(feature.cells, feature.points[0] as Point));
-      }
-    }
-  }
   const floors = await draftFloors(build, folder, settings);
 
   const folderName = posix.basename(folder);
@@ -122,9 +128,11 @@ async function buildMap(
 
   const ownMarkers = new Directory<BuiltMarker>("marker on this map");
   ownMarkers.excuse(problems.refused.filter(({ file }) => posix.dirname(file) === folder));
-  for (const [marker, editorId] of built) {
-    ownMarkers.add(marker, editorId, marker.title);
-    gameMarkers.add(marker, editorId, marker.title, `${folderName}/${editorId ?? marker.title}`);
+  for (const [marker, editorId, { file }] of built) {
+    const inFile = editorId ? [`${stemOf(file)}/${editorId}`] : [];
+    const inMap = [editorId ?? marker.title, ...inFile].map((name) => `${folderName}/${name}`);
+    ownMarkers.add(marker, editorId, marker.title, ...inFile);
+    gameMarkers.add(marker, editorId, marker.title, ...inFile, ...inMap);
   }
   const markers = built.map(([marker]) => marker);
   const floorRecords = floors.all.map((floor) => floor.toFloor(id));
@@ -141,6 +149,7 @@ async function buildMap(
       isExtra: settings.value.extra,
       markerCount: built.length,
     },
+    planes: floors.all,
     markers,
     missables: built.flatMap(([marker, , place]) => {
       const written = place.text("missable");

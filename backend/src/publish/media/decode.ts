@@ -24,6 +24,15 @@ export interface Source {
 export class NotAPicture extends Fault {}
 
 const FORMATS = new Set(["png", "jpeg", "webp", "gif", "svg", "heif", "tiff"]);
+const HEIC = "It is a HEIC photo, which cannot be decoded. Export it as JPEG or PNG.";
+/** How files that editors take for pictures begin. */
+const LOOKALIKES: [start: RegExp, cause: string][] = [
+  [/^$/, "The file is empty."],
+  [/^.{4}ftyp(hei|hev|mif1|msf1)/s, HEIC],
+  [/^version https:\/\/git-lfs/, 'It is a Git LFS pointer. Run "git lfs pull" to get the picture.'],
+  [/^\s*<(!doctype html|html)/i, "It is a web page that was saved under a picture's name."],
+  [/^(.PNG|\xff\xd8\xff|GIF8|RIFF.{4}WEBP)/s, "The picture is damaged. Export it again."],
+];
 
 /** The decoder gets bytes and never a path, so an SVG has nothing to resolve other files from. */
 export async function inspect(
@@ -36,8 +45,10 @@ export async function inspect(
     .then(() => sharp(bytes, { limitInputPixels: false }).metadata())
     .catch(() => undefined);
   if (!header || !FORMATS.has(header.format)) {
-    throw new NotAPicture({ file }, "It is not a PNG, JPEG, WebP, GIF, AVIF, TIFF or SVG picture.");
+    throw new NotAPicture({ file }, whyUnreadable(bytes));
   }
+  // The decoder reads the header of a HEIC photo, but has no codec for its pixels.
+  if (header.compression === "hevc") throw new NotAPicture({ file }, HEIC);
   const { width, height } = header.autoOrient;
   const frames = header.delay ? (header.pages ?? 1) : 1;
   if (width * height * frames > limits.pixels) {
@@ -59,6 +70,12 @@ export async function inspect(
   };
 }
 
+function whyUnreadable(bytes: Buffer): string {
+  const start = bytes.toString("latin1", 0, 64);
+  const [, cause] = LOOKALIKES.find(([pattern]) => pattern.test(start)) ?? [];
+  return cause ?? "It is not a PNG, JPEG, WebP, GIF, AVIF, TIFF or SVG picture.";
+}
+
 /** Reads the file anew, so that a guide's pictures are never all in memory. */
 function reopener(folder: GuideFolder, file: string, limits: PictureLimits): Source["open"] {
   return (animated = false) =>
@@ -68,6 +85,11 @@ function reopener(folder: GuideFolder, file: string, limits: PictureLimits): Sou
       failOn: "error",
       limitInputPixels: limits.pixels,
     }).timeout({ seconds: LIMITS.pictureSeconds });
+}
+
+/** Red, green, blue and opacity, row by row. */
+export function pixelsOf(source: Source): Promise<Buffer> {
+  return decoding(source, source.open().toColourspace("srgb").ensureAlpha().raw().toBuffer());
 }
 
 /** Turns a decoder's failure into an error about the editor's file. */

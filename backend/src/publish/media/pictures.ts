@@ -3,7 +3,7 @@ import pMap from "p-map";
 import { contentHash, type MediaStore, publicKey, publicUrl } from "../../media/mediaStore";
 import type { GuideFolder } from "../folder/guideFolder";
 import { LIMITS } from "../limits";
-import type { Place, Problems } from "../problems";
+import { Fault, type Place, type Problems } from "../problems";
 import { LOST_PICTURE } from "../warningKinds";
 import { decoding, inspect, NotAPicture, type Source } from "./decode";
 
@@ -56,13 +56,16 @@ export class Pictures {
       );
       return null;
     }
+    const isNew = !this.sources.has(file);
     const source = this.sources.get(file) ?? inspect(this.folder, file, PICTURE_LIMITS);
     this.sources.set(file, source);
     try {
       return this.plan(await source, widest);
     } catch (error) {
-      if (!(error instanceof NotAPicture)) throw error;
-      this.problems.warn(place, `${file} is left out. ${error.message}`, LOST_PICTURE);
+      if (!(error instanceof Fault)) throw error;
+      if (error instanceof NotAPicture) {
+        this.problems.warn(place, `${file} is left out. ${error.message}`, LOST_PICTURE);
+      } else if (isNew) this.problems.error(error.place, error.message);
       return null;
     }
   }
@@ -75,7 +78,7 @@ export class Pictures {
     const jobs = await this.missingFrom(media);
     let done = 0;
     await inParallel(jobs, async (job) => {
-      await job.run(media);
+      await this.problems.attempt(() => job.run(media));
       progress(++done, jobs.length);
     });
   }
@@ -84,7 +87,9 @@ export class Pictures {
   async verify(media: MediaStore): Promise<void> {
     const sources = (await this.missingFrom(media)).flatMap((job) => job.sources);
     await inParallel(sources, (source) =>
-      decoding(source, source.open().resize(8, 8, { fit: "fill" }).raw().toBuffer()),
+      this.problems.attempt(() =>
+        decoding(source, source.open().resize(8, 8, { fit: "fill" }).raw().toBuffer()),
+      ),
     );
   }
 

@@ -4,6 +4,7 @@ import { raiseCatalogueRevision } from "../../db/catalogueRevision";
 import type { Db } from "../../db/database";
 import { toJson } from "../../db/json";
 import type { Tables } from "../../db/tables";
+import { type FloorMove, followingStatements } from "./floorMoves";
 import type { Previous } from "./load";
 import { LISTS, type Rows } from "./rows";
 
@@ -12,6 +13,7 @@ export interface Edition {
   publication: Omit<Tables["publications"], "serial">;
   rows: Rows;
   changes: Change[];
+  moves: FloorMove[];
 }
 
 type AnyRow = Record<string, unknown>;
@@ -48,7 +50,7 @@ export async function saveEdition(
 
 function* statementsFor(
   db: Db,
-  { game, publication, rows, changes }: Edition,
+  { game, publication, rows, changes, moves }: Edition,
   previous: Previous | undefined,
 ): Generator<CompiledQuery> {
   const tables = db as unknown as AnyDb;
@@ -66,6 +68,7 @@ function* statementsFor(
   for (const mentions of batches(rows.pageMentions)) {
     yield db.insertInto("pageMentions").values(mentions).compile();
   }
+  for (const move of moves) yield* followingStatements(db, move);
   if (changes.length > 0) {
     const update = { gameId, at: game.contentUpdatedAt, changes: toJson(changes) };
     yield db.insertInto("contentUpdates").values(update).compile();

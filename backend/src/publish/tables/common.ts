@@ -1,7 +1,8 @@
 import { posix } from "node:path";
 import type { Build } from "../build";
+import type { Columns } from "../folder/header";
 import type { Cells, Row } from "../folder/row";
-import { type Columns, readTable, TABLE_FILE } from "../folder/table";
+import { readTable, TABLE_FILE } from "../folder/table";
 
 /** `<name>.csv` and the tables in a folder of that name. */
 export function tableFiles({ folder }: Build, name: string): string[] {

@@ -1,9 +1,9 @@
 import type { Achievement, Platform } from "@ggr/domain/content/achievement";
 import type { Build } from "../build";
-import { uniqueIds } from "../directory";
 import type { Row } from "../folder/row";
+import { rowIds } from "../identity/editorIds";
 import { namedTraits, ROW_RULES } from "../identity/namedRules";
-import { safeName, slug } from "../names";
+import { slug } from "../names";
 import { parseAddress } from "../pages/addresses";
 import type { SiteMap } from "../pages/siteMap";
 import { Fault, type Place, quote } from "../problems";
@@ -26,16 +26,17 @@ export async function readAchievements(build: Build, siteMap: SiteMap): Promise<
     numeric: ["difficulty", "hours"],
     aliases: { title: "name", description: "requirement" },
   });
-  const checkId = uniqueIds();
+  // Each platform has its own set, so an id may be used once in each.
+  const idOf = rowIds(rows, (row) => platformOf(row) ?? "");
   const claimants = await problems.each(rows, (row) => {
     const [id, name, platform] = [row.text("id"), row.required("name"), platformIn(row)];
     const requirement = proseIn(row, "requirement");
-    // Each platform has its own set, so an id may be used once in each.
-    checkId(id, row, `${platform} `);
+    const own = idOf(row);
     return {
       editorId: id ? `${platform} ${id}` : undefined,
+      idFile: own?.idFile,
       traits: namedTraits(platform, name, "", requirement),
-      wanted: () => (id ? safeName(id) : slug(name)),
+      wanted: () => own?.wanted() ?? slug(name),
       achievement: {
         platform,
         name,
@@ -65,8 +66,12 @@ export function pageAt(
   return null;
 }
 
+function platformOf(row: Row<Column>): Platform | undefined {
+  return PLATFORMS.find(([, pattern]) => pattern.test(row.text("platform")))?.[0];
+}
+
 function platformIn(row: Row<Column>): Platform {
-  const [platform] = PLATFORMS.find(([, pattern]) => pattern.test(row.text("platform"))) ?? [];
+  const platform = platformOf(row);
   if (platform) return platform;
   throw new Fault(row, `"platform" must be ps, xbox or pc, not ${quote(row.text("platform"))}.`);
 }

@@ -1,14 +1,16 @@
 import type { Creature, Item } from "@ggr/domain/content/database";
 import { matchupsOf, weaknessesIn } from "@ggr/domain/database/matchups";
 import type { Build } from "../build";
-import { Directory, uniqueIds } from "../directory";
-import { type Row, titleIn } from "../folder/row";
+import { Directory } from "../directory";
+import { titleIn } from "../folder/row";
+import { type RowId, rowIds } from "../identity/editorIds";
 import type { Claimant } from "../identity/matching";
 import { type NamedTraits, namedTraits, ROW_RULES } from "../identity/namedRules";
-import { readable, safeName, slug, stemOf } from "../names";
-import { Fault } from "../problems";
+import { labelled, readable, slug, stemOf } from "../names";
+import { Fault, type Place } from "../problems";
 import { BROKEN_LINK } from "../warningKinds";
 import { pictureIn, proseIn, readRows, tableFiles } from "./common";
+import { type JoinedRow, joinTables } from "./joinTables";
 import { readTypes, type Types } from "./typeChart";
 
 export interface Database {
@@ -18,14 +20,16 @@ export interface Database {
   entries: Directory<Item | Creature>;
 }
 
-type EntryColumn = "id" | "name" | "description" | "image";
+type EntryColumn = "id" | "name" | "category" | "description" | "image";
 type CreatureColumn = EntryColumn | "number" | "types" | "evolvesTo" | "weakTo" | "resists";
 
 interface Draft extends Claimant<NamedTraits> {
   record: Item | Creature;
-  row: Pick<Row<CreatureColumn>, "file" | "line">;
+  row: Place;
   /** The editor's id as typed. */
   reference: string;
+  /** Its name, and what else a link may call it. */
+  names: string[];
   evolvesTo: string[];
 }
 
@@ -38,13 +42,13 @@ export async function readDatabase(build: Build): Promise<Database> {
   const creatures: Creature[] = [];
   // One scope for both, as a marker's `itemId` may name either.
   for (const [id, draft] of build.ledger.assign(build.gameId, "entries", drafts, ROW_RULES)) {
-    const { record, reference } = draft;
+    const { record, reference, names } = draft;
     record.id = id;
-    entries.add(record, reference, record.name);
+    entries.add(record, reference, ...names);
     if ("category" in record) items.push(record);
     else {
       creatures.push(record);
-      creaturesByName.add(record, reference, record.name);
+      creaturesByName.add(record, reference, ...names);
     }
   }
   entries.excuse(build.problems.refused.slice(errorsBefore));
@@ -62,16 +66,26 @@ export async function readDatabase(build: Build): Promise<Database> {
 }
 
 async function draftItems(build: Build): Promise<Draft[]> {
-  const rows = await readRows(build, tableFiles(build, "items"), {
+  const rows = await readRows<EntryColumn>(build, tableFiles(build, "items"), {
     required: ["name"],
     optional: ["id", "category", "description", "image"],
     othersAllowed: true,
+    standIn: "id",
   });
-  const checkId = uniqueIds();
-  return build.problems.each(rows, async (row) => {
-    checkId(row.text("id"), row);
-    const category = titleIn(row, "category") || readable(stemOf(row.file));
-    return draftOf(row, { ...(await entryOf(build, row)), category }, category, []);
+  const things = joinTables<EntryColumn>(rows, build.problems);
+  const idOf = rowIds(things.map((thing) => thing.at("id")));
+  // A file that others only add to, such as base.csv, is no category.
+  const addedTo = new Set(things.flatMap(({ main, rows }) => (rows.length > 1 ? main.file : [])));
+  const joined = new Set(things.flatMap(({ rows }) => rows.slice(1).map(({ file }) => file)));
+  const isOneList =
+    addedTo.size === 1 &&
+    things.every(({ main: { file } }) => addedTo.has(file) || joined.has(file));
+  return build.problems.each(things, async (thing) => {
+    const id = idOf(thing.at("id"));
+    const category =
+      titleIn(thing.at("category"), "category") ||
+      (isOneList ? "Items" : readable(stemOf(thing.main.file)));
+    return draftOf(thing, id, { ...(await entryOf(build, thing)), category }, category, []);
   });
 }
 
@@ -82,26 +96,35 @@ async function draftCreatures(build: Build): Promise<Draft[]> {
     optional: ["id", "number", "types", "evolvesTo", "weakTo", "resists", "description", "image"],
     numeric: ["number"],
     othersAllowed: true,
+    standIn: "id",
     aliases: { type: "types" },
   });
-  const checkId = uniqueIds();
-  return build.problems.each(rows, async (row) => {
-    checkId(row.text("id"), row);
-    build.folder.budget.spend("creatures", 1, row);
-    const number = row.number("number");
+  const things = joinTables<CreatureColumn>(rows, build.problems);
+  const idOf = rowIds(things.map((thing) => thing.at("id")));
+  return build.problems.each(things, async (thing) => {
+    const id = idOf(thing.at("id"));
+    build.folder.budget.spend("creatures", 1, thing.main);
+    const number = thing.at("number").number("number");
     if (number !== null && !Number.isSafeInteger(number)) {
-      throw new Fault(row, '"number" must be a whole number.');
+      throw new Fault(thing.at("number"), '"number" must be a whole number.');
     }
-    const record = { ...(await entryOf(build, row)), number, evolvesTo: [], ...typing(row, types) };
-    return draftOf(row, record, String(number), row.list("evolvesTo"));
+    const record = {
+      ...(await entryOf(build, thing)),
+      number,
+      evolvesTo: [],
+      ...typing(thing, types),
+    };
+    return draftOf(thing, id, record, String(number), thing.at("evolvesTo").list("evolvesTo"));
   });
 }
 
 function typing(
-  row: Row<CreatureColumn>,
+  row: JoinedRow<CreatureColumn>,
   { chart, spell }: Types,
 ): Pick<Creature, "types" | "weakTo" | "resists" | "matchups"> {
-  const listed = (column: CreatureColumn): string[] => [...new Set(row.list(column).map(spell))];
+  const listed = (column: CreatureColumn): string[] => [
+    ...new Set(row.at(column).list(column).map(spell)),
+  ];
   const types = listed("types");
   const matchups = matchupsOf(chart, types);
   const { weakTo, resists } = weaknessesIn(matchups);
@@ -115,21 +138,22 @@ function typing(
 
 async function entryOf<Extra extends string>(
   build: Build,
-  row: Row<EntryColumn | Extra>,
+  row: JoinedRow<EntryColumn | Extra>,
 ): Promise<Omit<Item, "category">> {
   return {
     id: "",
     gameId: build.gameId,
-    name: row.required("name"),
-    description: proseIn(row, "description"),
+    name: row.at("name").required("name"),
+    description: proseIn(row.at("description"), "description"),
     stats: row.others(),
-    artUrl: await pictureIn(build, row, "image"),
+    artUrl: await pictureIn(build, row.at("image"), "image"),
     markerIds: [],
   };
 }
 
 function draftOf<Extra extends string>(
-  row: Row<EntryColumn | Extra>,
+  row: JoinedRow<EntryColumn | Extra>,
+  id: RowId | undefined,
   record: Item | Creature,
   home: string,
   evolvesTo: string[],
@@ -141,11 +165,13 @@ function draftOf<Extra extends string>(
   return {
     // An item and a creature may have the same id in their two tables.
     editorId: reference ? (kind === "item" ? reference : `\n${reference}`) : undefined,
+    idFile: id?.idFile,
     traits: namedTraits(kind, record.name, home, body),
-    wanted: () => (reference ? safeName(reference) : slug(record.name)),
-    record,
-    row,
+    wanted: () => id?.wanted() ?? slug(record.name),
+    record: { ...record, stats: labelled(record.stats) },
+    row: row.main,
     reference,
+    names: id ? [record.name, id.qualified] : [record.name],
     evolvesTo,
   };
 }
