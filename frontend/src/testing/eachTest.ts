@@ -4,10 +4,17 @@ import fc from "fast-check";
 import "../i18n/i18n";
 
 fc.configureGlobal({ seed: 20270106 });
-// The first screen of a file loads most of the app.
-configure({ asyncUtilTimeout: 120_000 });
+configure({ asyncUtilTimeout: 10_000 });
+// React reads the clock for every component and takes a stack trace for every element. The
+// preset's clock is a mock that remembers each call, and Jest's traces are 100 frames deep.
+performance.now = Date.now;
+Error.stackTraceLimit = 12;
 // It would load screens that the test never opens, in the middle of the test.
 jest.mock("../navigation/useWarmUp", () => ({ useWarmUp() {} }));
+
+// These tests drive the whole app against a server that answers when it likes, and wait for what
+// the screen shows. Testing Library's `act` still switches this on while it runs.
+beforeEach(() => void Reflect.set(globalThis, "IS_REACT_ACT_ENVIRONMENT", false));
 
 // Progress and preferences stay in memory from test to test within a file, so give each test a
 // game of its own.

@@ -1,6 +1,6 @@
-import { screen, userEvent } from "@testing-library/react-native";
-import { act } from "react";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { api } from "../../data/api/client";
+import { queryClient } from "../../data/api/queryClient";
 import { launch } from "../../testing/launch";
 import { withStandIn } from "../../testing/standIn";
 
@@ -22,6 +22,8 @@ test.each([{ networkError: true }, { delayMs: 10_000 }])(
   "%j shows the Offline banner until the server is back",
   async (fault) => {
     await launch("/settings");
+    // An answer that is still on its way would say that the server is back.
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
     Object.assign(backend.switches, fault);
     await act(() => expect(api("GET /api/health")).rejects.toMatchObject({ code: "offline" }));
     const banner = await screen.findByText("Offline");

@@ -43,6 +43,8 @@ test("all that the UI thread runs is a worklet, and holds all that it uses", () 
       if (!UI_GLOBALS.includes(free)) faults.push(`${name} needs the global ${free}`);
     }
     for (const [inner, value] of Object.entries(worklet.__closure)) {
+      // A coverage counter.
+      if (inner.startsWith("cov_")) continue;
       if (value === undefined) faults.push(`${name} is defined before ${inner}`);
       if (typeof value === "function" && !calledBack.has(value)) reached.set(value, inner);
     }

@@ -1,6 +1,5 @@
 import { MAPPED_GUIDE } from "@ggr/backend/testing/mappedGuide";
-import { screen, userEvent, within } from "@testing-library/react-native";
-import { act } from "react";
+import { act, screen, userEvent, within } from "@testing-library/react-native";
 import { progress } from "../../../data/progress/progress";
 import { launch } from "../../../testing/launch";
 import { withStandIn } from "../../../testing/standIn";

@@ -1,10 +1,9 @@
 import { COMMUNITY_GUIDE } from "@ggr/backend/testing/communityGuide";
-import { fireEventAsync, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, userEvent } from "@testing-library/react-native";
 import type { AxiosAdapter } from "axios";
 import { ImageManipulator } from "expo-image-manipulator";
 import { getMediaLibraryPermissionsAsync } from "expo-image-picker";
 import { openSettings } from "expo-linking";
-import { act } from "react";
 import { http } from "../../../data/api/client";
 import { setSession } from "../../../data/session/session";
 import { launch } from "../../../testing/launch";

@@ -1,7 +1,6 @@
 import { MAPPED_GUIDE } from "@ggr/backend/testing/mappedGuide";
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { impactAsync } from "expo-haptics";
-import { act } from "react";
 import { refreshMaps } from "../../../data/maps/maps";
 import { launch } from "../../../testing/launch";
 import { withStandIn } from "../../../testing/standIn";

@@ -1,15 +1,13 @@
 const { pathToFileURL } = require("node:url");
 const PhoneEnvironment = require(require("jest-expo/jest-preset").testEnvironment);
+const { BACKEND_BUNDLE } = require("./bundleBackend.cjs");
+const ownTimers = require("./timers.cjs");
 
-let backendModules;
 let canvasKit;
 
 /** The backend is ordinary Node code, so it is loaded out here, beyond Jest's mocks and presets. */
 function loadBackend() {
-  backendModules ??= import("tsx/esm/api").then(({ tsImport }) =>
-    tsImport("@ggr/backend/testing/index", pathToFileURL(__filename).href),
-  );
-  return backendModules;
+  return import(pathToFileURL(BACKEND_BUNDLE).href);
 }
 
 /** CanvasKit knows a list of colours by its classes, and Jest's sandbox has classes of its own. */
@@ -24,8 +22,14 @@ async function loadCanvasKit() {
 module.exports = class extends PhoneEnvironment {
   async setup() {
     await super.setup();
+    this.stopTimers = ownTimers(this.global);
     this.global.loadBackend = loadBackend;
     this.global.loadJsdom = () => require("jsdom");
     this.global.CanvasKit = await (canvasKit ??= loadCanvasKit());
+  }
+
+  async teardown() {
+    this.stopTimers();
+    await super.teardown();
   }
 };
