@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { BackgroundWork } from "./src/components/shell/BackgroundWork";
 import { CrashBoundary } from "./src/components/shell/CrashBoundary";
+import { GuestOffer } from "./src/components/shell/GuestOffer";
 import { NoticeHost } from "./src/components/shell/NoticeHost";
 import { Themed } from "./src/components/shell/Themed";
 import { queryClient } from "./src/data/api/queryClient";
@@ -20,6 +21,7 @@ export default function App(): ReactElement | null {
             <RootNavigator />
           </CrashBoundary>
           <NoticeHost />
+          <GuestOffer />
           <BackgroundWork />
         </Themed>
       </QueryClientProvider>

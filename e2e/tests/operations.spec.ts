@@ -44,7 +44,7 @@ async function sync(site, { userId, token }, ids = []) {
   const response = await post(
     site,
     "/api/sync",
-    { userId, cursor: 0, changes },
+    { userId, cursor: "", changes },
     { authorization: `Bearer ${token}` },
   );
   return (await response.json()).records.map(({ id }) => id);

@@ -9,6 +9,7 @@ import {
   swipe,
   topParagraph,
 } from "../support/reader";
+import { storedProgress } from "../support/storedProgress";
 import { expect, test, withSite } from "../support/test";
 
 const site = withSite();
@@ -20,8 +21,7 @@ test.beforeAll(async () => {
 
 const button = (page, name) => page.getByRole("button", { name, exact: true });
 const title = (page) => page.getByTestId("reader-title");
-const savedPlaces = (page) =>
-  page.evaluate(() => Object.entries(localStorage).filter(([key]) => key.includes("/position/")));
+const savedPlaces = (page) => storedProgress(page, "/position/");
 
 async function readTo(page, words) {
   await expect.poll(() => savedPlaces(page)).not.toEqual([]);

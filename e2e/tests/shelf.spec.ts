@@ -2,6 +2,7 @@ import { type SteamMock, startSteamMock } from "@ggr/backend/testing/steamMock";
 import type { Page } from "@playwright/test";
 import { expectAccessible } from "../support/accessible";
 import { signInByApi } from "../support/signIn";
+import { storedProgress } from "../support/storedProgress";
 import { expect, test, withSite } from "../support/test";
 
 const PUBLIC_ID = "76561197960265851";
@@ -58,7 +59,7 @@ test("a guest sees the guides they are reading, and is offered sign-in", async (
   await page.getByRole("button", { name: "Read", exact: true }).click();
   await expect(page.getByTestId("reader-title")).toHaveText("Arrival");
   // The reading place is stored once the page's body has been drawn, which is after its title.
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes("neighbourIds"));
+  await expect.poll(() => storedProgress(page, "/position/")).not.toEqual([]);
 
   await page.goto("/my-games");
   await expect(page.getByRole("button", { name: /^Moss.*Page 1 of 1/ })).toBeVisible();

@@ -119,7 +119,7 @@ const table = (it) => ({
     [401, 403, 403, 409],
     { ...game, body: { names: [`${"0".repeat(32)}.json`] } },
   ],
-  "POST /api/sync": [PAYING, { body: { userId: it.owner.id, cursor: 0, changes: [] } }],
+  "POST /api/sync": [PAYING, { body: { userId: it.owner.id, cursor: "", changes: [] } }],
 });
 
 const ROUTES = Object.keys(table({ owner: {} }));

@@ -6,6 +6,7 @@ import * as players from "./migrations/004_players";
 import * as billing from "./migrations/005_billing";
 import * as rateLimits from "./migrations/006_rate_limits";
 import * as sync from "./migrations/007_sync";
+import * as syncDevices from "./migrations/008_sync_devices";
 import * as server from "./migrations/009_server";
 import * as markerDetails from "./migrations/014_marker_details";
 
@@ -18,6 +19,7 @@ const MIGRATIONS: Record<string, Migration> = {
   "005_billing": billing,
   "006_rate_limits": rateLimits,
   "007_sync": sync,
+  "008_sync_devices": syncDevices,
   "009_server": server,
   "014_marker_details": markerDetails,
 };

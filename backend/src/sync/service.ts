@@ -1,33 +1,38 @@
 import type { SyncReply, SyncRequest } from "@ggr/domain/api/sync";
-import type { ProgressRecord } from "@ggr/domain/progress/record";
+import type { StoredRecord } from "@ggr/domain/progress/record";
 import { settle } from "@ggr/domain/progress/sync";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { fromJson, toJson } from "../db/json";
 import type { Tables } from "../db/tables";
 import { Refusal } from "../http/refusal";
+import { knownPlace, tellDevice, writePlace } from "./devices";
 
-const RECORDS_PER_REPLY = 5000;
+const RECORDS_PER_REPLY = 2500;
 /** Ten times what a device is built to hold. */
-const RECORDS_PER_MEMBER = 500_000;
+const RECORDS_PER_MEMBER = 2_000_000;
 
 /** Takes a device's changes and gives what it has not seen. Sending a request twice is harmless. */
 export async function exchange(
-  { db, now }: Context,
+  context: Context,
   { userId, cursor, changes }: SyncRequest,
 ): Promise<SyncReply> {
+  // That release would drop runs and bookmarks' paragraphs. What it has not sent waits on it.
+  if (typeof cursor === "number") {
+    throw new Refusal(
+      426,
+      "update_required",
+      "Update the app to sync. Your progress is safe on this device.",
+    );
+  }
+  const { db, now } = context;
+  const known = await knownPlace(db, userId, cursor);
   const winners =
     changes.length === 0
       ? []
       : await db.transaction().execute((trx) => store(trx, userId, changes, now().getTime()));
 
-  const head = await db
-    .selectFrom("progressHeads")
-    .select("sequence")
-    .where("userId", "=", userId)
-    .executeTakeFirst();
-  // A cursor from beyond the end was given out before a backup was restored.
-  const from = cursor > (head?.sequence ?? 0) ? 0 : cursor;
+  const from = known?.read ?? 0;
   const unseen = await db
     .selectFrom("progress")
     .selectAll()
@@ -37,9 +42,18 @@ export async function exchange(
     .limit(RECORDS_PER_REPLY)
     .execute();
 
+  const { sequence: head = 0 } =
+    (await db
+      .selectFrom("progressHeads")
+      .select("sequence")
+      .where("userId", "=", userId)
+      .executeTakeFirst()) ?? {};
+  const deviceId = await tellDevice(context, userId, known, head);
+
   return {
     records: [...byKey([...winners, ...unseen.map(toRecord)]).values()],
-    cursor: unseen.at(-1)?.sequence ?? from,
+    cursor: writePlace({ deviceId, read: unseen.at(-1)?.sequence ?? from, head }),
+    startedOver: !known,
     more: unseen.length === RECORDS_PER_REPLY,
   };
 }
@@ -47,9 +61,9 @@ export async function exchange(
 async function store(
   db: Db,
   userId: string,
-  changes: ProgressRecord[],
+  changes: StoredRecord[],
   now: number,
-): Promise<ProgressRecord[]> {
+): Promise<StoredRecord[]> {
   // Writing the head first makes one member's requests take turns, across processes too.
   const head = await db
     .insertInto("progressHeads")
@@ -66,7 +80,7 @@ async function store(
     .execute();
 
   const held = byKey(rows.map(toRecord));
-  const winners = new Map<string, ProgressRecord>();
+  const winners = new Map<string, StoredRecord>();
   for (const change of changes) {
     const key = keyOf(change);
     winners.set(key, settle(change, winners.get(key) ?? held.get(key), now));
@@ -105,15 +119,15 @@ async function store(
   return [...winners.values()];
 }
 
-function toRecord({ kind, id, updatedAt, value }: Tables["progress"]): ProgressRecord {
+function toRecord({ kind, id, updatedAt, value }: Tables["progress"]): StoredRecord {
   return { kind, id, updatedAt, value: fromJson(value) };
 }
 
-function keyOf({ kind, id }: ProgressRecord): string {
+function keyOf({ kind, id }: StoredRecord): string {
   return `${kind} ${id}`;
 }
 
 /** Of two records with one key, the later in the list stays. */
-function byKey(records: ProgressRecord[]): Map<string, ProgressRecord> {
+function byKey(records: StoredRecord[]): Map<string, StoredRecord> {
   return new Map(records.map((record) => [keyOf(record), record]));
 }

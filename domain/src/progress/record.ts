@@ -7,6 +7,15 @@ export interface ReadingPosition {
   anchor: string;
   /** The pages around it, nearest first, for when it is gone. */
   neighbourIds: string[];
+  /** Added from the guest's progress, and not yet compared with the account's own place. */
+  joined?: true;
+}
+
+/** One playthrough of a game. */
+export interface Run {
+  /** Empty for the first run, until it is renamed. */
+  name: string;
+  startedAt: number;
 }
 
 /** What each kind of progress stores, and under which id. */
@@ -23,6 +32,18 @@ export interface ProgressValues {
   position: ReadingPosition;
   /** By guide id: downloaded on one of the player's devices. */
   download: true;
+  /** By guide id: the player's own line about where they stopped. */
+  note: string;
+  /** By `runKey`. */
+  run: Run;
+  /** By guide id: the run last chosen on any device, with which a new device starts. */
+  playing: string;
+  /** By guide id: the run that this device shows, which no other device can change. */
+  playingHere: string;
+  /** Whether the player is still to be asked about adding the guest's progress. */
+  offerGuest: boolean;
+  /** The server's last cursor, and whether it is known to have been sent everything. */
+  syncState: { cursor: string; sentAll: boolean };
 }
 export type ProgressKind = keyof ProgressValues;
 
@@ -35,7 +56,18 @@ export interface ProgressRecord<Kind extends ProgressKind = ProgressKind> {
   value: ProgressValues[Kind] | null;
 }
 
-type Stamped = Pick<ProgressRecord, "updatedAt" | "value">;
+/**
+ * A record as it is stored, synced and exported. Its kind also names its run, and may be one that
+ * only a later release knows; such a record is kept and passed on unread.
+ */
+export interface StoredRecord {
+  kind: string;
+  id: string;
+  updatedAt: number;
+  value: unknown;
+}
+
+type Stamped = Pick<StoredRecord, "updatedAt" | "value">;
 
 /** The latest wins. A tie goes by value, so that every copy picks the same winner. */
 export function supersedes(challenger: Stamped, holder: Stamped): boolean {
@@ -46,35 +78,4 @@ export function supersedes(challenger: Stamped, holder: Stamped): boolean {
 /** A time that a date can hold, so that there is always a later one. */
 export function isTime(value: unknown): value is number {
   return typeof value === "number" && value >= 0 && value <= 8.64e15;
-}
-
-function isPosition(value: unknown): boolean {
-  const position = value as Partial<ReadingPosition>;
-  return (
-    typeof position.pageId === "string" &&
-    typeof position.title === "string" &&
-    typeof position.order === "number" &&
-    typeof position.anchor === "string" &&
-    Array.isArray(position.neighbourIds) &&
-    position.neighbourIds.every((id) => typeof id === "string")
-  );
-}
-
-// Written without zod, which the app does not load before its first screen.
-const VALUE_CHECKS: Record<ProgressKind, (value: unknown) => boolean> = {
-  found: (value) => value === true,
-  bookmark: (value) => value === true || typeof Object(value).anchor === "string",
-  read: (value) => typeof value === "string",
-  spot: (value) => typeof value === "string",
-  position: isPosition,
-  download: (value) => value === true,
-};
-
-export const PROGRESS_KINDS = Object.keys(VALUE_CHECKS) as ProgressKind[];
-
-export function isProgressValue(
-  kind: ProgressKind,
-  value: unknown,
-): value is ProgressRecord["value"] {
-  return value === null || (value !== undefined && VALUE_CHECKS[kind](value));
 }

@@ -5,7 +5,7 @@ import { watchConnection } from "./api/connection";
 import { downloads } from "./downloads/records";
 import { prefetchGuides } from "./guides/sources";
 import { prefs } from "./prefs/prefs";
-import { loadProgress } from "./progress/progress";
+import { loadProgress } from "./progress/loadProgress";
 import { loadSession } from "./session/session";
 
 async function loadDeviceState(): Promise<void> {

@@ -4,6 +4,7 @@ import reader from "./en/reader.json";
 import map from "./en/map.json";
 import mapCanvas from "./en/mapCanvas.json";
 import checklists from "./en/checklists.json";
+import runs from "./en/runs.json";
 import database from "./en/database.json";
 import achievements from "./en/achievements.json";
 import updates from "./en/updates.json";
@@ -21,6 +22,7 @@ export const english = {
   map,
   mapCanvas,
   checklists,
+  runs,
   database,
   achievements,
   updates,

@@ -6,6 +6,7 @@ import { useGoBack } from "../components/shared/useGoBack";
 import { CrashBoundary } from "../components/shell/CrashBoundary";
 import { ApiError } from "../data/api/client";
 import { useOnline } from "../data/api/connection";
+import { allProgressLoaded } from "../data/progress/loadProgress";
 import type { ScreenEntry } from "./screenTable";
 
 const loaded = new Map<ScreenEntry, ComponentType>();
@@ -14,6 +15,7 @@ export async function preload(entry: ScreenEntry): Promise<void> {
   const [screen, { default: TokenProvider }] = await Promise.all([
     entry.load(),
     import("../theme/TokenProvider"),
+    allProgressLoaded(),
   ]);
   const Content = screen.default as ComponentType;
   if (loaded.has(entry)) return;

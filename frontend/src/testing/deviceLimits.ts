@@ -1,9 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-const setItem = jest.mocked(AsyncStorage.setItem);
-const unlimited = setItem.getMockImplementation()!;
+const multiSet = jest.mocked(AsyncStorage.multiSet);
+const unlimited = multiSet.getMockImplementation()!;
 
-afterEach(() => void setItem.mockImplementation(unlimited));
+afterEach(() => void multiSet.mockImplementation(unlimited));
 
 /** Everything in the device's storage, by its full key. */
 export function storedOnDevice(): Record<string, string> {
@@ -16,8 +16,9 @@ export function storedSize(rows = storedOnDevice()): number {
 
 /** Until the test ends, a write that would pass this many characters fails. */
 export function limitStorage(characters: number): void {
-  setItem.mockImplementation(async (key, value) => {
-    if (storedSize({ ...storedOnDevice(), [key]: value }) > characters) throw new Error("Full");
-    await unlimited(key, value);
+  multiSet.mockImplementation(async (rows) => {
+    if (storedSize({ ...storedOnDevice(), ...Object.fromEntries(rows) }) > characters)
+      throw new Error("Full");
+    await unlimited(rows);
   });
 }

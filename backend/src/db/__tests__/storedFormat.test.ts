@@ -32,7 +32,7 @@ test("the first release's database opens whole, and its ids outlast a publish", 
 
   const { id: userId } = await ask("/api/me");
   expect(await ask(`/api/profiles/${userId}`)).toMatchObject({ bio: "Rings every bell." });
-  expect((await ask("/api/sync", { userId, cursor: 0, changes: [] })).records).toMatchObject([
+  expect((await ask("/api/sync", { userId, cursor: "", changes: [] })).records).toMatchObject([
     { kind: "found", id: "ember~vale~shard-1", value: true },
     { kind: "bookmark", id: "ember~belfry", value: null },
   ]);

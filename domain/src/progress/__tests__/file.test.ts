@@ -43,6 +43,16 @@ test("a file gives back what was written, without removals", () => {
   );
 });
 
+test("runs and a later release's kinds travel, and what belongs to the device does not", () => {
+  const record = (kind: string, value: unknown) => ({ kind, id: "g", updatedAt: 1, value });
+  const kept = [record("note@r2", "At the gate"), record("rating", { stars: 4 })];
+  const file = writeProgressFile(
+    [...kept, record("playingHere", "r2"), record("download", true)],
+    NOW,
+  );
+  expect(readProgressFile(file, NOW)).toEqual(kept);
+});
+
 test("of two rows for one id the later counts, and no time lies ahead", () => {
   const rows = [
     ["g~p", 4e12, "new"],
@@ -61,7 +71,7 @@ test.each([
   ["a row without a time", withProgress({ found: [["a~b", null, true]] }), "damaged"],
   ["a removal", withProgress({ found: [["a~b", 1, null]] }), "damaged"],
   ["a wrong value", withProgress({ position: [["a", 1, true]] }), "damaged"],
-  ["a later format", VERSION_1.replace('"version": 1', '"version": 2'), "newerVersion"],
+  ["a later format", VERSION_1.replace('"version": 1', '"version": 3'), "newerVersion"],
   ["too much", " ".repeat(PROGRESS_FILE_BYTES + 1), "tooLarge"],
 ] as const)("%s is refused with its cause", (_, text, fault) => {
   expect(() => readProgressFile(text, NOW)).toThrow(new ProgressFileError(fault));

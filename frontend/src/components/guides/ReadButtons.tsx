@@ -4,6 +4,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useReadingPosition } from "../../data/guides/reading";
 import { useContents } from "../../data/reader/contents";
+import { RunNote } from "../runs/RunNote";
+import { RunPicker } from "../runs/RunPicker";
 import { Button } from "../shared/Button";
 import { Column } from "../shared/Stack";
 import { Text } from "../shared/Text";
@@ -29,6 +31,8 @@ export function ReadButtons({ guide: { id, pageCount } }: { guide: Guide }): Rea
           ? `${t("pageOf", { page: Math.min(page.order, pageCount), total: pageCount })} · ${page.title}`
           : t("count.page", { count: pageCount })}
       </Text>
+      {page && <RunNote gameId={id} />}
+      <RunPicker gameId={id} onlyAmongSeveral />
       {page && (
         <Button
           label={t("readFromStart")}

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { isGone } from "../../data/api/client";
 import { useGuide } from "../../data/guides/guide";
 import { useLastGuideRead, useReadingPosition } from "../../data/guides/reading";
+import { runName, useRunNote, useRuns } from "../../data/progress/useRuns";
 import { RADIUS, TARGET } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 import { AccentFill } from "../shared/AccentFill";
@@ -30,6 +31,9 @@ function ResumeGuide({ id, onGone }: { id: string; onGone: () => void }): ReactE
   const { width, fontScale } = useWindowDimensions();
   const position = useReadingPosition(id);
   const { data: guide, error } = useGuide(id);
+  const note = useRunNote(id);
+  const { runs, current } = useRuns(id);
+  const game = [guide?.title, runs.length > 1 && runName(current)].filter(Boolean).join(" · ");
   const unreadable = isGone(error) || guide?.pageCount === 0;
   useEffect(() => {
     if (unreadable) onGone();
@@ -38,7 +42,7 @@ function ResumeGuide({ id, onGone }: { id: string; onGone: () => void }): ReactE
 
   return (
     <Touch
-      aria-label={[t("continueReading"), position.title, guide?.title].filter(Boolean).join(", ")}
+      aria-label={[t("continueReading"), position.title, game, note].filter(Boolean).join(", ")}
       onPress={() => navigation.navigate("Reader", { id })}
       style={[styles.card, { backgroundColor: palette.tile, borderColor: palette.border }]}
     >
@@ -53,8 +57,13 @@ function ResumeGuide({ id, onGone }: { id: string; onGone: () => void }): ReactE
           {position.title}
         </Text>
         <Text type="caption" color="muted" numberOfLines={1}>
-          {guide?.title ?? " "}
+          {game || " "}
         </Text>
+        {!!note && (
+          <Text type="caption" numberOfLines={2}>
+            {note}
+          </Text>
+        )}
       </View>
       <View style={styles.play}>
         <AccentFill />

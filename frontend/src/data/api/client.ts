@@ -4,7 +4,7 @@ import { requestLine } from "@ggr/domain/api/requestLine";
 import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse } from "axios";
 import i18next from "i18next";
 import { SERVER_ADDRESS } from "../../platform/serverAddress";
-import { session$, setSession, signInWanted } from "../session/session";
+import { expireSession, session$, signInWanted } from "../session/session";
 import { serverAnswers$ } from "./connection";
 
 declare module "axios" {
@@ -102,7 +102,7 @@ function explain({ data, status, config }: AxiosResponse): ApiError {
   const token = session$.peek()?.token;
   // A late refusal of an earlier token must not end the session that replaced it.
   if (status === 401 && config.headers.Authorization === (token && `Bearer ${token}`)) {
-    void setSession(null);
+    void expireSession();
     signInWanted.fire();
   }
   const { code = "refused", message = i18next.t("failedTitle") } = Object(data) as Partial<Problem>;

@@ -3,7 +3,7 @@ import type { Guide } from "@ggr/domain/content/guide";
 import { reportFault } from "../../platform/crashReports";
 import { randomId } from "../randomId";
 import { useBenefit, useHoldings } from "../membership/entitlements";
-import { bookForSync } from "../progress/progress";
+import { bookOf } from "../progress/progress";
 import { useUserId } from "../session/session";
 import { dropDownloads, pruneIdle } from "./folders";
 import { changeDownload, type Download, downloads, isPending } from "./records";
@@ -33,7 +33,7 @@ export function useEnqueue(): (guide: Guide) => Promise<boolean> {
 
 /** Takes a guide off the synced list. Copies on other devices stay. */
 export async function unlist(userId: string, guideId: string): Promise<void> {
-  await (await bookForSync(userId)).set("download", guideId, null);
+  await bookOf(userId).set("download", guideId, null);
 }
 
 export function deleteDownload({ id, userId, guide, copy }: Download): void {

@@ -6,7 +6,7 @@ import { keepAppOffline } from "../../platform/offlineApp";
 import { storedFiles } from "../../platform/storedFiles";
 import { api } from "../api/client";
 import { refresh } from "../api/queries";
-import { bookForSync } from "../progress/progress";
+import { bookOf } from "../progress/progress";
 import { session$ } from "../session/session";
 import { isFinal, isRefusal, noRoom, withRetries } from "./failures";
 import { inTurn, prune, sweep } from "./folders";
@@ -49,7 +49,7 @@ async function complete(download: Download, signal: AbortSignal): Promise<void> 
   if (signal.aborted) return;
   const copy = { edition, bytes: bytesOf(files) };
   await changeDownload(id, { guide, copy, status: "done", failure: null });
-  await (await bookForSync(userId)).set("download", guide.id, true);
+  await bookOf(userId).set("download", guide.id, true);
   await prune({ ...download, copy }).catch(reportFault);
 }
 

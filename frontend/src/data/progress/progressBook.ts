@@ -1,222 +1,142 @@
-import { childId, nameOf, ownerOf } from "@ggr/domain/ids";
-import {
-  type ProgressKind,
-  type ProgressRecord,
-  type ProgressValues,
-  supersedes,
+import { gameOf, ownerOf } from "@ggr/domain/ids";
+import { travels } from "@ggr/domain/progress/file";
+import { FIRST_RUN, parseKind, scopeOf, storedKind, valueCheck } from "@ggr/domain/progress/kinds";
+import type {
+  ProgressKind,
+  ProgressRecord,
+  ProgressValues,
+  StoredRecord,
 } from "@ggr/domain/progress/record";
-import { type DeviceStorage, trySave } from "../storage/deviceStorage";
-import {
-  decodeShard,
-  encodeShard,
-  type Entry,
-  isLater,
-  parseShardName,
-  type Shard,
-  shardName,
-  toRecord,
-} from "./shard";
+import { type ListedRun, listRuns, parseRunKey, runKey } from "@ggr/domain/progress/runs";
+import type { Change, RecordStore } from "./recordStore";
 
+/** An empty list means that anything may differ, as in another run or account. */
 export type ProgressListener = (changed: ProgressRecord[]) => void;
 
-type Write = [kind: ProgressKind, id: string, entry: Entry];
+const CHOOSES_RUN = new Set(["run", "playing", "playingHere"]);
 
-/** One player's ticks, bookmarks and reading places: in memory at once, and saved straight after. */
+/** One player's progress as screens see it: for each game, the run that is being played. */
 export class ProgressBook {
-  private readonly shards = new Map<string, Shard>();
-  /** What is set now, by kind and owner, for counts that need no scan. */
-  private readonly present = new Map<string, Map<string, unknown>>();
-  /** Each shard's text as last read or written, so that a save parses only another tab's work. */
-  private readonly knownText = new Map<string, string>();
-  private readonly saving = new Map<string, Promise<void>>();
-  private readonly listeners = new Set<ProgressListener>();
+  private readonly currentRuns = new Map<string, string>();
 
   constructor(
-    private readonly storage: DeviceStorage,
-    readonly prefix: string,
-    private readonly now: () => number = Date.now,
-  ) {}
-
-  async load(): Promise<void> {
-    const rows = await this.storage.readAll(this.prefix);
-    this.announce(rows.flatMap(([key, text]) => this.take(key.slice(this.prefix.length), text)));
+    readonly store: RecordStore,
+    listener: ProgressListener,
+  ) {
+    store.onChange((changed) => {
+      if (changed === "all") this.currentRuns.clear();
+      if (changed === "all" || this.switchesRun(changed)) return listener([]);
+      const shown = this.shownOf(changed);
+      if (shown.length > 0) listener(shown);
+    });
   }
 
   get<Kind extends ProgressKind>(kind: Kind, id: string): ProgressValues[Kind] | undefined {
-    return this.within(kind, ownerOf(id)).get(id);
+    const values = this.store.within(this.kindFor(kind, id), ownerOf(id));
+    return values.get(id) as ProgressValues[Kind] | undefined;
   }
 
-  /** A live view by id: a map's ticks, a guide's bookmarks or, with no owner, every position. */
+  /** By id: a map's ticks, a guide's bookmarks or, with no owner, every guide's position. */
   within<Kind extends ProgressKind>(
     kind: Kind,
     ownerId = "",
   ): ReadonlyMap<string, ProgressValues[Kind]> {
-    return this.presentIn(kind, ownerId) as Map<string, ProgressValues[Kind]>;
+    if (ownerId || scopeOf(kind) !== "run") {
+      const values = this.store.within(this.kindFor(kind, ownerId), ownerId);
+      return values as ReadonlyMap<string, ProgressValues[Kind]>;
+    }
+    const withRuns = [...this.within("run").keys()].map((key) => parseRunKey(key).gameId);
+    return new Map(
+      [...this.store.within(kind, "").keys(), ...withRuns].flatMap((gameId) => {
+        const value = this.get(kind, gameId);
+        return value === undefined ? [] : [[gameId, value]];
+      }),
+    );
   }
 
   record<Kind extends ProgressKind>(kind: Kind, id: string): ProgressRecord<Kind> | undefined {
-    const entry = this.entry(kind, id);
-    return entry && (toRecord(kind, id, entry) as ProgressRecord<Kind>);
-  }
-
-  /** Every record, removals included, or only those that the server has not acknowledged. */
-  records(which: "all" | "pending" = "all"): ProgressRecord[] {
-    return [...this.shards].flatMap(([name, shard]) => {
-      const { kind, ownerId } = parseShardName(name);
-      const entries = [...shard].filter(([, entry]) => which === "all" || entry[2] === undefined);
-      return entries.map(([last, entry]) => toRecord(kind, fullId(ownerId, last), entry));
-    });
+    const stored = this.store.record(this.kindFor(kind, id), id);
+    return stored && { kind, id, updatedAt: stored.updatedAt, value: this.get(kind, id) ?? null };
   }
 
   /** The player's own change to one id or many. Null removes. Resolves once the save has ended. */
-  set<Kind extends ProgressKind>(
+  async set<Kind extends ProgressKind>(
     kind: Kind,
     ids: string | readonly string[],
     value: ProgressValues[Kind] | null,
   ): Promise<void> {
     const list = typeof ids === "string" ? [ids] : ids;
-    return this.commit(list.map((id) => [kind, id, [this.nextStamp(kind, id), value]]));
+    const games = scopeOf(kind) === "run" ? [...new Set(list.map(gameOf))] : [];
+    // Once a run is played here, a switch on another device leaves this one in it.
+    const kept = games
+      .filter((id) => this.get("playingHere", id) !== this.currentRun(id))
+      .map((id) => ({ kind: "playingHere", id, value: this.currentRun(id) }));
+    await this.store.set([...this.changes(kind, list, value), ...kept]);
   }
 
-  /** Takes the records of a file or another book that are later than ours, keeping their times. */
-  async merge(records: readonly ProgressRecord[]): Promise<number> {
-    const later = records.filter((record) => {
-      const ours = this.record(record.kind, record.id);
-      return !ours || supersedes(record, ours);
-    });
-    await this.commit(
-      later.map(({ kind, id, updatedAt, value }) => [
-        kind,
-        id,
-        [Math.max(updatedAt, (this.entry(kind, id)?.[0] ?? 0) + 1), value],
-      ]),
-    );
-    return later.length;
+  /** What `set` would store now. Made later, they still reach this run, as an Undo must. */
+  changes<Kind extends ProgressKind>(
+    kind: Kind,
+    ids: readonly string[],
+    value: ProgressValues[Kind] | null,
+  ): Change[] {
+    return ids.map((id) => ({ kind: this.kindFor(kind, id), id, value }));
   }
 
-  /**
-   * Takes the server's records. One that answers a record in `sent` replaces it even when it is
-   * older, as after a wrong clock. A change that the server has not seen stays in the queue.
-   */
-  acceptFromServer(
-    records: readonly ProgressRecord[],
-    sent: readonly ProgressRecord[] = [],
-  ): Promise<void> {
-    const sentAt = new Map(sent.map(({ kind, id, updatedAt }) => [`${kind} ${id}`, updatedAt]));
-    const taken = records.filter((record) => {
-      const ours = this.entry(record.kind, record.id);
-      if (!ours || sentAt.get(`${record.kind} ${record.id}`) === ours[0]) return true;
-      return supersedes(record, toRecord(record.kind, record.id, ours));
-    });
-    return this.commit(
-      taken.map(({ kind, id, updatedAt, value }) => [
-        kind,
-        id,
-        [this.nextStamp(kind, id), value, updatedAt],
-      ]),
-    );
+  runs(gameId: string): ListedRun[] {
+    const first = this.store.record("run", runKey(gameId, FIRST_RUN));
+    return listRuns(gameId, this.within("run"), first?.value === null);
   }
 
-  /** Another tab wrote a shard. If it did so without our latest entries, they are written again. */
-  absorb(key: string, text: string): void {
-    const name = key.slice(this.prefix.length);
-    const theirs = decodeShard(parseShardName(name).kind, text);
-    this.announce(this.take(name, text, theirs));
-    const ours = [...(this.shards.get(name) ?? [])];
-    if (ours.some(([last, entry]) => isLater(entry, theirs.get(last)))) void this.save(name);
-  }
-
-  /** Forgets everything, in memory and on the device, and records no removals. */
-  async erase(): Promise<void> {
-    await Promise.all(this.saving.values());
-    for (const held of [this.shards, this.present, this.knownText]) held.clear();
-    const rows = await this.storage.readAll(this.prefix);
-    await this.storage.remove(rows.map(([key]) => key));
-  }
-
-  onChange(listener: ProgressListener): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  }
-
-  private entry(kind: ProgressKind, id: string): Entry | undefined {
-    return this.shards.get(shardName(kind, id))?.get(nameOf(id));
-  }
-
-  private presentIn(kind: ProgressKind, ownerId: string): Map<string, unknown> {
-    return mapAt(this.present, `${kind}/${ownerId}`);
-  }
-
-  /** Later than what it replaces, even when the clock has gone back. */
-  private nextStamp(kind: ProgressKind, id: string): number {
-    const [writtenAt = 0, , syncedAt = 0] = this.entry(kind, id) ?? [];
-    return Math.max(this.now(), writtenAt + 1, syncedAt + 1);
-  }
-
-  /** Takes a stored shard's entries that are later than ours, and gives them as records. */
-  private take(name: string, text: string, decoded?: Shard): ProgressRecord[] {
-    const { kind, ownerId } = parseShardName(name);
-    const ours = mapAt(this.shards, name);
-    const present = this.presentIn(kind, ownerId);
-    const taken: ProgressRecord[] = [];
-    for (const [last, entry] of decoded ?? decodeShard(kind, text)) {
-      if (!isLater(entry, ours.get(last))) continue;
-      const id = fullId(ownerId, last);
-      ours.set(last, entry);
-      setPresent(present, id, entry);
-      taken.push(toRecord(kind, id, entry));
+  currentRun(gameId: string): string {
+    let runId = this.currentRuns.get(gameId);
+    if (runId === undefined) {
+      const ids = this.runs(gameId).map(({ id }) => id);
+      const chosen = [this.get("playingHere", gameId), this.get("playing", gameId)];
+      runId = chosen.find((id) => id && ids.includes(id)) ?? ids[0]!;
+      this.currentRuns.set(gameId, runId);
     }
-    this.knownText.set(name, text);
-    return taken;
+    return runId;
   }
 
-  private announce(changed: ProgressRecord[]): void {
-    if (changed.length > 0) for (const listener of this.listeners) listener(changed);
+  /** What the player would take elsewhere: all that is set, but for deleted runs' records. */
+  async belongings(): Promise<StoredRecord[]> {
+    const isLive = (kind: string, id: string): boolean =>
+      scopeOf(kind) !== "run" ||
+      this.runs(gameOf(id)).some((run) => run.id === parseKind(kind).runId);
+    const records = await this.store.records(
+      "all",
+      ({ kind, ownerId }) => travels(kind) && (!ownerId || isLive(kind, ownerId)),
+    );
+    return records.filter(
+      ({ kind, id, value }) => value !== null && (ownerOf(id) !== "" || isLive(kind, id)),
+    );
   }
 
-  private async commit(writes: Write[]): Promise<void> {
-    const names = new Set<string>();
-    for (const [kind, id, entry] of writes) {
-      const name = shardName(kind, id);
-      names.add(name);
-      mapAt(this.shards, name).set(nameOf(id), entry);
-      setPresent(this.presentIn(kind, ownerOf(id)), id, entry);
+  /** The kind as it is stored for this id's game, in the run being played. */
+  kindFor(kind: ProgressKind, id: string): string {
+    return scopeOf(kind) === "run" ? storedKind(kind, this.currentRun(gameOf(id))) : kind;
+  }
+
+  private switchesRun(changed: StoredRecord[]): boolean {
+    const choices = changed.filter(({ kind }) => CHOOSES_RUN.has(kind));
+    const switched = choices.filter(({ id }) => {
+      const { gameId } = parseRunKey(id);
+      const before = this.currentRuns.get(gameId);
+      this.currentRuns.delete(gameId);
+      return before !== undefined && before !== this.currentRun(gameId);
+    });
+    return switched.length > 0;
+  }
+
+  private shownOf(changed: StoredRecord[]): ProgressRecord[] {
+    const shown: ProgressRecord[] = [];
+    for (const record of changed) {
+      const kind = parseKind(record.kind).kind as ProgressKind;
+      if (!scopeOf(kind) || this.kindFor(kind, record.id) !== record.kind) continue;
+      const value = valueCheck(kind)(record.value) ? record.value : null;
+      shown.push({ ...record, kind, value } as ProgressRecord);
     }
-    // Queued before any listener runs, so that a faulty one cannot stop a save.
-    const saves = [...names].map((name) => this.save(name));
-    this.announce(writes.map((write) => toRecord(...write)));
-    await Promise.all(saves);
+    return shown;
   }
-
-  /** Merges with what is stored before writing, so that no entry of another tab is overwritten. */
-  private save(name: string): Promise<void> {
-    const key = this.prefix + name;
-    const write = async (): Promise<void> => {
-      const stored = await this.storage.read(key);
-      if (stored !== null && stored !== this.knownText.get(name)) {
-        this.announce(this.take(name, stored));
-      }
-      const text = encodeShard(mapAt(this.shards, name));
-      await this.storage.write(key, text);
-      this.knownText.set(name, text);
-    };
-    const saved = (this.saving.get(name) ?? Promise.resolve()).then(() => trySave(key, write));
-    this.saving.set(name, saved);
-    return saved;
-  }
-}
-
-function setPresent(present: Map<string, unknown>, id: string, [, value]: Entry): void {
-  if (value === null) present.delete(id);
-  else present.set(id, value);
-}
-
-function fullId(ownerId: string, last: string): string {
-  return ownerId ? childId(ownerId, last) : last;
-}
-
-function mapAt<Value>(maps: Map<string, Map<string, Value>>, key: string): Map<string, Value> {
-  let map = maps.get(key);
-  if (!map) maps.set(key, (map = new Map()));
-  return map;
 }

@@ -1,4 +1,5 @@
 import i18next from "i18next";
+import { durableStore } from "../../platform/durableStore";
 import { feelTick } from "../../platform/haptics";
 import { currentNotice, type Notice, showNotice } from "../notices";
 import { onProgress, progress } from "./progress";
@@ -28,6 +29,31 @@ export function foundWithin(ownerId: string): ReadonlyMap<string, true> {
 /** Renders again when a figure worked out from the ticks changes. */
 export function useTicks<Value>(select: () => Value): Value {
   return useProgress(select);
+}
+
+/** Whether anything at all is ticked in a game. */
+export function useHasTicks(gameId: string): boolean {
+  return useProgress((book) => book.store.countInGame(book.kindFor("found", gameId), gameId) > 0);
+}
+
+/** Two ids that an editor's change has made, or had made, one thing. */
+export interface TickMove {
+  from: string;
+  to: string;
+  /** When they parted. Up to then unticks carry too; without it only ticks do. */
+  until?: number;
+}
+
+/** Copies ticks to other ids with their own times, so that whatever the player did later stands. */
+export async function carryTicks(moves: readonly TickMove[]): Promise<void> {
+  const book = progress();
+  await book.store.loaded;
+  const carried = moves.flatMap(({ from, to, until }) => {
+    const tick = book.store.record(book.kindFor("found", from), from);
+    const carries = tick && (until === undefined ? tick.value !== null : tick.updatedAt <= until);
+    return carries ? [{ ...tick, id: to }] : [];
+  });
+  await book.store.merge(carried);
 }
 
 export interface TickChange {
@@ -77,12 +103,17 @@ export function resetFound(markerIds: readonly string[]): Undo {
   return undo;
 }
 
-function change(markerIds: readonly string[], found: boolean): Undo {
-  // Held, so that Undo reaches this book even if another account has signed in by then.
+function change(ids: readonly string[], found: boolean): Undo {
+  // Worked out now, so that Undo reaches this run and account even if another shows by then.
   const book = progress();
-  const write = (value: boolean): void => void book.set("found", markerIds, value || null);
-  write(found);
-  return () => write(!found);
+  const undone = book.changes(
+    "found",
+    ids.filter((id) => isFound(id) !== found),
+    !found || null,
+  );
+  void book.set("found", ids, found || null);
+  durableStore.askToKeep();
+  return () => void book.store.set(undone);
 }
 
 function offerUndo(message: string, run: Undo): void {

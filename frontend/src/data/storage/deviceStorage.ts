@@ -2,13 +2,14 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { observable } from "@legendapp/state";
 import { reportFault } from "../../platform/crashReports";
 import { onWriteElsewhere } from "../../platform/otherWindows";
+import { readStored, storedKeys } from "../../platform/readStored";
 
 /** The version of everything stored on the device. A new one needs a migration from the last. */
-const FORMAT = "v1/";
+export const FORMAT = "v1/";
 /** Keys under this are disposable, and go first when space runs out. */
 export const CACHE_PREFIX = "cache/";
 
-/** The one door to the device's storage. */
+/** Settings, drafts and the cache. Progress has a store of its own, in `progress/`. */
 export interface DeviceStorage {
   read(key: string): Promise<string | null>;
   readAll(prefix: string): Promise<[key: string, value: string][]>;
@@ -17,42 +18,26 @@ export interface DeviceStorage {
   remove(keys: string[]): Promise<void>;
 }
 
-async function keysUnder(prefix: string): Promise<string[]> {
-  const keys = await AsyncStorage.getAllKeys();
-  return keys
-    .filter((key) => key.startsWith(FORMAT + prefix))
-    .map((key) => key.slice(FORMAT.length));
-}
-
-/** One value that cannot be read fails its whole batch, and must not hide the others. */
-async function readMany(keys: string[]): Promise<readonly (readonly [string, string | null])[]> {
+/** Runs a write. If it fails, clears the cache to make room and runs it once more. */
+export async function makingRoom<Result>(write: () => Promise<Result>): Promise<Result> {
   try {
-    return await AsyncStorage.multiGet(keys);
-  } catch (error) {
-    reportFault(error);
-    return Promise.all(
-      keys.map(async (key) => [key, await AsyncStorage.getItem(key).catch(() => null)] as const),
-    );
+    return await write();
+  } catch {
+    const cached = await storedKeys(FORMAT + CACHE_PREFIX);
+    if (cached.length > 0) await AsyncStorage.multiRemove(cached);
+    return write();
   }
 }
 
 export const deviceStorage: DeviceStorage = {
   read: (key) => AsyncStorage.getItem(FORMAT + key),
   async readAll(prefix) {
-    const keys = await keysUnder(prefix);
-    const rows = await readMany(keys.map((key) => FORMAT + key));
-    return rows.flatMap(([key, value]) =>
-      value === null ? [] : [[key.slice(FORMAT.length), value]],
-    );
+    const rows = await readStored(await storedKeys(FORMAT + prefix));
+    return rows.map(([key, text]) => [key.slice(FORMAT.length), text]);
   },
-  async write(key, value) {
-    try {
-      await AsyncStorage.setItem(FORMAT + key, value);
-    } catch (error) {
-      if (key.startsWith(CACHE_PREFIX)) throw error;
-      await deviceStorage.remove(await keysUnder(CACHE_PREFIX));
-      await AsyncStorage.setItem(FORMAT + key, value);
-    }
+  write(key, value) {
+    const write = (): Promise<void> => AsyncStorage.setItem(FORMAT + key, value);
+    return key.startsWith(CACHE_PREFIX) ? write() : makingRoom(write);
   },
   async remove(keys) {
     if (keys.length > 0) await AsyncStorage.multiRemove(keys.map((key) => FORMAT + key));
@@ -90,9 +75,14 @@ async function attempt(name: string, save: () => Promise<void>): Promise<boolean
   return !failedSaves.has(name);
 }
 
-/** Runs a save. One that fails is shown to the player, and tried again when another succeeds. */
-export async function trySave(name: string, save: () => Promise<void>): Promise<void> {
-  if ((await attempt(name, save)) && failedSaves.size > 0) await retrySaves();
+/**
+ * Runs a save, and says whether it worked. One that fails is shown to the player, and tried again
+ * when another succeeds.
+ */
+export async function trySave(name: string, save: () => Promise<void>): Promise<boolean> {
+  const saved = await attempt(name, save);
+  if (saved && failedSaves.size > 0) await retrySaves();
+  return saved;
 }
 
 let retrying: Promise<unknown> | null = null;

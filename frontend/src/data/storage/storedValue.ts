@@ -40,10 +40,10 @@ export function storedValue<Value>(
       () => {},
     ),
     get: () => current,
-    set(value) {
+    async set(value) {
       touched = true;
       adopt(value);
-      return trySave(key, () => deviceStorage.write(key, JSON.stringify(current)));
+      await trySave(key, () => deviceStorage.write(key, JSON.stringify(current)));
     },
     onChange: (listener) => version$.onChange(() => listener(current)),
     useValue() {

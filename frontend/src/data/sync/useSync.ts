@@ -7,34 +7,12 @@ import { useOnline } from "../api/connection";
 import { refresh } from "../api/queries";
 import { useBenefit } from "../membership/entitlements";
 import { showNotice } from "../notices";
-import { bookForSync, onProgress, progress } from "../progress/progress";
+import { bookOf } from "../progress/progress";
 import { useUserId } from "../session/session";
-import { hasUnsaved$ } from "../storage/deviceStorage";
-import { storedValue } from "../storage/storedValue";
-import { syncBook, type SyncLink, waitingIn } from "./syncBook";
+import { hasWaiting, syncBook } from "./syncBook";
 
 const AFTER_CHANGE_MS = 1000;
 const POLL_MS = 60_000;
-
-const cursors = storedValue("syncCursors", (stored) => ({
-  ...(stored as Record<string, unknown>),
-}));
-
-function linkFor(userId: string): SyncLink {
-  const stored = cursors.get()[userId];
-  let cursor = Number.isSafeInteger(stored) ? Math.max(0, stored as number) : 0;
-  return {
-    send: (request) => api("POST /api/sync", { body: { userId, ...request } }),
-    cursor: {
-      get: () => cursor,
-      async set(next) {
-        cursor = next;
-        // Records that could not be saved must be fetched again after a relaunch.
-        if (!hasUnsaved$.peek()) await cursors.set({ ...cursors.get(), [userId]: next });
-      },
-    },
-  };
-}
 
 function explain(error: unknown): void {
   if (!(error instanceof ApiError)) reportFault(error);
@@ -50,21 +28,29 @@ function explain(error: unknown): void {
 
 /** Syncs now, soon after each change, on leaving or returning to the app, and once a minute. */
 function keepInSync(userId: string): () => void {
+  const book = bookOf(userId);
   let stopped = false;
-  let turn = cursors.loaded;
+  let turn = Promise.resolve();
   function sync(): void {
     turn = turn
-      .then(async () =>
-        stopped ? undefined : syncBook(await bookForSync(userId), linkFor(userId)),
-      )
+      .then(async () => {
+        if (!stopped)
+          await syncBook(book, (request) =>
+            api("POST /api/sync", { body: { userId, ...request } }),
+          );
+      })
       .catch(explain);
   }
-  const syncChanges = debounce(() => waitingIn(progress()).length > 0 && sync(), AFTER_CHANGE_MS, {
-    maxWait: 10 * AFTER_CHANGE_MS,
-  });
+  const syncChanges = debounce(
+    async () => {
+      if (await hasWaiting(book)) sync();
+    },
+    AFTER_CHANGE_MS,
+    { maxWait: 10 * AFTER_CHANGE_MS },
+  );
 
   sync();
-  const stopHearing = onProgress(syncChanges);
+  const stopHearing = book.store.onChange(() => void syncChanges());
   const appState = AppState.addEventListener("change", sync);
   const timer = setInterval(sync, POLL_MS);
   return () => {

@@ -8,7 +8,7 @@ import { Screen } from "../../components/shared/Screen";
 import { Section } from "../../components/shared/Section";
 import { Text } from "../../components/shared/Text";
 import { useAccount } from "../../data/account/account";
-import { session$ } from "../../data/session/session";
+import { session$, setSession, shownAccount$ } from "../../data/session/session";
 
 const INFO_PAGES = ["about", "team", "privacy", "terms"] as const;
 
@@ -17,6 +17,8 @@ export default function SettingsScreen(): ReactElement {
   const { navigate } = useNavigation();
   const name = useAccount().data?.displayName;
   const role = useSelector(() => session$.get()?.role);
+  const expired = useSelector(shownAccount$) !== null && !role;
+  const { t: words } = useTranslation("runs", { keyPrefix: "guest" });
   return (
     <Screen title={t("title")} scroll>
       <Section title={t("account")}>
@@ -39,9 +41,12 @@ export default function SettingsScreen(): ReactElement {
           <ListRow
             icon="login"
             title={t("signIn")}
-            detail={t("signInDetail")}
+            detail={expired ? words("expired") : t("signInDetail")}
             onPress={() => navigate("SignIn")}
           />
+        )}
+        {expired && (
+          <ListRow icon="logout" title={words("leave")} onPress={() => void setSession(null)} />
         )}
         <ListRow
           icon="workspace-premium"

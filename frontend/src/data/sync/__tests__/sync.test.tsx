@@ -1,11 +1,11 @@
-import { act, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import fc from "fast-check";
 import { launch } from "../../../testing/launch";
+import { memoryDevice } from "../../../testing/memoryDevice";
 import { withStandIn } from "../../../testing/standIn";
 import { progress } from "../../progress/progress";
-import { ProgressBook } from "../../progress/progressBook";
 import { setSession } from "../../session/session";
-import { syncBook, waitingIn } from "../syncBook";
+import { hasWaiting, syncBook } from "../syncBook";
 
 const backend = withStandIn();
 const YEAR = 365 * 24 * 3_600_000;
@@ -25,23 +25,28 @@ async function premiumMember() {
   return { ...member, send };
 }
 
-function makeDevice(clockError) {
-  const stored = new Map();
-  const storage = {
-    read: async (key) => stored.get(key) ?? null,
-    readAll: async () => [...stored],
-    write: async (key, value) => void stored.set(key, value),
-  };
-  const open = () =>
-    new ProgressBook(storage, "", () => backend.server.context.now().getTime() + clockError);
-  let cursor = 0;
+async function makeDevice(clockError = 0) {
+  const { open } = memoryDevice(() => backend.server.context.now().getTime() + clockError);
   return {
-    book: open(),
-    cursor: { get: () => cursor, set: async (next) => void (cursor = next) },
+    book: await open(),
     async relaunch() {
-      this.book = open();
-      await this.book.load();
+      this.book = await open();
     },
+  };
+}
+
+/** Takes a backup of what the server holds, and gives the way to restore it. */
+async function backUp() {
+  const { db } = backend.server.context;
+  const tables = ["progress", "progressHeads", "progressDevices"] as const;
+  const saved = await Promise.all(
+    tables.map((table) => db.selectFrom(table).selectAll().execute()),
+  );
+  return async () => {
+    for (const [at, table] of tables.entries()) {
+      await db.deleteFrom(table).execute();
+      for (const row of saved[at]) await db.insertInto(table).values(row).execute();
+    }
   };
 }
 
@@ -57,13 +62,16 @@ const step = fc.record({
     "loseReply",
     "arriveLate",
     "relaunch",
+    "backUp",
+    "restore",
   ),
   pick: fc.nat(),
 });
 
 async function converge(steps, clockErrors) {
   const { send } = await premiumMember();
-  const devices = clockErrors.map(makeDevice);
+  const devices = await Promise.all(clockErrors.map(makeDevice));
+  let restore = await backUp();
   const everSent = [];
   const lastSet = new Map();
 
@@ -75,6 +83,10 @@ async function converge(steps, clockErrors) {
       await device.book.set("found", IDS[pick % 3], act === "tick" || null);
     } else if (act === "relaunch") {
       await device.relaunch();
+    } else if (act === "backUp") {
+      restore = await backUp();
+    } else if (act === "restore") {
+      await restore();
     } else if (act === "arriveLate") {
       if (everSent.length > 0) await send(everSent[pick % everSent.length]);
     } else {
@@ -84,22 +96,20 @@ async function converge(steps, clockErrors) {
         if (act !== "sync") throw new Error("lost");
         return reply;
       };
-      await syncBook(device.book, { ...device, send: unreliable }).catch((error) =>
-        expect(error.message).toBe("lost"),
-      );
+      await syncBook(device.book, unreliable).catch((error) => expect(error.message).toBe("lost"));
     }
   }
-  for (const device of [...devices, ...devices]) await syncBook(device.book, { ...device, send });
+  for (const device of [...devices, ...devices]) await syncBook(device.book, send);
 
   const found = devices.map(({ book }) => [...book.within("found", "g~m").keys()].sort());
   expect(found).toEqual([found[0], found[0], found[0]]);
-  expect(devices.flatMap(({ book }) => waitingIn(book))).toEqual([]);
+  expect(await Promise.all(devices.map(({ book }) => hasWaiting(book)))).not.toContain(true);
   return { found: found[0], latest: IDS.filter((id) => lastSet.get(id)) };
 }
 
 const history = fc.array(step, { maxLength: 25, size: "max" });
 
-test("three devices end on the latest changes under any order, repeat or loss of requests", async () => {
+test("three devices end on the latest changes under any order, repeat or loss of requests, and restores", async () => {
   await fc.assert(
     fc.asyncProperty(history, async (steps) => {
       const { found, latest } = await converge(steps, [0, 0, 0]);
@@ -116,26 +126,66 @@ test("they agree even when their clocks are years apart", async () => {
   );
 });
 
-test("the app sends a guest's ticks to the first Premium account, and takes that account's", async () => {
+test("after a restore a device sends again what the server lacks, however much came since", async () => {
+  const { send } = await premiumMember();
+  const [{ book: one }, { book: two }] = [await makeDevice(), await makeDevice()];
+  await syncBook(one, send);
+  const restore = await backUp();
+  await one.set("found", "g~m~a", true);
+  await syncBook(one, send);
+  await restore();
+  await two.set("found", ["g~m~b", "g~m~c"], true);
+  for (const book of [two, one, two]) await syncBook(book, send);
+  expect([one, two].map((book) => book.within("found", "g~m").size)).toEqual([3, 3]);
+});
+
+test("two devices that each start a run offline end with both, and each stays in its own", async () => {
+  const { send } = await premiumMember();
+  const books = [(await makeDevice()).book, (await makeDevice()).book];
+  for (const [at, book] of books.entries()) {
+    backend.server.skip(1000);
+    await book.store.set([
+      { kind: "run", id: `g@r${at}`, value: { name: `Run ${at}`, startedAt: at + 1 } },
+      { kind: "playing", id: "g", value: `r${at}` },
+    ]);
+    await book.set("found", IDS[at], true);
+  }
+  books.push((await makeDevice()).book);
+  for (const book of [...books, ...books]) await syncBook(book, send);
+  expect(books.map((book) => book.runs("g").length)).toEqual([3, 3, 3]);
+  expect(books.map((book) => [...book.within("found", "g~m").keys()])).toEqual([
+    [IDS[0]],
+    [IDS[1]],
+    [IDS[1]],
+  ]);
+});
+
+test("a guest who signs in is asked once, adds their ticks, and gets the account's further place", async () => {
   const member = await premiumMember();
+  const page = (order) => ({
+    pageId: `app~${order}`,
+    title: "",
+    order,
+    anchor: "",
+    neighbourIds: [],
+  });
   await member.send({
-    cursor: 0,
-    changes: [{ kind: "bookmark", id: "app~page", updatedAt: 5, value: true }],
+    cursor: "",
+    changes: [{ kind: "position", id: "app", updatedAt: 5, value: page(47) }],
   });
   await launch();
   await act(() => progress().set("found", "app~map~guest", true));
+  await act(() => progress().set("position", "app", page(2)));
   await act(() => setSession({ token: member.token, userId: member.id, role: "user" }));
-  await waitFor(() => expect(progress().get("bookmark", "app~page")).toBe(true));
+  fireEvent.press(await screen.findByRole("button", { name: "Add to my account" }));
+  await waitFor(() => expect(screen.queryByText("Add to my account")).toBeNull());
 
   await act(() => progress().set("found", "app~map~member", true));
   await waitFor(async () => {
-    const { records } = await member.send({ cursor: 0, changes: [] });
-    expect(records.map(({ id }) => id).sort()).toEqual([
-      "app~map~guest",
-      "app~map~member",
-      "app~page",
-    ]);
+    const { records } = await member.send({ cursor: "", changes: [] });
+    expect(records.map(({ id }) => id).sort()).toEqual(["app", "app~map~guest", "app~map~member"]);
   });
+  expect(progress().get("position", "app")?.order).toBe(47);
 
   await act(() => setSession(null));
   expect([...progress().within("found", "app~map").keys()]).toEqual(["app~map~guest"]);

@@ -239,7 +239,7 @@ test("another account cannot read it, and it is there when its owner is back", a
 test("a guide downloaded on another device is offered, and deleting frees its files", async () => {
   await publish("far");
   const changes = [{ kind: "download", id: "far", updatedAt: Date.now(), value: true }];
-  const body = { userId: member.id, cursor: 0, changes };
+  const body = { userId: member.id, cursor: "", changes };
   expect((await backend.server.call("POST /api/sync", { body }, member)).status).toBe(200);
   await launch("/downloads");
   await press("Download: far");
