@@ -9,10 +9,10 @@ import { type Cells, titleIn } from "../folder/row";
 import { rowIds } from "../identity/editorIds";
 import { MARKER_RULES } from "../identity/markerRules";
 import { labelled, oneLine, readable, shortHash, stemOf } from "../names";
-import { Fault } from "../problems";
+import { Fault, quote } from "../problems";
 import { pictureIn, proseIn, readRows } from "../tables/common";
 import type { Database } from "../tables/readDatabase";
-import { BROKEN_LINK } from "../warningKinds";
+import { BROKEN_LINK, IGNORED } from "../warningKinds";
 import type { Floors, Plane } from "./floors";
 
 export type BuiltMarker = Tables["markers"];
@@ -31,6 +31,8 @@ export interface MarkerSource {
 const OVERHANG = 0.01;
 /** Starts the heading of a column that is the editors' own. */
 const PRIVATE_MARK = "_";
+/** Another program's id, such as `video_id`, says nothing to a player. */
+const FOREIGN_ID = /[\s_-]id$|[a-z _-]I[dD]$|^(uu|gu|f)id$/;
 const GENERATED_ID_LENGTH = 5;
 
 export async function readMarkerTables(build: Build, files: string[]): Promise<MarkerSource[]> {
@@ -87,6 +89,7 @@ export async function buildMarkers(
     return { editorId, idFile: id?.idFile, traits, wanted, cells, entry, title, description };
   });
 
+  const detailsOf = detailReader(build);
   const assigned = build.ledger.assign(mapId, "markers", claimants, MARKER_RULES);
   const markers: [BuiltMarker, string | undefined, Cells<Column>][] = [];
   for (const [id, { editorId, traits, cells, entry, title, description }] of assigned) {
@@ -104,11 +107,24 @@ export async function buildMarkers(
       imageUrl: cells.text("image") ? await pictureIn(build, cells, "image") : null,
       itemId: entry?.id ?? null,
       checklistId: null,
-      details: toJson(labelled(cells.others().filter(({ key }) => !key.startsWith(PRIVATE_MARK)))),
+      details: toJson(detailsOf(cells)),
     };
     markers.push([marker, editorId, cells]);
   }
   return markers;
+}
+
+/** The other columns, for the marker's sheet. */
+function detailReader({ problems }: Build): (cells: MarkerSource["cells"]) => Stat[] {
+  const warned = new Set<string>();
+  return (cells) => {
+    const others = cells.others().filter(({ key }) => !key.startsWith(PRIVATE_MARK));
+    for (const { key } of others) {
+      if (!FOREIGN_ID.test(key) || warned.size === warned.add(cells.file + key).size) continue;
+      problems.warn(cells, `${quote(key)} is not used, as it is another program's id.`, IGNORED);
+    }
+    return labelled(others.filter(({ key }) => !FOREIGN_ID.test(key)));
+  };
 }
 
 /** "Shells 7" for a number, the id itself for words, and the category's name for a machine's id. */

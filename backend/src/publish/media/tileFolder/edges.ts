@@ -58,6 +58,8 @@ export interface Drawn {
   box: Box;
   /** How far `box` may be out. */
   error: number;
+  /** False when the deepest level stops short of what the others show. */
+  isExact: boolean;
   /** True for a filled rectangle. A ragged shape may have had any margin around it. */
   isStraight: boolean;
 }
@@ -89,9 +91,17 @@ async function measure({ tiles, scale }: Level, padding: Padding): Promise<Drawn
   if (!outer) return undefined;
   const straight = boxOf((lines, side) => {
     const length = isUpright(side) ? outer.bottom - outer.top : outer.right - outer.left;
-    return lines.slice(0, padding.blur + 1).find(({ drawn }) => drawn >= length * STRAIGHT);
+    return lines
+      .slice(0, padding.blur + 1)
+      .find(({ drawn }) => drawn >= (length - padding.blur) * STRAIGHT);
   });
-  return { box: scaled(straight ?? outer, scale), error: 2 * scale, isStraight: !!straight };
+  const error = (1 + padding.blur) * scale;
+  return {
+    box: scaled(straight ?? outer, scale),
+    error,
+    isExact: scale === 1,
+    isStraight: !!straight,
+  };
 }
 
 /** A column or row of pixels, by its outer edge. */
@@ -142,7 +152,7 @@ async function countInk({ source }: PlacedTile, padding: Padding): Promise<Ink> 
   return { columns, rows };
 }
 
-/** The whole cells of the coarsest level. */
+/** What the coarsest level's tiles cover. */
 export function tiledArea({ levels: [{ tiles, scale }] }: Pyramid): Box {
   return scaled(boxAround(tiles), scale);
 }

@@ -32,7 +32,8 @@ export async function findFrame(
   if (drawn && coloured?.isStraight && startsInCorner(coloured.box, drawn.box)) {
     return { box: coloured.box, isCertain: false };
   }
-  if (drawn?.isStraight) return { box: drawn.box, isCertain: !padding || isWhole(pyramid) };
+  if (drawn?.isStraight)
+    return { box: drawn.box, isCertain: (drawn.isExact && !padding) || isWhole(pyramid) };
   return { box: pyramid.square ?? tiledArea(pyramid), isCertain: isWhole(pyramid) };
 }
 

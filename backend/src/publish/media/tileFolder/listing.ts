@@ -36,7 +36,7 @@ const [Z, X, Y] = Object.values(PLACEHOLDERS);
 /** Tried in turn where there is no template. */
 const USUAL_PATHS = [
   new RegExp(`(?:^|/)${Z}/${X}/${Y}${EXTENSION}`, "i"),
-  new RegExp(`(?:^|[/_a-z])${Z}[/_-](?:[a-z]+[_-]?)?${X}[/_,-]${Y}${EXTENSION}`, "i"),
+  new RegExp(`(?:^|[/_]|[a-z]-?)${Z}[/_-](?:[a-z]+[_-]?)?${X}[/_,-]${Y}${EXTENSION}`, "i"),
 ];
 
 /** `reference` is a folder, or a template such as `tiles/{z}/{x}_{y}.png`. */
