@@ -1,4 +1,4 @@
-import type { NameInput, ProfileInput } from "@ggr/domain/accounts/inputs";
+import type { NamedProfileInput } from "@ggr/domain/accounts/inputs";
 import type { Account } from "@ggr/domain/api/accounts";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
@@ -26,7 +26,7 @@ export async function getAccount(db: Db, userId: string): Promise<Account> {
 export async function changeAccount(
   db: Db,
   userId: string,
-  changes: Partial<NameInput & ProfileInput>,
+  changes: Partial<NamedProfileInput>,
 ): Promise<void> {
   if (Object.keys(changes).length === 0) return;
   const platforms = changes.platforms && toJson([...new Set(changes.platforms)]);

@@ -32,18 +32,19 @@ export async function issueCode(
     tries: 0,
     endsAt: context.now().getTime() + LIFE_MINUTES * 60_000,
   };
-  await context.db
-    .insertInto("emailCodes")
-    .values({ emailHash: sha256(email), ...fresh })
-    .onConflict((conflict) => conflict.column("emailHash").doUpdateSet(fresh))
-    .execute();
-  if (context.demo) console.log(`Sign-in code for ${email}: ${code}`);
+  // Sent before it is stored, so that a failure leaves the code that was delivered earlier working.
   await mail?.(
     email,
     "Your Game Guide Reader code",
     `Your code is ${code}\n\nIt works once, for ${LIFE_MINUTES} minutes. ` +
       "If you did not ask for it, you can ignore this message.\n",
   );
+  await context.db
+    .insertInto("emailCodes")
+    .values({ emailHash: sha256(email), ...fresh })
+    .onConflict((conflict) => conflict.column("emailHash").doUpdateSet(fresh))
+    .execute();
+  if (context.demo) console.log(`Sign-in code for ${email}: ${code}`);
 }
 
 /** Resolves only for the newest code sent to that address, and only once. */

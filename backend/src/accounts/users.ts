@@ -16,17 +16,6 @@ export function newUser(
   return { id: randomUUID(), email, displayName, role: "user", createdAt: now.toISOString() };
 }
 
-/** The id of the account with this proved address, made if there is none. */
-export async function userWithEmail({ db, now }: Context, email: string): Promise<string> {
-  const { id } = await db
-    .insertInto("users")
-    .values(newUser(now(), email))
-    .onConflict((conflict) => conflict.column("email").doUpdateSet({ email }))
-    .returning("id")
-    .executeTakeFirstOrThrow();
-  return id;
-}
-
 export async function signIn(context: Context, userId: string): Promise<NewSession> {
   const { role } = await context.db
     .selectFrom("users")

@@ -19,6 +19,8 @@ const Transaction = z.object({
   productId: z.string(),
   originalTransactionId: z.string(),
   purchaseDate: z.number(),
+  originalPurchaseDate: z.number().optional(),
+  transactionReason: z.string().optional(),
   signedDate: z.number(),
   expiresDate: z.number().optional(),
   revocationDate: z.number().optional(),
@@ -38,6 +40,13 @@ const Notice = z.object({
     })
     .optional(),
 });
+
+/** A restore or a renewal has a date of its own. Subscribing again is a new purchase. */
+function madeAt(transaction: z.infer<typeof Transaction>): number {
+  const { purchaseDate, originalPurchaseDate = purchaseDate, transactionReason } = transaction;
+  const subscribes = transaction.expiresDate !== undefined && transactionReason === "PURCHASE";
+  return subscribes ? purchaseDate : originalPurchaseDate;
+}
 
 export interface AppStore {
   verify(signedTransaction: string): Promise<Purchase>;
@@ -76,6 +85,7 @@ export function openAppStore(env: Environment): AppStore | null {
       // A plain receipt knows nothing of refunds, grace or cancelling, so any notice outranks it.
       knownAt: cutShortAt === undefined ? 0 : transaction.signedDate,
       boughtFor: transaction.appAccountToken?.toLowerCase(),
+      testedAt: transaction.environment === "Production" ? undefined : madeAt(transaction),
     };
   }
 

@@ -17,7 +17,14 @@ export interface Purchase {
   knownAt: number;
   /** The account that the store says it was bought for. */
   boughtFor?: string;
+  /** When it was made, if it is a free test purchase. */
+  testedAt?: number;
+  /** When to ask its store again. Absent when there is nothing more to learn by asking. */
+  askAt?: number;
 }
+
+/** Long enough for a store's review, and too short to stand in for paying. */
+const TEST_LIFE_MS = 86_400_000;
 
 export function badReceipt(cause: string): Refusal {
   return new Refusal(400, "bad_receipt", `This purchase could not be verified: ${cause}.`);
@@ -28,7 +35,9 @@ export async function recordPurchase(db: Db, purchase: Purchase): Promise<void> 
   const product = findProduct(purchase.productId);
   if (!product) throw badReceipt("it is not for anything sold here");
   if (product.period !== "life" && purchase.endsAt === null) throw badReceipt("it has no end date");
-  const { id, productId, endsAt, periodAt, knownAt } = purchase;
+  const { id, productId, periodAt, knownAt, testedAt, askAt = null } = purchase;
+  const testEnd = testedAt === undefined ? Infinity : testedAt + TEST_LIFE_MS;
+  const endsAt = Math.min(purchase.endsAt ?? Infinity, testEnd);
   const { kind, period, gameId } = product;
   const news = {
     productId,
@@ -37,8 +46,9 @@ export async function recordPurchase(db: Db, purchase: Purchase): Promise<void> 
     gameId,
     periodAt,
     knownAt,
-    renews: Number(purchase.renews),
-    endsAt: endsAt === null ? null : new Date(endsAt).toISOString(),
+    askAt,
+    renews: Number(purchase.renews && endsAt < testEnd),
+    endsAt: endsAt === Infinity ? null : new Date(endsAt).toISOString(),
   };
   await db
     .insertInto("entitlements")
@@ -48,12 +58,27 @@ export async function recordPurchase(db: Db, purchase: Purchase): Promise<void> 
         .column("id")
         .doUpdateSet(news)
         .where((held) =>
-          held.or([
-            held("entitlements.periodAt", "<", periodAt),
-            held("entitlements.periodAt", "=", periodAt).and("entitlements.knownAt", "<", knownAt),
-          ]),
+          // A lifetime has one period, though each restore of it carries a later date.
+          period === "life"
+            ? held("entitlements.knownAt", "<", knownAt)
+            : held.or([
+                held("entitlements.periodAt", "<", periodAt),
+                held("entitlements.periodAt", "=", periodAt).and(
+                  "entitlements.knownAt",
+                  "<",
+                  knownAt,
+                ),
+              ]),
         ),
     )
+    .execute();
+  if (testedAt === undefined) return;
+  // Release 0.1.0 stored these for life, and a receipt is no later news than itself.
+  await db
+    .updateTable("entitlements")
+    .set({ endsAt: news.endsAt })
+    .where("id", "=", id)
+    .where("endsAt", "is", null)
     .execute();
 }
 

@@ -34,24 +34,26 @@ async function findComment(db: Db, id: string): Promise<Comment> {
   return comment;
 }
 
-async function checkPage(db: Db, pageId: string): Promise<void> {
+/** Refuses with 404 when the page is not published. */
+async function titleOfPage(db: Db, pageId: string): Promise<string> {
   const page = await db
     .selectFrom("pages")
     .innerJoin("games", "games.id", "pages.gameId")
-    .select("pages.id")
+    .select("pages.title")
     .where("pages.id", "=", pageId)
     .where("listed", "=", 1)
     .executeTakeFirst();
   if (!page) throw notFound("page");
+  return page.title;
 }
 
 export async function listComments(
   db: Db,
   pageId: string,
   paging: Paging,
-): Promise<Listed<Comment>> {
-  await checkPage(db, pageId);
-  return pageOfStored(paging, {
+): Promise<Listed<Comment> & { pageTitle: string }> {
+  const pageTitle = await titleOfPage(db, pageId);
+  const thread = await pageOfStored(paging, {
     order: "comments",
     rowsAfter: (id, count) =>
       shown(db)
@@ -62,6 +64,7 @@ export async function listComments(
         .execute(),
     placeOf: ({ id }) => id,
   });
+  return { ...thread, pageTitle };
 }
 
 export function addComment(
@@ -71,7 +74,7 @@ export function addComment(
   text: string,
 ): Promise<Comment> {
   return asMember(db, userId, async (db) => {
-    await checkPage(db, pageId);
+    await titleOfPage(db, pageId);
     const time = now();
     const sentBefore = await shown(db)
       .where((row) => row.and({ userId, pageId, "comments.text": text }))
@@ -126,14 +129,21 @@ export function listReported(db: Db, paging: Paging): Promise<Listed<ReportedCom
   });
 }
 
+/** A hidden comment keeps its reports, so that showing it again puts it back in the queue. */
 export function judgeComment(db: Db, id: string, hidden: boolean): Promise<void> {
   return db.transaction().execute(async (db) => {
-    const { numUpdatedRows } = await db
+    const before = await db
+      .selectFrom("comments")
+      .select("hidden")
+      .where("id", "=", id)
+      .executeTakeFirst();
+    if (!before) throw notFound("comment");
+    await db
       .updateTable("comments")
       .set({ hidden: Number(hidden) })
       .where("id", "=", id)
-      .executeTakeFirstOrThrow();
-    if (!numUpdatedRows) throw notFound("comment");
+      .execute();
+    if (hidden || before.hidden) return;
     await db.deleteFrom("commentReports").where("commentId", "=", id).execute();
   });
 }

@@ -13,8 +13,8 @@ import {
 import { submittedMarkers } from "../maps/submittedMarkers";
 import { deleteNote, listNotes, saveNote } from "./notes";
 import { follow, getProfile, unfollow } from "./profiles";
-import { approveMarker, rejectMarker } from "./review";
-import { listSubmissions, submitMarker } from "./submissions";
+import { approveMarker, markVerdictsSeen, rejectMarker, unseenVerdicts } from "./review";
+import { listSubmissions, submitMarker, withdrawMarker } from "./submissions";
 
 export function communityRoutes(router: Router, context: Context): void {
   const { db } = context;
@@ -58,15 +58,27 @@ export function communityRoutes(router: Router, context: Context): void {
     items: await submittedMarkers(db, await getMap(db, params.id), viewer.id),
   }));
   router.handle("GET /api/me/markers", ({ viewer, query }) =>
-    listSubmissions(db, query, viewer.id),
+    listSubmissions(db, query, { authorId: viewer.id }),
+  );
+  router.handle("DELETE /api/me/markers/:id", ({ viewer, params }) =>
+    withdrawMarker(db, viewer.id, params.id),
+  );
+  router.handle("GET /api/me/verdicts", ({ viewer }) => unseenVerdicts(db, viewer.id));
+  router.handle("POST /api/me/verdicts/seen", ({ viewer, body }) =>
+    markVerdictsSeen(db, viewer.id, body.ids),
   );
 
-  router.handle("GET /api/review/markers", ({ query }) => listSubmissions(db, query));
+  router.handle("GET /api/review/markers", ({ query }) =>
+    listSubmissions(db, query, { status: query.status }),
+  );
   router.handle("POST /api/review/markers/:id/approve", ({ params }) =>
     approveMarker(db, params.id),
   );
   router.handle("POST /api/review/markers/:id/reject", ({ params, body }) =>
-    rejectMarker(db, mail, params.id, body.reason),
+    rejectMarker(db, mail, params.id, "pending", body.reason),
+  );
+  router.handle("POST /api/review/markers/:id/remove", ({ params, body }) =>
+    rejectMarker(db, mail, params.id, "approved", body.reason),
   );
   router.handle("GET /api/review/comments", ({ query }) => listReported(db, query));
   router.handle("PUT /api/review/comments/:id", ({ params, body }) =>

@@ -22,7 +22,7 @@ import {
   encodeJson,
   sendJson,
 } from "./jsonReply";
-import type { FindViewer, Viewer } from "./viewer";
+import { type FindViewer, tokenOf, type Viewer } from "./viewer";
 
 export interface Call<Key extends RouteKey> {
   params: ParamsOf<Key>;
@@ -134,7 +134,7 @@ async function identify(
   access: Access,
   request: FastifyRequest,
 ): Promise<Viewer | null> {
-  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
+  const token = tokenOf(request);
   if (access === "public" || (access === "viewer" && !token)) return null;
   const viewer = token ? await findViewer(token) : null;
   if (!viewer) throw new Refusal(401, "sign_in_required", "Sign in to do this.");

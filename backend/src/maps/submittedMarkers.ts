@@ -7,7 +7,7 @@ import type { Tables } from "../db/tables";
 
 type Row = Tables["submissions"];
 
-export function toMarker({ createdAt: _, ...row }: Row): Marker {
+export function toMarker({ createdAt: _, isNews: __, ...row }: Row): Marker {
   return { ...row, id: childId(row.mapId, row.id), itemId: null, checklistId: null };
 }
 

@@ -1,24 +1,19 @@
-import type { ImportResult, Shelf, ShelfStatus } from "@ggr/domain/api/shelf";
+import type { Shelf } from "@ggr/domain/api/shelf";
 import {
   arrangeShelf,
   type CatalogueGame,
   type ShelfRecord,
   steamKey,
 } from "@ggr/domain/shelf/arrange";
-import { planImport } from "@ggr/domain/shelf/importPlan";
 import { asMember } from "../accounts/users";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
-import { fromJson } from "../db/json";
+import { fromJson, toJson } from "../db/json";
 import { perCatalogue } from "../cache/contentCache";
-import { notFound, Refusal } from "../http/refusal";
-import type { SteamLibrary } from "./steam";
-
-const MOST_RECORDS = 50_000;
-const ROWS_PER_INSERT = 1000;
+import { notFound } from "../http/refusal";
 
 /** Each game under its id and its Steam key. Of two with one Steam key, a published one has it. */
-const gamesByKey = perCatalogue(async (db) => {
+export const gamesByKey = perCatalogue(async (db) => {
   const rows = await db
     .selectFrom("games")
     .select(["record", "listed", "steamAppId"])
@@ -35,21 +30,29 @@ const gamesByKey = perCatalogue(async (db) => {
   return games;
 });
 
-function recordsOf(db: Db, userId: string) {
+export function recordsOf(db: Db, userId: string) {
   return db
     .selectFrom("shelfRecords")
     .select(["key", "name", "status", "chosenAt"])
     .where("userId", "=", userId);
 }
 
+function recordOf(db: Db, userId: string, key: string) {
+  return recordsOf(db, userId).select("replaced").where("key", "=", key).executeTakeFirst();
+}
+
+export async function linkedSteamId(db: Db, userId: string): Promise<string | null> {
+  const link = db.selectFrom("steamLinks").select("steamId").where("userId", "=", userId);
+  return (await link.executeTakeFirst())?.steamId ?? null;
+}
+
 export async function getShelf(db: Db, userId: string): Promise<Shelf> {
-  const link = await db
-    .selectFrom("steamLinks")
-    .select("steamId")
-    .where("userId", "=", userId)
-    .executeTakeFirst();
-  const items = arrangeShelf(await recordsOf(db, userId).execute(), await gamesByKey(db));
-  return { items, pcStoreId: link?.steamId ?? null };
+  const lastImport = db.selectFrom("lastImports").select("userId").where("userId", "=", userId);
+  return {
+    items: arrangeShelf(await recordsOf(db, userId).execute(), await gamesByKey(db)),
+    pcStoreId: await linkedSteamId(db, userId),
+    canUndoImport: (await lastImport.executeTakeFirst()) && true,
+  };
 }
 
 /** Records the member's own choice for a published game, or for one that an import brought. */
@@ -60,64 +63,34 @@ export async function chooseStatus(
   status: ShelfRecord["status"],
 ): Promise<void> {
   const game = (await gamesByKey(db)).get(key);
-  const known =
-    (game?.listed && game.id === key) ||
-    (await recordsOf(db, userId).where("key", "=", key).executeTakeFirst());
+  const known = (game?.listed && game.id === key) || (await recordOf(db, userId, key));
   if (!known) throw notFound("game");
   const choice = { status, chosenAt: now().getTime() };
-  await db
-    .insertInto("shelfRecords")
-    .values({ userId, key, name: "", ...choice })
-    .onConflict((conflict) => conflict.columns(["userId", "key"]).doUpdateSet(choice))
-    .execute();
+  await asMember(db, userId, async (db) => {
+    const before = await recordOf(db, userId, key);
+    const replaced = toJson(before ? { status: before.status, chosenAt: before.chosenAt } : null);
+    await db
+      .insertInto("shelfRecords")
+      .values({ userId, key, name: "", ...choice, replaced })
+      .onConflict((conflict) =>
+        conflict.columns(["userId", "key"]).doUpdateSet({ ...choice, replaced }),
+      )
+      .execute();
+  });
 }
 
-/** Adds what is new, and brings up to date the games that the member has not moved by hand. */
-export async function importLibrary(
-  db: Db,
-  userId: string,
-  { steamId, games: library }: SteamLibrary,
-): Promise<ImportResult> {
-  const { games, ...summary } = planImport(library);
-  const catalogue = await gamesByKey(db);
-  const idOf = (key: string): string => catalogue.get(key)?.id ?? key;
-  const rows = games.map(({ appId, name, status }) => ({
-    userId,
-    key: steamKey(appId),
-    name,
-    status,
-    chosenAt: 0,
-  }));
-
-  return asMember(db, userId, async (transaction) => {
-    await transaction
-      .insertInto("steamLinks")
-      .values({ userId, steamId })
-      .onConflict((conflict) => conflict.column("userId").doUpdateSet({ steamId }))
-      .execute();
-    const held = new Set((await recordsOf(transaction, userId).execute()).map((r) => idOf(r.key)));
-    const fresh = rows.filter(({ key }) => !held.has(idOf(key)));
-    if (held.size + fresh.length > MOST_RECORDS) {
-      const most = MOST_RECORDS.toLocaleString("en");
-      throw new Refusal(422, "shelf_full", `My Games holds at most ${most} games.`);
-    }
-    for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-      await transaction
-        .insertInto("shelfRecords")
-        .values(rows.slice(start, start + ROWS_PER_INSERT))
-        .onConflict((conflict) =>
-          conflict
-            .columns(["userId", "key"])
-            .doUpdateSet((row) => ({
-              name: row.ref("excluded.name"),
-              status: row.ref("excluded.status"),
-            }))
-            .where("shelfRecords.chosenAt", "=", 0),
-        )
-        .execute();
-    }
-    const count = (shelf: ShelfStatus): number =>
-      fresh.filter(({ status }) => status === shelf).length;
-    return { ...summary, added: { playing: count("playing"), played: count("played") } };
+/** Leaves no choice of the member's behind, so that later imports treat the game as before. */
+export function undoChoice(db: Db, userId: string, key: string): Promise<void> {
+  return asMember(db, userId, async (db) => {
+    const replaced = (await recordOf(db, userId, key))?.replaced;
+    if (!replaced) return;
+    const before = fromJson(replaced);
+    const record = before
+      ? db
+          .updateTable("shelfRecords")
+          .set({ ...before, replaced: null })
+          .where((row) => row.and({ userId, key }))
+      : db.deleteFrom("shelfRecords").where((row) => row.and({ userId, key }));
+    await record.execute();
   });
 }

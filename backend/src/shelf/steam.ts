@@ -12,6 +12,8 @@ export type SteamSettings = z.output<typeof SteamSettings>;
 
 export interface SteamLibrary {
   steamId: string;
+  /** The name that the profile shows. */
+  owner: string;
   games: StoreGame[];
 }
 
@@ -35,7 +37,9 @@ function refusal(code: keyof typeof REFUSALS): Refusal {
 
 const Resolved = z.object({ success: z.number(), steamid: z.string().optional() });
 const Summaries = z.object({
-  players: z.array(z.object({ communityvisibilitystate: z.number() })),
+  players: z.array(
+    z.object({ communityvisibilitystate: z.number(), personaname: z.string().default("") }),
+  ),
 });
 /** Steam leaves `games` out when there are none, and the count too when they are private. */
 const Games = z.object({
@@ -97,9 +101,15 @@ export async function fetchLibrary(
   if (!player) throw refusal("unknown_profile");
   if (player.communityvisibilitystate !== PUBLIC) throw refusal("private");
 
-  const withNames = { steamid, include_appinfo: "1", include_played_free_games: "1" };
+  const everything = {
+    steamid,
+    include_appinfo: "1",
+    include_played_free_games: "1",
+    // Otherwise Steam leaves out the many small games that it has not vetted.
+    skip_unvetted_apps: "false",
+  };
   const [owned, recent] = await Promise.all([
-    call("IPlayerService/GetOwnedGames/v1", withNames, Games),
+    call("IPlayerService/GetOwnedGames/v1", everything, Games),
     // Games borrowed from a family library are only here.
     call("IPlayerService/GetRecentlyPlayedGames/v1", { steamid }, Games),
   ]);
@@ -114,5 +124,5 @@ export async function fetchLibrary(
     minutes: game.playtime_forever,
     recent: recentIds.has(game.appid) || game.playtime_2weeks > 0,
   }));
-  return { steamId: steamid, games };
+  return { steamId: steamid, owner: player.personaname.trim() || steamid, games };
 }

@@ -8,6 +8,8 @@ export interface PlayMock {
   env: Record<string, string>;
   /** Replies by path under `purchases/`. Any other path is unknown to it. */
   replies: Map<string, object>;
+  /** Every path that was read, in order. */
+  asked: string[];
   acknowledged: string[];
   down: boolean;
   close(): Promise<void>;
@@ -39,7 +41,10 @@ export async function startPlayMock(folder: string): Promise<PlayMock> {
       const path = request.params["*"];
       if (mock.down) return reply.status(503).send();
       if (request.headers.authorization !== "Bearer granted") return reply.status(401).send();
-      if (request.method === "GET") return mock.replies.get(path) ?? reply.status(400).send();
+      if (request.method === "GET") {
+        mock.asked.push(path);
+        return mock.replies.get(path) ?? reply.status(400).send();
+      }
       mock.acknowledged.push(path);
       return reply.status(204).send();
     },
@@ -59,6 +64,7 @@ export async function startPlayMock(folder: string): Promise<PlayMock> {
       GOOGLE_PLAY_API_URL: url,
     },
     replies: new Map(),
+    asked: [],
     acknowledged: [],
     down: false,
     close: () => app.close(),

@@ -7,6 +7,8 @@ export interface MockGame {
   playtime_2weeks?: number;
   /** From a family library: played, but not owned. */
   borrowed?: boolean;
+  /** Listed only when asked for with `skip_unvetted_apps=false`. */
+  unvetted?: boolean;
 }
 
 export interface MockProfile {
@@ -70,12 +72,17 @@ export async function startSteamMock(profiles: MockProfile[] = []): Promise<Stea
   answer("ISteamUser/GetPlayerSummaries/v2", ({ steamids }) => {
     const profile = profileOf(steamids);
     const communityvisibilitystate = profile?.hides === "profile" ? 1 : 3;
-    const player = { steamid: steamids, personaname: "Player", communityvisibilitystate };
+    const player = {
+      steamid: steamids,
+      personaname: profile?.name ?? "Player",
+      communityvisibilitystate,
+    };
     return { players: profile ? [player] : [] };
   });
   answerGames("GetOwnedGames", "game_count", (games, query) =>
     games
       .filter(({ borrowed }) => !borrowed)
+      .filter(({ unvetted }) => !unvetted || query.skip_unvetted_apps === "false")
       .map(({ name, ...game }) => (query.include_appinfo === "1" ? { name, ...game } : game)),
   );
   answerGames("GetRecentlyPlayedGames", "total_count", (games) =>

@@ -18,9 +18,13 @@ export async function cleanPhoto(bytes: Buffer): Promise<Buffer> {
   if (width * height > MOST_MEGAPIXELS * 1e6) {
     throw new Refusal(413, "too_large", `Choose a picture under ${MOST_MEGAPIXELS} megapixels.`);
   }
-  return picture
-    .resize(PHOTO_SIDE, PHOTO_SIDE, { fit: "inside", withoutEnlargement: true })
-    .webp({ quality: 82, effort: 2 })
-    .toBuffer()
-    .catch(unreadable);
+  return (
+    picture
+      .resize(PHOTO_SIDE, PHOTO_SIDE, { fit: "inside", withoutEnlargement: true })
+      // Dark lines on a transparent ground would vanish in the dark theme.
+      .flatten({ background: "white" })
+      .webp({ quality: 82, effort: 2 })
+      .toBuffer()
+      .catch(unreadable)
+  );
 }

@@ -1,9 +1,14 @@
 import { z } from "zod";
 
+/** Spaces, controls and lone marks, and the Hangul fillers and Braille blank, which draw nothing. */
+const UNSEEN = "\\p{Z}\\p{Cc}\\p{Cf}\\p{M}\\u115f\\u1160\\u3164\\uffa0\\u2800";
+const SOMETHING_SEEN = new RegExp(`[^${UNSEEN}]`, "u");
+const ALL_UNSEEN = new RegExp(`[${UNSEEN}]`, "gu");
+
 /** What a player types: trimmed, and refused in words that a form can show beside the field. */
 export function typedText(limit: number, whenEmpty?: string): z.ZodString {
   const text = z.string().trim().max(limit, `Use at most ${limit} characters.`);
-  return whenEmpty ? text.min(1, whenEmpty) : text;
+  return whenEmpty ? text.regex(SOMETHING_SEEN, whenEmpty) : text;
 }
 
 export const CODE_LENGTH = 6;
@@ -28,7 +33,10 @@ export type CodeInput = z.infer<typeof CodeInput>;
 export const NameInput = z.object({
   displayName: typedText(PROFILE_LIMITS.displayName, "Enter a display name.")
     .regex(/^\P{Cc}*$/u, "Keep the name to one line.")
-    .refine((name) => !/^deleted\s+user$/i.test(name), "Choose another name."),
+    .refine(
+      (name) => name.replace(ALL_UNSEEN, "").toLowerCase() !== "deleteduser",
+      "Choose another name.",
+    ),
 });
 export type NameInput = z.infer<typeof NameInput>;
 
@@ -38,6 +46,9 @@ export const ProfileInput = z.object({
   setup: typedText(PROFILE_LIMITS.setup),
 });
 export type ProfileInput = z.infer<typeof ProfileInput>;
+
+export const NamedProfileInput = NameInput.extend(ProfileInput.shape);
+export type NamedProfileInput = z.infer<typeof NamedProfileInput>;
 
 export const DeletionInput = z.object({
   confirm: z

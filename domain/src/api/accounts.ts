@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { CodeInput, DeletionInput, EmailInput, NameInput, ProfileInput } from "../accounts/inputs";
+import { CodeInput, DeletionInput, EmailInput, NamedProfileInput } from "../accounts/inputs";
 import type { Endpoints } from "./endpoint";
 
 const HOUR = 3600;
@@ -37,8 +37,9 @@ export const ProviderProof = z.object({
 });
 export type ProviderProof = z.infer<typeof ProviderProof>;
 
-export const Account = NameInput.extend({
+export const Account = z.object({
   id: z.string(),
+  displayName: z.string(),
   role: Role,
   /** Null when e-mail codes do not open this account. */
   email: z.string().nullable(),
@@ -79,11 +80,15 @@ export const accountEndpoints = {
     bodyBytes: 12_000,
   },
   "DELETE /api/auth/session": { summary: "Ends the caller's session", access: "member" },
+  "DELETE /api/auth/sessions": {
+    summary: "Ends the caller's sessions on every device",
+    access: "member",
+  },
   "GET /api/me": { summary: "The caller's account", access: "member", response: Account },
   "PATCH /api/me": {
     summary: "Changes the caller's display name or profile",
     access: "member",
-    body: NameInput.extend(ProfileInput.shape).partial(),
+    body: NamedProfileInput.partial(),
   },
   "DELETE /api/me": {
     summary: "Deletes the caller's account and ends its sessions",
@@ -91,7 +96,7 @@ export const accountEndpoints = {
     body: DeletionInput,
   },
   "PUT /api/me/email": {
-    summary: "Sets the account's address to one that a code proves",
+    summary: "Sets the account's address to one that a code proves, and ends its other sessions",
     access: "member",
     body: CodeInput,
     rateLimit: GUESS_LIMIT,

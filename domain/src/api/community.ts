@@ -53,6 +53,13 @@ export const Submission = Marker.extend({
 });
 export type Submission = z.infer<typeof Submission>;
 
+export const Verdicts = z.object({
+  items: z.array(Marker),
+  /** Whether any of the member's markers still waits for review. */
+  moreToCome: z.boolean(),
+});
+export type Verdicts = z.infer<typeof Verdicts>;
+
 export const NewMarker = Spot.extend({
   ...MarkerInput.shape,
   description: MarkerInput.shape.description.default(""),
@@ -70,7 +77,7 @@ export const communityEndpoints = {
     summary: "A page's comments, newest first, without hidden ones",
     access: "public",
     query: PageQuery,
-    response: listOf(Comment),
+    response: listOf(Comment).extend({ pageTitle: z.string() }),
   },
   "POST /api/pages/:id/comments": {
     summary: "Adds a comment; the same text sent again at once adds nothing",
@@ -116,16 +123,35 @@ export const communityEndpoints = {
     query: PageQuery,
     response: listOf(Submission),
   },
+  "DELETE /api/me/markers/:id": {
+    summary: "Withdraws the caller's pending marker; 409 once it is reviewed",
+    access: "member",
+  },
+  "GET /api/me/verdicts": {
+    summary: "The caller's markers with a verdict that they have not been shown",
+    access: "member",
+    response: Verdicts,
+  },
+  "POST /api/me/verdicts/seen": {
+    summary: "Notes that these markers' verdicts have been shown",
+    access: "member",
+    body: z.object({ ids: z.array(z.string().max(1000)).min(1).max(200) }),
+  },
 
   "GET /api/review/markers": {
-    summary: "Pending markers, oldest first",
+    summary: "Players' pending markers, oldest first, or their approved ones, newest first",
     access: "staff",
-    query: PageQuery,
+    query: PageQuery.extend({ status: z.enum(["pending", "approved"]).default("pending") }),
     response: listOf(Submission),
   },
   "POST /api/review/markers/:id/approve": { summary: "Shows a marker to all", access: "staff" },
   "POST /api/review/markers/:id/reject": {
     summary: "Rejects a marker and tells its author why",
+    access: "staff",
+    body: RejectionInput,
+  },
+  "POST /api/review/markers/:id/remove": {
+    summary: "Takes a player's approved marker off its map, and tells its author why",
     access: "staff",
     body: RejectionInput,
   },
@@ -136,7 +162,8 @@ export const communityEndpoints = {
     response: listOf(ReportedComment),
   },
   "PUT /api/review/comments/:id": {
-    summary: "Hides or keeps a comment, and closes its reports",
+    summary:
+      "Hides a comment, shows a hidden one again, or keeps a shown one and closes its reports",
     access: "staff",
     body: z.object({ hidden: z.boolean() }),
   },

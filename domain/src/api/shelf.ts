@@ -22,6 +22,8 @@ export type ShelfGame = z.infer<typeof ShelfGame>;
 export const Shelf = listOf(ShelfGame).extend({
   /** The SteamID64 of the last import. */
   pcStoreId: z.string().nullable(),
+  /** Present while there is an import to undo. */
+  canUndoImport: z.literal(true).optional(),
 });
 export type Shelf = z.infer<typeof Shelf>;
 
@@ -30,14 +32,19 @@ export const ImportInput = z.object({
     .string()
     .refine(
       (text) => parseSteamProfile(text) !== null,
-      "Enter your Steam profile's address, its custom name or its 17-digit ID.",
+      "Enter your Steam profile's address, custom name, friend code or 17-digit ID.",
     ),
 });
 export type ImportInput = z.infer<typeof ImportInput>;
 
 export const ImportResult = z.object({
+  /** Whose library it is: the SteamID64, and the name that the profile shows. */
+  steamId: z.string(),
+  owner: z.string(),
   /** How many games are new on each shelf. */
   added: z.object({ playing: z.int(), played: z.int() }),
+  /** The titles of games from an earlier import that change to each shelf. */
+  moved: z.object({ playing: z.array(z.string()), played: z.array(z.string()) }),
   /** How many were left out because they have never been started. */
   unstarted: z.int(),
   /** Which games counted as being played now. */
@@ -65,6 +72,21 @@ export const shelfEndpoints = {
   },
   "DELETE /api/shelf/:id": {
     summary: "Removes a game. An import will not bring it back",
+    access: "member",
+  },
+  "POST /api/shelf/:id/undo": {
+    summary: "Takes back the last add, move or removal of a game, as if it had not been made",
+    access: "member",
+  },
+  "POST /api/shelf/preview-import": {
+    summary: "Whose library a Steam profile is, and what importing it would do. Changes nothing",
+    access: "member",
+    rateLimit: { max: 20, perSeconds: 3600 },
+    body: ImportInput,
+    response: ImportResult,
+  },
+  "POST /api/shelf/undo-import": {
+    summary: "Takes back the last import, but for games that the member has moved since",
     access: "member",
   },
   "POST /api/shelf/import": {

@@ -34,13 +34,29 @@ export function findProduct(id: string): Product | undefined {
   return MEMBERSHIPS.find((product) => product.id === id);
 }
 
-/** Whether buying it would give nothing. What lasts for life still adds to a subscription. */
-export function isCovered(
-  product: Product,
-  held: readonly (Omit<Product, "id"> & { active: boolean })[],
-): boolean {
-  const rivals = product.period === "life" ? held.filter(({ period }) => period === "life") : held;
+type Plan = Omit<Product, "id">;
+
+function outlasts(held: Plan, product: Plan): boolean {
+  if (product.period === "life") return held.period === "life";
+  return !(held.kind === product.kind && held.period === "month" && product.period === "year");
+}
+
+/**
+ * Whether buying it would give nothing. What lasts for life still adds to a subscription, and a
+ * monthly member can go annual.
+ */
+export function isCovered(product: Plan, held: readonly (Plan & { active: boolean })[]): boolean {
+  const rivals = held.filter((plan) => outlasts(plan, product));
   return BENEFITS[product.kind].every((benefit) =>
     hasBenefit(rivals, benefit, product.gameId ?? undefined),
   );
+}
+
+/** The subscriptions that will be charged again, and give nothing that `others` do not. */
+export function needlessBeside<Held extends Plan & { renewsAt: string | null }>(
+  held: readonly Held[],
+  others: readonly (Plan & { active: boolean })[],
+): Held[] {
+  const besides = (plan: Plan) => others.filter((other) => other !== plan);
+  return held.filter((plan) => plan.renewsAt !== null && isCovered(plan, besides(plan)));
 }

@@ -1,4 +1,5 @@
 import type { ImportResult, ShelfStatus } from "../api/shelf";
+import { type CatalogueGame, type ShelfRecord, steamKey } from "./arrange";
 
 export interface StoreGame {
   appId: number;
@@ -8,7 +9,7 @@ export interface StoreGame {
   recent: boolean;
 }
 
-export interface ImportPlan extends Omit<ImportResult, "added"> {
+export interface ImportPlan extends Pick<ImportResult, "unstarted" | "playingAre"> {
   games: (StoreGame & { status: ShelfStatus })[];
 }
 
@@ -37,4 +38,41 @@ export function planImport(library: readonly StoreGame[]): ImportPlan {
     unstarted: library.length - started.length,
     playingAre: recent.length > 0 ? "recent" : "mostPlayed",
   };
+}
+
+export interface ImportChanges extends Pick<ImportResult, "added" | "moved"> {
+  /** To store. None replaces a choice of the member's. */
+  records: ShelfRecord[];
+  /** The keys of those that are new, and of those that leave each shelf. */
+  before: Record<"absent" | ShelfStatus, string[]>;
+}
+
+/** What a plan would change. `added` and `moved` hold only what the member would see change. */
+export function compareImport(
+  games: ImportPlan["games"],
+  held: readonly ShelfRecord[],
+  gameOfKey: ReadonlyMap<string, CatalogueGame>,
+): ImportChanges {
+  const idOf = ({ key }: { key: string }): string => gameOfKey.get(key)?.id ?? key;
+  const byKey = new Map(held.map((record) => [record.key, record]));
+  const chosen = new Set(held.filter(({ chosenAt }) => chosenAt > 0).map(idOf));
+  const changes: ImportChanges = {
+    records: [],
+    before: { absent: [], playing: [], played: [] },
+    added: { playing: 0, played: 0 },
+    moved: { playing: [], played: [] },
+  };
+  for (const { appId, name, status } of games) {
+    const record = { key: steamKey(appId), name, status, chosenAt: 0 };
+    const old = byKey.get(record.key);
+    if (old?.chosenAt || old?.status === "removed") continue;
+    if (old?.name !== name || old.status !== status) changes.records.push(record);
+    if (old?.status === status) continue;
+    changes.before[old?.status ?? "absent"].push(record.key);
+    if (chosen.has(idOf(record))) continue;
+    const game = gameOfKey.get(record.key);
+    if (old) changes.moved[status].push(game?.listed ? game.title : name);
+    else changes.added[status]++;
+  }
+  return changes;
 }

@@ -11,6 +11,8 @@ const WRAPPING = /^[\s\u200b-\u200f<"']+|[\s\u200b-\u200f>"']+$/g;
 
 function accountOf(text: string): bigint | null {
   if (/^\d{17}$/.test(text)) return BigInt(text) - FIRST_ID;
+  // A friend code is the account's own number.
+  if (/^\d{1,10}$/.test(text)) return BigInt(text);
   const [, low, half] = /^STEAM_[0-5]:([01]):(\d+)$/i.exec(text) ?? [];
   if (low && half) return 2n * BigInt(half) + BigInt(low);
   const [, whole] = /^(?:\[|%5B)?U(?::|%3A)1(?::|%3A)(\d+)(?:\]|%5D)?$/i.exec(text) ?? [];

@@ -82,6 +82,49 @@ test("a refusal by the mail server reaches the player", async () => {
   });
 });
 
+test("a resend that fails leaves the delivered code working", async () => {
+  vi.spyOn(console, "error").mockImplementation(() => {});
+  await ask();
+  mail.refusing.add(EMAIL);
+  expect((await ask()).status).toBe(502);
+  mail.refusing.clear();
+  expect((await verify()).status).toBe(200);
+});
+
+test("a session ends after 90 idle days, a change of address, or signing out everywhere", async () => {
+  const signIn = (email = EMAIL) =>
+    ask(email).then(async () => (await verify(mail.code(), email)).body);
+  const works = async (...sessions) => {
+    const replies = await Promise.all(sessions.map((as) => server.call("GET /api/me", {}, as)));
+    return replies.map(({ status }) => status === 200);
+  };
+  const [used, idle] = [await signIn(), await signIn()];
+  server.skip(60 * 86_400_000);
+  await works(used);
+  server.skip(31 * 86_400_000);
+  expect(await works(used, idle)).toEqual([true, false]);
+
+  const [other, email] = [await signIn(), "new@example.com"];
+  await ask(email);
+  await server.call("PUT /api/me/email", { body: { email, code: mail.code() } }, used);
+  expect(await works(used, other)).toEqual([true, false]);
+
+  const [later, stranger] = [await signIn(email), await server.addMember()];
+  await server.call("DELETE /api/auth/sessions", {}, used);
+  expect(await works(used, later, stranger)).toEqual([false, false, true]);
+});
+
+test("a name must show something, though one stored earlier still opens", async () => {
+  const member = await server.addMember();
+  const rename = async (displayName) =>
+    (await server.call("PATCH /api/me", { body: { displayName } }, member)).status;
+  for (const name of ["\u200b\u200d", "\u3164", "\u2800 \u2800", "\ufe0f", "deleted\u200b user"])
+    expect(await rename(name)).toBe(400);
+  for (const name of ["🎮", "아", "_"]) expect(await rename(name)).toBe(204);
+  await server.context.db.updateTable("users").set({ displayName: "\u200b" }).execute();
+  expect((await server.call("GET /api/me", {}, member)).status).toBe(200);
+});
+
 test("a member moves to a new address by its code, but not to another account's", async () => {
   const [member, other] = [await server.addMember(), await server.addMember()];
   const move = (email: string, code = mail.code()) =>

@@ -1,5 +1,5 @@
 import type { ProviderProof } from "@ggr/domain/api/accounts";
-import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from "vitest";
+import { afterAll, afterEach, beforeAll, beforeEach, expect, test, vi } from "vitest";
 import { type LocalIssuer, startLocalIssuer } from "../../testing/localIssuer";
 import { startTestServer, type TestServer } from "../../testing/testServer";
 import { openProviders } from "../providers";
@@ -65,6 +65,24 @@ test("an address joins an existing account only when Google vouches for it", asy
   // Whoever holds an unvouched address today must not be signed in to this account by a code.
   const fresh = await google("d", { email: "new@example.com", email_verified: true });
   expect((await accountOf(fresh)).email).toBeNull();
+});
+
+test("Google or a code, after Apple with the same address, is pointed to that account", async () => {
+  const email = "player@gmail.com";
+  const proof = (provider) => issuer.proof(provider, { email, email_verified: true });
+  const apple = (await signIn(await proof("apple"))).body;
+  const log = vi.spyOn(console, "log").mockImplementation(() => {});
+  await server.call("POST /api/auth/email/code", { body: { email } });
+  const code = log.mock.lastCall![0].slice(-6);
+  log.mockRestore();
+
+  const pointed = { status: 409, body: { message: expect.stringContaining("Sign in with Apple") } };
+  expect(await server.call("POST /api/auth/email/verify", { body: { email, code } })).toMatchObject(
+    pointed,
+  );
+  expect(await signIn(await proof("google"))).toMatchObject(pointed);
+  await server.call("POST /api/me/methods", { body: await proof("google") }, apple);
+  expect((await signIn(await proof("google"))).body.userId).toBe(apple.userId);
 });
 
 test("methods are linked to one account each, and the last cannot be removed", async () => {

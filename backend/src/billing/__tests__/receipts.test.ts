@@ -133,6 +133,35 @@ describe("the App Store", () => {
     expect(await active()).toEqual(["legend"]);
   });
 
+  test("a refund ends a lifetime purchase that was restored later, for good", async () => {
+    const legend = { productId: "legend", expiresDate: undefined, originalPurchaseDate: 1000 };
+    await buy({ ...legend, purchaseDate: 5000 });
+    await notify({ ...legend, revocationDate: now() });
+    await buy({ ...legend, purchaseDate: 9000 });
+    expect(await active()).toEqual([]);
+  });
+
+  test.each([
+    ["legend", undefined, "PURCHASE"],
+    ["premium.year", 300, "RENEWAL"],
+  ])("a sandbox %s lasts a day, whatever is sent later", async (productId, days, later) => {
+    const made = { environment: "Sandbox", productId, originalPurchaseDate: now() };
+    const sent = () => ({ ...made, purchaseDate: now(), expiresDate: days && now() + days * DAY });
+    await buy({ ...sent(), transactionReason: "PURCHASE" });
+    expect(await held()).toMatchObject([{ active: true, renewsAt: null }]);
+    server.skip(1.1 * DAY);
+    await buy({ ...sent(), transactionReason: later });
+    await notify({ ...sent(), transactionReason: later });
+    expect(await active()).toEqual([]);
+  });
+
+  test("a sandbox purchase that was stored for life ends when it is seen again", async () => {
+    const legend = { productId: "legend", expiresDate: undefined };
+    await buy(legend);
+    await buy({ ...legend, environment: "Sandbox" });
+    expect(await active()).toEqual([]);
+  });
+
   test("refuses what Apple did not sign for this app and this account", async () => {
     const [header, , signature] = (await apple.sign(transaction())).split(".");
     const altered = Buffer.from(JSON.stringify(transaction({ productId: "legend" }))).toString(
@@ -197,6 +226,65 @@ describe("Google Play", () => {
     expect(await active()).toEqual(["premium"]);
     expect((await send("google", "premium.year", id)).body.code).toBe("store_unavailable");
     play.down = false;
+  });
+
+  test("a licence tester's purchases last a day, and a promo code's for good", async () => {
+    const bought = { purchaseState: 0, acknowledgementState: 1, purchaseTimeMillis: `${now()}` };
+    play.replies.set(`products/legend/tokens/${id}`, { ...bought, purchaseType: 0 });
+    play.replies.set(`products/mappass.a/tokens/${id}-2`, { ...bought, purchaseType: 1 });
+    const startTime = new Date(now()).toISOString();
+    subscription(`${id}-3`, "ACTIVE", 300, { testPurchase: {}, startTime });
+    async function restore() {
+      await send("google", "legend", id);
+      await send("google", "mappass.a", `${id}-2`);
+      await send("google", "premium.year", `${id}-3`);
+      return active();
+    }
+    expect(await restore()).toEqual(["legend", "mappass", "premium"]);
+    server.skip(1.1 * DAY);
+    expect(await restore()).toEqual(["mappass"]);
+  });
+
+  test.each([1, -1])("a deferred change gives each plan in its time, in order %i", async (way) => {
+    const inDays = (days) => new Date(now() + days * DAY).toISOString();
+    const old = { productId: "premium.year", expiryTime: inDays(3) };
+    const next = { productId: "adfree.month", autoRenewingPlan: { autoRenewEnabled: true } };
+    const list = (...items) =>
+      subscription(id, "ACTIVE", 0, { lineItems: way > 0 ? items : items.reverse() });
+    list({ ...old, deferredItemReplacement: { productId: next.productId } }, next);
+    await send("google", next.productId, id);
+    expect(await active()).toEqual(["premium"]);
+    server.skip(3.1 * DAY);
+    list(old, { ...next, expiryTime: inDays(30) });
+    expect(await active()).toEqual(["adfree"]);
+  });
+
+  test("pending purchases count within minutes of being paid", async () => {
+    const legend = (purchaseState) =>
+      play.replies.set(`products/legend/tokens/${id}`, { purchaseState, acknowledgementState: 0 });
+    legend(2);
+    subscription(`${id}-2`, "PENDING", 0, { lineItems: [{ productId: "premium.year" }] });
+    await send("google", "legend", id);
+    await send("google", "premium.year", `${id}-2`);
+    expect(await active()).toEqual([]);
+    legend(0);
+    subscription(`${id}-2`, "ACTIVE", 365);
+    server.skip(120_000);
+    expect(await active()).toEqual(["legend", "premium"]);
+  });
+
+  test("a token that has expired, or that Google has forgotten, is asked about no more", async () => {
+    for (const token of [id, `${id}-2`]) {
+      subscription(token, "ACTIVE", 1);
+      await send("google", "premium.year", token);
+    }
+    server.skip(2 * DAY);
+    subscription(id, "EXPIRED", -1);
+    play.replies.delete(`subscriptionsv2/tokens/${id}-2`);
+    await held();
+    play.asked.length = 0;
+    server.skip(2 * DAY);
+    expect([await active(), play.asked]).toEqual([[], []]);
   });
 
   test("a replaced token stops granting, even to another account", async () => {

@@ -57,9 +57,12 @@ test("reports reach staff, who hide the comment or bring it back", async () => {
     { reportCount: 2, pageTitle: "Ashen Gate" },
   ]);
   expect(await eachRole((as) => judge(true, as))).toEqual([401, 403, 403, 204]);
-  expect((await thread()).items).toEqual([]);
+  expect(await thread()).toEqual({ items: [], pageTitle: "Ashen Gate" });
+  expect((await queue(staff)).body.items).toEqual([]);
   await judge(false, staff);
   expect((await thread()).items).toHaveLength(1);
+  expect((await queue(staff)).body.items).toMatchObject([{ reportCount: 2 }]);
+  await judge(false, staff);
   expect((await queue(staff)).body.items).toEqual([]);
 });
 

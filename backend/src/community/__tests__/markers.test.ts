@@ -106,6 +106,40 @@ test("a submission must fit the map and the limits, and a resend adds nothing", 
   expect((await submit()).body.id).toBe((await submit()).body.id);
 });
 
+test("a resend with another photo keeps that one, and drops the first", async () => {
+  const first = (await submit({ imageUrl: await photoOf(cast.owner) })).body;
+  const imageUrl = await photoOf(cast.owner);
+  await submit({ imageUrl });
+  const queue = (await cast.server.call("GET /api/review/markers", {}, cast.staff)).body.items;
+  expect(queue).toMatchObject([{ id: first.id, imageUrl }]);
+  expect((await sightings(first)).photo).not.toContain(true);
+  expect((await submit()).body).toMatchObject({ id: first.id, imageUrl: null });
+});
+
+test("an author withdraws a marker until it is approved, and staff remove it after", async () => {
+  const { server, owner, staff } = cast;
+  const withdraw = async ({ id }) =>
+    (await server.call("DELETE /api/me/markers/:id", { params: { id } }, owner)).status;
+  const verdicts = async () => (await server.call("GET /api/me/verdicts", {}, owner)).body;
+  const withdrawn = (await submit({ imageUrl: await photoOf(owner) })).body;
+  expect([await withdraw(withdrawn), await approve(withdrawn.id, staff)]).toEqual([204, 404]);
+  expect(Object.values(await sightings(withdrawn)).flat()).not.toContain(true);
+
+  const marker = (await submit({ imageUrl: await photoOf(owner) })).body;
+  expect(await verdicts()).toEqual({ items: [], moreToCome: true });
+  await approve(marker.id, staff);
+  expect([await withdraw(marker), await totals()]).toEqual([409, [3, 3, 2]]);
+  expect(await verdicts()).toMatchObject({ items: [{ status: "approved" }], moreToCome: false });
+  await server.call("POST /api/me/verdicts/seen", { body: { ids: [marker.id] } }, owner);
+  expect((await verdicts()).items).toEqual([]);
+
+  const removal = { params: { id: marker.id }, body: { reason: "Patched out" } };
+  await server.call("POST /api/review/markers/:id/remove", removal, staff);
+  expect(Object.values(await sightings(marker)).flat()).not.toContain(true);
+  expect(await totals()).toEqual([2, 2, 1]);
+  expect((await verdicts()).items).toMatchObject([{ rejectReason: "Patched out" }]);
+});
+
 test("approved markers and notes survive a publish, even one that drops their category for a while", async () => {
   const { server, owner, staff } = cast;
   const marker = (await submit()).body;

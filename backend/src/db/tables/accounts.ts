@@ -14,13 +14,14 @@ export interface AccountTables {
     setup: Generated<string>;
     createdAt: string;
   };
-  sessions: { tokenHash: string; userId: string; createdAt: string };
+  /** `usedAt` is right to within a day. */
+  sessions: { tokenHash: string; userId: string; createdAt: string; usedAt: number };
   emailCodes: { emailHash: string; salt: string; codeHash: string; tries: number; endsAt: number };
   identities: {
     provider: "apple" | "google";
     subject: string;
     userId: string;
-    /** Shown to the member, and never used to find an account. */
+    /** Shown to the member. It opens no account, and only points its owner to this one. */
     email: string | null;
     clientId: string;
     /** Apple's, kept only to revoke it. */

@@ -12,5 +12,6 @@ export interface BillingTables {
     /** See `Purchase`. */
     periodAt: number;
     knownAt: number;
+    askAt: number | null;
   };
 }

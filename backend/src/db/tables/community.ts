@@ -11,5 +11,7 @@ export interface CommunityTables {
     /** The last part of the marker's id. */
     id: string;
     createdAt: string;
+    /** 1 from a verdict until the author's app has shown it. */
+    isNews: number;
   };
 }

@@ -28,7 +28,7 @@ beforeEach(async () => {
     name: "lamp",
     games: [
       game(1, "MOSS™", 90, 30),
-      game(2, "Attic", 500),
+      { ...game(2, "Attic", 500), unvetted: true },
       game(3, "Unopened", 0),
       { ...game(4, "Borrowed", 5, 5), borrowed: true },
     ],
@@ -42,7 +42,10 @@ afterEach(() => Promise.all([server.close(), steam.close()]));
 
 test("an import links catalogue games and keeps the others by name", async () => {
   expect((await bringIn("https://steamcommunity.com/id/Lamp/")).body).toEqual({
+    steamId: STEAM_ID,
+    owner: "lamp",
     added: { playing: 2, played: 1 },
+    moved: { playing: [], played: [] },
     unstarted: 1,
     playingAre: "recent",
   });
@@ -66,6 +69,54 @@ test("importing again adds nothing twice and undoes no manual change", async () 
   const again = await Promise.all([bringIn(), bringIn("STEAM_0:1:61")]);
   for (const { body } of again) expect(body.added).toEqual({ playing: 0, played: 0 });
   expect(await shelf()).toEqual(["Moss: played", "Attic: playing"]);
+});
+
+test("a preview names the owner and changes nothing, and a friend code is an ID", async () => {
+  steam.profiles.push({ steamId: "76561197960265999", name: "123", games: profile.games });
+  const preview = async (profile) =>
+    (await server.call("POST /api/shelf/preview-import", { body: { profile } }, member)).body;
+  expect((await preview("steamcommunity.com/id/123")).owner).toBe("123");
+  const found = await preview("123");
+  expect(found).toMatchObject({ owner: "lamp", steamId: STEAM_ID });
+  expect(await read()).toEqual({ items: [], pcStoreId: null });
+  expect((await bringIn()).body).toEqual(found);
+});
+
+test("an import says what it moved, and Undo takes back all but the member's own choices", async () => {
+  const undo = () => server.call("POST /api/shelf/undo-import", {}, member);
+  await bringIn();
+  await undo();
+  expect(await read()).toEqual({ items: [], pcStoreId: null });
+
+  await bringIn();
+  const first = await shelf();
+  profile.games = [
+    game(1, "MOSS™", 90),
+    game(2, "Attic", 9, 9),
+    game(5, "New", 1),
+    game(6, "Own", 1),
+  ];
+  expect((await bringIn()).body.moved).toEqual({ playing: ["Attic"], played: ["Moss"] });
+  await bringIn();
+  await put("steam:6", "playing");
+  await undo();
+  await undo();
+  expect(await shelf()).toEqual([...first, "Own: playing"]);
+});
+
+test("an undone Add hides nothing from an import, and an undone choice leaves none", async () => {
+  const undo = () => server.call("POST /api/shelf/:id/undo", { params: { id: "moss" } }, member);
+  await put("moss", "played");
+  await undo();
+  expect(await shelf()).toEqual([]);
+  await bringIn();
+  expect((await shelf())[0]).toBe("Moss: playing");
+
+  await remove("moss");
+  await put("moss", "playing");
+  await undo();
+  await undo();
+  expect((await shelf())[0]).toBe("Attic: played");
 });
 
 test("an imported game follows the catalogue, with the member's choice", async () => {
@@ -125,7 +176,7 @@ test("a library of thousands arrives whole, and goes with the account", async ()
   expect((await shelf()).at(-1)).toBe("Game 2499: playing");
 
   await server.call("DELETE /api/me", { body: { confirm: "DELETE" } }, member);
-  for (const table of ["shelfRecords", "steamLinks"]) {
+  for (const table of ["shelfRecords", "steamLinks", "lastImports"]) {
     expect(await server.context.db.selectFrom(table).selectAll().limit(1).execute()).toEqual([]);
   }
 });

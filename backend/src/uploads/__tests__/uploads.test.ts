@@ -4,6 +4,7 @@ import sharp from "sharp";
 import { afterEach, beforeEach, expect, test } from "vitest";
 import { type Member, plainPicture, startTestServer, type TestServer } from "../../testing";
 import { attachUpload, sweepUploads } from "../service";
+import { cleanPhoto } from "../cleanPhoto";
 
 let server: TestServer;
 let owner: Member;
@@ -71,4 +72,10 @@ test("an upload is its owner's alone, and is swept after a day unless something 
   expect((await fetchAs(kept, owner)).statusCode).toBe(200);
   expect((await fetchAs(abandoned, owner)).statusCode).toBe(404);
   expect(readdirSync(join(server.context.settings.DATA_DIR, "media/uploads"))).toHaveLength(1);
+});
+
+test("what is transparent becomes white", async () => {
+  const create = { width: 4, height: 4, channels: 4, background: "transparent" } as const;
+  const stored = await cleanPhoto(await sharp({ create }).png().toBuffer());
+  expect(Math.min(...(await sharp(stored).raw().toBuffer()))).toBeGreaterThan(250);
 });

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { hasBenefit } from "../benefits";
-import { findProduct, isCovered, mapPass, MEMBERSHIPS } from "../products";
+import { findProduct, isCovered, mapPass, MEMBERSHIPS, needlessBeside } from "../products";
 
 const holding = (id, active = true) => [{ ...findProduct(id), active }];
 const product = fc.oneof(
@@ -37,4 +37,17 @@ test.each([
 test("Legend is still offered to a Premium member, and Premium not to a Legend", () => {
   expect(isCovered(findProduct("legend"), holding("premium.year"))).toBe(false);
   expect(isCovered(findProduct("premium.year"), holding("legend"))).toBe(true);
+});
+
+test.each([
+  ["premium.month", "premium.year", true],
+  ["adfree.year", "premium.month", true],
+  ["premium.year", "legend", true],
+  ["mapexplorer.month", "legend", false],
+  ["mapexplorer.month", "mappass.ours", false],
+  ["premium.year", "premium.month", false],
+])("%s is needless beside %s: %s", (old, bought, needless) => {
+  const held = [{ ...holding(old)[0], renewsAt: "2030-01-01" }];
+  expect(needlessBeside(held, [...held, ...holding(bought)])).toEqual(needless ? held : []);
+  if (needless) expect(isCovered(findProduct(bought), held)).toBe(false);
 });

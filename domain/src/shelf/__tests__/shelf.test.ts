@@ -25,7 +25,7 @@ test.each([
   ["lamp_lighter-9", "lamp_lighter-9"],
   ["https://SteamCommunity.com/id/Lamp/home?l=german", "Lamp"],
   ["/id/lamp", "lamp"],
-  ["12345", "12345"],
+  ["steamcommunity.com/id/12345", "12345"],
   [`steamcommunity.com/id/${ID}`, ID],
 ])("%j is a custom name", (text, name) => {
   expect(parseSteamProfile(text)).toEqual({ name });
