@@ -5,6 +5,7 @@ import { guideRoutes } from "./guides/routes";
 import { pageRoutes } from "./pages/routes";
 import { mapRoutes } from "./maps/routes";
 import { checklistRoutes } from "./checklists/routes";
+import { playthroughRoutes } from "./playthrough/routes";
 import { accountRoutes } from "./accounts/routes";
 import { uploadRoutes } from "./uploads/routes";
 import { communityRoutes } from "./community/routes";
@@ -23,6 +24,7 @@ export const FEATURES: ((router: Router, context: Context) => void | Promise<voi
   pageRoutes,
   mapRoutes,
   checklistRoutes,
+  playthroughRoutes,
   accountRoutes,
   uploadRoutes,
   communityRoutes,

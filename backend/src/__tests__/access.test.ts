@@ -46,6 +46,8 @@ const table = (it) => ({
   "GET /api/games": [EVERYONE],
   "GET /api/games/:id/maps": [EVERYONE, game],
   "GET /api/games/:id/checklists": [EVERYONE, game],
+  "GET /api/games/:id/playthrough": [EVERYONE, game],
+  "GET /api/games/:id/goals": [EVERYONE, game],
   "GET /api/games/:id/items": [EVERYONE, game],
   "GET /api/games/:id/creatures": [EVERYONE, game],
   "GET /api/games/:id/database": [EVERYONE, game],

@@ -8,6 +8,7 @@ import * as rateLimits from "./migrations/006_rate_limits";
 import * as sync from "./migrations/007_sync";
 import * as syncDevices from "./migrations/008_sync_devices";
 import * as server from "./migrations/009_server";
+import * as playthroughs from "./migrations/011_playthroughs";
 import * as markerDetails from "./migrations/014_marker_details";
 
 /** A released migration never changes; add another. */
@@ -21,6 +22,7 @@ const MIGRATIONS: Record<string, Migration> = {
   "007_sync": sync,
   "008_sync_devices": syncDevices,
   "009_server": server,
+  "011_playthroughs": playthroughs,
   "014_marker_details": markerDetails,
 };
 

@@ -8,6 +8,7 @@ import { fromJson } from "../db/json";
 import type { ContentTables } from "../db/tables/content";
 import { getGuide } from "../guides/service";
 import { contentHash, publicKey } from "../media/mediaStore";
+import { storedPlaythrough } from "../playthrough/stored";
 
 const CACHE_NAME = "edition";
 const BYTES_PER_ENTRY = 300;
@@ -53,7 +54,12 @@ async function readEdition({ db, media }: Context, guideId: string): Promise<Edi
   for (const file of await pMap(pictures, measure, { concurrency: SIZES_AT_ONCE })) {
     files.set(file.name, file);
   }
-  return { id: contentHash(JSON.stringify(pages)), pages, files };
+  const { tags, pages: played, missables } = await storedPlaythrough(db, guideId);
+  // Without steps it is the pages' hash alone, as the copies that players already hold have it.
+  const parts = [pages, tags, played, missables].filter(
+    (list, index) => index === 0 || list.length > 0,
+  );
+  return { id: contentHash(parts.map((list) => JSON.stringify(list)).join("")), pages, files };
 }
 
 /** A guide's current edition. Refuses with 404 when the game is not published. */

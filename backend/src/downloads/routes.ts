@@ -3,6 +3,9 @@ import { requirePremium } from "../billing/entitlements";
 import type { Context } from "../context";
 import { getGuide } from "../guides/service";
 import type { Router } from "../http/router";
+import { getsExtras } from "../maps/access";
+import { getGoals } from "../playthrough/goals";
+import { getPlaythrough } from "../playthrough/service";
 import { editionOf } from "./editions";
 import { zipPart } from "./zipPart";
 
@@ -12,7 +15,21 @@ export function downloadRoutes(router: Router, context: Context): void {
     const { id, pages, files } = await editionOf(context, params.id);
     const guide = await getGuide(context.db, params.id);
     const listed = [...files.values()].map(({ name, bytes }) => ({ name, bytes }));
-    return { format: DOWNLOAD_FORMAT, edition: id, guide, pages, files: listed } as const;
+    const playthrough = await getPlaythrough(context.db, params.id);
+    const goals = await getGoals(
+      context.db,
+      params.id,
+      await getsExtras(context, viewer, params.id),
+    );
+    return {
+      format: DOWNLOAD_FORMAT,
+      edition: id,
+      guide,
+      pages,
+      files: listed,
+      playthrough,
+      goals,
+    } as const;
   });
 
   router.handle("POST /api/guides/:id/download/part", async ({ params, body, viewer, reply }) => {

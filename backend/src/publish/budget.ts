@@ -5,6 +5,7 @@ const ALLOWANCES = {
   text: [LIMITS.allTextBytes, `${sizeInWords(LIMITS.allTextBytes)} of pages, tables and settings`],
   rows: [LIMITS.rows, `${countInWords(LIMITS.rows)} table rows and GeoJSON features`],
   pages: [LIMITS.pages, `${countInWords(LIMITS.pages)} pages and updates`],
+  steps: [LIMITS.steps, `${countInWords(LIMITS.steps)} steps`],
   creatures: [LIMITS.creatures, `${countInWords(LIMITS.creatures)} creatures`],
   maps: [LIMITS.maps, `${LIMITS.maps} maps`],
 } as const;
@@ -16,7 +17,7 @@ class OverBudget extends Fault {
 
 /** The limits that many files share, so that splitting a file does not get around one. */
 export class Budget {
-  private readonly spent = { text: 0, rows: 0, pages: 0, creatures: 0, maps: 0 };
+  private readonly spent = { text: 0, rows: 0, pages: 0, steps: 0, creatures: 0, maps: 0 };
 
   spend(kind: keyof typeof ALLOWANCES, amount: number, place: Place): void {
     const [limit, inWords] = ALLOWANCES[kind];

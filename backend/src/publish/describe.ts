@@ -32,6 +32,7 @@ function contentCounts(guide: Guide, totals: Totals): string[] {
   const categories = counted(totals.categories, "category", "categories");
   return [
     counted(guide.pageCount, "page"),
+    counted(guide.stepCount ?? 0, "step"),
     counted(guide.mapCount, "map"),
     totals.markers > 0 ? `${counted(totals.markers, "marker")} in ${categories}` : "",
     counted(totals.zones, "zone"),

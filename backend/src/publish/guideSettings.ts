@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import { z } from "zod";
 import type { Build } from "./build";
 import { ColumnSettings } from "./folder/columnNames";
 import * as field from "./folder/fields";
@@ -8,6 +8,16 @@ import { isSafeName, safeName } from "./names";
 import { Fault } from "./problems";
 
 const LARGEST_APP_ID = 2 ** 31 - 1;
+
+const TagSettings = field.group({
+  id: field.text.optional(),
+  name: field.title,
+  class: z.preprocess(
+    (names) => (typeof names === "string" ? names.split(/[\s,]+/) : names),
+    field.list(field.text),
+  ),
+  off: field.flag.optional(),
+});
 
 const GuideFile = field.group({
   id: field.text
@@ -25,6 +35,8 @@ const GuideFile = field.group({
     .optional(),
   pages: field.text.optional(),
   roadmap: field.text.optional(),
+  tags: field.list(TagSettings),
+  pointsOfNoReturn: field.list(field.text),
   updated: field.date.optional(),
   columns: ColumnSettings,
   sample: field.flag.default(false),

@@ -12,6 +12,7 @@ import { Abandoned, Fault, type Problems } from "./problems";
 import { type Content, readContent } from "./readContent";
 import { stampOf } from "./sourceStamp";
 import type { PublishOptions, PublishReport, Totals } from "./report";
+import { formerTicksAfter } from "./steps/sharedTicks";
 import { floorMoves } from "./store/floorMoves";
 import { loadPrevious } from "./store/load";
 import { gameRowOf, guideOf, rowsOf } from "./store/rows";
@@ -49,6 +50,12 @@ export async function publishEdition(
   else await pictures.store(media, (done, total) => onProgress(`pictures ${done} of ${total}`));
   if (!content || problems.failed) throw new Abandoned();
 
+  const { playthrough } = content;
+  playthrough.formerTicks = formerTicksAfter(
+    previous?.rows.playthroughs[0]?.record,
+    playthrough,
+    now(),
+  );
   const rows = rowsOf(content);
   const changes = previous ? changesBetween(previous.rows, rows) : [];
 

@@ -2,6 +2,7 @@ import type { Achievement } from "@ggr/domain/content/achievement";
 import type { Article } from "@ggr/domain/content/article";
 import type { Creature, Item } from "@ggr/domain/content/database";
 import type { Checklist } from "@ggr/domain/content/map";
+import type { StoredPlaythrough } from "../db/tables/playthrough";
 import type { Build } from "./build";
 import type { GuideSettings } from "./guideSettings";
 import { type BuiltMap, readMaps } from "./maps/readMaps";
@@ -9,6 +10,9 @@ import { WIDEST } from "./media/pictures";
 import { withoutExtension } from "./names";
 import { readArticles } from "./pages/readArticles";
 import { type BuiltPage, readPages } from "./pages/readPages";
+import { readSteps } from "./steps/readSteps";
+import { collectibleMarkerIds, sharedTicksOf } from "./steps/sharedTicks";
+import { trackedFinder } from "./steps/tracked";
 import { pageAt, readAchievements } from "./tables/readAchievements";
 import { readChecklists } from "./tables/readChecklists";
 import { readDatabase } from "./tables/readDatabase";
@@ -26,6 +30,8 @@ export interface Content {
   creatures: Creature[];
   achievements: Achievement[];
   articles: Article[];
+  /** Its `formerTicks` are empty, as they take the previous publish to know. */
+  playthrough: StoredPlaythrough;
 }
 
 const WORKBOOK = /\.(xlsx?|ods)$/i;
@@ -43,9 +49,16 @@ export async function readContent(build: Build, settings: GuideSettings): Promis
   }
   const { items, creatures, entries } = await readDatabase(build);
   const { maps, markers } = await readMaps(build, entries);
-  const { checklists, directory } = await readChecklists(build, markers);
+  const { checklists, directory, rowMarkers } = await readChecklists(build, markers);
   const targets = { marker: markers, item: entries, checklist: directory };
-  const { pages, siteMap } = await readPages(build, settings, targets);
+  const collectibleIds = collectibleMarkerIds(maps);
+  const { pages, siteMap, steps } = await readPages(build, settings, targets, (...read) =>
+    readSteps({ build, settings, maps, markers, collectibleIds }, ...read),
+  );
+  const sharedTicks = {
+    ...sharedTicksOf(steps, [...items, ...creatures], collectibleIds),
+    ...rowMarkers,
+  };
   const coverPicture =
     cover && (await build.pictures.find(cover, ["."], settings.at("cover"), WIDEST.cover));
   const content = {
@@ -57,8 +70,9 @@ export async function readContent(build: Build, settings: GuideSettings): Promis
     checklists,
     items,
     creatures,
-    achievements: await readAchievements(build, siteMap),
+    achievements: await readAchievements(build, siteMap, trackedFinder(directory, maps)),
     articles: await readArticles(build, siteMap, targets),
+    playthrough: { id: build.gameId, ...steps, sharedTicks, formerTicks: [] },
   };
   return content;
 }

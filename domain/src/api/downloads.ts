@@ -1,6 +1,8 @@
 import { z } from "zod";
+import { Goals } from "../content/goals";
 import { Guide } from "../content/guide";
 import { PageEntry } from "../content/page";
+import { Playthrough } from "../content/playthrough";
 import { DOWNLOAD_FORMAT, PART_FILES } from "../downloads/parts";
 import type { Endpoints } from "./endpoint";
 
@@ -9,12 +11,15 @@ const FileName = z.string().regex(/^[0-9a-f]{32}\.(json|webp)$/);
 
 export const Manifest = z.object({
   format: z.literal(DOWNLOAD_FORMAT),
-  /** Differs exactly when the pages or their pictures do. */
+  /** Differs exactly when the pages, their pictures or their steps do. */
   edition: z.string(),
   guide: Guide,
   /** Each `file` holds the page's `html` and `imageUrls`. */
   pages: z.array(PageEntry.extend({ file: FileName })),
   files: z.array(z.object({ name: FileName, bytes: z.int() })),
+  /** A copy that release 0.1.0 made has neither. `goals` is as it was then, for want of a later one. */
+  playthrough: Playthrough.optional(),
+  goals: Goals.optional(),
 });
 export type Manifest = z.infer<typeof Manifest>;
 

@@ -9,6 +9,7 @@ import { downloadEndpoints } from "./downloads";
 import { guideEndpoints } from "./guides";
 import { mapEndpoints } from "./maps";
 import { pageEndpoints } from "./pages";
+import { playthroughEndpoints } from "./playthrough";
 import { shelfEndpoints } from "./shelf";
 import { syncEndpoints } from "./sync";
 import { systemEndpoints } from "./system";
@@ -21,6 +22,7 @@ export const endpoints = {
   ...pageEndpoints,
   ...mapEndpoints,
   ...checklistEndpoints,
+  ...playthroughEndpoints,
   ...databaseEndpoints,
   ...achievementEndpoints,
   ...updateEndpoints,

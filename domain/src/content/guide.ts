@@ -36,6 +36,8 @@ export const Guide = z.object({
   /** An invented game from the bundled catalogue. */
   isSample: z.boolean(),
   pageCount: z.int(),
+  /** Absent until a guide that release 0.1.0 published is published again. */
+  stepCount: z.int().optional(),
   hasMaps: z.boolean(),
   mapCount: z.int(),
   checklistCount: z.int(),

@@ -23,6 +23,10 @@ export const Page = PageEntry.extend({
    * with `task-done` (on a list item), besides `typed` below. Inline text may use `strong`, `em`,
    * `u`, `del`, `ins`, `mark`, `small`, `sub`, `sup`, `code`, `kbd`, `abbr`, `q` and `ruby`.
    *
+   * A step is `<li class="task" data-step="<id>">`, with `data-tick="<marker id>"` when it shares
+   * a marker's tick, and `data-tags` (ids, with spaces between) when it has any. An `li.task`
+   * without `data-step`, in an article or a page from release 0.1.0, cannot be ticked.
+   *
    * A link may also lead to a picture: `<a href="/media/…" data-width data-height>`. That picture
    * is in `imageUrls`, and opens in the viewer in place of any thumbnail inside the link.
    *

@@ -4,12 +4,13 @@ import { api } from "./api/client";
 import { watchConnection } from "./api/connection";
 import { downloads } from "./downloads/records";
 import { prefetchGuides } from "./guides/sources";
+import { stepSettings } from "./playthrough/stepSettings";
 import { prefs } from "./prefs/prefs";
 import { loadProgress } from "./progress/loadProgress";
 import { loadSession } from "./session/session";
 
 async function loadDeviceState(): Promise<void> {
-  await Promise.all([prefs.loaded, downloads.loaded, loadSession()]);
+  await Promise.all([prefs.loaded, stepSettings.loaded, downloads.loaded, loadSession()]);
   await Promise.all([prefetchGuides(), loadProgress()]);
 }
 

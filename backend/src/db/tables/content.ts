@@ -4,6 +4,7 @@ import type { Creature, Item, Stat } from "@ggr/domain/content/database";
 import type { Change, Guide } from "@ggr/domain/content/guide";
 import type { Checklist, GameMap, MapShapes, Marker } from "@ggr/domain/content/map";
 import type { Json } from "../json";
+import type { StoredPlaythrough } from "./playthrough";
 
 /** A published record as the API returns it, and its place in the editor's order, from 1. */
 interface Published<Value> {
@@ -78,6 +79,8 @@ export interface ContentTables {
     /** Null where release 0.1.0 published the marker. */
     details: Json<Stat[]> | null;
   };
+  /** One row for each game, under its id. */
+  playthroughs: Published<StoredPlaythrough>;
   checklists: Published<Checklist>;
   items: Published<Item>;
   creatures: Published<Creature>;

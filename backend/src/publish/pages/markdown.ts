@@ -2,6 +2,7 @@ import MarkdownIt from "markdown-it";
 import container from "markdown-it-container";
 import footnote from "markdown-it-footnote";
 import { LIMITS } from "../limits";
+import { takeStepSettings } from "../steps/stepMarks";
 import {
   addNode,
   type Element,
@@ -106,7 +107,9 @@ function markCallout(node: Element): void {
 
 function markTask(node: Element): void {
   const mark = takePrefix(node, /^\[([ xX])\]\s/);
-  if (mark) node.attributes.class = mark === " " ? "task" : "task task-done";
+  if (!mark) return;
+  node.attributes.class = mark === " " ? "task" : "task task-done";
+  takeStepSettings(node);
 }
 
 function takeHeadingId(node: Element): void {

@@ -9,6 +9,7 @@ import { PAGE_RULES, pageTraits } from "../identity/pageRules";
 import { LIMITS } from "../limits";
 import { looseName, readable, slug, stemOf, withoutExtension } from "../names";
 import { Fault, quote } from "../problems";
+import type { OpenPage } from "../steps/readSteps";
 import { type ContentsLine, listPageFiles } from "./contents";
 import { type Document, parseDocument } from "./document";
 import { type Linked, Linker, type Targets } from "./links";
@@ -41,18 +42,26 @@ interface Draft {
   depth: number;
   blocks: Element[];
   topAnchors: string[];
+  isPointOfNoReturn: boolean;
 }
 
 const FrontMatter = field.group(
-  { title: field.title.optional(), lang: field.text.optional(), dir: field.text.optional() },
+  {
+    title: field.title.optional(),
+    lang: field.text.optional(),
+    dir: field.text.optional(),
+    pointOfNoReturn: field.flag.default(false),
+  },
   true,
 );
 
-export async function readPages(
+/** `readSteps` sees every page once links are resolved, and may add to its elements' attributes. */
+export async function readPages<Steps>(
   build: Build,
   settings: GuideSettings,
   targets: Targets,
-): Promise<{ pages: BuiltPage[]; siteMap: SiteMap }> {
+  readSteps: (pages: OpenPage[], siteMap: SiteMap) => Steps,
+): Promise<{ pages: BuiltPage[]; siteMap: SiteMap; steps: Steps }> {
   const { root, lines, isOneFile } = locatePages(build, settings);
   const { budget } = build.folder;
   budget.spend("pages", lines.length, { file: root });
@@ -79,16 +88,21 @@ export async function readPages(
     id,
     draft,
     links: await linker.link(draft.document, id, draft.blocks),
+    revision: revisionOf(draft.title, draft.blocks),
   }));
-  const pages = linked.map(({ id, draft: { title, depth, blocks }, links }) => ({
+  const steps = readSteps(
+    linked.map(({ id, draft, links }) => ({ id, ...draft, ...links })),
+    siteMap,
+  );
+  const pages = linked.map(({ id, draft: { title, depth, blocks }, links, revision }) => ({
     id,
     title,
     depth,
-    revision: revisionOf(title, blocks),
+    revision,
     html: safeHtml(blocks),
     ...links,
   }));
-  return { pages, siteMap };
+  return { pages, siteMap, steps };
 }
 
 function locatePages(
@@ -149,6 +163,7 @@ function draftPages(
       depth: line.depth + part.depth,
       blocks: underTitle(part.blocks),
       topAnchors: elementsIn(above.flat()).flatMap(({ anchors }) => anchors),
+      isPointOfNoReturn: !!front.pointOfNoReturn && drafts.length === 0,
     });
     above = [];
   });

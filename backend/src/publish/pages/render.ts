@@ -5,7 +5,11 @@ import { ATTRIBUTES, BLOCKS, INLINES, UNSPACED, VOID } from "./vocabulary";
 
 const CONTRACT: sanitizeHtml.IOptions = {
   allowedTags: [...BLOCKS, ...INLINES],
-  allowedAttributes: { ...ATTRIBUTES, "*": ["id", "dir", "lang"] },
+  allowedAttributes: {
+    ...ATTRIBUTES,
+    li: ["data-step", "data-tick", "data-tags"],
+    "*": ["id", "dir", "lang"],
+  },
   allowedClasses: {
     span: ["spoiler"],
     aside: ["callout", "callout-note", "callout-tip", "callout-warning"],

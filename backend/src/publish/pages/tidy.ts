@@ -1,3 +1,4 @@
+import { stepMarkOf } from "../steps/stepMarks";
 import { arrange } from "./flow";
 import {
   addNode,
@@ -121,8 +122,10 @@ function keptForm(node: Element): Element | undefined {
     const value = name === "align" ? alignmentOf(node) : node.attributes[name];
     if (value !== undefined) attributes[name] = value;
   }
-  const task = tag === "li" && taskClass(node, classes);
-  return element(tag, [], task ? { ...attributes, class: task } : attributes);
+  if (tag !== "li") return element(tag, [], attributes);
+  const task = taskClass(node, classes);
+  const item = element(tag, [], task ? { ...attributes, class: task } : attributes);
+  return { ...item, step: stepMarkOf(node) };
 }
 
 function languageOf({ attributes }: Element): Record<string, string> {

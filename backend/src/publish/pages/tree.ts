@@ -8,6 +8,17 @@ export interface Element {
   children: Node[];
   /** The names by which the editor's links may point here. */
   anchors: string[];
+  /** On a list item that is a step. It is no attribute, so that it moves no split and no revision. */
+  step?: StepMark;
+}
+
+/** What the source says of a step. Each text is empty where it says nothing. */
+export interface StepMark {
+  id: string;
+  tags: string[];
+  classes: string[];
+  until: string;
+  marker: string;
 }
 
 export type Node = Element | string;

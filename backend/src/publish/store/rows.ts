@@ -15,6 +15,7 @@ export const LISTS = [
   "creatures",
   "achievements",
   "articles",
+  "playthroughs",
 ] as const;
 export type List = (typeof LISTS)[number];
 
@@ -61,6 +62,7 @@ export function rowsOf(content: Content): Rows {
       kind: article.kind,
       date: article.date,
     })),
+    playthroughs: [content.playthrough].map(published),
   };
 }
 
@@ -80,6 +82,7 @@ export function guideOf(
     coverUrl: content.coverUrl,
     isSample: settings.value.sample,
     pageCount: pages.length,
+    stepCount: content.playthrough.pages.reduce((count, { steps }) => count + steps.length, 0),
     hasMaps: maps.length > 0,
     mapCount: maps.length,
     checklistCount: content.checklists.length,

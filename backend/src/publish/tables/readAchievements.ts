@@ -1,5 +1,6 @@
-import type { Achievement, Platform } from "@ggr/domain/content/achievement";
+import type { Achievement, Platform, Tracked } from "@ggr/domain/content/achievement";
 import type { Build } from "../build";
+import type { Directory } from "../directory";
 import type { Row } from "../folder/row";
 import { rowIds } from "../identity/editorIds";
 import { namedTraits, ROW_RULES } from "../identity/namedRules";
@@ -10,7 +11,8 @@ import { Fault, type Place, quote } from "../problems";
 import { BROKEN_LINK } from "../warningKinds";
 import { proseIn, readRows, tableFiles } from "./common";
 
-type Column = "name" | "id" | "platform" | "requirement" | "difficulty" | "hours" | "page";
+type Column =
+  "name" | "id" | "platform" | "requirement" | "difficulty" | "hours" | "page" | "tracks";
 
 const PLATFORMS: [Platform, RegExp][] = [
   ["ps", /^(ps|psn|playstation) ?\d?$/i],
@@ -18,11 +20,15 @@ const PLATFORMS: [Platform, RegExp][] = [
   ["pc", /^(pc|steam|windows|)$/i],
 ];
 
-export async function readAchievements(build: Build, siteMap: SiteMap): Promise<Achievement[]> {
+export async function readAchievements(
+  build: Build,
+  siteMap: SiteMap,
+  findTracked: Directory<Tracked>["find"],
+): Promise<Achievement[]> {
   const { gameId, problems } = build;
   const rows = await readRows<Column>(build, tableFiles(build, "achievements"), {
     required: ["name"],
-    optional: ["id", "platform", "requirement", "difficulty", "hours", "page"],
+    optional: ["id", "platform", "requirement", "difficulty", "hours", "page", "tracks"],
     numeric: ["difficulty", "hours"],
     aliases: { title: "name", description: "requirement" },
   });
@@ -32,6 +38,9 @@ export async function readAchievements(build: Build, siteMap: SiteMap): Promise<
     const [id, name, platform] = [row.text("id"), row.required("name"), platformIn(row)];
     const requirement = proseIn(row, "requirement");
     const own = idOf(row);
+    const tracked = row.text("tracks") ? findTracked(row.text("tracks")) : undefined;
+    if (tracked && "cause" in tracked)
+      problems.warn(row, `Broken link. ${tracked.cause}`, BROKEN_LINK);
     return {
       editorId: id ? `${platform} ${id}` : undefined,
       idFile: own?.idFile,
@@ -43,6 +52,7 @@ export async function readAchievements(build: Build, siteMap: SiteMap): Promise<
         requirement,
         ...effortIn(row),
         guidePageId: pageAt(build, siteMap, row.text("page"), row),
+        tracks: tracked?.value,
       },
     };
   });
@@ -51,16 +61,19 @@ export async function readAchievements(build: Build, siteMap: SiteMap): Promise<
     .map(([id, { achievement }]) => ({ id, gameId, ...achievement }));
 }
 
-/** The id of the page at a path in the pages folder. A path that leads nowhere is a warning. */
+/** The id of the page at a path in the pages folder, or from a file. A path to nowhere is a warning. */
 export function pageAt(
   { problems }: Build,
   siteMap: SiteMap,
   written: string | undefined,
-  place: Place,
+  place: Place | (() => Place),
+  fromFile = "",
 ): string | null {
   if (!written) return null;
   const address = parseAddress(written);
-  const found = address.kind === "file" && siteMap.find("", `/${address.path}`, address.anchor);
+  const found =
+    address.kind === "file" &&
+    siteMap.find(fromFile, fromFile ? address.path : `/${address.path}`, address.anchor);
   if (found && found.pageId) return found.pageId;
   problems.warn(place, `Broken link. There is no page ${quote(written)}.`, BROKEN_LINK);
   return null;

@@ -53,6 +53,7 @@ export function useCopySource(guideId: string, server: PageSource): PageSource {
 
     return {
       contents: either(server.contents, (reader) => reader.readContents(own)),
+      playthrough: either(server.playthrough, (reader) => reader.readPlaythrough(own)),
       page: (pageId) => either(server.page(pageId), (reader) => reader.readPage(own, pageId)),
       search: (query) => either(server.search(query), (reader) => reader.searchCopy(own, query)),
     };

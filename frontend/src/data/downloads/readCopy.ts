@@ -1,6 +1,9 @@
 import type { Manifest } from "@ggr/domain/api/downloads";
+import type { Goals } from "@ggr/domain/content/goals";
 import type { Page, PageEntry } from "@ggr/domain/content/page";
+import type { Playthrough } from "@ggr/domain/content/playthrough";
 import { pictureFile } from "@ggr/domain/downloads/parts";
+import { NO_PLAYTHROUGH } from "@ggr/domain/playthrough/steps";
 import {
   type IndexedPage,
   indexPage,
@@ -55,6 +58,14 @@ function manifestOf(copy: CopyId): Promise<Manifest> {
 
 export async function readContents(copy: CopyId): Promise<{ items: PageEntry[] }> {
   return { items: (await manifestOf(copy)).pages };
+}
+
+export async function readPlaythrough(copy: CopyId): Promise<Playthrough> {
+  return (await manifestOf(copy)).playthrough ?? NO_PLAYTHROUGH;
+}
+
+export async function readGoals(copy: CopyId): Promise<Goals | null> {
+  return (await manifestOf(copy)).goals ?? null;
 }
 
 /** Undefined for a page that this edition does not have. */

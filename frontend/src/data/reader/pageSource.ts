@@ -1,4 +1,5 @@
 import type { Page, PageEntry } from "@ggr/domain/content/page";
+import type { Playthrough } from "@ggr/domain/content/playthrough";
 import type { FramePage } from "@ggr/domain/reader/frameMessages";
 import type { SearchResults } from "@ggr/domain/reader/guideSearch";
 import type { UseQueryOptions } from "@tanstack/react-query";
@@ -15,6 +16,7 @@ export type ReadyPage = Page & FramePage;
  */
 export interface PageSource {
   contents: UseQueryOptions<{ items: PageEntry[] }>;
+  playthrough: UseQueryOptions<Playthrough>;
   page(id: string): UseQueryOptions<ReadyPage>;
   search(query: string): UseQueryOptions<SearchResults>;
 }
@@ -28,6 +30,7 @@ export function serverSource(guideId: string): PageSource {
   const params = { id: guideId };
   return {
     contents: publicQuery("GET /api/guides/:id/pages", { params }, { keep: true }),
+    playthrough: publicQuery("GET /api/games/:id/playthrough", { params }, { keep: true }),
     page: (id) => ({
       queryKey: queryKeyOf("page from the server", { id }, null),
       async queryFn({ signal }) {

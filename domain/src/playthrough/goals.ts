@@ -1,0 +1,93 @@
+import type { GoalGroup, Goals } from "../content/goals";
+import { childId } from "../ids";
+import { isOn, type OffTags } from "./tags";
+import { addTo, type Tally } from "./tally";
+
+/** The ticked ids of one owner, such as a map. */
+export type TicksOf = (ownerId: string) => ReadonlyMap<string, unknown>;
+
+/** A group and how much of it is done. */
+export interface GroupTally extends Tally {
+  group: GoalGroup;
+}
+
+type OwnerIndex = { groups: GoalGroup[]; byName?: Map<string, GoalGroup> };
+
+const indexes = new WeakMap<Goals, Map<string, OwnerIndex>>();
+
+function ownersOf(goals: Goals): Map<string, OwnerIndex> {
+  let owners = indexes.get(goals);
+  if (owners) return owners;
+  indexes.set(goals, (owners = new Map()));
+  for (const group of goals.groups) {
+    const owner = owners.get(group.ownerId) ?? { groups: [] };
+    owner.groups.push(group);
+    owners.set(group.ownerId, owner);
+  }
+  return owners;
+}
+
+/** Built at an owner's first tick, and then kept. */
+function namesOf(owner: OwnerIndex): Map<string, GoalGroup> {
+  if (owner.byName) return owner.byName;
+  const byName = new Map<string, GoalGroup>();
+  for (const group of owner.groups)
+    for (const name of group.names.split(" ")) byName.set(name, group);
+  return (owner.byName = byName);
+}
+
+/** The groups that count. It walks the player's ticks, not the game's markers, so it stays cheap. */
+export function tallyGroups(goals: Goals, off: OffTags, ticksOf: TicksOf): GroupTally[] {
+  const tallies = new Map<GoalGroup | undefined, GroupTally>();
+  for (const group of goals.groups) {
+    if (isOn(group.tags, off)) tallies.set(group, { group, done: 0, total: group.count });
+  }
+  for (const [ownerId, owner] of ownersOf(goals)) {
+    const start = childId(ownerId, "").length;
+    for (const id of ticksOf(ownerId).keys()) {
+      const tally = tallies.get(namesOf(owner).get(id.slice(start)));
+      if (tally) tally.done++;
+    }
+  }
+  return [...tallies.values()];
+}
+
+export function sumOf(tallies: readonly Tally[]): Tally {
+  const sum = { done: 0, total: 0 };
+  for (const tally of tallies) addTo(sum, tally);
+  return sum;
+}
+
+/** The first of `preferred` that is open in these groups, or else their first open one. */
+export function nextGoal(
+  tallies: readonly GroupTally[],
+  preferred: readonly string[],
+  ticksOf: TicksOf,
+): string | undefined {
+  const open = new Set(
+    tallies.flatMap(({ group: { ownerId, names } }) => {
+      const ticks = ticksOf(ownerId);
+      return names
+        .split(" ")
+        .map((name) => childId(ownerId, name))
+        .filter((id) => !ticks.has(id));
+    }),
+  );
+  const [first] = open;
+  return preferred.find((id) => open.has(id)) ?? first;
+}
+
+/** A tick to copy when an editor has changed which record a thing is ticked under. */
+export interface TickMove {
+  from: string;
+  to: string;
+  /** After this time, `from` has nothing to do with `to`. */
+  until?: number;
+}
+
+export function tickMoves({ sharedTicks, formerTicks }: Goals): TickMove[] {
+  return [
+    ...formerTicks.map(({ id, markerId, until }) => ({ from: markerId, to: id, until })),
+    ...Object.entries(sharedTicks).map(([from, to]) => ({ from, to })),
+  ];
+}
