@@ -1,13 +1,16 @@
+import type { OfferedProvider } from "@ggr/domain/api/accounts";
 import { maybeCompleteAuthSession } from "expo-web-browser";
 
-export const CLIENT_KIND = "web";
+export type { ProviderAnswer } from "./providerLibraries.native";
+
+export const CLIENT_KIND: "phone" | "web" = "web";
 
 /** A browser has no provider's library, and always goes through the provider's page. */
-export function canUse(): boolean {
+export function canUse(_offer: OfferedProvider): boolean {
   return false;
 }
 
-export async function askLibrary(): Promise<null> {
+export async function askLibrary(_offer: OfferedProvider, _nonce: string): Promise<null> {
   return null;
 }
 
