@@ -10,11 +10,12 @@ import { queryClient } from "./src/data/api/queryClient";
 import { useDeviceState } from "./src/data/deviceState";
 import "./src/i18n/i18n";
 import { RootNavigator } from "./src/navigation/RootNavigator";
+import { GestureRoot } from "./src/platform/GestureRoot";
 
 export default function App(): ReactElement | null {
   if (!useDeviceState()) return null;
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+<GestureRoot><SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <QueryClientProvider client={queryClient}>
         <Themed>
           <CrashBoundary>
@@ -25,6 +26,6 @@ export default function App(): ReactElement | null {
           <BackgroundWork />
         </Themed>
       </QueryClientProvider>
-    </SafeAreaProvider>
+    </SafeAreaProvider></GestureRoot>
   );
 }

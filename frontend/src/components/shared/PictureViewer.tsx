@@ -79,6 +79,7 @@ export function PictureViewer({ source, alt, onClose }: Props): ReactElement {
       supportedOrientations={["portrait", "landscape"]}
       onRequestClose={onClose}
     >
+      {/* On Android a modal is a window of its own, beyond the root of the app. */}
       <GestureHandlerRootView style={styles.ground}>
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={styles.fill}>

@@ -36,8 +36,6 @@ const SLIDE = { duration: 180 };
 
 /**
  * The app's one bottom sheet. It is open while it is rendered; put it in a screen's `overlay`.
- * The screen brings the `GestureHandlerRootView`. Android ignores `pointerEvents` on that view, so
- * one that lay over the screen would take every touch meant for what is behind the sheet.
  */
 export function Sheet({
   title,
