@@ -1,5 +1,6 @@
 import reactHooks from "eslint-plugin-react-hooks";
 import tseslint from "typescript-eslint";
+import { rules } from "./scripts/lint/rules.js";
 
 const TESTS = ["**/__tests__/**", "**/testing/**", "e2e/**"];
 
@@ -20,6 +21,16 @@ function layer(files, above, packages = []) {
   };
 }
 
+function projectRule(name, files, ignores = []) {
+  return {
+    files,
+    ignores: [...ignores, ...TESTS],
+    rules: { [`project/${name}`]: name.startsWith("one-way") ? "warn" : "error" },
+  };
+}
+
+const APP = "frontend/src/**/*.{ts,tsx}";
+
 const NO_STORAGE = {
   group: ["@react-native-async-storage/*", "axios"],
   message: "Go through data/.",
@@ -38,6 +49,7 @@ export default tseslint.config(
   },
   tseslint.configs.recommended,
   {
+    plugins: { project: { rules } },
     rules: {
       "@typescript-eslint/no-unused-vars": [
         "error",
@@ -52,10 +64,14 @@ export default tseslint.config(
     rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
   },
   {
-    files: ["frontend/src/**/*.{ts,tsx}"],
+    files: [APP],
     ignores: ["**/*.web.*", "frontend/src/bridge/**", ...TESTS],
     rules: { "no-restricted-globals": ["error", "window", "document", "localStorage"] },
   },
+  projectRule("hermes", [APP, "domain/src/**"], ["**/*.web.*"]),
+  projectRule("one-way-to-style", [APP]),
+  projectRule("ticks-door", [APP], ["frontend/src/data/progress/**"]),
+  projectRule("one-way-to-announce", [APP], ["frontend/src/platform/announce.*"]),
   layer(["frontend/src/screens/**"], ["navigation"], [NO_STORAGE]),
   layer(["frontend/src/components/**"], ["navigation", "screens"], [NO_STORAGE]),
   layer(["frontend/src/data/**"], ["navigation", "screens", "components"]),

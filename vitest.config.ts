@@ -2,7 +2,7 @@ import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   test: {
-    include: ["{domain,backend}/src/**/__tests__/*.test.ts"],
+    include: ["{domain/src,backend/src,scripts}/**/__tests__/*.test.ts"],
     setupFiles: ["backend/src/testing/seedProperties.ts"],
     coverage: {
       include: ["{domain,backend}/src/**/*.ts"],

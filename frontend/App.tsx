@@ -15,17 +15,19 @@ import { GestureRoot } from "./src/platform/GestureRoot";
 export default function App(): ReactElement | null {
   if (!useDeviceState()) return null;
   return (
-<GestureRoot><SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <QueryClientProvider client={queryClient}>
-        <Themed>
-          <CrashBoundary>
-            <RootNavigator />
-          </CrashBoundary>
-          <NoticeHost />
-          <GuestOffer />
-          <BackgroundWork />
-        </Themed>
-      </QueryClientProvider>
-    </SafeAreaProvider></GestureRoot>
+    <GestureRoot>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <QueryClientProvider client={queryClient}>
+          <Themed>
+            <CrashBoundary>
+              <RootNavigator />
+            </CrashBoundary>
+            <NoticeHost />
+            <GuestOffer />
+            <BackgroundWork />
+          </Themed>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureRoot>
   );
 }

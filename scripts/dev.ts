@@ -42,7 +42,11 @@ for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => stop.abor
 const server = ["backend/src/cli/main.ts", "serve", "--demo", ...process.argv.slice(2)];
 console.log(`Open http://127.0.0.1:${port}. It leads to the two servers below.`);
 await Promise.race([
-  run("tsx", ["watch", "--clear-screen=false", ...server], { env: { HOST: "127.0.0.1", PORT: String(apiPort) }, signal: stop.signal, keys: false }),
+  run("tsx", ["watch", "--clear-screen=false", ...server], {
+    env: { HOST: "127.0.0.1", PORT: String(apiPort) },
+    signal: stop.signal,
+    keys: false,
+  }),
   run("expo", ["start", "--localhost", "--port", String(metroPort)], {
     cwd: "frontend",
     signal: stop.signal,

@@ -25,7 +25,9 @@ export async function run(
   const PATH = join(ROOT, "node_modules", ".bin") + delimiter + process.env.PATH;
   const child = spawn(command, args, {
     cwd: resolve(ROOT, cwd),
-    stdio: behind ? ["ignore", "pipe", "pipe"] : [keys ? "inherit" : "ignore", "inherit", "inherit"],
+    stdio: behind
+      ? ["ignore", "pipe", "pipe"]
+      : [keys ? "inherit" : "ignore", "inherit", "inherit"],
     shell: process.platform === "win32",
     env: { ...process.env, PATH, EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1", ...env },
     signal,
