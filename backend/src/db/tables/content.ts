@@ -65,6 +65,14 @@ export interface ContentTables {
     imageUrls: Json<string[]>;
     html: string;
   };
+  /** A fingerprint of each paragraph of a revision that the publish numbered `endedIn` replaced. */
+  pageHistory: {
+    gameId: string;
+    pageId: string;
+    revision: string;
+    endedIn: number;
+    wording: Json<string[]>;
+  };
   /** Which pages link to a marker, item or checklist. */
   pageMentions: { gameId: string; pageId: string; targetId: string };
   maps: Published<GameMap> & {
