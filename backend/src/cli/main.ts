@@ -1,4 +1,5 @@
 import { Command } from "commander";
+import { isNoRoom } from "../noRoom";
 import { VERSION } from "../packageFiles";
 import { OperatorError } from "../settings";
 import type { Flags } from "./publish";
@@ -36,6 +37,21 @@ program
   .action(async (destination: string) => (await import("./backup")).backup(destination));
 
 program
+  .command("new")
+  .description("write a small guide to start from")
+  .argument("<folder>", "a new or empty folder")
+  .action(async (folder: string) => (await import("./newGuide")).newGuide(folder));
+
+program
+  .command("preview")
+  .description("show a guide folder in the app as you edit it, without publishing anything")
+  .argument("<folder>", "a folder that holds a guide.yaml")
+  .option("--all", ALL_PROBLEMS)
+  .action(async (folder: string, options: Flags) =>
+    (await import("./preview")).preview(folder, options),
+  );
+
+program
   .command("publish")
   .description("check guide folders and publish them; a running server shows them at once")
   .argument("<folder...>", "folders that hold a guide.yaml")
@@ -60,10 +76,20 @@ program
   .argument("<id>", "the game's id")
   .action(async (id: string) => (await import("./publish")).unpublish(id));
 
+program
+  .command("prune")
+  .description("delete the pictures and tiles that no guide uses")
+  .option("--dry-run", "say how much it would free, and delete nothing")
+  .action(async (options: { dryRun?: boolean }) => (await import("./prune")).prune(options));
+
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof OperatorError)) throw error;
-  console.error(error.message);
+  if (isNoRoom(error)) {
+    console.error(
+      `The disk is full (${error.message.split("\n")[0]}). Free some space and try again.`,
+    );
+  } else if (error instanceof OperatorError) console.error(error.message);
+  else throw error;
   process.exitCode = 1;
 }

@@ -5,7 +5,7 @@ import { DATABASE_FILE } from "../db/database";
 import { describeResult } from "../publish/describe";
 import { describeProblems } from "../publish/describeProblems";
 import { publishFolder } from "../publish/publishFolder";
-import type { PublishOptions } from "../publish/report";
+import type { PublishOptions, PublishReport } from "../publish/report";
 import { unpublishGame } from "../publish/unpublish";
 import { OperatorError, readSettings, ServerSettings } from "../settings";
 import { withContext } from "./withContext";
@@ -49,10 +49,12 @@ async function publishEach(
   for (const [index, folder] of folders.entries()) {
     const prefix = folders.length > 1 ? `[${index + 1}/${folders.length}] ` : "";
     const onProgress = (step: string): void => showStatus(`${prefix}${folder}: ${step}…`);
-    const report = await publishFolder(context, folder, { ...options, takenIds, onProgress });
-    showStatus("");
-    for (const line of describeProblems(folder, report, all)) console.error(line);
-    console.log(prefix + describeResult(folder, report, options.dryRun ?? false).join("\n"));
+    const report = await publishFolder(context, folder, {
+      ...options,
+      takenIds,
+      onProgress,
+    }).finally(() => showStatus(""));
+    printReport(folder, report, { all, dryRun: options.dryRun }, prefix);
     if (report.guide) takenIds.set(report.guide.id, folder);
   }
   if (folders.length > 1) {
@@ -60,6 +62,16 @@ async function publishEach(
     console.log(`${good} ${options.dryRun ? "can be published" : "are published"}.`);
   }
   if (takenIds.size < folders.length) process.exitCode = 1;
+}
+
+export function printReport(
+  folder: string,
+  report: PublishReport,
+  { all, dryRun = false }: Flags & PublishOptions,
+  prefix = "",
+): void {
+  for (const line of describeProblems(folder, report, all)) console.error(line);
+  console.log(prefix + describeResult(folder, report, dryRun).join("\n"));
 }
 
 /** One line that is rewritten in place, on a terminal only. */

@@ -5,7 +5,7 @@ import { type Context, openContext } from "../context";
 import { SAMPLES_DIR, WEBSITE_DIR } from "../packageFiles";
 import { staleSamples } from "../publish/samples";
 import { createServer } from "../server";
-import { OperatorError } from "../settings";
+import { listen } from "./listen";
 
 export async function serve({
   demo = false,
@@ -18,19 +18,7 @@ export async function serve({
   if (demo && samples) await publishSamples(context);
   const app = await createServer(context, existsSync(WEBSITE_DIR) ? WEBSITE_DIR : undefined);
   app.addHook("onClose", () => context.db.destroy());
-  const { PORT: port, HOST: host } = context.settings;
-  try {
-    const address = await app.listen({ port, host });
-    console.log(`Game Guide Reader is at ${address}`);
-  } catch (error) {
-    await app.close();
-    const cause =
-      (error as NodeJS.ErrnoException).code === "EADDRINUSE" ? "it is in use" : String(error);
-    throw new OperatorError(
-      `Cannot listen on ${host}:${port}: ${cause}. Set PORT or HOST to another.`,
-    );
-  }
-  for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => void app.close());
+  console.log(`Game Guide Reader is at ${await listen(app, context.settings)}`);
 }
 
 /** In a process of its own, so that the server never holds the publishing libraries. */

@@ -9,6 +9,7 @@ import * as sync from "./migrations/007_sync";
 import * as syncDevices from "./migrations/008_sync_devices";
 import * as server from "./migrations/009_server";
 import * as playthroughs from "./migrations/011_playthroughs";
+import * as publishing from "./migrations/012_publishing";
 import * as markerDetails from "./migrations/014_marker_details";
 
 /** A released migration never changes; add another. */
@@ -23,6 +24,7 @@ const MIGRATIONS: Record<string, Migration> = {
   "008_sync_devices": syncDevices,
   "009_server": server,
   "011_playthroughs": playthroughs,
+  "012_publishing": publishing,
   "014_marker_details": markerDetails,
 };
 

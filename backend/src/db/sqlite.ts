@@ -52,6 +52,8 @@ class WaitingDriver extends SqliteDriver {
     connection: DatabaseConnection,
     query: CompiledQuery,
   ): Promise<QueryResult<Row>> {
+    // SQLite rolls back by itself when the disk is full, and a second try would hide that cause.
+    if (query.sql === "rollback" && !this.database.inTransaction) return { rows: [] };
     try {
       return await connection.executeQuery<Row>(query);
     } catch (error) {

@@ -11,6 +11,13 @@ export interface MediaStore {
   /** The size in bytes, or null when there is no such file. */
   size(key: string): Promise<number | null>;
   delete(key: string): Promise<void>;
+  /** Every file under a prefix that ends in a slash, in any order. */
+  list(prefix: string): AsyncIterable<StoredFile>;
+}
+
+export interface StoredFile {
+  key: string;
+  size: number;
 }
 
 const PUBLIC_URL = "/media/";

@@ -67,6 +67,16 @@ export function s3Store(env: Environment, timeouts = TIMEOUTS_MS): MediaStore {
     async delete(Key) {
       await client.deleteObject({ Bucket, Key }, within(timeouts.read)).catch(nullWhenAbsent);
     },
+    async *list(Prefix) {
+      let ContinuationToken: string | undefined;
+      do {
+        const page = await client
+          .listObjectsV2({ Bucket, Prefix, ContinuationToken }, within(timeouts.write))
+          .catch(refuseBucket);
+        for (const { Key = "", Size = 0 } of page.Contents ?? []) yield { key: Key, size: Size };
+        ContinuationToken = page.NextContinuationToken;
+      } while (ContinuationToken);
+    },
   };
 }
 

@@ -7,6 +7,7 @@ import type { GuideFolder } from "./folder/guideFolder";
 import { readGuideSettings } from "./guideSettings";
 import { Ledger } from "./identity/ledger";
 import type { BuiltMap } from "./maps/readMaps";
+import type { Hold } from "./media/hold";
 import { Pictures } from "./media/pictures";
 import { Abandoned, Fault, type Problems } from "./problems";
 import { type Content, readContent } from "./readContent";
@@ -27,7 +28,8 @@ export async function publishEdition(
   { db, media, now }: Context,
   folder: GuideFolder,
   problems: Problems,
-  { dryRun, takenIds, onProgress = () => {} }: PublishOptions,
+  { dryRun, isPreview, takenIds, onProgress = () => {} }: PublishOptions,
+  confirmMedia?: Hold["confirm"],
 ): Promise<PublishReport | undefined> {
   onProgress("reading");
   const settings = await readGuideSettings({ folder, problems });
@@ -50,6 +52,7 @@ export async function publishEdition(
   else await pictures.store(media, (done, total) => onProgress(`pictures ${done} of ${total}`));
   if (!content || problems.failed) throw new Abandoned();
 
+  if (isPreview) content.maps.forEach(unlock);
   const { playthrough } = content;
   playthrough.formerTicks = formerTicksAfter(
     previous?.rows.playthroughs[0]?.record,
@@ -74,10 +77,14 @@ export async function publishEdition(
     };
     const moves = floorMoves(previous?.rows.maps ?? [], content.maps);
     const edition = { game: gameRowOf(content, guide), publication, rows, changes, moves };
-    if (!(await saveEdition(db, edition, previous))) return undefined;
+    if (!(await saveEdition(db, edition, previous, confirmMedia))) return undefined;
   }
   const outcome = !previous ? "new" : changes.length > 0 ? "updated" : "refreshed";
   return { outcome, guide, totals, changes, problems: problems.list };
+}
+
+function unlock({ map }: BuiltMap): void {
+  for (const part of [map, ...map.categories]) part.isExtra = false;
 }
 
 function freshness(

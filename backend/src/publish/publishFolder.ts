@@ -1,5 +1,7 @@
 import type { Context } from "../context";
 import { GuideFolder } from "./folder/guideFolder";
+import { givingBackRoom } from "./fullDisk";
+import { type Hold, holdingMedia, HoldLost } from "./media/hold";
 import { Abandoned, Fault, type Problem, Problems } from "./problems";
 import { reportIfUnchanged } from "./sourceStamp";
 import { NO_TOTALS, type PublishOptions, type PublishReport } from "./report";
@@ -21,10 +23,23 @@ export async function publishFolder(
       if (unchanged && !options.takenIds?.has(unchanged.guide?.id ?? "")) return unchanged;
       // The parsers and the picture library take longer to load than an unchanged guide to check.
       const { publishEdition } = await import("./publishEdition");
-      const report = await publishEdition(context, new GuideFolder(location), problems, options);
+      const publish = (
+        within: Context,
+        confirm?: Hold["confirm"],
+      ): ReturnType<typeof publishEdition> =>
+        publishEdition(within, new GuideFolder(location), problems, options, confirm);
+      const onWait = (): void => options.onProgress?.("waiting for prune to end");
+      const report = options.dryRun
+        ? await publish(context)
+        : await givingBackRoom(context, (within) =>
+            holdingMedia(within, "publish", onWait, ({ media, confirm }) =>
+              publish({ ...within, media }, confirm),
+            ),
+          );
       // Without a report, another publish of the game won; its ids are the ones to build on.
       if (report) return report;
     } catch (error) {
+      if (error instanceof HoldLost) continue;
       if (error instanceof Abandoned) return refusal(problems.list);
       if (!(error instanceof Fault)) throw error;
       problems.error(error.place, error.message);

@@ -37,6 +37,8 @@ export const NO_TOTALS: Totals = {
 export interface PublishOptions {
   /** Checks and compares, and writes nothing. */
   dryRun?: boolean;
+  /** Opens the maps and layers that are for members, so that the editor can see them. */
+  isPreview?: boolean;
   /** Reads the folder even if no file changed, which restores missing media. */
   force?: boolean;
   /** Games that the same command has published from other folders, and this one must not replace. */

@@ -101,7 +101,7 @@ export class GuideFolder {
       throw new Fault({ file: prefix }, `Folders may nest ${LIMITS.folderDepth} deep.`);
     }
     for (const entry of onDisk(prefix, () => readdirSync(location, { withFileTypes: true }))) {
-      if (LITTER.test(entry.name)) continue;
+      if (isLitter(entry.name)) continue;
       const path = prefix + entry.name.normalize();
       const child = join(location, entry.name);
       if (entry.isDirectory()) this.list(child, `${path}/`, depth + 1);
@@ -123,6 +123,10 @@ export class GuideFolder {
     if (target.startsWith(this.root + sep) && statSync(target).isFile()) return target;
     throw new Fault({ file }, "A symbolic link must lead to a file inside the guide folder.");
   }
+}
+
+export function isLitter(name: string): boolean {
+  return LITTER.test(name);
 }
 
 /** A reference that starts with a slash is read from `base` too, as from a site's root. */

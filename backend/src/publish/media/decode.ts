@@ -1,5 +1,6 @@
 import sharp, { type Sharp } from "sharp";
 import { contentHash } from "../../media/mediaStore";
+import { isNoRoom } from "../../noRoom";
 import type { GuideFolder } from "../folder/guideFolder";
 import { countInWords, LIMITS } from "../limits";
 import { Fault } from "../problems";
@@ -94,7 +95,9 @@ export function pixelsOf(source: Source): Promise<Buffer> {
 
 /** Turns a decoder's failure into an error about the editor's file. */
 export function decoding<Result>({ file }: Source, work: Promise<Result>): Promise<Result> {
-  return work.catch((error: Error) => {
-    throw new Fault({ file }, `The picture cannot be decoded: ${error.message.split("\n")[0]}`);
+  return work.catch((error: unknown) => {
+    if (isNoRoom(error)) throw error;
+    const [cause] = (error as Error).message.split("\n");
+    throw new Fault({ file }, `The picture cannot be decoded: ${cause}`);
   });
 }

@@ -31,6 +31,7 @@ export async function saveEdition(
   db: Db,
   edition: Edition,
   previous: Previous | undefined,
+  beforeWriting?: (transaction: Db) => Promise<void>,
 ): Promise<boolean> {
   // Compiled beforehand, as every other writer waits for as long as the transaction lasts.
   const statements = [...statementsFor(db, edition, previous)];
@@ -43,6 +44,7 @@ export async function saveEdition(
       .where("gameId", "=", edition.game.id)
       .executeTakeFirst();
     if (current?.serial !== previous?.serial) return false;
+    await beforeWriting?.(transaction);
     for (const statement of statements) await transaction.executeQuery(statement);
     return true;
   });
