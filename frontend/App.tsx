@@ -1,6 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { PreviewSlot } from "./src/components/preview/PreviewSlot";
 import { BackgroundWork } from "./src/components/shell/BackgroundWork";
 import { CrashBoundary } from "./src/components/shell/CrashBoundary";
 import { GuestOffer } from "./src/components/shell/GuestOffer";
@@ -19,6 +20,7 @@ export default function App(): ReactElement | null {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <QueryClientProvider client={queryClient}>
           <Themed>
+            <PreviewSlot />
             <CrashBoundary>
               <RootNavigator />
             </CrashBoundary>

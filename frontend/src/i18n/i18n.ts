@@ -1,11 +1,13 @@
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
+import type preview from "./en/preview.json";
 import { english } from "./english";
 
 declare module "i18next" {
   interface CustomTypeOptions {
     defaultNS: "common";
-    resources: typeof english;
+    // The preview's words come with its code.
+    resources: typeof english & { preview: typeof preview };
   }
 }
 

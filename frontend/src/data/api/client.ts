@@ -1,9 +1,11 @@
 import type { Problem } from "@ggr/domain/api/endpoint";
 import type { InputOf, ResponseOf, RouteKey } from "@ggr/domain/api/index";
 import { requestLine } from "@ggr/domain/api/requestLine";
+import { PREVIEW_HEADER } from "@ggr/domain/preview";
 import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse } from "axios";
 import i18next from "i18next";
 import { SERVER_ADDRESS } from "../../platform/serverAddress";
+import { previewing$ } from "../preview/previewing";
 import { expireSession, session$, signInWanted } from "../session/session";
 import { serverAnswers$ } from "./connection";
 
@@ -62,7 +64,7 @@ http.interceptors.request.use((config) => {
 http.interceptors.response.use(
   (response) => {
     if (!isAnswer(response)) throw unreachable();
-    serverAnswers$.set(true);
+    noteAnswer(response);
     return response;
   },
   (error: AxiosError) => {
@@ -92,13 +94,19 @@ function isRefusal(response: AxiosResponse): boolean {
   return typeof code === "string" && typeof message === "string";
 }
 
+function noteAnswer({ headers }: AxiosResponse): void {
+  serverAnswers$.set(true);
+  if (headers[PREVIEW_HEADER]) previewing$.set(true);
+}
+
 function unreachable(): ApiError {
   serverAnswers$.set(false);
   return new ApiError("offline", i18next.t("offlineAction"));
 }
 
-function explain({ data, status, config }: AxiosResponse): ApiError {
-  serverAnswers$.set(true);
+function explain(response: AxiosResponse): ApiError {
+  const { data, status, config } = response;
+  noteAnswer(response);
   const token = session$.peek()?.token;
   // A late refusal of an earlier token must not end the session that replaced it.
   if (status === 401 && config.headers.Authorization === (token && `Bearer ${token}`)) {
