@@ -3,6 +3,7 @@ import type { Db } from "../../db/database";
 import { fromJson } from "../../db/json";
 import { OperatorError } from "../../settings";
 import { LEDGER_VERSION, type StoredLedger } from "../identity/ledger";
+import type { SourceStamp } from "../sourceStamp";
 import { LISTS, type Rows } from "./rows";
 
 /** What the last publish of a game left. */
@@ -10,6 +11,7 @@ export interface Previous {
   guide: Guide;
   serial: number;
   ledger: StoredLedger;
+  stamp: SourceStamp;
   rows: Omit<Rows, "pageMentions">;
 }
 
@@ -18,7 +20,7 @@ export async function loadPrevious(db: Db, gameId: string): Promise<Previous | u
   const game = await db
     .selectFrom("publications")
     .innerJoin("games", "games.id", "publications.gameId")
-    .select(["record", "serial", "ledger"])
+    .select(["record", "serial", "ledger", "receipt"])
     .where("gameId", "=", gameId)
     .executeTakeFirst();
   if (!game) return undefined;
@@ -38,5 +40,6 @@ export async function loadPrevious(db: Db, gameId: string): Promise<Previous | u
         : db.selectFrom(table).selectAll().where("gameId", "=", gameId).orderBy("position");
     rows[table] = await query.execute();
   }
-  return { guide: fromJson(game.record), serial: game.serial, ledger, rows: rows as Rows };
+  const stamp = fromJson(game.receipt) as SourceStamp;
+  return { guide: fromJson(game.record), serial: game.serial, ledger, stamp, rows: rows as Rows };
 }
