@@ -32,6 +32,7 @@ const table = (it) => ({
   "GET /api/pages/:id": [EVERYONE, id(SCENE.page)],
   "GET /api/maps": [EVERYONE],
   "GET /api/maps/:id": [EVERYONE, map],
+  "GET /api/maps/:id/picture": [EVERYONE, map],
   "GET /api/maps/:id/removed-markers": [EVERYONE, map],
   "GET /api/maps/:id/markers": [EVERYONE, map],
   "GET /api/maps/:id/marker-table": [EVERYONE, map],

@@ -8,8 +8,10 @@ import * as rateLimits from "./migrations/006_rate_limits";
 import * as sync from "./migrations/007_sync";
 import * as syncDevices from "./migrations/008_sync_devices";
 import * as server from "./migrations/009_server";
+import * as guideRows from "./migrations/010_guide_rows";
 import * as playthroughs from "./migrations/011_playthroughs";
 import * as publishing from "./migrations/012_publishing";
+import * as pageHistory from "./migrations/013_page_history";
 import * as markerDetails from "./migrations/014_marker_details";
 
 /** A released migration never changes; add another. */
@@ -23,8 +25,10 @@ const MIGRATIONS: Record<string, Migration> = {
   "007_sync": sync,
   "008_sync_devices": syncDevices,
   "009_server": server,
+  "010_guide_rows": guideRows,
   "011_playthroughs": playthroughs,
   "012_publishing": publishing,
+  "013_page_history": pageHistory,
   "014_marker_details": markerDetails,
 };
 

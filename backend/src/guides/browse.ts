@@ -1,4 +1,4 @@
-import type { BrowsePage, GuideQuery } from "@ggr/domain/api/guides";
+import type { BrowsePage, BrowseQuery, GuideQuery } from "@ggr/domain/api/guides";
 import type { Guide } from "@ggr/domain/content/guide";
 import { GUIDE_SORTS, guideEntry } from "@ggr/domain/guides/guideOrder";
 import { Listing } from "@ggr/domain/listing/listing";
@@ -18,23 +18,30 @@ export const listedGames = perCatalogue(async (db) => {
   return rows.map(({ record, ...keys }) => ({ guide: fromJson(record), keys }));
 });
 
-/** Makes a searched, sorted and paged list of the published games that pass a test. Call it once. */
-export function gameList(
-  includes: (game: Guide) => boolean,
-): (db: Db, query: GuideQuery) => Promise<BrowsePage<Guide>> {
-  const listings = new Map(
-    GUIDE_SORTS.map((sort) => [
-      sort,
-      perCatalogue(async (db) => {
-        const games = (await listedGames(db)).filter(({ guide }) => includes(guide));
-        return new Listing(games.map(({ guide, keys }) => guideEntry(guide, sort, keys)));
-      }),
-    ]),
-  );
-  return async (db, query) => {
-    const revision = (await currentRevisions(db)).catalogue;
-    return { ...pageOf(await listings.get(query.sort)!(db), query.sort, query), revision };
-  };
+const listings = new Map(
+  GUIDE_SORTS.map((sort) => [
+    sort,
+    perCatalogue(async (db) => {
+      const games = await listedGames(db);
+      return new Listing(games.map(({ guide, keys }) => guideEntry(guide, sort, keys)));
+    }),
+  ]),
+);
+
+/** The pages of a list that has several say which catalogue they are of. */
+export async function pageOfCatalogue<Row>(
+  db: Db,
+  listing: (db: Db) => Promise<Listing<Row>>,
+  order: string,
+  query: BrowseQuery,
+): Promise<BrowsePage<Row>> {
+  // Read first, so that no page claims to be newer than it is.
+  const revision = (await currentRevisions(db)).catalogue;
+  const page = pageOf(await listing(db), order, query);
+  return query.cursor || page.nextCursor ? { ...page, revision } : page;
 }
 
-export const listGuides = gameList((game) => game.pageCount > 0);
+/** Every published game, whatever its guide holds. */
+export function listGuides(db: Db, query: GuideQuery): Promise<BrowsePage<Guide>> {
+  return pageOfCatalogue(db, listings.get(query.sort)!, query.sort, query);
+}

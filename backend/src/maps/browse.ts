@@ -4,8 +4,7 @@ import { Listing } from "@ggr/domain/listing/listing";
 import type { Db } from "../db/database";
 import { fromJson } from "../db/json";
 import { perCatalogue } from "../cache/contentCache";
-import { listedGames } from "../guides/browse";
-import { pageOf } from "../listing/paging";
+import { listedGames, pageOfCatalogue } from "../guides/browse";
 import { countSubmitted } from "./submittedMarkers";
 
 const mapListing = perCatalogue(async (db) => {
@@ -24,5 +23,5 @@ const mapListing = perCatalogue(async (db) => {
 });
 
 export async function listMapRows(db: Db, query: BrowseQuery): Promise<BrowsePage<MapRow>> {
-  return pageOf(await mapListing(db), "maps", query);
+  return pageOfCatalogue(db, mapListing, "maps", query);
 }

@@ -7,6 +7,7 @@ import { tileKey, tileUrlTemplate } from "../media/mediaStore";
 import { sendMedia } from "../http/sendMedia";
 import { withheldCategories } from "./access";
 import { getMarker, listMarkers, packedMarkers, sightOf, variantOf } from "./markers";
+import { rowPictureOf } from "./rowPicture";
 import { getMap, getShapes, listMaps } from "./service";
 
 const WHOLE_NUMBER = /^\d{1,7}$/;
@@ -22,6 +23,10 @@ export function mapRoutes(router: Router, context: Context): void {
     const map = await getMap(db, params.id);
     await countSubmitted(db, [map]);
     return map;
+  });
+  router.handle("GET /api/maps/:id/picture", async ({ params, reply }) => {
+    const picture = await rowPictureOf(context, params.id);
+    await reply.type("image/webp").header("cache-control", "public, max-age=86400").send(picture);
   });
   router.handle("GET /api/markers/:id", ({ params, viewer }) =>
     getMarker(context, viewer, params.id),

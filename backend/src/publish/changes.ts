@@ -14,8 +14,6 @@ interface Thing {
   id: string;
   title: string;
   substance: string;
-  /** Counts like `substance`, but only when both have it: release 0.1.0 did not store it. */
-  addition?: string;
 }
 
 type Touched<Value> = Record<"added" | "changed" | "removed", Value[]>;
@@ -41,14 +39,33 @@ export function changesBetween(before: Rows, after: Rows): Change[] {
     ...named("creature", ({ creatures }) =>
       creatures.map((row) => recordThing(row, entrySubstance)),
     ),
-    ...named("achievement", ({ achievements }) => achievements.map((row) => recordThing(row))),
+    ...achievementLines(before, after),
   ];
 }
 
 export function countBySubject(changes: Change[]): Guide["lastChange"] {
-  const counts = new Map<Change["subject"], number>();
-  for (const { subject, count } of changes) counts.set(subject, (counts.get(subject) ?? 0) + count);
-  return [...counts].map(([subject, count]) => ({ subject, count }));
+  const sums = new Map<Change["subject"], Guide["lastChange"][number]>();
+  for (const { subject, action, count } of changes) {
+    const sum = sums.get(subject) ?? { subject, action, count: 0 };
+    sums.set(subject, {
+      subject,
+      count: sum.count + count,
+      action: sum.action === action ? action : "changed",
+    });
+  }
+  return [...sums.values()];
+}
+
+/** An achievement is stored once for each platform, and is one thing to players. */
+function achievementLines(before: Rows, after: Rows): Change[] {
+  const things = ({ achievements }: Rows): Thing[] => achievements.map((row) => recordThing(row));
+  const touched = compare(things(before), things(after));
+  for (const action of ACTIONS) {
+    const byName = new Map<string, Thing[]>();
+    for (const thing of touched[action]) append(byName, looseName(thing.title), thing);
+    touched[action] = [...byName.values()].map(([first]) => first!);
+  }
+  return linesFor("achievement", touched);
 }
 
 function compare<Value extends Thing>(before: Value[], after: Value[]): Touched<Value> {
@@ -57,14 +74,10 @@ function compare<Value extends Thing>(before: Value[], after: Value[]): Touched<
   for (const thing of after) {
     const was = old.get(thing.id);
     if (!was) touched.added.push(thing);
-    else if (differ(was, thing)) touched.changed.push(thing);
+    else if (was.substance !== thing.substance) touched.changed.push(thing);
     old.delete(thing.id);
   }
   return { ...touched, removed: [...old.values()] };
-}
-
-function differ(was: Thing, now: Thing): boolean {
-  return was.substance !== now.substance || (was.addition ?? now.addition) !== now.addition;
 }
 
 function linesFor(subject: Change["subject"], touched: Touched<Thing>): Change[] {
@@ -144,14 +157,10 @@ function entrySubstance({ markerIds, stats, ...entry }: Item | Creature): unknow
 function mapThing(row: Tables["maps"]): Thing {
   const { zones, lines, labels }: MapShapes = fromJson(row.shapes);
   // Categories show in their markers' lines; their look and price are not content.
-  const outlines = zones.map(({ holes, ...zone }) => zone);
-  const thing = recordThing(row, ({ floors, regions }: GameMap) => [
+  return recordThing(row, ({ floors, regions }: GameMap) => [
     floors.map(({ bounds, ...floor }) => floor),
-    inAnyOrder([...regions, ...outlines, ...lines, ...labels].map(({ id, ...shape }) => shape)),
+    inAnyOrder([...regions, ...zones, ...lines, ...labels].map(({ id, ...shape }) => shape)),
   ]);
-  const knowsHoles = zones.every(({ holes }) => holes);
-  const holes = zones.flatMap((zone) => zone.holes ?? []);
-  return { ...thing, addition: knowsHoles ? inAnyOrder(holes).join() : undefined };
 }
 
 function markerThings({ maps, markers }: Rows): (Thing & { mapId: string })[] {
@@ -165,8 +174,8 @@ function markerThings({ maps, markers }: Rows): (Thing & { mapId: string })[] {
     const { id, mapId, floorId, x, y, title, description, imageUrl, itemId } = marker;
     const category = categoryNames.get(mapId)?.get(marker.categoryId);
     const parts = [floorId, x, y, category, title, oneLine(description), imageUrl, itemId];
-    const addition = marker.details ? inAnyOrder(fromJson(marker.details)).join() : undefined;
-    return { id, mapId, title, substance: parts.join("\n"), addition };
+    const details = marker.details ? inAnyOrder(fromJson(marker.details)) : [];
+    return { id, mapId, title, substance: [...parts, ...details].join("\n") };
   });
 }
 

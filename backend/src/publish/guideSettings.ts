@@ -8,6 +8,7 @@ import { isSafeName, safeName } from "./names";
 import { Fault } from "./problems";
 
 const LARGEST_APP_ID = 2 ** 31 - 1;
+const MOST_OTHER_NAMES = 20;
 
 const TagSettings = field.group({
   id: field.text.optional(),
@@ -24,6 +25,10 @@ const GuideFile = field.group({
     .refine(isSafeName, `may have ${LIMITS.idLength} letters, digits, hyphens and underscores.`)
     .optional(),
   title: field.title,
+  otherNames: field
+    .list(field.title)
+    .refine((names) => names.length <= MOST_OTHER_NAMES, `may list ${MOST_OTHER_NAMES} names.`),
+  summary: field.title.optional(),
   publisher: field.title.default(""),
   releaseDate: field.date.optional(),
   cover: field.text.optional(),

@@ -1,4 +1,5 @@
 import type { Change, Guide } from "@ggr/domain/content/guide";
+import { dayOf } from "@ggr/domain/guides/articleCounts";
 import type { Context } from "../context";
 import { toJson } from "../db/json";
 import { changesBetween, countBySubject } from "./changes";
@@ -15,9 +16,10 @@ import { stampOf } from "./sourceStamp";
 import type { PublishOptions, PublishReport, Totals } from "./report";
 import { formerTicksAfter } from "./steps/sharedTicks";
 import { floorMoves } from "./store/floorMoves";
-import { loadPrevious } from "./store/load";
+import { loadPrevious, type Previous } from "./store/load";
 import { gameRowOf, guideOf, rowsOf } from "./store/rows";
 import { saveEdition } from "./store/save";
+import { baselineOf, type Drawn, keepRevisions } from "./upgrade/baseline";
 
 /**
  * Folder, then checked content with its ids, then changes, then media, then one transaction.
@@ -60,11 +62,16 @@ export async function publishEdition(
     now(),
   );
   const rows = rowsOf(content);
-  const changes = previous ? changesBetween(previous.rows, rows) : [];
+  const storedLedger = ledger.toStored();
+  const { changes, redrawn } = previous
+    ? compareWith(previous, { gameId, folder, ledger: storedLedger, rows })
+    : { changes: [], redrawn: {} };
+  const today = dayOf(now());
 
   const guide = guideOf(
     content,
     freshness(previous?.guide, changes, settings.value.updated, now()),
+    today,
   );
   const totals = totalsOf(content);
   if (!dryRun) {
@@ -72,11 +79,11 @@ export async function publishEdition(
     const publication = {
       gameId,
       folderName: folder.name,
-      receipt: toJson(stampOf(folder, totals, problems.list)),
-      ledger: toJson(ledger.toStored()),
+      receipt: toJson({ ...stampOf(folder, totals, problems.list), redrawn }),
+      ledger: toJson(storedLedger),
     };
     const moves = floorMoves(previous?.rows.maps ?? [], content.maps);
-    const edition = { game: gameRowOf(content, guide), publication, rows, changes, moves };
+    const edition = { game: gameRowOf(content, guide, today), publication, rows, changes, moves };
     if (!(await saveEdition(db, edition, previous, confirmMedia))) return undefined;
   }
   const outcome = !previous ? "new" : changes.length > 0 ? "updated" : "refreshed";
@@ -85,6 +92,16 @@ export async function publishEdition(
 
 function unlock({ map }: BuiltMap): void {
   for (const part of [map, ...map.categories]) part.isExtra = false;
+}
+
+/** Pages that no editor has changed get back the revisions that they were published with. */
+function compareWith(
+  previous: Previous,
+  drawn: Drawn,
+): { changes: Change[]; redrawn: Record<string, string> } {
+  const baseline = baselineOf(previous, drawn);
+  const changes = changesBetween(baseline, drawn.rows);
+  return { changes, redrawn: keepRevisions(drawn.rows.pages, baseline.pages, previous.rows.pages) };
 }
 
 function freshness(

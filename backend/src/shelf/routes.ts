@@ -1,14 +1,13 @@
 import type { ImportInput } from "@ggr/domain/api/shelf";
 import { parseSteamProfile } from "@ggr/domain/shelf/steamProfile";
 import type { Context } from "../context";
-import { gameList } from "../guides/browse";
+import { listGuides } from "../guides/browse";
 import type { Router } from "../http/router";
 import { readSettings } from "../settings";
 import { importLibrary, previewImport, undoImport } from "./imports";
 import { chooseStatus, getShelf, undoChoice } from "./service";
 import { fetchLibrary, type SteamLibrary, SteamSettings } from "./steam";
 
-const listGames = gameList(() => true);
 
 export function shelfRoutes(router: Router, context: Context): void {
   const { db } = context;
@@ -16,7 +15,7 @@ export function shelfRoutes(router: Router, context: Context): void {
   const libraryOf = ({ profile }: ImportInput): Promise<SteamLibrary> =>
     fetchLibrary(steam, parseSteamProfile(profile)!);
 
-  router.handle("GET /api/games", ({ query }) => listGames(db, query));
+  router.handle("GET /api/games", ({ query }) => listGuides(db, query));
   router.handle("GET /api/shelf", ({ viewer }) => getShelf(db, viewer.id));
   router.handle("PUT /api/shelf/:id", ({ viewer, params, body }) =>
     chooseStatus(context, viewer.id, params.id, body.status),

@@ -17,6 +17,7 @@ export function achievementEntry(row: AchievementRow): Entry<AchievementRow> {
   return {
     row,
     texts,
+    areNames: !achievement,
     searchKey: searchKey(...texts),
     place: achievement
       ? achievementPlace(game, row.id)

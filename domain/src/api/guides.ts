@@ -29,18 +29,24 @@ export const MapRow = z.object({
   name: z.string(),
   gameTitle: z.string(),
   publisher: z.string(),
+  /** The game's other names. */
+  otherNames: z.array(z.string()).optional(),
   coverUrl: z.string().nullable(),
+  /** The map's own. */
+  pictureUrl: z.string(),
   isExtra: z.boolean(),
   markerCount: z.int(),
   categoryCount: z.int(),
   floorCount: z.int(),
   regionCount: z.int(),
+  zoneCount: z.int(),
+  routeCount: z.int(),
 });
 export type MapRow = z.infer<typeof MapRow>;
 
 export const guideEndpoints = {
   "GET /api/guides": {
-    summary: "Games that have pages, searched by title and publisher",
+    summary: "Every published game, searched by title, other names and publisher",
     access: "public",
     catalogue: true,
     query: GuideQuery,
@@ -65,6 +71,10 @@ export const guideEndpoints = {
     catalogue: true,
     query: BrowseQuery,
     response: browsePageOf(MapRow),
+  },
+  "GET /api/maps/:id/picture": {
+    summary: "A small WebP picture of a map for its row; an extra's is blurred",
+    access: "public",
   },
   "GET /api/maps/:id/removed-markers": {
     summary: "Ids of markers that were published once and are not now",

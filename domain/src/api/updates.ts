@@ -5,6 +5,8 @@ import { type Endpoints, listOf, PageQuery } from "./endpoint";
 
 export const ArticleDetail = Article.extend({
   game: Guide.pick({ id: true, title: true, coverUrl: true }),
+  /** Its first picture that is no spoiler. */
+  pictureUrl: z.string().nullable(),
 });
 export type ArticleDetail = z.infer<typeof ArticleDetail>;
 
@@ -19,7 +21,7 @@ export type UpdateQuery = z.output<typeof UpdateQuery>;
 
 export const updateEndpoints = {
   "GET /api/updates": {
-    summary: "News, reviews, previews and videos, newest first",
+    summary: "News, reviews, previews and videos, newest first; one dated in the future waits",
     access: "public",
     catalogue: true,
     query: UpdateQuery,

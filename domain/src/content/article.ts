@@ -9,7 +9,7 @@ export const Article = z.object({
   date: z.iso.date(),
   /** Out of 10. */
   score: z.number().nullable(),
-  /** A video's address. */
+  /** A video's address, or where to read more. */
   url: z.string().nullable(),
   /** The opening words, as plain text. */
   summary: z.string(),

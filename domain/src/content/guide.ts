@@ -29,6 +29,10 @@ export type ContentUpdate = z.infer<typeof ContentUpdate>;
 export const Guide = z.object({
   id: z.string(),
   title: z.string(),
+  /** Other names by which players search for it. */
+  otherNames: z.array(z.string()).optional(),
+  /** One line on what the guide is. */
+  summary: z.string().optional(),
   publisher: z.string(),
   releaseDate: z.iso.date().nullable(),
   contentUpdatedAt: z.iso.datetime(),
@@ -44,12 +48,16 @@ export const Guide = z.object({
   hasDatabase: z.boolean(),
   itemCount: z.int(),
   creatureCount: z.int(),
+  /** Of the platform that has most. */
   achievementCount: z.int(),
   hasAchievementGuide: z.boolean(),
   videoCount: z.int(),
   hasReview: z.boolean(),
   reviewScore: z.number().nullable(),
-  /** How many of each subject the latest content update touched; empty after a first publish. */
-  lastChange: z.array(Change.pick({ subject: true, count: true })),
+  /**
+   * What the latest content update did to each subject, which is `changed` where it did several
+   * things. Empty after a first publish.
+   */
+  lastChange: z.array(Change.pick({ subject: true, count: true, action: true })),
 });
 export type Guide = z.infer<typeof Guide>;

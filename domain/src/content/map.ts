@@ -77,6 +77,8 @@ export const GameMap = z.object({
   tileUrlTemplate: z.string().nullable(),
   isExtra: z.boolean(),
   markerCount: z.int(),
+  zoneCount: z.int().optional(),
+  routeCount: z.int().optional(),
 });
 export type GameMap = z.infer<typeof GameMap>;
 

@@ -16,11 +16,17 @@ export interface GuideKeys {
 /** Places travel in cursors, so a key counts only this far. */
 const LONGEST_KEY = 200;
 
-export function guideKeys({ title, publisher }: Pick<Guide, "title" | "publisher">): GuideKeys {
+type Named = Pick<Guide, "title" | "publisher" | "otherNames">;
+
+function namesOf({ title, publisher, otherNames = [] }: Named): string[] {
+  return [title, publisher, ...otherNames];
+}
+
+export function guideKeys(guide: Named): GuideKeys {
   return {
-    searchKey: searchKey(title, publisher),
-    titleKey: sortKey(title),
-    publisherKey: sortKey(publisher),
+    searchKey: searchKey(...namesOf(guide)),
+    titleKey: sortKey(guide.title),
+    publisherKey: sortKey(guide.publisher),
   };
 }
 
@@ -50,7 +56,8 @@ const LEADING_KEY: Record<GuideSort, (guide: Guide, keys: GuideKeys) => string> 
 export function guideEntry(guide: Guide, sort: GuideSort, keys = guideKeys(guide)): Entry<Guide> {
   return {
     row: guide,
-    texts: [guide.title, guide.publisher],
+    texts: namesOf(guide),
+    areNames: true,
     searchKey: keys.searchKey,
     place: placeOf([LEADING_KEY[sort](guide, keys), keys.titleKey], guide.id),
   };

@@ -1,12 +1,15 @@
-import { nearSpelling, type Vocabulary, vocabularyOf } from "../text/spelling";
-import { matches, searchTerms } from "../text/search";
+import { searchTerms } from "../text/search";
 import { compareKeys } from "../text/sortKey";
+import { nearSpelling, type Vocabulary, vocabularyOf } from "../text/spelling";
+import { isSequelNumber, isSmallWord, typedAs, wordKeys } from "../text/typedNames";
 
 /** A row of a browse list, with what finds it and what orders it. */
 export interface Entry<Row> {
   row: Row;
   /** What is searched, as the player sees it. */
   texts: string[];
+  /** They are names, and are found as players type those too: "ds3" for Dark Souls III. */
+  areNames?: boolean;
   /** `searchKey(...texts)`. */
   searchKey: string;
   /** Unique in its list, which runs in the plain order of these. */
@@ -27,6 +30,7 @@ export interface Found<Row> {
 export class Listing<Row> {
   private readonly entries: Entry<Row>[];
   private readonly keys: string[];
+  private words?: string[];
   private vocabulary?: Vocabulary;
 
   constructor(entries: readonly Entry<Row>[]) {
@@ -41,10 +45,9 @@ export class Listing<Row> {
     const terms = searchTerms(query);
     // Keys hold no punctuation, so a query of nothing else, such as "%", is sought in the text.
     const symbols = terms.length === 1 && !/[\p{L}\p{N}]/u.test(query) ? terms[0] : undefined;
-    const longestFirst = [...terms].sort((a, b) => b.length - a.length);
     const matching = symbols
       ? this.entries.filter(({ texts }) => texts.some((text) => text.includes(symbols)))
-      : this.entries.filter((_, index) => matches(this.keys[index]!, longestFirst));
+      : this.matching(terms);
     const start = matching.findIndex(({ place }) => place > after);
     const page = start < 0 ? [] : matching.slice(start, start + limit);
     return {
@@ -55,8 +58,44 @@ export class Listing<Row> {
     };
   }
 
+  private matching(terms: string[]): Entry<Row>[] {
+    const telling = terms.filter((term) => !isSmallWord(term));
+    const small = terms.filter(isSmallWord);
+    if (telling.length === 0) return this.withAll(terms, []);
+    // The last may be the start of a longer word, as "and" is of "Andromeda".
+    const last = terms.slice(-1).filter(isSmallWord);
+    const found = this.withAll([...telling, ...last], small);
+    return found.length > 0 || last.length === 0 ? found : this.withAll(telling, small);
+  }
+
+  /** A name need not have the `optional` terms. */
+  private withAll(terms: string[], optional: string[]): Entry<Row>[] {
+    const { entries, keys } = this;
+    if (terms.length === 0) return entries;
+    const tests = [...terms]
+      .sort((a, b) => b.length - a.length)
+      .map((term) => ({ term, pattern: typedAs(term) }));
+    return entries.filter(({ areNames }, index) => {
+      const key = keys[index]!;
+      for (const { term, pattern } of tests) {
+        if (!key.includes(term) && !(areNames && pattern?.test(this.wordsAt(index)))) return false;
+      }
+      return areNames || optional.every((term) => key.includes(term));
+    });
+  }
+
+  private wordsAt(index: number): string {
+    this.words ??= wordKeys(this.entries.map(({ texts, areNames }) => (areNames ? texts : [])));
+    return this.words[index]!;
+  }
+
   private suggest(terms: string[]): string | undefined {
-    this.vocabulary ??= vocabularyOf(this.keys);
-    return nearSpelling(terms, this.vocabulary);
+    const vocabulary = (this.vocabulary ??= vocabularyOf(this.keys));
+    const words = terms.filter((term) => !isSmallWord(term) && !isSequelNumber(term));
+    const asTyped = nearSpelling(terms, vocabulary);
+    const near = asTyped || words.length === terms.length ? "" : nearSpelling(words, vocabulary);
+    if (!near) return asTyped;
+    const numbered = [near, ...terms.filter(isSequelNumber)].join(" ");
+    return this.matching(searchTerms(numbered)).length > 0 ? numbered : near;
   }
 }

@@ -4,7 +4,7 @@ import { fold, foldLetters } from "./fold";
 export type TextRange = [start: number, end: number];
 
 /** These do not part two words. If `%` and `_` did, "d_rk" would find "Dark" as a wildcard does. */
-const INSIDE_A_WORD = /['’‘`.%_\u00ad\u200b-\u200d]/g;
+export const INSIDE_A_WORD = /['’‘`.%_\u00ad\u200b-\u200d]/g;
 const WORDS = /[\p{L}\p{N}\p{M}]+/gu;
 /** Folded together, so that half-width kana and combining marks compose as in whole text. */
 const CHARACTERS = /[^][\p{M}\uff9e\uff9f\u1160-\u11ff]*/gu;

@@ -31,10 +31,12 @@ export interface ContentTables {
     achievementCount: number;
     releaseDate: string | null;
     contentUpdatedAt: string;
+    /** The date of the first update that has yet to come out. */
+    nextUpdateOn: string | null;
     steamAppId: number | null;
     /** The page with the achievement roadmap. */
     roadmapPageId: string | null;
-    /** `searchKey(title, publisher)`. */
+    /** `searchKey(title, publisher, ...otherNames)`. */
     searchKey: string;
     /** `sortKey(title)`. */
     titleKey: string;
@@ -76,7 +78,7 @@ export interface ContentTables {
   /** Which pages link to a marker, item or checklist. */
   pageMentions: { gameId: string; pageId: string; targetId: string };
   maps: Published<GameMap> & {
-    /** `searchKey(name, game's title, publisher)`. */
+    /** `searchKey(name, game's title, publisher, ...otherNames)`. */
     searchKey: string;
     /** Ids of markers that were published once and are not now. */
     removedMarkerIds: Json<string[]>;

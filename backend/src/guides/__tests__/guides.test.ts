@@ -41,11 +41,11 @@ describe("the lists", () => {
   afterAll(() => server.close());
 
   test.each([
-    [undefined, ["poke", "juice", "two", "ten"]],
-    ["title", ["juice", "two", "ten", "poke"]],
-    ["releaseDate", ["two", "ten", "poke", "juice"]],
-    ["publisher", ["two", "poke", "ten", "juice"]],
-  ] as const)("sort %s, without the game that has no pages", async (sort, order) => {
+    [undefined, ["atlas", "poke", "juice", "two", "ten"]],
+    ["title", ["juice", "atlas", "two", "ten", "poke"]],
+    ["releaseDate", ["two", "ten", "poke", "juice", "atlas"]],
+    ["publisher", ["two", "poke", "atlas", "ten", "juice"]],
+  ] as const)("sort %s, with the game that has no pages", async (sort, order) => {
     expect(await ids({ sort })).toEqual(order);
   });
 
@@ -68,7 +68,7 @@ describe("the lists", () => {
     const first = await list({ sort, limit: 3 });
     const second = await list({ sort, limit: 3, cursor: first.nextCursor });
     const rows = [...first.items, ...second.items];
-    expect([rows.length, second.nextCursor]).toEqual([4, undefined]);
+    expect([rows.length, second.nextCursor]).toEqual([5, undefined]);
     expect(new Listing(rows.map((row) => guideEntry(row, sort))).find("").items).toEqual(rows);
   });
 

@@ -132,8 +132,8 @@ test("a check lists what the publish then records, and writes nothing", async ()
 
   const { guide } = await game.publish(edited);
   expect(guide.lastChange).toEqual([
-    { subject: "page", count: 2 },
-    { subject: "item", count: 6 },
+    { subject: "page", action: "changed", count: 2 },
+    { subject: "item", action: "added", count: 6 },
   ]);
   const updates = publisher
     .context()

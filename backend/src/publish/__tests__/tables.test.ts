@@ -87,7 +87,7 @@ test("achievements link to pages, and each platform has its own ids", async () =
     },
     { id: `${game.id}~win-2`, platform: "pc", difficulty: null, guidePageId: null },
   ]);
-  expect(game.report.guide).toMatchObject({ achievementCount: 2, hasAchievementGuide: true });
+  expect(game.report.guide).toMatchObject({ achievementCount: 1, hasAchievementGuide: true });
   expect(await publisher.refusal({ "achievements.csv": "name,difficulty\nA,11" })).toMatch(
     /from 1 to 10/,
   );

@@ -1,4 +1,6 @@
+import { Platform } from "@ggr/domain/content/achievement";
 import type { Guide } from "@ggr/domain/content/guide";
+import { articleCounts } from "@ggr/domain/guides/articleCounts";
 import { guideKeys } from "@ggr/domain/guides/guideOrder";
 import { searchKey } from "@ggr/domain/text/search";
 import { type Json, toJson } from "../../db/json";
@@ -44,8 +46,8 @@ export function rowsOf(content: Content): Rows {
       mentions.map((targetId) => ({ gameId, pageId: id, targetId })),
     ),
     maps: content.maps.map(({ map, shapes, removedMarkerIds }, index) => ({
-      ...published(map, index),
-      searchKey: searchKey(map.name, game.title, game.publisher),
+      ...published({ ...map, zoneCount: shapes.zones.length, routeCount: shapes.routes.length }, index),
+      searchKey: searchKey(map.name, game.title, game.publisher, ...game.otherNames),
       removedMarkerIds: toJson(removedMarkerIds),
       shapes: toJson(shapes),
     })),
@@ -69,14 +71,16 @@ export function rowsOf(content: Content): Rows {
 export function guideOf(
   content: Content,
   freshness: Pick<Guide, "contentUpdatedAt" | "lastChange">,
+  today: string,
 ): Guide {
   const { settings, pages, maps, items, creatures, achievements, articles } = content;
-  const reviews = articles
-    .filter(({ kind }) => kind === "review")
-    .sort((a, b) => b.date.localeCompare(a.date));
+  const { nextUpdateOn, ...updates } = articleCounts(articles, today);
+  const sets = Platform.options.map((each) => achievements.filter(({ platform }) => platform === each));
   return {
     id: settings.gameId,
     title: settings.value.title,
+    otherNames: settings.value.otherNames,
+    summary: settings.value.summary,
     publisher: settings.value.publisher,
     releaseDate: settings.value.releaseDate ?? null,
     coverUrl: content.coverUrl,
@@ -89,17 +93,15 @@ export function guideOf(
     hasDatabase: items.length + creatures.length > 0,
     itemCount: items.length,
     creatureCount: creatures.length,
-    achievementCount: achievements.length,
+    achievementCount: Math.max(...sets.map((set) => set.length)),
     hasAchievementGuide:
       content.roadmapPageId !== null || achievements.some(({ guidePageId }) => guidePageId),
-    videoCount: articles.filter(({ kind }) => kind === "video").length,
-    hasReview: reviews.length > 0,
-    reviewScore: reviews.find(({ score }) => score !== null)?.score ?? null,
+    ...updates,
     ...freshness,
   };
 }
 
-export function gameRowOf(content: Content, guide: Guide): Tables["games"] {
+export function gameRowOf(content: Content, guide: Guide, today: string): Tables["games"] {
   return {
     id: guide.id,
     listed: 1,
@@ -107,6 +109,7 @@ export function gameRowOf(content: Content, guide: Guide): Tables["games"] {
     achievementCount: guide.achievementCount,
     releaseDate: guide.releaseDate,
     contentUpdatedAt: guide.contentUpdatedAt,
+    nextUpdateOn: articleCounts(content.articles, today).nextUpdateOn,
     steamAppId: content.settings.value.steamAppId ?? null,
     roadmapPageId: content.roadmapPageId,
     ...guideKeys(guide),
