@@ -37,7 +37,12 @@ function middleOf(dots: Dot[]): Point {
 }
 
 /** The largest part of the floor that fills the frame, as near to `middle` as its edges allow. */
-async function fromTiles(media: MediaStore, floor: Floor, set: string, middle: Point): Promise<Sharp> {
+async function fromTiles(
+  media: MediaStore,
+  floor: Floor,
+  set: string,
+  middle: Point,
+): Promise<Sharp> {
   const { default: sharp } = await import("sharp");
   const shrink = Math.min(floor.width / PICTURE.width, floor.height / PICTURE.height);
   const z = Math.max(0, Math.min(floor.maxZoom, floor.maxZoom - Math.floor(Math.log2(shrink))));

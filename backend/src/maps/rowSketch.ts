@@ -49,7 +49,10 @@ export function sketchOf(floor: Floor, shapes: MapShapes, dots: Dot[]): string {
     ...shape,
     points: thinned(shape.points, MOST_CORNERS),
   }));
-  const place = framing(floor, [...drawn.flatMap(({ points }) => points), ...dots.map(({ at }) => at)]);
+  const place = framing(floor, [
+    ...drawn.flatMap(({ points }) => points),
+    ...dots.map(({ at }) => at),
+  ]);
   const paint = (color: string | null): string => (/^#\w+$/.test(color ?? "") ? color! : INK);
   const radius = Math.min(9, Math.max(2.5, 60 / Math.sqrt(dots.length)));
   return [

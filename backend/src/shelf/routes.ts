@@ -8,7 +8,6 @@ import { importLibrary, previewImport, undoImport } from "./imports";
 import { chooseStatus, getShelf, undoChoice } from "./service";
 import { fetchLibrary, type SteamLibrary, SteamSettings } from "./steam";
 
-
 export function shelfRoutes(router: Router, context: Context): void {
   const { db } = context;
   const steam = readSettings(SteamSettings, context.env);

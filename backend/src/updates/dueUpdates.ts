@@ -16,7 +16,10 @@ async function release(db: Db, today: string): Promise<void> {
     // This comes first, as in a publish, so that the two take turns.
     await raiseCatalogueRevision(transaction, gameIds);
     for (const id of gameIds) {
-      const game = await dueIn(transaction).select("record").where("id", "=", id).executeTakeFirst();
+      const game = await dueIn(transaction)
+        .select("record")
+        .where("id", "=", id)
+        .executeTakeFirst();
       if (!game) continue;
       const rows = await transaction
         .selectFrom("articles")
@@ -27,7 +30,11 @@ async function release(db: Db, today: string): Promise<void> {
       const articles = rows.map(({ record }) => fromJson(record));
       const { nextUpdateOn, ...counts } = articleCounts(articles, today);
       const record = toJson({ ...fromJson(game.record), ...counts });
-      await transaction.updateTable("games").set({ nextUpdateOn, record }).where("id", "=", id).execute();
+      await transaction
+        .updateTable("games")
+        .set({ nextUpdateOn, record })
+        .where("id", "=", id)
+        .execute();
     }
   });
 }

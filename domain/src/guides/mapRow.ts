@@ -9,7 +9,12 @@ import type { Entry } from "../listing/listing";
 
 export function toMapRow(map: GameMap, game: Guide): MapRow {
   // The address changes with the picture, as devices keep pictures by their address.
-  const drawnFrom = [game.contentUpdatedAt, map.isExtra, map.openingFloorId, map.tileUrlTemplate].join();
+  const drawnFrom = [
+    game.contentUpdatedAt,
+    map.isExtra,
+    map.openingFloorId,
+    map.tileUrlTemplate,
+  ].join();
   return {
     id: map.id,
     gameId: game.id,

@@ -28,11 +28,16 @@ export async function up(anyDb: Kysely<unknown>): Promise<void> {
     .execute();
   for (const { id, record } of await db.selectFrom("games").select(["id", "record"]).execute()) {
     const achievementCount = await largestSet(db, id);
-    const guide = { ...JSON.parse(record), achievementCount, lastChange: await mendUpdates(db, id) };
+    const guide = {
+      ...JSON.parse(record),
+      achievementCount,
+      lastChange: await mendUpdates(db, id),
+    };
     const columns = { achievementCount, record: JSON.stringify(guide) };
     await db.updateTable("games").set(columns).where("id", "=", id).execute();
   }
-  for (const { id } of await db.selectFrom("maps").select("id").execute()) await countShapes(db, id);
+  for (const { id } of await db.selectFrom("maps").select("id").execute())
+    await countShapes(db, id);
 }
 
 /** A day early, as the server's clock need not be this one. */
@@ -57,8 +62,13 @@ async function mendUpdates(db: Kysely<Then>, gameId: string): Promise<object[]> 
   for (const { at, changes } of await updates.orderBy("at").execute()) {
     const lines = JSON.parse(changes) as Line[];
     const repeats = (a: Line, b: Line): boolean =>
-      a.subject === "achievement" && a.subject === b.subject && a.action === b.action && a.title === b.title;
-    latest = lines.filter((line, index) => !lines.slice(0, index).some((other) => repeats(line, other)));
+      a.subject === "achievement" &&
+      a.subject === b.subject &&
+      a.action === b.action &&
+      a.title === b.title;
+    latest = lines.filter(
+      (line, index) => !lines.slice(0, index).some((other) => repeats(line, other)),
+    );
     if (latest.length === lines.length) continue;
     await db
       .updateTable("contentUpdates")
@@ -80,5 +90,9 @@ async function countShapes(db: Kysely<Then>, id: string): Promise<void> {
   const { record, shapes } = await row.executeTakeFirstOrThrow();
   const { zones, routes } = JSON.parse(shapes) as Record<"zones" | "routes", unknown[]>;
   const map = { ...JSON.parse(record), zoneCount: zones.length, routeCount: routes.length };
-  await db.updateTable("maps").set({ record: JSON.stringify(map) }).where("id", "=", id).execute();
+  await db
+    .updateTable("maps")
+    .set({ record: JSON.stringify(map) })
+    .where("id", "=", id)
+    .execute();
 }

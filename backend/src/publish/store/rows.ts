@@ -46,7 +46,10 @@ export function rowsOf(content: Content): Rows {
       mentions.map((targetId) => ({ gameId, pageId: id, targetId })),
     ),
     maps: content.maps.map(({ map, shapes, removedMarkerIds }, index) => ({
-      ...published({ ...map, zoneCount: shapes.zones.length, routeCount: shapes.routes.length }, index),
+      ...published(
+        { ...map, zoneCount: shapes.zones.length, routeCount: shapes.routes.length },
+        index,
+      ),
       searchKey: searchKey(map.name, game.title, game.publisher, ...game.otherNames),
       removedMarkerIds: toJson(removedMarkerIds),
       shapes: toJson(shapes),
@@ -75,7 +78,9 @@ export function guideOf(
 ): Guide {
   const { settings, pages, maps, items, creatures, achievements, articles } = content;
   const { nextUpdateOn, ...updates } = articleCounts(articles, today);
-  const sets = Platform.options.map((each) => achievements.filter(({ platform }) => platform === each));
+  const sets = Platform.options.map((each) =>
+    achievements.filter(({ platform }) => platform === each),
+  );
   return {
     id: settings.gameId,
     title: settings.value.title,

@@ -61,7 +61,11 @@ export function baselineOf(previous: Previous, drawn: Drawn): Rows {
  * Gives each page that is as in the baseline the revision that players' read marks hold. Returns
  * what those pages were drawn as, where that differs, for the next publish to compare with.
  */
-export function keepRevisions(pages: Page[], baseline: Page[], stored: Page[]): Record<string, string> {
+export function keepRevisions(
+  pages: Page[],
+  baseline: Page[],
+  stored: Page[],
+): Record<string, string> {
   const [unedited, published] = [byId(baseline), byId(stored)];
   const redrawn: Record<string, string> = {};
   for (const page of pages) {
@@ -123,7 +127,7 @@ function redrawnPages(before: Page[], after: Page[], evidence: Evidence): Page[]
   const [old, present] = [byId(before), byId(after)];
   const kept = after.flatMap((page): Page[] => {
     const [was, file] = [old.get(page.id), touchedFile(page)];
-    if (file === undefined || was?.html === page.html && was.title === page.title) return [page];
+    if (file === undefined || (was?.html === page.html && was.title === page.title)) return [page];
     if (!was) return [];
     const edited = wasEdited(was, page, sourceOf(file), warnedOf.has(file));
     return [edited ? { ...page, revision: stamp.redrawn?.[was.id] ?? was.revision } : page];

@@ -75,10 +75,17 @@ test("any part of a title or publisher still finds it, in any case", () => {
   const word = fc.constantFrom("the", "of", "a", "II", "x", "10", "Dark", "RuneScape", "&", "é-b");
   const name = fc.array(word, { minLength: 1, maxLength: 5 }).map((words) => words.join(" "));
   fc.assert(
-    fc.property(name, name, fc.nat(20), fc.nat(20), fc.boolean(), (title, publisher, a, b, first) => {
-      const query = (first ? title : publisher).slice(a, a + b).toUpperCase();
-      expect(listingOf([[title, publisher]]).find(query).total).toBe(1);
-    }),
+    fc.property(
+      name,
+      name,
+      fc.nat(20),
+      fc.nat(20),
+      fc.boolean(),
+      (title, publisher, a, b, first) => {
+        const query = (first ? title : publisher).slice(a, a + b).toUpperCase();
+        expect(listingOf([[title, publisher]]).find(query).total).toBe(1);
+      },
+    ),
     { numRuns: 500 },
   );
 });
@@ -95,5 +102,8 @@ test("a row counts only the updates that are out, and knows when the next comes"
     reviewScore: 9,
     nextUpdateOn: "2027-02-01",
   });
-  expect(articleCounts(articles, "2027-03-01")).toMatchObject({ reviewScore: 3, nextUpdateOn: null });
+  expect(articleCounts(articles, "2027-03-01")).toMatchObject({
+    reviewScore: 3,
+    nextUpdateOn: null,
+  });
 });

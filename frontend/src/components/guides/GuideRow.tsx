@@ -1,4 +1,5 @@
 import type { Guide } from "@ggr/domain/content/guide";
+import { matchRanges } from "@ggr/domain/text/search";
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,6 +17,9 @@ export const GuideRow = memo(function GuideRow({
   const position = useReadingPosition(guide.id);
   const total = guide.pageCount;
   const page = Math.min(position?.order ?? 0, total);
+  // Says why a search has found it, when its title does not.
+  const hasTerm = (text: string): boolean => matchRanges(text, place.terms).length > 0;
+  const otherName = hasTerm(guide.title) ? undefined : guide.otherNames?.find(hasTerm);
   return (
     <BrowseRow
       {...place}
@@ -23,6 +27,7 @@ export const GuideRow = memo(function GuideRow({
       game={guide}
       title={guide.title}
       byline={[guide.publisher, guide.releaseDate?.slice(0, 4), guide.isSample && t("sample")]}
+      summary={otherName ? t("alsoCalled", { name: otherName }) : guide.summary}
       facts={guideFacts(t, guide)}
       progress={page > 0 ? { share: page / total, text: t("pageOf", { page, total }) } : undefined}
       footnote={updatedWords(t, guide)}

@@ -21,6 +21,8 @@ export const MapListRow = memo(function MapListRow({
       icon: "category",
       text: t("count.category", { count: map.categoryCount }),
     },
+    map.zoneCount > 0 && { icon: "pentagon", text: t("count.zone", { count: map.zoneCount }) },
+    map.routeCount > 0 && { icon: "route", text: t("count.route", { count: map.routeCount }) },
     map.floorCount > 1 && { icon: "layers", text: t("count.floor", { count: map.floorCount }) },
     map.regionCount > 0 && { icon: "public", text: t("count.region", { count: map.regionCount }) },
     map.isExtra && { icon: "workspace-premium", text: t("mapExtra") },
@@ -30,6 +32,7 @@ export const MapListRow = memo(function MapListRow({
       {...place}
       testID="map-row"
       game={{ id: map.gameId, title: map.gameTitle, coverUrl: map.coverUrl }}
+      pictureUrl={map.pictureUrl}
       title={map.name}
       byline={[map.gameTitle, map.publisher]}
       facts={facts.filter((fact) => fact !== false)}

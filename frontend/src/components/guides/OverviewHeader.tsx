@@ -4,7 +4,7 @@ import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { useIsTablet } from "../../theme/useIsTablet";
 import { Icon } from "../shared/Icon";
 import { Column, Row } from "../shared/Stack";
@@ -19,11 +19,13 @@ const DISPLAY_UP_TO = 32;
 
 function FactLink({ fact, onPress }: { fact: Fact; onPress: () => void }): ReactElement {
   return (
-    <Touch aria-label={fact.spoken ?? fact.text} onPress={onPress} style={styles.link}>
-      <Icon name={fact.icon} size={18} color="limeText" />
-      <Text type="label" style={styles.linkText}>
-        {fact.text}
-      </Text>
+    <Touch aria-label={fact.spoken ?? fact.text} onPress={onPress}>
+      <Row gap={5}>
+        <Icon name={fact.icon} size={18} color="limeText" />
+        <Text type="label" style={{ textDecorationLine: "underline" }}>
+          {fact.text}
+        </Text>
+      </Row>
     </Touch>
   );
 }
@@ -42,7 +44,7 @@ export function OverviewHeader({ guide }: { guide: Guide }): ReactElement {
   return (
     <Row alignItems="flex-end" flexWrap="wrap" gap="gutter">
       <Cover game={guide} width={tablet ? 168 : Math.min(132, Math.round(width / 3))} />
-      <View style={[styles.words, { flexBasis: 150 * fontScale }]}>
+      <Column flexGrow={1} flexShrink={1} flexBasis={150 * fontScale} minWidth={0} gap={4}>
         <Text type={tablet || title.length <= DISPLAY_UP_TO ? "display" : "title"} heading={2}>
           {title}
         </Text>
@@ -67,13 +69,8 @@ export function OverviewHeader({ guide }: { guide: Guide }): ReactElement {
             />
           )}
         </Row>
-      </View>
+      </Column>
+      {!!guide.summary && <Text style={{ width: "100%" }}>{guide.summary}</Text>}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  words: { flexGrow: 1, flexShrink: 1, minWidth: 0, gap: 4 },
-  link: { flexDirection: "row", alignItems: "center", gap: 5 },
-  linkText: { textDecorationLine: "underline" },
-});

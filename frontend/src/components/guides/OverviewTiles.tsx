@@ -2,50 +2,50 @@ import type { Guide } from "@ggr/domain/content/guide";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useChecklistProgress, useChecklists } from "../../data/checklists/checklists";
 import { GUTTER, RADIUS } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 import { Icon, type IconName } from "../shared/Icon";
-import { Row } from "../shared/Stack";
 import { Text } from "../shared/Text";
 import { Touch } from "../shared/Touch";
 import { databaseSize } from "./guideWords";
 
 interface TileProps {
   icon: IconName;
-  label: string;
-  figure: number | string;
-  /** For a screen reader, where the figure alone says too little. */
-  spoken?: string;
+  /** What it opens. */
+  subject: "maps" | "database" | "achievements" | "checklists";
+  count: number;
+  detail?: string;
   onPress: () => void;
 }
 
 const LEAST_TILE_WIDTH = 136;
 
-function Tile({ icon, label, figure, spoken, onPress }: TileProps): ReactElement {
+function Tile({ icon, subject, count, detail, onPress }: TileProps): ReactElement {
   const { t } = useTranslation("guides");
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
-  const shown = typeof figure === "number" ? t("number", { value: figure }) : figure;
+  const figure = t("number", { value: count });
   return (
     <Touch
-      aria-label={`${label}, ${spoken ?? shown}`}
+      aria-label={[t(`tiles.${subject}`), figure, detail].filter(Boolean).join(", ")}
       onPress={onPress}
       style={[
         styles.tile,
         { flexBasis: LEAST_TILE_WIDTH * fontScale, backgroundColor: palette.tile },
       ]}
     >
-      <Row justifyContent="space-between" gap={4}>
-        <Text type={shown.length > 6 ? "title" : "display"} style={styles.figure}>
-          {shown}
+      <View style={styles.top}>
+        <Text type={figure.length > 6 ? "title" : "display"} style={styles.figure}>
+          {figure}
         </Text>
         <Icon name={icon} color="cyanText" />
-      </Row>
+      </View>
       <Text type="eyebrow" color="muted">
-        {label}
+        {t(`tileCounts.${subject}`, { count })}
       </Text>
+      {!!detail && <Text type="caption">{detail}</Text>}
     </Touch>
   );
 }
@@ -54,13 +54,13 @@ function ChecklistTile({ guide: { id, checklistCount } }: { guide: Guide }): Rea
   const { t } = useTranslation("guides");
   const navigation = useNavigation();
   const checklists = useChecklists(id).data?.items;
-  const { found, total } = useChecklistProgress(checklists ?? []);
+  const tally = useChecklistProgress(checklists ?? []);
   return (
     <Tile
       icon="checklist"
-      label={t("tiles.checklists")}
-      figure={checklists ? `${found}/${total}` : "–"}
-      spoken={checklists ? t("foundOf", { found, total }) : String(checklistCount)}
+      subject="checklists"
+      count={checklistCount}
+      detail={checklists && t("foundOf", tally)}
       onPress={() => navigation.navigate("Checklists", { id })}
     />
   );
@@ -71,39 +71,42 @@ export function OverviewTiles({ guide }: { guide: Guide }): ReactElement | null 
   const { t } = useTranslation("guides");
   const navigation = useNavigation();
   const { id } = guide;
-  if (!guide.hasMaps && !guide.hasDatabase && guide.achievementCount === 0) return null;
+  const { hasMaps, hasDatabase, achievementCount, checklistCount } = guide;
+  if (!hasMaps && !hasDatabase && achievementCount + checklistCount === 0) return null;
   return (
-    <Row flexWrap="wrap" alignItems="stretch" gap={12}>
-      {guide.hasMaps && (
+    <View style={styles.tiles}>
+      {hasMaps && (
         <Tile
           icon="map"
-          label={t("tiles.maps")}
-          figure={guide.mapCount}
+          subject="maps"
+          count={guide.mapCount}
           onPress={() => navigation.navigate("GameMaps", { id })}
         />
       )}
-      {guide.hasDatabase && (
+      {hasDatabase && (
         <Tile
           icon="inventory-2"
-          label={t("tiles.database")}
-          figure={databaseSize(guide)}
+          subject="database"
+          count={databaseSize(guide)}
           onPress={() => navigation.navigate("Database", { id })}
         />
       )}
-      {guide.achievementCount > 0 && (
+      {achievementCount > 0 && (
         <Tile
           icon="emoji-events"
-          label={t("tiles.achievements")}
-          figure={guide.achievementCount}
+          subject="achievements"
+          count={achievementCount}
           onPress={() => navigation.navigate("GameAchievements", { id })}
         />
       )}
-      {guide.checklistCount > 0 && <ChecklistTile guide={guide} />}
-    </Row>
+      {checklistCount > 0 && <ChecklistTile guide={guide} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
+  top: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: 4 },
   tile: {
     flexGrow: 1,
     flexShrink: 1,

@@ -11,12 +11,13 @@ import { progress } from "../../data/progress/progress";
 import { useProgressVersion } from "../../data/progress/useProgress";
 import { useContents } from "../../data/reader/contents";
 import { Button } from "../shared/Button";
+import { FaultStrip } from "../shared/FaultStrip";
 import { Icon } from "../shared/Icon";
 import { ListRow } from "../shared/ListRow";
 import { Section } from "../shared/Section";
 import { Row } from "../shared/Stack";
 import { Text } from "../shared/Text";
-import { updatedWords } from "./guideWords";
+import { noChangesWords, updatedWords } from "./guideWords";
 
 const FIRST_LINES = 6;
 const MORE_LINES = 30;
@@ -72,7 +73,8 @@ export function WhatChanged({ guide }: { guide: Guide }): ReactElement {
   const { t } = useTranslation("guides");
   const [shown, setShown] = useState(FIRST_LINES);
   // An update has at least one line, so this many updates fill the list.
-  const { data: updates } = useContentUpdates(guide.id, Math.min(shown, MOST_UPDATES));
+  const history = useContentUpdates(guide.id, Math.min(shown, MOST_UPDATES));
+  const updates = history.data;
   const contents = useContents(guide.id).data ?? [];
   useProgressVersion();
   const unseen = changedSinceRead(contents, progress().within("read", guide.id));
@@ -80,11 +82,10 @@ export function WhatChanged({ guide }: { guide: Guide }): ReactElement {
   const hasMore = lines.length > shown || (!!updates?.nextCursor && shown < MOST_UPDATES);
   return (
     <Section title={t("whatChanged")}>
+      <FaultStrip queries={[history]} />
       {lines.length === 0 && (
         <Text color="muted">
-          {guide.lastChange.length > 0
-            ? updatedWords(t, guide)
-            : t("noChanges", { date: format(guide.contentUpdatedAt, t("dateFormat.long")) })}
+          {guide.lastChange.length > 0 ? updatedWords(t, guide) : noChangesWords(t, guide)}
         </Text>
       )}
       {lines.slice(0, shown).map((line, index) => (

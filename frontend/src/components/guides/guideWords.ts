@@ -1,6 +1,7 @@
 import type { Guide } from "@ggr/domain/content/guide";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import type { TFunction } from "i18next";
 import type { Fact } from "../listing/BrowseRow";
 
@@ -55,19 +56,37 @@ export function guideFacts(t: Translate, guide: Guide): Fact[] {
   return facts.filter((fact) => fact !== false);
 }
 
+/** An editor's `updated: 2025-08-04` is stored as that day's start in UTC, and is a day anywhere. */
+function givenDay({ contentUpdatedAt, lastChange }: Guide): Date | undefined {
+  const [day = "", time] = contentUpdatedAt.split("T");
+  return lastChange.length === 0 && time === "00:00:00.000Z" ? parseISO(day) : undefined;
+}
+
 /** "2 days ago" for the last month, and then the date. */
-export function whenWords(t: Translate, isoTime: string, now = new Date()): string {
-  const days = differenceInCalendarDays(now, isoTime);
-  if (days < 0 || days > RELATIVE_FOR_DAYS) return format(isoTime, t("dateFormat.short"));
+export function whenWords(t: Translate, time: Date | string, now = new Date()): string {
+  const days = differenceInCalendarDays(now, time);
+  if (days < 0 || days > RELATIVE_FOR_DAYS) return format(time, t("dateFormat.short"));
   return days === 0 ? t("today") : days === 1 ? t("yesterday") : t("daysAgo", { count: days });
 }
 
-/** "Updated 2 days ago · 3 pages changed". */
+/** "Updated 2 days ago · 3 pages added, 1 map changed", or for a new guide, "Added today". */
 export function updatedWords(t: Translate, guide: Guide): string {
-  const updated = t("updated", { when: whenWords(t, guide.contentUpdatedAt) });
-  const things = guide.lastChange.map(({ subject, count }) => t(`count.${subject}`, { count }));
-  if (things.length === 0) return updated;
-  const named = things.slice(0, MOST_SUBJECTS_NAMED).join(", ");
-  const changed = things.length > MOST_SUBJECTS_NAMED ? "changedAndMore" : "changed";
-  return `${updated} · ${t(changed, { things: named })}`;
+  const day = givenDay(guide);
+  const when = whenWords(t, day ?? guide.contentUpdatedAt);
+  const { lastChange } = guide;
+  if (lastChange.length === 0) return t(day ? "updated" : "added", { when });
+  // A download made by release 0.1.0 holds a guide whose changes have no action.
+  const done = lastChange.map(({ subject, count, action = "changed" }) =>
+    t(`change.${action}`, { things: t(`count.${subject}`, { count }) }),
+  );
+  const named = done.slice(0, MOST_SUBJECTS_NAMED).join(", ");
+  const changes = done.length > MOST_SUBJECTS_NAMED ? t("andMore", { changes: named }) : named;
+  return `${t("updated", { when })} · ${changes}`;
+}
+
+/** In place of "What changed", for a guide that has had no content update. */
+export function noChangesWords(t: Translate, guide: Guide): string {
+  const day = givenDay(guide);
+  const date = format(day ?? guide.contentUpdatedAt, t("dateFormat.long"));
+  return t(day ? "lastUpdated" : "firstPublished", { date });
 }

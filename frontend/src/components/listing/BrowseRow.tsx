@@ -2,6 +2,7 @@ import { matchRanges } from "@ggr/domain/text/search";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { RADIUS } from "../../theme/metrics";
+import { usePalette } from "../../theme/usePalette";
 import { Card } from "../shared/Card";
 import { Icon, type IconName } from "../shared/Icon";
 import { Marked } from "../shared/Marked";
@@ -28,9 +29,12 @@ export interface RowPlace {
 interface Props extends RowPlace {
   testID?: string;
   game: CoverProps["game"];
+  /** In place of the game's cover. */
+  pictureUrl?: string;
   title: string;
   /** Under the title; empty parts are left out. */
   byline: (string | false | null | undefined)[];
+  summary?: string;
   facts: Fact[];
   progress?: { share: number; text: string };
   footnote?: string;
@@ -41,6 +45,8 @@ export const NARROW_BELOW = 360;
 /** With less room than this beside the cover, as with large text, the words go under it. */
 const LEAST_WORDS_WIDTH = 140;
 const FACTS_THAT_OUTGROW_COVER = 5;
+/** This few are drawn large, so that they fill the room beside the cover. */
+const FEW_FACTS = 2;
 
 /** A footnote that needs two lines breaks at its dot, where the part after that is short. */
 function keepLastClauseWhole(text: string): string {
@@ -52,16 +58,19 @@ function keepLastClauseWhole(text: string): string {
 
 /** A card of a browse list: one target, which a screen reader reads as one sentence. */
 export function BrowseRow(props: Props): ReactElement {
-  const { game, title, facts, progress, footnote, terms } = props;
+  const { game, title, summary, facts, progress, footnote, terms } = props;
   const { width, fontScale } = useWindowDimensions();
+  const tile = { backgroundColor: usePalette().tile };
   const byline = props.byline.filter(Boolean).join(" · ");
   const spokenFacts = facts.map((fact) => fact.spoken ?? fact.text);
-  const sentence = [title, byline, ...spokenFacts, progress?.text, footnote]
+  const sentence = [title, byline, ...spokenFacts, progress?.text, footnote, summary]
     .filter(Boolean)
     .join(", ")
     .replaceAll(" · ", ", ");
   const coverWidth = width < NARROW_BELOW ? 88 : 108;
-  const progressUnderCover = facts.length >= FACTS_THAT_OUTGROW_COVER && fontScale === 1;
+  const fullness = facts.length + (summary ? FEW_FACTS : 0);
+  const progressUnderCover = fullness >= FACTS_THAT_OUTGROW_COVER && fontScale === 1;
+  const large = fullness <= FEW_FACTS;
   const bar = progress && (
     <View style={styles.progress}>
       <Text type="label" color={progress.share > 0 ? "cyanText" : "muted"}>
@@ -79,7 +88,7 @@ export function BrowseRow(props: Props): ReactElement {
     >
       <Card stripe={props.index} style={styles.card}>
         <View style={[styles.art, { width: coverWidth }]}>
-          <Cover game={game} width={coverWidth} />
+          <Cover game={game} pictureUrl={props.pictureUrl} width={coverWidth} />
           {progressUnderCover && bar}
         </View>
         <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * fontScale }]}>
@@ -93,11 +102,16 @@ export function BrowseRow(props: Props): ReactElement {
               </Text>
             )}
           </View>
-          <View style={styles.facts}>
+          {!!summary && (
+            <Text type="caption" numberOfLines={3}>
+              {summary}
+            </Text>
+          )}
+          <View style={[styles.facts, large && styles.largeFacts]}>
             {facts.map(({ icon, text }) => (
-              <View key={icon} style={styles.fact}>
-                <Icon name={icon} size={15} color="cyanText" />
-                <Text type="label" style={styles.factText}>
+              <View key={icon} style={[styles.fact, large && [styles.largeFact, tile]]}>
+                <Icon name={icon} size={large ? 20 : 15} color="cyanText" />
+                <Text type={large ? "strong" : "label"} style={styles.factText}>
                   {text}
                 </Text>
               </View>
@@ -137,6 +151,14 @@ const styles = StyleSheet.create({
     rowGap: 6,
   },
   fact: { flexDirection: "row", alignItems: "center", gap: 4, maxWidth: "100%" },
+  largeFacts: { flexDirection: "column", flexWrap: "nowrap", justifyContent: "center" },
+  largeFact: {
+    flexGrow: 1,
+    gap: 10,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderRadius: RADIUS.small,
+  },
   factText: { flexShrink: 1 },
   progress: { gap: 4 },
   footnote: { fontSize: 12, lineHeight: 16 },

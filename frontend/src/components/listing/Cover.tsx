@@ -1,5 +1,6 @@
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useEffect, useMemo, useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
+import { useOnline } from "../../data/api/connection";
 import { COVER_LETTERING } from "../../theme/coverArt";
 import { RADIUS } from "../../theme/metrics";
 import { Picture } from "../shared/Picture";
@@ -9,6 +10,8 @@ const HEIGHT_PER_WIDTH = 1.4;
 
 export interface CoverProps {
   game: { id: string; title: string; coverUrl: string | null };
+  /** Shown in place of the game's cover, as a map's own picture is. */
+  pictureUrl?: string;
   width: number;
 }
 
@@ -30,9 +33,12 @@ function GeneratedCover({ game: { id, title }, width }: CoverProps): ReactElemen
 }
 
 /** A game's cover art, or a generated one where it has none or that fails to load. Decoration. */
-export function Cover({ game, width }: CoverProps): ReactElement {
-  const [failedUrl, setFailedUrl] = useState<string | null>(null);
-  const url = game.coverUrl;
+export function Cover({ game, pictureUrl, width }: CoverProps): ReactElement {
+  const [failed, setFailed] = useState<readonly string[]>([]);
+  const online = useOnline();
+  // What could not be loaded offline is tried again.
+  useEffect(() => setFailed((urls) => (online && urls.length > 0 ? [] : urls)), [online]);
+  const url = [pictureUrl, game.coverUrl].find((each) => each && !failed.includes(each));
   const frame = {
     width,
     height: Math.round(width * HEIGHT_PER_WIDTH),
@@ -40,8 +46,12 @@ export function Cover({ game, width }: CoverProps): ReactElement {
   };
   return (
     <View aria-hidden style={[styles.frame, frame]}>
-      {url && url !== failedUrl ? (
-        <Picture url={url} style={StyleSheet.absoluteFill} onError={() => setFailedUrl(url)} />
+      {url ? (
+        <Picture
+          url={url}
+          style={StyleSheet.absoluteFill}
+          onError={() => setFailed([...failed, url])}
+        />
       ) : (
         <GeneratedCover game={game} width={width} />
       )}

@@ -1,12 +1,14 @@
 import { useScrollToTop } from "@react-navigation/native";
 import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useEffect, useLayoutEffect, useRef, useState } from "react";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { PullToRefresh } from "../../platform/PullToRefresh";
 import { GUTTER } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 import { RecycledList } from "../shared/RecycledList";
 import { useBottomSpace } from "../shared/useBottomSpace";
+import { useHeldPlace } from "./useHeldPlace";
+import { useWhileInView } from "./useWhileInView";
 
 const LEAST_COLUMN_WIDTH = 360;
 const GAP = 12;
@@ -53,15 +55,14 @@ export function RowGrid<Row extends { id: string }>({
     return () => clearTimeout(timer);
   }, []);
   useScrollToTop(list);
-  useLayoutEffect(() => {
-    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop({ animated: false });
-  }, [showing]);
+  const noteTouch = useHeldPlace(list, useWhileInView(rows), showing);
 
   const refresh = (): void => {
     setRefreshing(true);
     void onRefresh().finally(() => setRefreshing(false));
   };
-  return (
+  // A list that is out of sight cannot be measured or scrolled, so it changes when it is back.
+  return useWhileInView(
     <RecycledList
       ref={list}
       data={rows}
@@ -69,7 +70,17 @@ export function RowGrid<Row extends { id: string }>({
       drawDistance={drawsAhead ? DRAW_AHEAD : 0}
       overrideProps={SCREENFUL_AT_ONCE}
       keyExtractor={(row) => row.id}
-      renderItem={({ item, index }) => <View style={styles.cell}>{renderRow(item, index)}</View>}
+      renderItem={({ item, index }) => (
+        <View
+          style={styles.cell}
+          onStartShouldSetResponderCapture={() => {
+            noteTouch(item.id);
+            return false;
+          }}
+        >
+          {renderRow(item, index)}
+        </View>
+      )}
       contentContainerStyle={{ flexGrow: 1, paddingHorizontal: GUTTER - GAP / 2, paddingBottom }}
       ListHeaderComponentStyle={styles.header}
       onEndReachedThreshold={LOAD_AHEAD}
@@ -86,7 +97,7 @@ export function RowGrid<Row extends { id: string }>({
         />
       }
       {...rest}
-    />
+    />,
   );
 }
 

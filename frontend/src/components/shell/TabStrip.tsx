@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { RADIUS, TAB_BAR_HEIGHT } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 import { AccentFill } from "../shared/AccentFill";
@@ -18,9 +18,14 @@ const ICONS = {
   MyGames: "sports-esports",
 } satisfies Record<string, IconName>;
 
+/** The five labels need this width at their usual size, and grow only as far as there is room. */
+const LABELS_WIDTH = 320;
+const LARGEST_LABELS = 1.5;
+
 export function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const room = useWindowDimensions().width / LABELS_WIDTH;
   return (
     <View
       role="navigation"
@@ -56,7 +61,7 @@ export function TabStrip({ state, navigation, insets }: BottomTabBarProps): Reac
                 type="label"
                 color={active ? "text" : "muted"}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.15}
+                maxFontSizeMultiplier={Math.max(1, Math.min(room, LARGEST_LABELS))}
                 style={styles.label}
               >
                 {t(`tabs.${name}`)}
@@ -88,14 +93,22 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
   },
   // Each tab is as wide as its label needs, which is what lets five fit in 320 px.
-  tab: { flexGrow: 1, flexShrink: 1, alignItems: "center", justifyContent: "center", gap: 3 },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: 2,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 3,
+  },
   pill: {
     width: 52,
+    maxWidth: "100%",
     height: 30,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS.pill,
     overflow: "hidden",
   },
-  label: { letterSpacing: -0.1 },
+  label: { maxWidth: "100%", letterSpacing: -0.1 },
 });

@@ -1,34 +1,14 @@
-import type { ArticleRow } from "@ggr/domain/api/updates";
 import { useNavigation } from "@react-navigation/native";
-import { memo, type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type UpdateFilter, useUpdates } from "../../data/updates/updates";
-import { BrowseRow } from "../listing/BrowseRow";
 import { RowGrid } from "../listing/RowGrid";
 import { Picker } from "../shared/Picker";
 import { Row } from "../shared/Stack";
 import { Empty, Failure, Loaded, Loading } from "../shared/States";
-import { articleDate, articleFacts } from "./articleWords";
+import { UpdateCard } from "./UpdateCard";
 
 const KINDS = ["news", "review", "preview", "video"] as const;
-
-const UpdateRow = memo(function UpdateRow(props: { row: ArticleRow; index: number }): ReactElement {
-  const { row, index } = props;
-  const { t } = useTranslation("updates");
-  const navigation = useNavigation();
-  return (
-    <BrowseRow
-      index={index}
-      terms={[]}
-      game={row.game}
-      title={row.title}
-      byline={[row.game.title]}
-      facts={articleFacts(t, row)}
-      footnote={articleDate(row)}
-      onPress={() => navigation.navigate("Article", { id: row.id })}
-    />
-  );
-});
 
 /** One game's updates or every game's, newest first. `kind` is the one chosen at first. */
 export function UpdateList({ gameId, kind: firstKind }: UpdateFilter): ReactElement {
@@ -53,7 +33,7 @@ export function UpdateList({ gameId, kind: firstKind }: UpdateFilter): ReactElem
         {(rows) => (
           <RowGrid
             rows={rows}
-            renderRow={(row, index) => <UpdateRow row={row} index={index} />}
+            renderRow={(row, index) => <UpdateCard row={row} index={index} />}
             showing={kind}
             onRefresh={refetch}
             onEndReached={loadMore}

@@ -30,3 +30,8 @@ export function articleFacts(t: TFunction<"updates">, { kind, score }: ArticleRo
     { icon: "star", text: scoreWords(t, score), spoken: t("scoreSpoken", { score }) },
   ];
 }
+
+/** "example.com". */
+export function siteOf(url: string): string {
+  return /^\w+:\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#]+)/.exec(url)?.[1] ?? url;
+}

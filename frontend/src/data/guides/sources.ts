@@ -14,9 +14,7 @@ function openedGuides(): SavedRows<Guide>[] {
   const queries = queryClient.getQueryCache().findAll({ queryKey: ["GET /api/guides/:id"] });
   return queries.flatMap(({ state }) => {
     const guide = state.data as Guide | undefined;
-    return guide?.pageCount && !isGone(state.error)
-      ? [{ at: state.dataUpdatedAt, rows: [guide] }]
-      : [];
+    return guide && !isGone(state.error) ? [{ at: state.dataUpdatedAt, rows: [guide] }] : [];
   });
 }
 

@@ -3,12 +3,14 @@ import { useTranslation } from "react-i18next";
 import { DownloadButton } from "../../components/downloads/DownloadButton";
 import { GuideDownload } from "../../components/downloads/GuideDownload";
 import { BookmarksRow } from "../../components/guides/BookmarksRow";
+import { LeadButton } from "../../components/guides/LeadButton";
 import { OverviewHeader } from "../../components/guides/OverviewHeader";
 import { OverviewTiles } from "../../components/guides/OverviewTiles";
 import { ReadButtons } from "../../components/guides/ReadButtons";
 import { WhatChanged } from "../../components/guides/WhatChanged";
 import { Screen } from "../../components/shared/Screen";
 import { Loaded } from "../../components/shared/States";
+import { isGone } from "../../data/api/client";
 import { useGuide } from "../../data/guides/guide";
 import type { RouteProps } from "../../navigation/screenTable";
 
@@ -18,14 +20,16 @@ export default function GuideOverviewScreen({ route }: RouteProps<"GuideOverview
   return (
     <Screen
       title={query.data?.title ?? t("guide")}
-      actions={!!query.data?.pageCount && <DownloadButton guide={query.data} />}
+      actions={
+        !!query.data?.pageCount && !isGone(query.error) && <DownloadButton guide={query.data} />
+      }
       scroll
     >
       <Loaded query={query}>
         {(guide) => (
           <>
             <OverviewHeader guide={guide} />
-            {guide.pageCount > 0 && <ReadButtons guide={guide} />}
+            {guide.pageCount > 0 ? <ReadButtons guide={guide} /> : <LeadButton guide={guide} />}
             <GuideDownload guideId={guide.id} />
             <OverviewTiles guide={guide} />
             {guide.pageCount > 0 && <BookmarksRow guideId={guide.id} />}

@@ -9,7 +9,7 @@ import { Column } from "../../components/shared/Stack";
 import { Loaded } from "../../components/shared/States";
 import { Text } from "../../components/shared/Text";
 import { GameLink } from "../../components/shelf/GameLink";
-import { articleDate, scoreWords } from "../../components/updates/articleWords";
+import { articleDate, scoreWords, siteOf } from "../../components/updates/articleWords";
 import { useArticle } from "../../data/updates/updates";
 import type { RouteProps } from "../../navigation/screenTable";
 import { COLUMN_WIDTH } from "../../theme/metrics";
@@ -17,6 +17,7 @@ import { COLUMN_WIDTH } from "../../theme/metrics";
 function Article({ article }: { article: ArticleDetail }): ReactElement {
   const { t } = useTranslation("updates");
   const { score, url } = article;
+  const isVideo = article.kind === "video";
   const verdict =
     score === null ? undefined : (
       <Text type="title" color="limeText">
@@ -30,9 +31,9 @@ function Article({ article }: { article: ArticleDetail }): ReactElement {
         {url && (
           <Column paddingVertical={12}>
             <Button
-              look="primary"
-              icon="play-arrow"
-              label={t("watch")}
+              look={isVideo ? "primary" : "outline"}
+              icon={isVideo ? "play-arrow" : "open-in-new"}
+              label={isVideo ? t("watch") : t("visit", { site: siteOf(url) })}
               onPress={() => openOutside(url)}
             />
           </Column>

@@ -18,14 +18,22 @@ test.each([
 
 test("a row names two kinds of change, and admits to the rest", () => {
   const lastChange = [
-    { subject: "page", count: 1 },
+    { subject: "page", action: "added", count: 3 },
     { subject: "marker", count: 1400 },
     { subject: "item", count: 2 },
   ];
   const guide = { contentUpdatedAt: new Date(2020, 0, 2).toISOString(), lastChange } as Guide;
   expect(updatedWords(t, guide)).toBe(
-    "Updated 2 Jan 2020 · 1 page, 1,400 markers and more changed",
+    "Updated 2 Jan 2020 · 3 pages added, 1,400 markers changed and more",
   );
+});
+
+test("a day that an editor gave is that day in every time zone", () => {
+  const guide = {
+    contentUpdatedAt: "2025-08-04T00:00:00.000Z",
+    lastChange: [],
+  } as unknown as Guide;
+  expect(updatedWords(t, guide)).toBe("Updated 4 Aug 2025");
 });
 
 test.each([

@@ -52,11 +52,11 @@ test("a row says what its guide holds, and the overview repeats it", async () =>
   await userEvent.press(
     await button(
       "Ember, Lantern, 2025, 2 pages, 1 map, 3 database entries, 1 achievement, 1 video, " +
-        "9.0 review score out of 10, Updated today",
+        "9.0 review score out of 10, Added today",
     ),
   );
   expect(await screen.findByText("1 January 2025")).toBeOnTheScreen();
-  for (const name of ["Read", "Database, 3", "Achievements, 1", "Checklists, 1 of 2 found"]) {
+  for (const name of ["Read", "Database, 3", "Achievements, 1", "Checklists, 1, 1 of 2 found"]) {
     expect(await button(name)).toBeOnTheScreen();
   }
   const bookmarks = await button("Bookmarks");
