@@ -44,6 +44,20 @@ describe("pages", () => {
     ]);
   });
 
+  test("leave a chapter's id with its text when a new one takes its number", async () => {
+    const chapter = (number, text) => `# Chapter ${number}\n${text}`;
+    const edited = prose("Old")
+      .split(" ")
+      .map((word, at) => (at % 5 < 2 ? `new${at}` : word))
+      .join(" ");
+    expect(
+      await idsAfter(
+        { 3: chapter(3, prose("Old")) },
+        { 3: chapter(3, prose("Fresh")), 4: chapter(4, edited) },
+      ),
+    ).toEqual(["3-2", "3"]);
+  });
+
   test("get their id back when they return, and nothing else gets it meanwhile", async () => {
     expect(await idsAfter({ cave, town }, { town }, { cave: keep, town })).toEqual([
       "cave-2",

@@ -59,6 +59,22 @@ export class Ledger {
       .map(({ name }) => childId(ownerId, name));
   }
 
+  /** After `assign`: what was published last time and is not now, under its id. */
+  lost<Traits>(ownerId: string, kind: string): [id: string, traits: Traits][] {
+    const scope = scopeOf(ownerId, kind);
+    const wasGone = new Set(
+      this.stored.scopes[scope]?.flatMap(({ gone, name }) => (gone ? [name] : [])),
+    );
+    return (this.updated.get(scope) ?? [])
+      .filter(({ gone, name }) => gone && !wasGone.has(name))
+      .map(({ name, traits }) => [childId(ownerId, name), traits as Traits]);
+  }
+
+  /** The names that were given out before this publish. */
+  earlierNames(ownerId: string, kind: string): Set<string> {
+    return new Set(this.stored.scopes[scopeOf(ownerId, kind)]?.map(({ name }) => name));
+  }
+
   toStored(): StoredLedger {
     const scopes = { ...this.stored.scopes, ...Object.fromEntries(this.updated) };
     return { version: LEDGER_VERSION, scopes };

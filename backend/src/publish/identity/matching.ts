@@ -12,6 +12,8 @@ export interface Holder<Traits> extends EditorId {
 /** Something in the folder that needs an id. */
 export interface Claimant<Traits> extends EditorId {
   traits: Traits;
+  /** The holder that the editor says it is, by its name or its earlier editor's id. */
+  continues?: string;
   /** The name to give it if it is new. */
   wanted(): string;
 }
@@ -35,6 +37,12 @@ export class Matching<Traits> {
     readonly holders: Holder<Traits>[],
     readonly claimants: Claimant<Traits>[],
   ) {
+    const continuing = claimants.filter(({ continues }) => continues);
+    const named = new Map(continuing.length > 0 ? namesOf(holders) : []);
+    for (const claimant of continuing) {
+      const holder = named.get(claimant.continues);
+      if (holder && !this.taken.has(holder)) this.join(holder, claimant);
+    }
     for (const [holder, claimant] of withEqualIds(holders, claimants)) this.pair(holder, claimant);
   }
 
@@ -44,6 +52,10 @@ export class Matching<Traits> {
 
   holderOf(claimant: Claimant<Traits>): Holder<Traits> | undefined {
     return this.pairs.get(claimant);
+  }
+
+  isTaken(holder: Holder<Traits>): boolean {
+    return this.taken.has(holder);
   }
 
   freeHolders(): Holder<Traits>[] {
@@ -58,8 +70,7 @@ export class Matching<Traits> {
   pair(holder: Holder<Traits>, claimant: Claimant<Traits>): boolean {
     if (this.taken.has(holder) || this.pairs.has(claimant)) return false;
     if (holder.editorId && claimant.editorId && holder.editorId !== claimant.editorId) return false;
-    this.pairs.set(claimant, holder);
-    this.taken.add(holder);
+    this.join(holder, claimant);
     return true;
   }
 
@@ -69,6 +80,18 @@ export class Matching<Traits> {
       .sort((a, b) => b.score - a.score)
       .filter(({ holder, claimant }) => this.pair(holder, claimant)).length;
   }
+
+  private join(holder: Holder<Traits>, claimant: Claimant<Traits>): void {
+    this.pairs.set(claimant, holder);
+    this.taken.add(holder);
+  }
+}
+
+/** Of equal keys the last counts, so a holder's own name outweighs another's editor's id. */
+function namesOf<Named extends Holder<unknown>>(holders: Named[]): [string | undefined, Named][] {
+  return (["editorId", "name"] as const).flatMap((field) =>
+    holders.map((holder): [string | undefined, Named] => [holder[field], holder]),
+  );
 }
 
 /** An empty key says that the rule does not apply to these traits. */

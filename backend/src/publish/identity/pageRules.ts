@@ -27,6 +27,8 @@ const WORD = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]|[\p{L}\p{N}]
 const MOST_SHARERS = 2;
 /** Reached by that share of the text alone, or by an unchanged path. */
 const ENOUGH = 0.4;
+/** This share of a page's text shows where it went, when no other page has half as much. */
+const TRACE = 0.2;
 
 /** In scripts that leave no space between words, each letter counts as one. */
 export function wordsIn(text: string): string[] {
@@ -75,7 +77,7 @@ function mostAlike(matching: Matching<PageTraits>): void {
     byTitle.set(holder.traits.title, holder);
   }
 
-  const candidates: Candidate<PageTraits>[] = [];
+  const overlaps: Candidate<PageTraits>[] = [];
   for (const claimant of matching.freeClaimants()) {
     const { traits } = claimant;
     const phrases = telling(traits);
@@ -87,11 +89,30 @@ function mostAlike(matching: Matching<PageTraits>): void {
     }
     for (const [holder, count] of shared) {
       const text = count / Math.max(phrases.length, telling(holder.traits).length, 4);
-      const score = text + likeness(holder, traits);
-      if (score >= ENOUGH) candidates.push({ holder, claimant, score });
+      if (!matching.isTaken(holder)) overlaps.push({ holder, claimant, score: text });
     }
   }
-  matching.pairBest(candidates);
+  matching.pairBest(followingText(overlaps));
+}
+
+/**
+ * From the shares of text that pages have in common, to candidates. A page does not inherit a path
+ * or title whose text went elsewhere, as when a chapter is put in and the later ones renumbered.
+ */
+function followingText(overlaps: Candidate<PageTraits>[]): Candidate<PageTraits>[] {
+  const sharesOf = new Map<object, number[]>();
+  for (const { holder, claimant, score } of overlaps.toSorted((a, b) => b.score - a.score)) {
+    for (const page of [holder, claimant]) append(sharesOf, page, score);
+  }
+  return overlaps.flatMap(({ holder, claimant, score: text }) => {
+    const ends = [holder, claimant].map((page) => sharesOf.get(page)!);
+    const wentElsewhere =
+      text < TRACE && ends.some(([most = 0]) => most >= Math.max(TRACE, 2 * text));
+    const isTraced =
+      text >= TRACE && !holder.gone && ends.every(([, next = 0]) => 2 * next <= text);
+    const score = text + likeness(holder, claimant.traits);
+    return !wentElsewhere && (isTraced || score >= ENOUGH) ? [{ holder, claimant, score }] : [];
+  });
 }
 
 /** A page that was removed must show more than its old path to have its id back. */

@@ -10,7 +10,7 @@ import { IGNORED, LOST_DATA } from "../warningKinds";
 
 // prettier-ignore
 const PROPERTIES = [
-  "id", "title", "category", "floor", "description", "image", "item", "color", "showTitle",
+  "id", "title", "category", "floor", "description", "continues", "image", "item", "color", "showTitle",
   "missable",
 ] as const;
 export type Property = (typeof PROPERTIES)[number];

@@ -7,17 +7,27 @@ import type { Build } from "../build";
 import type { Directory } from "../directory";
 import { type Cells, titleIn } from "../folder/row";
 import { rowIds } from "../identity/editorIds";
-import { MARKER_RULES } from "../identity/markerRules";
+import { markerRules } from "../identity/markers/markerRules";
 import { labelled, oneLine, readable, shortHash, stemOf } from "../names";
 import { Fault, quote } from "../problems";
 import { pictureIn, proseIn, readRows } from "../tables/common";
 import type { Database } from "../tables/readDatabase";
 import { BROKEN_LINK, IGNORED } from "../warningKinds";
 import type { Floors, Plane } from "./floors";
+import { continuedBy, reportLostTicks } from "./lostTicks";
 
 export type BuiltMarker = Tables["markers"];
 
-type Column = "id" | "title" | "category" | "floor" | "description" | "image" | "item" | "missable";
+type Column =
+  | "id"
+  | "title"
+  | "category"
+  | "floor"
+  | "description"
+  | "image"
+  | "item"
+  | "missable"
+  | "continues";
 
 /** A marker as its table or GeoJSON file gives it. */
 export interface MarkerSource {
@@ -38,7 +48,17 @@ const GENERATED_ID_LENGTH = 5;
 export async function readMarkerTables(build: Build, files: string[]): Promise<MarkerSource[]> {
   const rows = await readRows<Column | "x" | "y">(build, files, {
     required: ["x", "y"],
-    optional: ["id", "title", "category", "floor", "description", "image", "item", "missable"],
+    optional: [
+      "id",
+      "title",
+      "category",
+      "floor",
+      "description",
+      "image",
+      "item",
+      "missable",
+      "continues",
+    ],
     numeric: ["x", "y"],
     othersAllowed: true,
     aliases: { name: "title" },
@@ -57,7 +77,7 @@ export async function buildMarkers(
   build: Build,
   mapId: string,
   sources: MarkerSource[],
-  { floors, categories, entries }: Surroundings,
+  { folder, floors, categories, entries }: Surroundings,
 ): Promise<[marker: BuiltMarker, editorId: string | undefined, cells: Cells<Column>][]> {
   const idOf = rowIds(sources.map(({ cells }) => cells));
   const categoryByName = new Map<string, Category>();
@@ -86,11 +106,24 @@ export async function buildMarkers(
     };
     const wanted = (): string =>
       id?.wanted() ?? shortHash(Object.values(traits).join(), GENERATED_ID_LENGTH);
-    return { editorId, idFile: id?.idFile, traits, wanted, cells, entry, title, description };
+    return {
+      editorId,
+      idFile: id?.idFile,
+      continues: continuedBy(cells),
+      traits,
+      wanted,
+      cells,
+      entry,
+      title,
+      description,
+    };
   });
 
   const detailsOf = detailReader(build);
-  const assigned = build.ledger.assign(mapId, "markers", claimants, MARKER_RULES);
+  const edges = new Map(floors.all.map(({ id, bounds }) => [id, bounds]));
+  const assigned = build.ledger.assign(mapId, "markers", claimants, markerRules(edges));
+  // A row that was refused would look like a marker that is gone.
+  if (!build.problems.failed) reportLostTicks(build, mapId, { file: folder }, assigned);
   const markers: [BuiltMarker, string | undefined, Cells<Column>][] = [];
   for (const [id, { editorId, traits, cells, entry, title, description }] of assigned) {
     entry?.markerIds.push(id);
@@ -135,6 +168,7 @@ function titleFromId(id: string, category: string): string {
 }
 
 interface Surroundings {
+  folder: string;
   floors: Floors;
   categories: Directory<Category>;
   entries: Database["entries"];

@@ -124,7 +124,12 @@ async function buildMap(
   const used = new Map<string, Point[]>();
   for (const source of sources) append(used, source.category, source.point);
   const { categories, directory } = await buildCategories(build, id, settings, used);
-  const built = await buildMarkers(build, id, sources, { floors, categories: directory, entries });
+  const built = await buildMarkers(build, id, sources, {
+    folder,
+    floors,
+    categories: directory,
+    entries,
+  });
 
   const ownMarkers = new Directory<BuiltMarker>("marker on this map");
   ownMarkers.excuse(problems.refused.filter(({ file }) => posix.dirname(file) === folder));
