@@ -52,13 +52,17 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    // The template and the libraries ask for these, and nothing here uses them.
+    blockedPermissions: ["ACCESS_WIFI_STATE", "SYSTEM_ALERT_WINDOW", "USE_BIOMETRIC", "USE_FINGERPRINT"].map((name) => `android.permission.${name}`),
     adaptiveIcon: { foregroundImage: MARK, backgroundColor: PAGE_COLOR },
     ...(hasFirebase && { googleServicesFile: ANDROID_FIREBASE }),
   },
   web: { bundler: "metro", output: "single", favicon: "./assets/icon.png" },
   extra: { hasFirebase },
   plugins: [
-    "expo-secure-store",
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+    "./plugins/withBackups",
+    "./plugins/withRoomForProgress",
     ["expo-splash-screen", { image: MARK, imageWidth: 220, backgroundColor: PAGE_COLOR }],
     "expo-apple-authentication",
     ...googlePlugin,
@@ -81,8 +85,11 @@ const config: ExpoConfig = {
     ],
     [
       "expo-build-properties",
-      { android: { usesCleartextTraffic }, ios: hasFirebase ? { useFrameworks: "dynamic" } : {} },
+      { android: { usesCleartextTraffic }, 
+// Built with Xcode 27, an app without a scene manifest ends at launch.
+ios: { enableSceneSupport: true, ...(hasFirebase && { useFrameworks: "dynamic" }) } },
     ],
+    // Later plugins run first, and Firebase's looks for a line that scene support removes.
     ...(hasFirebase ? ["@react-native-firebase/app", "@react-native-firebase/crashlytics"] : []),
   ],
 };

@@ -32,6 +32,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 jest.mock("expo-secure-store", () => {
   const keychain = new Map();
   return {
+    WHEN_UNLOCKED_THIS_DEVICE_ONLY: "this device only",
     getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
     setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
     deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),

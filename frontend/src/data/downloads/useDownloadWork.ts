@@ -2,6 +2,7 @@ import i18next from "i18next";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { reportFault } from "../../platform/crashReports";
+import { storedFiles } from "../../platform/storedFiles";
 import { useOnline } from "../api/connection";
 import { useHoldings } from "../membership/entitlements";
 import { useUserId } from "../session/session";
@@ -9,6 +10,15 @@ import { reviewLapse } from "./lapse";
 import { changeDownload, downloads, isPending, useOwnDownloads } from "./records";
 
 const REVIEW_EVERY_MS = 3_600_000;
+
+/** A phone restored from a backup has the list of downloads, and none of their files. */
+async function queueLostCopies(): Promise<void> {
+  const listed = downloads.get().filter(({ copy }) => copy);
+  if (listed.length === 0) return;
+  const folders = await storedFiles.folders();
+  for (const { id } of listed.filter(({ id }) => !folders.includes(id)))
+    await changeDownload(id, { status: "queued", failure: null, copy: null });
+}
 
 /** One at a time. A download that the app was closed on goes on from the files it has. */
 function useQueue(): void {
@@ -47,6 +57,7 @@ function useLapse(): void {
 
 /** Works through the queue of downloads, and follows the membership that they depend on. */
 export function useDownloadWork(): void {
+  useEffect(() => void queueLostCopies().catch(reportFault), []);
   useQueue();
   useLapse();
 }

@@ -136,6 +136,15 @@ test("progress counts bytes against the manifest, and a relaunch carries on", as
   await screen.findByText("Downloaded · 40 KB");
 });
 
+test("a phone restored from a backup, which holds no files, fetches its downloads again", async () => {
+  await download("restored");
+  await storedFiles.removeFolder(downloads.get()[0].id);
+  await relaunch("/downloads");
+  await waitFor(async () => expect(await stored()).not.toEqual([]));
+  await screen.findByText(/^Downloaded · /);
+  await expectToRead("restored", "Bring a rope.");
+});
+
 test("low storage says how much is needed, before or while writing", async () => {
   const free = jest.spyOn(Paths, "availableDiskSpace", "get").mockReturnValue(5_000_000);
   await publish("full");
