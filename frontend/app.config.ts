@@ -53,7 +53,12 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     // The template and the libraries ask for these, and nothing here uses them.
-    blockedPermissions: ["ACCESS_WIFI_STATE", "SYSTEM_ALERT_WINDOW", "USE_BIOMETRIC", "USE_FINGERPRINT"].map((name) => `android.permission.${name}`),
+    blockedPermissions: [
+      "ACCESS_WIFI_STATE",
+      "SYSTEM_ALERT_WINDOW",
+      "USE_BIOMETRIC",
+      "USE_FINGERPRINT",
+    ].map((name) => `android.permission.${name}`),
     adaptiveIcon: { foregroundImage: MARK, backgroundColor: PAGE_COLOR },
     ...(hasFirebase && { googleServicesFile: ANDROID_FIREBASE }),
   },
@@ -85,9 +90,11 @@ const config: ExpoConfig = {
     ],
     [
       "expo-build-properties",
-      { android: { usesCleartextTraffic }, 
-// Built with Xcode 27, an app without a scene manifest ends at launch.
-ios: { enableSceneSupport: true, ...(hasFirebase && { useFrameworks: "dynamic" }) } },
+      {
+        android: { usesCleartextTraffic },
+        // Built with Xcode 27, an app without a scene manifest ends at launch.
+        ios: { enableSceneSupport: true, ...(hasFirebase && { useFrameworks: "dynamic" }) },
+      },
     ],
     // Later plugins run first, and Firebase's looks for a line that scene support removes.
     ...(hasFirebase ? ["@react-native-firebase/app", "@react-native-firebase/crashlytics"] : []),

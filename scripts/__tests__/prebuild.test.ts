@@ -71,7 +71,10 @@ test("Android asks for exactly these permissions, its libraries' included", () =
     .map((name) => join(MODULES, name, "android/src/main/AndroidManifest.xml"))
     .filter(existsSync)
     .map((path) => readFileSync(path, "utf8"));
-  const all = tags([read(`${ANDROID}/AndroidManifest.xml`), ...libraries].join(), "uses-permission");
+  const all = tags(
+    [read(`${ANDROID}/AndroidManifest.xml`), ...libraries].join(),
+    "uses-permission",
+  );
   const nameOf = (tag: string) => /android:name="(?:android\.permission\.)?([^"]+)"/.exec(tag)![1];
   const removed = all.filter((tag) => tag.includes('tools:node="remove"')).map(nameOf);
 
@@ -87,7 +90,10 @@ test("Android asks for exactly these permissions, its libraries' included", () =
 
 test("an iPhone's backup holds progress, and not downloads", () => {
   expect(infoPlist().RCTAsyncStorageExcludeFromBackup).toBe(false);
-  const storedFiles = readFileSync(join(ROOT, "frontend/src/platform/storedFiles.native.ts"), "utf8");
+  const storedFiles = readFileSync(
+    join(ROOT, "frontend/src/platform/storedFiles.native.ts"),
+    "utf8",
+  );
   const folder = /Paths\.document, ("[^"]+")/.exec(storedFiles)![1];
   expect(read(`${IOS}/AppDelegate.swift`)).toMatch(
     new RegExp(`didFinishLaunching[^}]*${folder}[^}]*isExcludedFromBackup = true`),

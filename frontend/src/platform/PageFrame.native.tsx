@@ -59,6 +59,8 @@ export function PageFrame({ ref, html, label, onEvent }: PageFrameProps): ReactE
       dataDetectorTypes={["none"]}
       setSupportMultipleWindows={false}
       setBuiltInZoomControls={false}
+      // The player sets the size in points. Android alone would multiply it by the system's.
+      textZoom={100}
       bounces={false}
       overScrollMode="never"
       style={styles.clear}

@@ -1,4 +1,7 @@
-/** On phones Tamagui takes its colours from React's context alone. */
-export function markTheme(_theme: string): () => void {
+import { Appearance } from "react-native";
+
+/** Keyboards, menus and dialogs of the system follow the player's choice, not the phone's. */
+export function markTheme(theme: "dark" | "light"): () => void {
+  Appearance.setColorScheme(theme);
   return () => {};
 }

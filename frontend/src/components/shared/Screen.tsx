@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from "re
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN_WIDTH, GUTTER } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
+import { BehindSheets } from "./BehindSheets";
 import { StatusBanners } from "./StatusBanners";
 import { TopBar, type TopBarProps } from "./TopBar";
 import { useBottomSpace } from "./useBottomSpace";
@@ -25,15 +26,17 @@ export function Screen({ children, scroll, overlay, ...bar }: ScreenProps): Reac
   useLayoutEffect(() => navigation.setOptions({ title: bar.title }), [navigation, bar.title]);
   return (
     <View style={[styles.fill, { backgroundColor: palette.page }]}>
-      <TopBar {...bar} />
-      {focused && <StatusBanners />}
-      <KeyboardAvoidingView
-        role="main"
-        behavior={Platform.OS === "web" ? undefined : "padding"}
-        style={[styles.fill, { paddingLeft: left, paddingRight: right }]}
-      >
-        {scroll ? <ScrollColumn>{children}</ScrollColumn> : children}
-      </KeyboardAvoidingView>
+      <BehindSheets style={styles.fill}>
+        <TopBar {...bar} />
+        {focused && <StatusBanners />}
+        <KeyboardAvoidingView
+          role="main"
+          behavior={Platform.OS === "web" ? undefined : "padding"}
+          style={[styles.fill, { paddingLeft: left, paddingRight: right }]}
+        >
+          {scroll ? <ScrollColumn>{children}</ScrollColumn> : children}
+        </KeyboardAvoidingView>
+      </BehindSheets>
       {overlay}
     </View>
   );
