@@ -60,7 +60,12 @@ test("a wrong code says so, and a pasted one signs in", async ({ page }) => {
   await expect(page).toHaveURL("/guides");
 });
 
-test("a provider's page signs in through a pop-up", async ({ page }) => {
+test("a provider's page signs in through a pop-up that opens within the tap", async ({ page }) => {
+  // As strict as Safari: a window opens only while a click is being handled.
+  await page.addInitScript(`{
+    const open = window.open.bind(window);
+    window.open = (...args) => (window.event?.type === "click" ? open(...args) : null);
+  }`);
   await page.goto("/sign-in");
   const [popup] = await Promise.all([
     page.waitForEvent("popup"),

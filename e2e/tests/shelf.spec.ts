@@ -43,6 +43,8 @@ test(
     await expectAccessible(page);
 
     await importProfile(page, PUBLIC_ID);
+    await expect(page.getByText("The library of Player")).toBeVisible();
+    await page.getByRole("button", { name: "Add to My Games" }).click();
     await expect(page.getByText("Added 2 games to Currently Playing.")).toBeVisible();
     await page.getByRole("button", { name: "Done" }).click();
     await expect(page.getByRole("radio", { name: "Currently Playing (2)" })).toBeChecked();

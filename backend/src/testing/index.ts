@@ -4,3 +4,4 @@ export * from "./publishFiles";
 export * from "./localIssuer";
 export * from "./localMail";
 export * from "./grant";
+export * from "./steamMock";

@@ -8,6 +8,7 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactElement, useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { VerdictNotices } from "../components/community/VerdictNotices";
 import { TabStrip } from "../components/shell/TabStrip";
 import { signInWanted } from "../data/session/session";
 import GuidesScreen from "../screens/guides/GuidesScreen";
@@ -71,6 +72,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Home" component={Home} />
         {stackScreens}
       </Stack.Navigator>
+      <VerdictNotices onOpen={() => navigator.navigate("Submissions")} />
     </NavigationContainer>
   );
 }

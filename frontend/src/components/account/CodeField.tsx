@@ -1,11 +1,10 @@
 import { CODE_LENGTH } from "@ggr/domain/accounts/inputs";
 import { type ReactElement, useRef } from "react";
-import { StyleSheet, type ViewStyle } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 import OtpInput from "react-native-otp-textinput";
 import { RADIUS } from "../../theme/metrics";
 import { TYPE } from "../../theme/typography";
 import { usePalette } from "../../theme/usePalette";
-import { Column } from "../shared/Stack";
 import { Text } from "../shared/Text";
 
 interface Props {
@@ -19,7 +18,7 @@ export function CodeField({ label, onChange }: Props): ReactElement {
   const input = useRef<OtpInput>(null);
   const colors = { color: palette.text, backgroundColor: palette.tile };
   return (
-    <Column gap={6}>
+    <View style={styles.field}>
       <Text type="strong">{label}</Text>
       <OtpInput
         ref={input}
@@ -39,11 +38,12 @@ export function CodeField({ label, onChange }: Props): ReactElement {
         offTintColor={palette.border}
         textInputStyle={{ ...TYPE.display, ...styles.cell, ...colors } as ViewStyle}
       />
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  field: { gap: 6 },
   cell: {
     width: "100%",
     height: "auto",

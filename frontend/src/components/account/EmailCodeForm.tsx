@@ -55,9 +55,13 @@ export function EmailCodeForm({ onCode }: Props): ReactElement {
   }
 
   const { email, count } = sent;
+  const check = (typed: string): void => {
+    if (request.isError) request.reset();
+    verify.mutate({ email, code: typed });
+  };
   const type = (typed: string): void => {
     setCode(typed);
-    if (typed.length === CODE_LENGTH && typed !== code) verify.mutate({ email, code: typed });
+    if (typed.length === CODE_LENGTH && typed !== code) check(typed);
   };
   return (
     <Column gap={12}>
@@ -69,7 +73,7 @@ export function EmailCodeForm({ onCode }: Props): ReactElement {
         label={t("verify")}
         busy={verify.isPending}
         disabled={code.length < CODE_LENGTH}
-        onPress={() => verify.mutate({ email, code })}
+        onPress={() => check(code)}
       />
       <Button look="quiet" label={t("resend")} busy={request.isPending} onPress={send} />
       <Button look="quiet" label={t("otherAddress")} onPress={() => setSent(null)} />

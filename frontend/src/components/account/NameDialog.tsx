@@ -16,7 +16,8 @@ export function NameDialog({
     name: "displayName",
     schema: NameInput,
     initial: { displayName },
-    save: changeAccount,
+    edits: true,
+    save: (_, changes) => changeAccount(changes),
     onSaved: onClose,
   });
   return (

@@ -1,8 +1,9 @@
-import { PLATFORMS, PROFILE_LIMITS, ProfileInput } from "@ggr/domain/accounts/inputs";
-import type { ReactElement } from "react";
+import { NamedProfileInput, PLATFORMS, PROFILE_LIMITS } from "@ggr/domain/accounts/inputs";
+import { type ReactElement, useEffect } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { changeAccount } from "../../data/account/account";
+import { refresh } from "../../data/api/queries";
 import { useDraftForm } from "../../data/forms/useDraftForm";
 import { Dialog } from "../shared/Dialog";
 import { FormField } from "../forms/FormField";
@@ -11,20 +12,23 @@ import { Toggle } from "../shared/Toggle";
 import { SubmitButton } from "../forms/SubmitButton";
 
 interface Props {
-  profile: ProfileInput;
+  profile: NamedProfileInput;
   onClose: () => void;
 }
 
 export function ProfileDialog({
-  profile: { bio, platforms, setup },
+  profile: { displayName, bio, platforms, setup },
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation(["account", "common"]);
+  // Another device may have changed it since this screen was read.
+  useEffect(() => void refresh("GET /api/profiles/:id"), []);
   const form = useDraftForm({
     name: "profile",
-    schema: ProfileInput,
-    initial: { bio, platforms, setup },
-    save: changeAccount,
+    schema: NamedProfileInput,
+    initial: { displayName, bio, platforms, setup },
+    edits: true,
+    save: (_, changes) => changeAccount(changes),
     onSaved: onClose,
   });
   const { value: chosen, onChange } = useController({
@@ -33,6 +37,12 @@ export function ProfileDialog({
   }).field;
   return (
     <Dialog title={t("profile.edit")} onClose={onClose}>
+      <FormField
+        control={form.control}
+        name="displayName"
+        label={t("security.displayName")}
+        limit={PROFILE_LIMITS.displayName}
+      />
       {(["bio", "setup"] as const).map((name) => (
         <FormField
           key={name}

@@ -1,6 +1,6 @@
 import type { OfferedProvider, ProviderProof } from "@ggr/domain/api/accounts";
-import type { ReactElement } from "react";
-import { askProvider } from "../../data/account/providers";
+import { type ReactElement, useEffect } from "react";
+import { askProvider, prepareToAsk } from "../../data/account/providers";
 import { ActionButton } from "../forms/ActionButton";
 
 interface Props {
@@ -10,6 +10,7 @@ interface Props {
 }
 
 export function ProviderButton({ offer, label, onProof }: Props): ReactElement {
+  useEffect(prepareToAsk, []);
   const action = async (): Promise<void> => {
     const proof = await askProvider(offer);
     if (proof) await onProof(proof);

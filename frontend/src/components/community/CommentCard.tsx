@@ -1,8 +1,10 @@
 import type { Comment } from "@ggr/domain/api/community";
+import { foldText } from "@ggr/domain/community/foldText";
 import { useNavigation } from "@react-navigation/native";
 import { format } from "date-fns/format";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Button } from "../shared/Button";
 import { Column, Row } from "../shared/Stack";
 import { Text } from "../shared/Text";
 import { Touch } from "../shared/Touch";
@@ -17,6 +19,8 @@ export function CommentCard({ comment, children }: Props): ReactElement {
   const { t } = useTranslation("community");
   const navigation = useNavigation();
   const { userId, displayName, text, createdAt } = comment;
+  const { whole, opening } = foldText(text);
+  const [unfolded, setUnfolded] = useState(false);
   return (
     <Column backgroundColor="card" borderRadius="tile" paddingHorizontal="gutter" paddingBottom={4}>
       <Row columnGap={12} flexWrap="wrap" justifyContent="space-between" minHeight={44}>
@@ -36,8 +40,16 @@ export function CommentCard({ comment, children }: Props): ReactElement {
           {format(createdAt, t("timeFormat"))}
         </Text>
       </Row>
-      <Text selectable>{text}</Text>
+      <Text selectable>{unfolded ? whole : (opening ?? whole)}</Text>
       <Row justifyContent="flex-end" flexWrap="wrap" minHeight={12} marginRight={-12}>
+        {opening && (
+          <Button
+            look="quiet"
+            label={t(unfolded ? "comments.less" : "comments.more")}
+            aria-expanded={unfolded}
+            onPress={() => setUnfolded(!unfolded)}
+          />
+        )}
         {children}
       </Row>
     </Column>

@@ -1,6 +1,6 @@
 import { CommentInput, LIMITS } from "@ggr/domain/community/inputs";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDraftForm } from "../../data/forms/useDraftForm";
 import { useOnline } from "../../data/api/connection";
@@ -12,6 +12,7 @@ import { Button } from "../shared/Button";
 import { FormField } from "../forms/FormField";
 import { Column } from "../shared/Stack";
 import { useBottomSpace } from "../shared/useBottomSpace";
+import { useNoticeClearance } from "../shared/useNoticeClearance";
 
 /** Low enough that Post stays above a small phone's keyboard, however long the text is. */
 const BOX = { minHeight: 70, maxHeight: 92 };
@@ -52,8 +53,15 @@ export function Composer(props: Props): ReactElement {
   const userId = useUserId();
   const online = useOnline();
   const paddingBottom = useBottomSpace();
+  const [height, setHeight] = useState(0);
+  useNoticeClearance(height);
   return (
-    <Column backgroundColor="surface" alignItems="center" paddingBottom={paddingBottom}>
+    <Column
+      backgroundColor="surface"
+      alignItems="center"
+      paddingBottom={paddingBottom}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       <Column
         width="100%"
         maxWidth={COLUMN_WIDTH}

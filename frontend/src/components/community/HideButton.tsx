@@ -13,5 +13,5 @@ export function HideButton({ commentId }: { commentId: string }): ReactElement {
     await judgeComment(commentId, true);
     showNotice({ message: t("comments.hidden"), action: { label: t("common:undo"), run: undo } });
   };
-  return <ActionButton look="quiet" label={t("comments.hide")} action={hide} />;
+  return <ActionButton subject={commentId} look="quiet" label={t("comments.hide")} action={hide} />;
 }

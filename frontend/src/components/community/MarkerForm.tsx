@@ -5,9 +5,11 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useDraftForm } from "../../data/forms/useDraftForm";
 import { submitMarker, useChosenPhoto } from "../../data/community/submissions";
+import { useBenefit } from "../../data/membership/entitlements";
 import { showNotice } from "../../data/notices";
 import { PhotoField } from "../forms/PhotoField";
 import { SubmitButton } from "../forms/SubmitButton";
+import { LockedExtra } from "../map/LockedExtra";
 import { ErrorText } from "../shared/ErrorText";
 import { FormField } from "../forms/FormField";
 import { Picker } from "../shared/Picker";
@@ -22,14 +24,15 @@ interface Props {
 
 export function MarkerForm({ map, spot, onSubmitted }: Props): ReactElement {
   const { t } = useTranslation("community", { keyPrefix: "marker" });
-  const [photo, setPhoto] = useChosenPhoto(map.id);
+  const photo = useChosenPhoto(map.id);
+  const getsExtras = useBenefit("mapExtras", map.gameId);
   const form = useDraftForm({
     name: `marker ${map.id}`,
     schema: MarkerInput,
     initial: { categoryId: "", title: "", description: "" },
-    save: (input) => submitMarker(map.id, { ...input, ...spot }, photo),
+    save: async (input) => submitMarker(map.id, { ...input, ...spot }, await photo.ready()),
     onSaved() {
-      setPhoto(null);
+      photo.field.onChange(null);
       showNotice({ message: t("submitted") });
       onSubmitted();
     },
@@ -37,6 +40,12 @@ export function MarkerForm({ map, spot, onSubmitted }: Props): ReactElement {
   const { control } = form;
   const { field, fieldState } = useController({ control, name: "categoryId" });
   const floor = map.floors.length > 1 && map.floors.find(({ id }) => id === spot.floorId);
+  const options = map.categories.map(({ id, name, isExtra }) => ({
+    value: id,
+    label: name,
+    locked: !getsExtras && (isExtra || map.isExtra),
+  }));
+  const isLocked = options.some(({ value, locked }) => locked && value === field.value);
   return (
     <>
       <Text color="muted">
@@ -46,12 +55,13 @@ export function MarkerForm({ map, spot, onSubmitted }: Props): ReactElement {
         <Text type="strong">{t("category")}</Text>
         <Picker
           label={t("category")}
-          options={map.categories.map(({ id, name }) => ({ value: id, label: name }))}
+          options={options}
           value={field.value}
           onChange={field.onChange}
         />
         <ErrorText error={fieldState.error} />
       </Column>
+      {isLocked && <LockedExtra gameId={map.gameId} />}
       <FormField control={control} name="title" label={t("title")} limit={LIMITS.title} />
       <FormField
         control={control}
@@ -60,13 +70,8 @@ export function MarkerForm({ map, spot, onSubmitted }: Props): ReactElement {
         limit={LIMITS.description}
         multiline
       />
-      <PhotoField
-        label={t("screenshot")}
-        value={photo}
-        onChange={setPhoto}
-        disabled={form.submit.busy}
-      />
-      <SubmitButton form={form} label={t("submit")} />
+      <PhotoField label={t("screenshot")} {...photo.field} disabled={form.submit.busy} />
+      {!isLocked && <SubmitButton form={form} label={t("submit")} />}
     </>
   );
 }

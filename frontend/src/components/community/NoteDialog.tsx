@@ -3,9 +3,10 @@ import { LIMITS, NoteInput } from "@ggr/domain/community/inputs";
 import type { Point } from "@ggr/domain/content/map";
 import { useIsFocused } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDraftForm } from "../../data/forms/useDraftForm";
+import { refresh } from "../../data/api/queries";
 import { deleteNote, saveNote, useNotes } from "../../data/community/notes";
 import { showNotice } from "../../data/notices";
 import { useUserId } from "../../data/session/session";
@@ -24,13 +25,19 @@ interface Props {
 
 function NoteForm({ note: opened, onClose }: Props): ReactElement {
   // Saving or deleting changes the list under the dialog before it closes.
-  const [note] = useState(opened);
+  const [first] = useState(opened);
+  const isNew = first.text === "";
+  const note = isNew || opened.text === "" ? first : opened;
+  // Another device may have changed it since the map was read.
+  useEffect(() => {
+    if (!isNew) void refresh("GET /api/maps/:id/notes");
+  }, [isNew]);
   const { t } = useTranslation(["community", "common"]);
-  const isNew = note.text === "";
   const form = useDraftForm({
     name: `note ${isNew ? note.mapId : note.id}`,
     schema: NoteInput,
     initial: { text: note.text },
+    edits: !isNew,
     save: (input) => saveNote({ ...note, ...input }),
     onSaved: onClose,
   });

@@ -1,75 +1,45 @@
 import type { Submission } from "@ggr/domain/api/community";
-import { LIMITS, RejectionInput } from "@ggr/domain/community/inputs";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { useDraftForm } from "../../data/forms/useDraftForm";
-import { approveMarker, rejectMarker } from "../../data/community/submissions";
+import { approveMarker } from "../../data/community/submissions";
 import { showNotice } from "../../data/notices";
 import { ActionButton } from "../forms/ActionButton";
-import { SubmitButton } from "../forms/SubmitButton";
 import { Button } from "../shared/Button";
-import { Dialog } from "../shared/Dialog";
-import { FormField } from "../forms/FormField";
 import { Row } from "../shared/Stack";
 import { Text } from "../shared/Text";
 
-function RejectionDialog({
-  marker,
-  onClose,
-}: {
+const SHARE = { flex: 1 };
+
+interface Props {
   marker: Submission;
-  onClose: () => void;
-}): ReactElement {
-  const { t } = useTranslation("community", { keyPrefix: "review" });
-  const { id, title } = marker;
-  const form = useDraftForm({
-    name: `rejection ${id}`,
-    schema: RejectionInput,
-    initial: { reason: "" },
-    save: (input) => rejectMarker(id, input),
-    onSaved: () => showNotice({ message: t("rejected", { title }) }),
-  });
-  return (
-    <Dialog title={t("rejectTitle", { title })} onClose={onClose}>
-      <FormField
-        control={form.control}
-        name="reason"
-        label={t("reason")}
-        limit={LIMITS.reason}
-        multiline
-        autoFocus
-      />
-      <SubmitButton form={form} look="danger" label={t("sendRejection")} />
-    </Dialog>
-  );
+  onTurnDown: () => void;
 }
 
-/** A reviewer's two choices for a pending marker. */
-export function Verdict({ marker }: { marker: Submission }): ReactElement {
-  const { t } = useTranslation("community", { keyPrefix: "review" });
-  const [rejecting, setRejecting] = useState(false);
+/** A reviewer's choices for a player's marker. */
+export function Verdict({ marker, onTurnDown }: Props): ReactElement {
+  const { t } = useTranslation("community");
+  const { id, title, status, authorName } = marker;
+  const isPending = status === "pending";
   const approve = async (): Promise<void> => {
-    await approveMarker(marker.id);
-    showNotice({ message: t("approved", { title: marker.title }) });
+    await approveMarker(id);
+    showNotice({ message: t("review.approved", { title }) });
   };
   return (
     <>
       <Text type="caption" color="muted">
-        {t("by", { name: marker.authorName })}
+        {t("review.by", { name: authorName ?? t("deletedUser") })}
       </Text>
       <Row gap={8}>
         <Button
           look="danger"
-          label={t("reject")}
-          style={styles.half}
-          onPress={() => setRejecting(true)}
+          label={t(isPending ? "review.reject.button" : "review.remove.button")}
+          style={SHARE}
+          onPress={onTurnDown}
         />
-        <ActionButton look="primary" label={t("approve")} style={styles.half} action={approve} />
+        {isPending && (
+          <ActionButton look="primary" label={t("review.approve")} style={SHARE} action={approve} />
+        )}
       </Row>
-      {rejecting && <RejectionDialog marker={marker} onClose={() => setRejecting(false)} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({ half: { flex: 1 } });

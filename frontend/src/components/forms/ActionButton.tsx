@@ -13,7 +13,8 @@ export function ActionButton({ action, disabled, ...button }: Props): ReactEleme
   const subject = useId();
   const online = useOnline();
   const { mutate, isPending } = useMutation({
-    mutationFn: action,
+    // Started in the tap itself, since only then may it open a window in a browser.
+    mutationFn: (running: Promise<unknown>) => running,
     onError: ({ message }) => showNotice({ message }),
   });
   return (
@@ -22,7 +23,7 @@ export function ActionButton({ action, disabled, ...button }: Props): ReactEleme
       {...button}
       busy={isPending}
       disabled={disabled || !online}
-      onPress={() => mutate()}
+      onPress={() => mutate(action())}
     />
   );
 }

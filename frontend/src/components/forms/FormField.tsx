@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 import { type Control, type FieldValues, type Path, useController } from "react-hook-form";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import { RADIUS } from "../../theme/metrics";
 import { TYPE } from "../../theme/typography";
 import { usePalette } from "../../theme/usePalette";
 import { ErrorText } from "../shared/ErrorText";
-import { Column, Row } from "../shared/Stack";
 import { Text } from "../shared/Text";
 
 interface Props<Values extends FieldValues> extends TextInputProps {
@@ -37,8 +36,8 @@ export function FormField<Values extends FieldValues>({
     borderColor: error ? palette.error : palette.border,
   };
   return (
-    <Column gap={6}>
-      <Row justifyContent="space-between">
+    <View style={styles.field}>
+      <View style={styles.heading}>
         <Text type="strong">{label}</Text>
         {limit !== undefined && (
           <Text
@@ -46,7 +45,7 @@ export function FormField<Values extends FieldValues>({
             color={text.length > limit ? "error" : "muted"}
           >{`${text.length} / ${limit}`}</Text>
         )}
-      </Row>
+      </View>
       <TextInput
         ref={ref}
         aria-label={label}
@@ -59,11 +58,13 @@ export function FormField<Values extends FieldValues>({
         {...input}
       />
       <ErrorText error={error} />
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  field: { gap: 6 },
+  heading: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   input: {
     minHeight: 48,
     paddingHorizontal: 14,

@@ -1,5 +1,5 @@
 import { openSettings } from "expo-linking";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { choosePhoto, useGalleryDenied } from "../../data/forms/gallery";
 import { Button } from "../shared/Button";
@@ -13,20 +13,36 @@ interface Props {
   /** A stored picture's address, or one on this device that is ready for `uploadPhoto`. */
   value: string | null;
   onChange: (value: string | null) => void;
+  /** Hears of a choice that is being made. The promise is false when it fails. */
+  onChoosing?: (chosen: Promise<boolean>) => void;
   disabled?: boolean;
 }
 
-export function PhotoField({ label, value, onChange, disabled }: Props): ReactElement {
+export function PhotoField({ label, value, onChange, onChoosing, disabled }: Props): ReactElement {
   const { t } = useTranslation("account", { keyPrefix: "photo" });
   const denied = useGalleryDenied();
   const [failed, setFailed] = useState(false);
-  const choose = (): void => {
+  // A slow photo must not land on top of a later choice.
+  const latest = useRef(0);
+  function choose(): void {
+    const choice = ++latest.current;
     setFailed(false);
-    choosePhoto().then(
-      (uri) => uri && onChange(uri),
-      () => setFailed(true),
+    const chosen = choosePhoto().then(
+      (uri) => {
+        if (uri && choice === latest.current) onChange(uri);
+        return true;
+      },
+      () => {
+        setFailed(true);
+        return false;
+      },
     );
-  };
+    onChoosing?.(chosen);
+  }
+  function remove(): void {
+    latest.current++;
+    onChange(null);
+  }
   return (
     <Column gap={8}>
       <Text type="strong">{label}</Text>
@@ -38,14 +54,7 @@ export function PhotoField({ label, value, onChange, disabled }: Props): ReactEl
           disabled={disabled || denied}
           onPress={choose}
         />
-        {value && (
-          <Button
-            look="quiet"
-            label={t("remove")}
-            disabled={disabled}
-            onPress={() => onChange(null)}
-          />
-        )}
+        {value && <Button look="quiet" label={t("remove")} disabled={disabled} onPress={remove} />}
         {denied && (
           <Button look="quiet" label={t("settings")} onPress={() => void openSettings()} />
         )}

@@ -1,4 +1,5 @@
 import type { Entitlement } from "@ggr/domain/api/billing";
+import { needlessBeside } from "@ggr/domain/billing/products";
 import { format } from "date-fns/format";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,20 +11,27 @@ export function HeldPlans({ held }: { held: Entitlement[] }): ReactElement {
   const active = held.filter((entitlement) => entitlement.active);
   if (active.length === 0)
     return <ListRow icon="person" title={t("free")} detail={t("freeDetail")} />;
+  const needless = needlessBeside(active, active);
   return (
     <>
       {active.map((entitlement, index) =>
         entitlement.gameId ? (
           <HeldPass key={index} gameId={entitlement.gameId} />
         ) : (
-          <HeldPlan key={index} {...entitlement} />
+          <HeldPlan key={index} {...entitlement} isNeedless={needless.includes(entitlement)} />
         ),
       )}
     </>
   );
 }
 
-function HeldPlan({ kind, period, renewsAt, endsAt }: Entitlement): ReactElement {
+function HeldPlan({
+  kind,
+  period,
+  renewsAt,
+  endsAt,
+  isNeedless,
+}: Entitlement & { isNeedless: boolean }): ReactElement {
   const { t } = useTranslation(["membership", "guides"]);
   const date =
     endsAt &&
@@ -32,7 +40,9 @@ function HeldPlan({ kind, period, renewsAt, endsAt }: Entitlement): ReactElement
     <ListRow
       icon="workspace-premium"
       title={t(`kind.${kind}`)}
-      detail={[t(`period.${period}`), date].filter(Boolean).join(" · ")}
+      detail={[t(`period.${period}`), date, isNeedless && t("needless")]
+        .filter(Boolean)
+        .join(" · ")}
     />
   );
 }

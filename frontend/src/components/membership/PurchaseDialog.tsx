@@ -1,4 +1,6 @@
-import type { ReactElement } from "react";
+import type { Entitlement } from "@ggr/domain/api/billing";
+import { needlessBeside } from "@ggr/domain/billing/products";
+import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useOnline } from "../../data/api/connection";
 import type { PricedProduct } from "../../data/membership/billing";
@@ -9,26 +11,46 @@ import { Dialog } from "../shared/Dialog";
 import { ErrorText } from "../shared/ErrorText";
 import { Text } from "../shared/Text";
 
-export function PurchaseDialog({
-  product,
-  onClose,
-}: {
+interface Props {
   product: PricedProduct;
+  held: Entitlement[];
   onClose: () => void;
-}): ReactElement {
+}
+
+export function PurchaseDialog({ product, held, onClose }: Props): ReactElement {
   const { t } = useTranslation(["membership", "common"]);
   const purchase = usePurchase();
   const online = useOnline();
+  const [needless] = useState(() => needlessBeside(held, [{ ...product, active: true }]));
+  // Set in the tap itself, as a second one can come before the buttons are drawn disabled.
+  const underWay = useRef(false);
   const name = t(`kind.${product.kind}`);
 
-  function finish(bought: boolean): void {
-    if (bought) showNotice({ message: t("bought", { name }) });
-    onClose();
+  function buy(): void {
+    if (underWay.current) return;
+    underWay.current = true;
+    purchase.mutate(product.id, {
+      onSuccess(bought) {
+        if (bought) showNotice({ message: t("bought", { name }) });
+        onClose();
+      },
+      onError: () => void (underWay.current = false),
+    });
+  }
+
+  /** A purchase that has been sent cannot be called back. */
+  function cancel(): void {
+    if (!underWay.current) onClose();
   }
 
   return (
-    <Dialog title={name} onClose={onClose}>
+    <Dialog title={name} onClose={cancel}>
       <Text type="strong">{t(`price.${product.period}`, { price: product.price })}</Text>
+      {needless.map(({ kind, period }, index) => (
+        <Text key={index}>
+          {t("makesNeedless", { name: t(`kind.${kind}`), period: t(`period.${period}`) })}
+        </Text>
+      ))}
       {TAKES_NO_MONEY && <Text color="muted">{t("demo")}</Text>}
       <ErrorText error={purchase.error} />
       <Button
@@ -36,9 +58,9 @@ export function PurchaseDialog({
         label={t("confirm")}
         busy={purchase.isPending}
         disabled={!online}
-        onPress={() => purchase.mutate(product.id, { onSuccess: finish })}
+        onPress={buy}
       />
-      <Button label={t("common:cancel")} onPress={onClose} />
+      <Button label={t("common:cancel")} disabled={purchase.isPending} onPress={cancel} />
     </Dialog>
   );
 }

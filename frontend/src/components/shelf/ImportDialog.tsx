@@ -1,82 +1,123 @@
-import { ImportInput, type ImportResult } from "@ggr/domain/api/shelf";
+import { ImportInput } from "@ggr/domain/api/shelf";
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ApiError } from "../../data/api/client";
 import { useOnline } from "../../data/api/connection";
-import { useSteamImport } from "../../data/shelf/shelf";
+import { showNotice } from "../../data/notices";
+import { importLibrary, previewImport, undoImport } from "../../data/shelf/shelf";
+import { FormField } from "../forms/FormField";
 import { Button } from "../shared/Button";
 import { Dialog } from "../shared/Dialog";
 import { ErrorText } from "../shared/ErrorText";
-import { FormField } from "../forms/FormField";
-import { Column } from "../shared/Stack";
 import { Text } from "../shared/Text";
+import { ImportSummary } from "./ImportSummary";
 
 interface Props {
   /** The profile of the last import. */
   steamId: string | null;
+  canUndo: boolean;
   onClose: () => void;
 }
 
-function Outcome({ added, unstarted, playingAre }: ImportResult): ReactElement {
-  const { t } = useTranslation("shelf");
-  const lines = (["playing", "played"] as const)
-    .filter((status) => added[status] > 0)
-    .map((status) => t("import.added", { count: added[status], shelf: t(`${status}.name`) }));
+function UndoButton({ onUndone }: { onUndone: () => void }): ReactElement {
+  const { t } = useTranslation("shelf", { keyPrefix: "import" });
+  const { mutate, error, isPending } = useMutation({
+    mutationFn: undoImport,
+    onSuccess() {
+      showNotice({ message: t("undone") });
+      onUndone();
+    },
+  });
   return (
-    <Column role="alert" gap={8}>
-      <Text type="strong">{lines.join(" ") || t("import.nothingNew")}</Text>
-      <Text color="muted">{t(`import.playingAre.${playingAre}`)}</Text>
-      {unstarted > 0 && <Text color="muted">{t("import.unstarted", { count: unstarted })}</Text>}
-    </Column>
+    <>
+      <ErrorText error={error} />
+      <Button look="quiet" label={t("undo")} busy={isPending} onPress={() => mutate()} />
+    </>
   );
 }
 
-export function ImportDialog({ steamId, onClose }: Props): ReactElement {
+/** Asks for a profile, shows whose library that is, and only then adds it. */
+export function ImportDialog({ steamId, canUndo, onClose }: Props): ReactElement {
   const { t } = useTranslation("shelf", { keyPrefix: "import" });
-  const online = useOnline();
-  const { mutate, data: result, error, isPending, reset } = useSteamImport();
+  const disabled = !useOnline();
+  const preview = useMutation({ mutationFn: previewImport });
+  const adding = useMutation({ mutationFn: importLibrary });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(ImportInput),
     defaultValues: { profile: steamId ?? "" },
   });
-  const submit = (): void => void (isPending || handleSubmit((input) => mutate(input), reset)());
-  return (
-    <Dialog title={t("title")} onClose={onClose}>
-      {result ? (
+  const { data: found, error } = preview;
+  const undo = canUndo && <UndoButton onUndone={onClose} />;
+
+  function lookUp(): void {
+    if (preview.isPending) return;
+    adding.reset();
+    void handleSubmit((input) => preview.mutate(input), preview.reset)();
+  }
+
+  function step(): ReactElement {
+    if (adding.data) {
+      return (
         <>
-          <Outcome {...result} />
+          <ImportSummary result={adding.data} tense="did" />
           <Button look="primary" label={t("done")} onPress={onClose} />
+          {undo}
         </>
-      ) : (
+      );
+    }
+    if (found) {
+      return (
         <>
-          <Text color="muted">{t("hint")}</Text>
-          <FormField
-            control={control}
-            name="profile"
-            label={t("field")}
-            inputMode="url"
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="go"
-            onSubmitEditing={submit}
-          />
-          <ErrorText error={error} />
-          {error instanceof ApiError && error.code === "private" && (
-            <Text type="caption" color="muted">
-              {t("privateHint")}
-            </Text>
-          )}
+          <ImportSummary result={found} tense="will" />
+          <ErrorText error={adding.error} />
           <Button
             look="primary"
-            label={t("action")}
-            busy={isPending}
-            disabled={!online}
-            onPress={submit}
+            label={t("confirm")}
+            busy={adding.isPending}
+            disabled={disabled}
+            onPress={() => adding.mutate(found.steamId)}
           />
+          <Button label={t("notMine")} disabled={adding.isPending} onPress={preview.reset} />
         </>
-      )}
+      );
+    }
+    return (
+      <>
+        <Text color="muted">{t("hint")}</Text>
+        <FormField
+          control={control}
+          name="profile"
+          label={t("field")}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="go"
+          onSubmitEditing={lookUp}
+        />
+        <ErrorText error={error} />
+        {error instanceof ApiError && error.code === "private" && (
+          <Text type="caption" color="muted">
+            {t("privateHint")}
+          </Text>
+        )}
+        <Button
+          look="primary"
+          label={t("action")}
+          busy={preview.isPending}
+          disabled={disabled}
+          onPress={lookUp}
+        />
+        {undo}
+      </>
+    );
+  }
+
+  return (
+    <Dialog title={t("title")} onClose={onClose}>
+      {step()}
     </Dialog>
   );
 }

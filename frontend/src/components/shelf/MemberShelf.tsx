@@ -2,7 +2,6 @@ import { type Shelf, ShelfStatus } from "@ggr/domain/api/shelf";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { useOnline } from "../../data/api/connection";
 import { RowGrid } from "../listing/RowGrid";
 import { Button } from "../shared/Button";
@@ -13,12 +12,17 @@ import { BrowseAllButton } from "./BrowseAllButton";
 import { ImportDialog } from "./ImportDialog";
 import { ShelfRow } from "./ShelfRow";
 
+const GROWS = { flexGrow: 1 };
+
 interface Props {
   shelf: Shelf;
   onRefresh: () => Promise<unknown>;
 }
 
-export function MemberShelf({ shelf: { items, pcStoreId }, onRefresh }: Props): ReactElement {
+export function MemberShelf({
+  shelf: { items, pcStoreId, canUndoImport },
+  onRefresh,
+}: Props): ReactElement {
   const { t } = useTranslation("shelf");
   const navigation = useNavigation();
   const online = useOnline();
@@ -40,14 +44,14 @@ export function MemberShelf({ shelf: { items, pcStoreId }, onRefresh }: Props): 
           label={t("add")}
           disabled={!online}
           onPress={() => navigation.navigate("AddGame")}
-          style={styles.action}
+          style={GROWS}
         />
         <Button
           icon="download"
           label={t("import.title")}
           disabled={!online}
           onPress={() => setImporting(true)}
-          style={styles.action}
+          style={GROWS}
         />
       </Row>
       <Choices label={t("shelf")} options={options} value={shown} onChange={setShown} />
@@ -70,9 +74,13 @@ export function MemberShelf({ shelf: { items, pcStoreId }, onRefresh }: Props): 
         }
         ListFooterComponent={<BrowseAllButton />}
       />
-      {importing && <ImportDialog steamId={pcStoreId} onClose={() => setImporting(false)} />}
+      {importing && (
+        <ImportDialog
+          steamId={pcStoreId}
+          canUndo={!!canUndoImport}
+          onClose={() => setImporting(false)}
+        />
+      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });

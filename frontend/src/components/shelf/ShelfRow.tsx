@@ -10,7 +10,7 @@ import { useShelve } from "./useShelve";
 export const ShelfRow = memo(function ShelfRow({ game }: { game: ShelfGame }): ReactElement {
   const { t } = useTranslation("shelf");
   const { title, status } = game;
-  const { moveTo, busy } = useShelve(game, status);
+  const { moveTo, busy } = useShelve(game);
   const disabled = !useOnline() || busy;
   const notes = [game.source === "import" && t("fromSteam"), !game.gameId && t("noGuide")];
   return (
@@ -23,6 +23,7 @@ export const ShelfRow = memo(function ShelfRow({ game }: { game: ShelfGame }): R
           icon={status === "playing" ? "check-circle-outline" : "replay"}
           color="cyanText"
           label={t(`${status}.move`, { title })}
+          subject={game.id}
           disabled={disabled}
           onPress={() => void moveTo(status === "playing" ? "played" : "playing")}
         />
@@ -30,6 +31,7 @@ export const ShelfRow = memo(function ShelfRow({ game }: { game: ShelfGame }): R
           icon="delete-outline"
           color="muted"
           label={t("remove", { title })}
+          subject={game.id}
           disabled={disabled}
           onPress={() => void moveTo(null)}
         />

@@ -2,7 +2,7 @@ import type { ShelfStatus } from "@ggr/domain/api/shelf";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { showNotice } from "../../data/notices";
-import { shelve } from "../../data/shelf/shelf";
+import { shelve, undoShelving } from "../../data/shelf/shelf";
 
 /** Null is off the shelves. */
 type Place = ShelfStatus | null;
@@ -13,12 +13,12 @@ interface Shelving {
   busy: boolean;
 }
 
-export function useShelve({ id, title }: { id: string; title: string }, from: Place): Shelving {
+export function useShelve({ id, title }: { id: string; title: string }): Shelving {
   const { t } = useTranslation(["shelf", "common"]);
   // An id, because a list hands this row's component to another game as it scrolls.
   const [busyId, setBusyId] = useState<string | null>(null);
-  const save = (place: Place): Promise<boolean> =>
-    shelve(id, place).then(
+  const save = (change: Promise<void>): Promise<boolean> =>
+    change.then(
       () => true,
       ({ message: reason }: Error) => {
         showNotice({ message: t("notSaved", { reason }) });
@@ -29,12 +29,12 @@ export function useShelve({ id, title }: { id: string; title: string }, from: Pl
     busy: busyId === id,
     async moveTo(place) {
       setBusyId(id);
-      const saved = await save(place);
+      const saved = await save(shelve(id, place));
       setBusyId(null);
       if (saved) {
         showNotice({
           message: t(place ? `${place}.moved` : "removed", { title }),
-          action: { label: t("common:undo"), run: () => void save(from) },
+          action: { label: t("common:undo"), run: () => void save(undoShelving(id)) },
         });
       }
       return saved;

@@ -1,9 +1,4 @@
-import type {
-  CodeInput,
-  DeletionInput,
-  NameInput,
-  ProfileInput,
-} from "@ggr/domain/accounts/inputs";
+import type { CodeInput, DeletionInput, NamedProfileInput } from "@ggr/domain/accounts/inputs";
 import type { Account, ProviderProof } from "@ggr/domain/api/accounts";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
@@ -27,7 +22,7 @@ export function useAccount(): UseQueryResult<Account> {
   return account;
 }
 
-export async function changeAccount(body: NameInput | ProfileInput): Promise<void> {
+export async function changeAccount(body: Partial<NamedProfileInput>): Promise<void> {
   await api("PATCH /api/me", { body });
   await refresh("GET /api/me", "GET /api/profiles/:id", "GET /api/pages/:id/comments");
 }

@@ -54,11 +54,32 @@ async function askInBrowser(
   };
 }
 
+interface Challenge {
+  secret: string;
+  nonce: string;
+}
+
+let prepared: Challenge | undefined;
+
+async function newChallenge(): Promise<Challenge> {
+  const secret = randomId();
+  return { secret, nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, secret) };
+}
+
+/** Does the hashing ahead of the tap. Safari blocks a window that opens after any wait. */
+export function prepareToAsk(): void {
+  prepared = undefined;
+  newChallenge().then(
+    (challenge) => (prepared = challenge),
+    () => {},
+  );
+}
+
 /** Has the player sign in with Apple or Google. Null when they cancel. */
 export async function askProvider(offer: OfferedProvider): Promise<ProviderProof | null> {
   try {
-    const secret = randomId();
-    const nonce = await digestStringAsync(CryptoDigestAlgorithm.SHA256, secret);
+    const { secret, nonce } = prepared ?? (await newChallenge());
+    prepareToAsk();
     const answer = await (canUse(offer) ? askLibrary : askInBrowser)(offer, nonce);
     return answer && { ...answer, provider: offer.name, secret };
   } catch (cause) {

@@ -4,7 +4,9 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { canUse } from "../../platform/providerLibraries";
 import { api } from "../api/client";
 import { publicQuery } from "../api/queries";
+import { dropDrafts } from "../forms/drafts";
 import { session$, setSession } from "../session/session";
+import { revokeSoon } from "./revocations";
 
 function usableHere(methods: SignInMethods): SignInMethods {
   return { ...methods, providers: methods.providers.filter((offer) => offer.web || canUse(offer)) };
@@ -26,9 +28,14 @@ export async function signInWithProof(body: ProviderProof): Promise<void> {
   await setSession(await api("POST /api/auth/provider", { body }));
 }
 
-/** Works offline too: the device forgets the token whether or not the server hears of it. */
+/** Works offline too: the device forgets the session now, and the server once it can be told. */
 export async function signOut(): Promise<void> {
-  const headers = { Authorization: `Bearer ${session$.peek()?.token}` };
-  await setSession(null);
-  api("DELETE /api/auth/session", {}, { headers }).catch(() => {});
+  const session = session$.peek();
+  const left = setSession(null);
+  if (session) await Promise.all([left, dropDrafts(session.userId), revokeSoon(session.token)]);
+}
+
+export async function signOutEverywhere(): Promise<void> {
+  await api("DELETE /api/auth/sessions");
+  await signOut();
 }

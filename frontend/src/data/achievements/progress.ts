@@ -9,6 +9,9 @@ import { personalQuery, refresh } from "../api/queries";
 import { queryClient } from "../api/queryClient";
 import { showNotice } from "../notices";
 import { session$, useUserId } from "../session/session";
+import { storedValue } from "../storage/storedValue";
+
+export const earnedHidden = storedValue("earnedHidden", (stored) => stored === true);
 
 const SAVE = "PATCH /api/achievements/:id/progress";
 

@@ -3,14 +3,17 @@ import type { CommentInput } from "@ggr/domain/community/inputs";
 import { api } from "../api/client";
 import { refresh } from "../api/queries";
 import { useUserId } from "../session/session";
-import { type Paged, usePaged } from "../api/pagedQuery";
+import { type Paged, pagedQuery, usePaged, usePages } from "../api/pagedQuery";
 
 function refreshComments(): Promise<void> {
   return refresh("GET /api/pages/:id/comments", "GET /api/review/comments");
 }
 
-export function useComments(id: string): Paged<Comment> {
-  return usePaged(null, "GET /api/pages/:id/comments", { params: { id } }, { keep: true });
+export function useComments(id: string): Paged<Comment> & { pageTitle?: string } {
+  const thread = usePages(
+    pagedQuery(null, "GET /api/pages/:id/comments", { params: { id } }, { keep: true }),
+  );
+  return { ...thread, pageTitle: thread.pages?.[0]?.pageTitle };
 }
 
 export function useReportedComments(): Paged<ReportedComment> {

@@ -17,6 +17,14 @@ const drafts = storedValue("drafts", (stored) =>
   Array.isArray(stored) ? stored.filter(isDraft) : [],
 );
 
+/** By author, and then by form. A chosen photo is a temporary file, so it is not stored. */
+const photos = new Map<string, Map<string, string | null>>();
+
+export function draftPhotos(userId: string): Map<string, string | null> {
+  if (!photos.has(userId)) photos.set(userId, new Map());
+  return photos.get(userId)!;
+}
+
 export async function readDraft(userId: string, name: string): Promise<string | null> {
   await drafts.loaded;
   return drafts.get().find((draft) => draft[0] === userId && draft[1] === name)?.[2] ?? null;
@@ -38,6 +46,7 @@ export async function writeDraft(
 }
 
 export async function dropDrafts(userId: string): Promise<void> {
+  photos.delete(userId);
   await drafts.loaded;
   await drafts.set(drafts.get().filter((draft) => draft[0] !== userId));
 }

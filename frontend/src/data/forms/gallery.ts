@@ -8,6 +8,8 @@ import {
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 
+const MAY_BE_TRANSPARENT = /png|webp|gif|avif|svg/;
+
 /** Opens the gallery, and gives the address on this device of a copy that is fit to upload. */
 export async function choosePhoto(): Promise<string | null> {
   const { assets } = await launchImageLibraryAsync({ mediaTypes: "images" });
@@ -20,7 +22,11 @@ export async function choosePhoto(): Promise<string | null> {
     const size = width >= height ? { width: PHOTO_SIDE } : { height: PHOTO_SIDE };
     picture = await editor.resize(size).renderAsync();
   }
-  return (await picture.saveAsync({ format: SaveFormat.JPEG, compress: 0.9 })).uri;
+  // JPEG would turn what is transparent black.
+  const format = MAY_BE_TRANSPARENT.test(assets[0].mimeType ?? "")
+    ? SaveFormat.PNG
+    : SaveFormat.JPEG;
+  return (await picture.saveAsync({ format, compress: 0.9 })).uri;
 }
 
 /** Looks again whenever the player comes back, as from the system's settings. */

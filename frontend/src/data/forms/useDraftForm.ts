@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useMutation } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { type Control, type DefaultValues, type FieldValues, useForm } from "react-hook-form";
 import type { z } from "zod";
 import { useOnline } from "../api/connection";
@@ -12,8 +12,12 @@ interface Options<Values> {
   /** What the form is about, such as one page's comments. */
   name: string;
   schema: z.ZodType<Values, Values>;
+  /** When these change, the fields that the member has not touched follow them. */
   initial: Values;
-  save: (values: Values) => Promise<unknown>;
+  /** The form changes something that is saved. It opens as saved, and only offers its draft. */
+  edits?: boolean;
+  /** `changes` has the fields that differ from `initial`. */
+  save: (values: Values, changes: Partial<Values>) => Promise<unknown>;
   onSaved?: () => void;
 }
 
@@ -21,8 +25,19 @@ export interface DraftForm<Values extends FieldValues> {
   control: Control<Values>;
   /** Why the last save failed. */
   error: Error | null;
+  /** Brings back an edit that was left unsaved. Null when there is none. */
+  restore: (() => void) | null;
   /** For the button that saves. */
   submit: { onPress: () => void; busy: boolean; disabled: boolean };
+}
+
+function changesTo<Values extends FieldValues>(
+  base: Values,
+  values: Partial<Values>,
+): Partial<Values> {
+  const differs = ([field, value]: [string, unknown]): boolean =>
+    JSON.stringify(value) !== JSON.stringify(base[field]);
+  return Object.fromEntries(Object.entries(values).filter(differs)) as Partial<Values>;
 }
 
 /**
@@ -32,40 +47,61 @@ export interface DraftForm<Values extends FieldValues> {
 export function useDraftForm<Values extends FieldValues>(
   options: Options<Values>,
 ): DraftForm<Values> {
-  const { name, schema, initial, save, onSaved } = options;
+  const { name, schema, initial, edits, save, onSaved } = options;
   const [userId] = useState(useUserId() ?? "");
   const { control, getValues, handleSubmit, reset, subscribe } = useForm<Values>({
     resolver: zodResolver(schema),
     defaultValues: initial as DefaultValues<Values>,
   });
+  const base = useRef(initial);
+  const [offered, setOffered] = useState<Partial<Values> | null>(null);
+
+  useEffect(() => {
+    if (JSON.stringify(initial) === JSON.stringify(base.current)) return;
+    const typed = changesTo(base.current, getValues());
+    base.current = initial;
+    reset({ ...initial, ...typed });
+  }, [initial, getValues, reset]);
 
   useEffect(() => {
     let typed = false;
     void readDraft(userId, name).then((text) => {
-      if (text && !typed)
-        reset({ ...getValues(), ...Object(parseStored(text)) }, { keepDefaultValues: true });
+      const draft = changesTo(base.current, Object(parseStored(text)) as Partial<Values>);
+      if (typed || Object.keys(draft).length === 0) return;
+      if (edits) setOffered(draft);
+      else reset({ ...getValues(), ...draft });
     });
     return subscribe({
       formState: { values: true },
       callback({ type, values }) {
         if (type !== "change") return;
         typed = true;
-        void writeDraft(userId, name, values);
+        setOffered(null);
+        void writeDraft(userId, name, changesTo(base.current, values));
       },
     });
-  }, [userId, name, getValues, reset, subscribe]);
+  }, [userId, name, edits, getValues, reset, subscribe]);
 
   const { mutate, error, isPending } = useMutation({
     async mutationFn(values: Values) {
       const sent = JSON.stringify(getValues());
-      await save(values);
+      await save(values, changesTo(base.current, values));
       // What was typed while the call was on its way is not saved yet.
       if (JSON.stringify(getValues()) !== sent) return;
       await writeDraft(userId, name, null);
-      reset();
+      if (!edits) reset(base.current);
     },
     onSuccess: () => onSaved?.(),
   });
   const onPress = (): void => void handleSubmit((values) => mutate(values))();
-  return { control, error, submit: { onPress, busy: isPending, disabled: !useOnline() } };
+  function restore(): void {
+    reset({ ...getValues(), ...offered });
+    setOffered(null);
+  }
+  return {
+    control,
+    error,
+    restore: offered && restore,
+    submit: { onPress, busy: isPending, disabled: !useOnline() },
+  };
 }

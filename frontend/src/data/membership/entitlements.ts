@@ -1,7 +1,7 @@
 import type { Entitlement } from "@ggr/domain/api/billing";
 import { type Benefit, hasBenefit } from "@ggr/domain/billing/benefits";
-import type { UseQueryResult } from "@tanstack/react-query";
-import { usePersonalQuery } from "../api/queries";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { publicQuery, usePersonalQuery } from "../api/queries";
 import { useUserId } from "../session/session";
 
 /** As the server last told it, so that being offline is never a lapse. Idle for a guest. */
@@ -15,4 +15,13 @@ export function useHoldings(): UseQueryResult<{ items: Entitlement[] }> {
 
 export function useBenefit(benefit: Benefit, gameId?: string): boolean {
   return hasBenefit(useHoldings().data?.items ?? [], benefit, gameId);
+}
+
+/** Whether a Map Pass for this game would unlock anything. */
+export function useHasExtras(gameId = ""): boolean {
+  const options = { enabled: gameId !== "", keep: true };
+  const maps = useQuery(
+    publicQuery("GET /api/games/:id/maps", { params: { id: gameId } }, options),
+  );
+  return !!maps.data?.items.some((map) => [map, ...map.categories].some(({ isExtra }) => isExtra));
 }

@@ -5,13 +5,14 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { api } from "../api/client";
-import { publicQuery } from "../api/queries";
+import { publicQuery, refresh } from "../api/queries";
 import { queryClient } from "../api/queryClient";
 import { ownerOf, queryKeyOf } from "../api/queryKey";
+import { session$ } from "../session/session";
 import type { Billing, PricedProduct } from "./billing";
 import { localBilling } from "./localBilling";
 
-const billing: Billing = localBilling();
+const billing: Billing = localBilling(() => session$.peek()?.userId);
 
 /** Whether purchases here are pretend ones. */
 export const TAKES_NO_MONEY = billing.store === "local";
@@ -37,9 +38,21 @@ export function useStoreAccepted(): boolean | undefined {
 }
 
 export function usePurchase(): UseMutationResult<boolean, Error, string> {
-  return useMutation({ mutationFn: (productId) => billing.purchase(productId) });
+  return useMutation({
+    mutationFn: (productId) => billing.purchase(productId),
+    // It may have reached the server, and only the answer been lost.
+    onError: () => void refresh("GET /api/entitlements"),
+  });
 }
 
-export function useRestore(): UseMutationResult<number, Error, void> {
-  return useMutation({ mutationFn: () => billing.restore() });
+/** Gives how many purchases the store sent again, and how many the account now holds. */
+export function useRestore(): UseMutationResult<{ sent: number; held: number }, Error, void> {
+  return useMutation({
+    async mutationFn() {
+      const sent = await billing.restore();
+      const { items } = await api("GET /api/entitlements");
+      void refresh("GET /api/entitlements");
+      return { sent, held: items.filter(({ active }) => active).length };
+    },
+  });
 }

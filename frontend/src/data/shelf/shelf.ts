@@ -1,7 +1,7 @@
 import type { ImportInput, ImportResult, Shelf, ShelfStatus } from "@ggr/domain/api/shelf";
 import type { Guide } from "@ggr/domain/content/guide";
 import { guideEntry } from "@ggr/domain/guides/guideOrder";
-import { useMutation, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
+import type { UseQueryResult } from "@tanstack/react-query";
 import { api } from "../api/client";
 import { refresh, usePersonalQuery } from "../api/queries";
 import type { RowSource } from "../listing/rowSource";
@@ -25,9 +25,23 @@ export async function shelve(id: string, status: ShelfStatus | null): Promise<vo
   await refresh("GET /api/shelf");
 }
 
-export function useSteamImport(): UseMutationResult<ImportResult, Error, ImportInput> {
-  return useMutation({
-    mutationFn: (body: ImportInput) => api("POST /api/shelf/import", { body }),
-    onSuccess: () => refresh("GET /api/shelf"),
-  });
+/** Unlike moving it back, this leaves no choice that later imports would keep to. */
+export async function undoShelving(id: string): Promise<void> {
+  await api("POST /api/shelf/:id/undo", { params: { id } });
+  await refresh("GET /api/shelf");
+}
+
+export function previewImport(body: ImportInput): Promise<ImportResult> {
+  return api("POST /api/shelf/preview-import", { body });
+}
+
+export async function importLibrary(steamId: string): Promise<ImportResult> {
+  const result = await api("POST /api/shelf/import", { body: { profile: steamId } });
+  await refresh("GET /api/shelf");
+  return result;
+}
+
+export async function undoImport(): Promise<void> {
+  await api("POST /api/shelf/undo-import");
+  await refresh("GET /api/shelf");
 }

@@ -6,6 +6,7 @@ import { EmailCodeForm } from "../../components/account/EmailCodeForm";
 import { LinkedMethods } from "../../components/account/LinkedMethods";
 import { MembersOnly } from "../../components/shared/MembersOnly";
 import { NameDialog } from "../../components/account/NameDialog";
+import { ActionButton } from "../../components/forms/ActionButton";
 import { Button } from "../../components/shared/Button";
 import { Dialog } from "../../components/shared/Dialog";
 import { ListRow } from "../../components/shared/ListRow";
@@ -14,7 +15,7 @@ import { Section } from "../../components/shared/Section";
 import { Loaded } from "../../components/shared/States";
 import { useGoBack } from "../../components/shared/useGoBack";
 import { setEmail, useAccount } from "../../data/account/account";
-import { signOut, useSignInMethods } from "../../data/account/signIn";
+import { signOut, signOutEverywhere, useSignInMethods } from "../../data/account/signIn";
 
 function SignOutButton(): ReactElement {
   const { t } = useTranslation("account");
@@ -30,6 +31,7 @@ function Details({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation("account", { keyPrefix: "security" });
   const [open, setOpen] = useState<"name" | "email" | "deletion" | null>(null);
   const close = (): void => setOpen(null);
+  const goBack = useGoBack();
   const sendsCodes = useSignInMethods().data?.email;
   return (
     <>
@@ -49,6 +51,10 @@ function Details({ account }: { account: Account }): ReactElement {
       </Section>
       <LinkedMethods account={account} />
       <SignOutButton />
+      <ActionButton
+        label={t("signOutEverywhere")}
+        action={() => signOutEverywhere().then(goBack)}
+      />
       <Button look="danger" label={t("delete")} onPress={() => setOpen("deletion")} />
       {open === "name" && <NameDialog displayName={account.displayName} onClose={close} />}
       {open === "email" && (

@@ -12,10 +12,11 @@ import { Column, Row } from "../../components/shared/Stack";
 import { Empty, Loaded } from "../../components/shared/States";
 import { Text } from "../../components/shared/Text";
 import { Tick } from "../../components/shared/Tick";
+import { Toggle } from "../../components/shared/Toggle";
 import { useMemberAction } from "../../components/shared/useMemberAction";
 import { GameLink } from "../../components/shelf/GameLink";
 import { useAchievements } from "../../data/achievements/achievements";
-import { useGameProgress } from "../../data/achievements/progress";
+import { earnedHidden, useGameProgress } from "../../data/achievements/progress";
 import { useOnline } from "../../data/api/connection";
 import { useGuide } from "../../data/guides/guide";
 import { useUserId } from "../../data/session/session";
@@ -40,6 +41,7 @@ function Sets({ gameId, achievements, onRefresh }: Props): ReactElement {
   const tablet = useIsTablet();
   const online = useOnline();
   const { data: progressOf, change, error, refetch } = useGameProgress(gameId);
+  const hides = earnedHidden.useValue();
   const [chosen, setChosen] = useState<Platform>();
   const sets = useMemo(
     () =>
@@ -53,7 +55,8 @@ function Sets({ gameId, achievements, onRefresh }: Props): ReactElement {
   if (!set) return <Empty icon="emoji-events" title={t("noneTitle")} message={t("noneMessage")} />;
 
   const total = set.rows.length;
-  const earned = set.rows.filter(({ id }) => progressOf?.(id).earned).length;
+  const unearned = set.rows.filter(({ id }) => !progressOf?.(id).earned);
+  const earned = total - unearned.length;
   const options = sets.map(({ platform, rows }) => ({
     value: platform,
     label: t("counted", { name: t(`platform.${platform}`), total: rows.length }),
@@ -82,6 +85,11 @@ function Sets({ gameId, achievements, onRefresh }: Props): ReactElement {
             {t("earnedOf", { earned, total })}
           </Text>
           <ProgressBar share={earned / total} />
+          <Toggle
+            label={t("hideEarned")}
+            value={hides}
+            onChange={(value) => void earnedHidden.set(value)}
+          />
         </Column>
       ) : (
         <ErrorText error={error} />
@@ -105,11 +113,12 @@ function Sets({ gameId, achievements, onRefresh }: Props): ReactElement {
       )}
       <Column flex={1}>
         <RowGrid
-          rows={set.rows}
+          rows={hides ? unearned : set.rows}
           renderRow={(row) => <AchievementLine achievement={row} tick={tick(row)} />}
           onRefresh={() => Promise.all([onRefresh(), isMember && refetch()])}
           leastColumnWidth={Infinity}
           ListHeaderComponent={header}
+          ListEmptyComponent={<Empty icon="emoji-events" title={t("allEarned")} />}
         />
       </Column>
     </Row>

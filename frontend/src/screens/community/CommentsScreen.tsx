@@ -2,18 +2,30 @@ import type { Comment } from "@ggr/domain/api/community";
 import type { FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { CommentActions } from "../../components/community/CommentActions";
 import { CommentCard } from "../../components/community/CommentCard";
 import { Composer } from "../../components/community/Composer";
+import { ConfirmButton } from "../../components/community/ConfirmButton";
 import { HideButton } from "../../components/community/HideButton";
 import { PagedList } from "../../components/community/PagedList";
 import { Screen } from "../../components/shared/Screen";
 import { Column } from "../../components/shared/Stack";
 import { Empty } from "../../components/shared/States";
+import { Text } from "../../components/shared/Text";
 import { useAccount } from "../../data/account/account";
-import { useComments } from "../../data/community/comments";
+import { deleteComment, reportComment, useComments } from "../../data/community/comments";
 import { useUserId } from "../../data/session/session";
 import type { RouteProps } from "../../navigation/screenTable";
+import { COLUMN_WIDTH } from "../../theme/metrics";
+
+function DeleteOrReport({ comment, isOwn }: { comment: Comment; isOwn: boolean }): ReactElement {
+  return (
+    <ConfirmButton
+      kind={isOwn ? "comments.delete" : "comments.report"}
+      quote={comment.text}
+      action={() => (isOwn ? deleteComment : reportComment)(comment.id)}
+    />
+  );
+}
 
 export default function CommentsScreen({ route }: RouteProps<"Comments">): ReactElement {
   const { t } = useTranslation("community", { keyPrefix: "comments" });
@@ -21,12 +33,26 @@ export default function CommentsScreen({ route }: RouteProps<"Comments">): React
   const userId = useUserId();
   const isStaff = useAccount().data?.role === "staff";
   const list = useRef<FlashListRef<Comment>>(null);
+  const thread = useComments(pageId);
   return (
     <Screen title={t("title")}>
+      {thread.pageTitle && (
+        <Column
+          width="100%"
+          maxWidth={COLUMN_WIDTH}
+          alignSelf="center"
+          paddingHorizontal="gutter"
+          paddingTop={12}
+        >
+          <Text type="strong" color="muted" heading={2} numberOfLines={2}>
+            {t("on", { page: thread.pageTitle })}
+          </Text>
+        </Column>
+      )}
       <Column flex={1} overflow="hidden">
         <PagedList
           ref={list}
-          list={useComments(pageId)}
+          list={thread}
           empty={
             <Empty icon="chat-bubble-outline" title={t("emptyTitle")} message={t("emptyMessage")} />
           }
@@ -34,7 +60,7 @@ export default function CommentsScreen({ route }: RouteProps<"Comments">): React
           {(comment) => (
             <CommentCard comment={comment}>
               {isStaff && <HideButton commentId={comment.id} />}
-              {userId && <CommentActions comment={comment} userId={userId} />}
+              {userId && <DeleteOrReport comment={comment} isOwn={comment.userId === userId} />}
             </CommentCard>
           )}
         </PagedList>

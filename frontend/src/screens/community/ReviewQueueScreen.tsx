@@ -1,3 +1,5 @@
+import type { Submission } from "@ggr/domain/api/community";
+import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "../../components/forms/ActionButton";
@@ -5,8 +7,10 @@ import { MembersOnly } from "../../components/shared/MembersOnly";
 import { CommentCard } from "../../components/community/CommentCard";
 import { HideButton } from "../../components/community/HideButton";
 import { PagedList } from "../../components/community/PagedList";
+import { ReasonDialog } from "../../components/community/ReasonDialog";
 import { SubmissionCard } from "../../components/community/SubmissionCard";
 import { Verdict } from "../../components/community/Verdict";
+import { Button } from "../../components/shared/Button";
 import { Choices } from "../../components/shared/Choices";
 import { Screen } from "../../components/shared/Screen";
 import { Column } from "../../components/shared/Stack";
@@ -16,27 +20,35 @@ import { judgeComment, useReportedComments } from "../../data/community/comments
 import { useReviewQueue } from "../../data/community/submissions";
 import { COLUMN_WIDTH } from "../../theme/metrics";
 
-const QUEUES = ["markers", "comments"] as const;
+const QUEUES = ["pending", "comments", "approved"] as const;
 
-function PendingMarkers(): ReactElement {
+function PlayersMarkers({ status }: { status: "pending" | "approved" }): ReactElement {
   const { t } = useTranslation("community", { keyPrefix: "review" });
+  const [turningDown, setTurningDown] = useState<Submission | null>(null);
   return (
-    <PagedList list={useReviewQueue()} empty={<Empty icon="task-alt" title={t("noMarkers")} />}>
-      {(marker, index) => (
-        <SubmissionCard marker={marker} stripe={index}>
-          <Verdict marker={marker} />
-        </SubmissionCard>
-      )}
-    </PagedList>
+    <>
+      <PagedList
+        list={useReviewQueue(status)}
+        empty={<Empty icon="task-alt" title={t(`none.${status}`)} />}
+      >
+        {(marker, index) => (
+          <SubmissionCard marker={marker} stripe={index}>
+            <Verdict marker={marker} onTurnDown={() => setTurningDown(marker)} />
+          </SubmissionCard>
+        )}
+      </PagedList>
+      {turningDown && <ReasonDialog marker={turningDown} onClose={() => setTurningDown(null)} />}
+    </>
   );
 }
 
 function ReportedComments(): ReactElement {
   const { t } = useTranslation("community", { keyPrefix: "review" });
+  const { navigate } = useNavigation();
   return (
     <PagedList
       list={useReportedComments()}
-      empty={<Empty icon="task-alt" title={t("noComments")} />}
+      empty={<Empty icon="task-alt" title={t("none.comments")} />}
     >
       {(comment) => (
         <Column gap={6}>
@@ -44,6 +56,11 @@ function ReportedComments(): ReactElement {
             {t("reports", { count: comment.reportCount, page: comment.pageTitle })}
           </Text>
           <CommentCard comment={comment}>
+            <Button
+              look="quiet"
+              label={t("thread")}
+              onPress={() => navigate("Comments", { pageId: comment.pageId })}
+            />
             <ActionButton
               look="quiet"
               label={t("keep")}
@@ -59,7 +76,7 @@ function ReportedComments(): ReactElement {
 
 export default function ReviewQueueScreen(): ReactElement {
   const { t } = useTranslation(["community", "common"]);
-  const [queue, setQueue] = useState<(typeof QUEUES)[number]>("markers");
+  const [queue, setQueue] = useState<(typeof QUEUES)[number]>("pending");
   return (
     <Screen title={t("common:settings.reviewQueue")}>
       <MembersOnly>
@@ -72,12 +89,16 @@ export default function ReviewQueueScreen(): ReactElement {
         >
           <Choices
             label={t("review.queue")}
-            options={QUEUES.map((value) => ({ value, label: t(`review.${value}`) }))}
+            options={QUEUES.map((value) => ({ value, label: t(`review.queues.${value}`) }))}
             value={queue}
             onChange={setQueue}
           />
         </Column>
-        {queue === "markers" ? <PendingMarkers /> : <ReportedComments />}
+        {queue === "comments" ? (
+          <ReportedComments />
+        ) : (
+          <PlayersMarkers key={queue} status={queue} />
+        )}
       </MembersOnly>
     </Screen>
   );

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { MembersOnly } from "../../components/shared/MembersOnly";
+import { ConfirmButton } from "../../components/community/ConfirmButton";
 import { PagedList } from "../../components/community/PagedList";
 import { SubmissionCard } from "../../components/community/SubmissionCard";
 import { Screen } from "../../components/shared/Screen";
 import { Empty } from "../../components/shared/States";
-import { useOwnSubmissions } from "../../data/community/submissions";
+import { useOwnSubmissions, withdrawMarker } from "../../data/community/submissions";
 
 function OwnMarkers(): ReactElement {
   const { t } = useTranslation("community", { keyPrefix: "marker" });
@@ -14,7 +15,17 @@ function OwnMarkers(): ReactElement {
       list={useOwnSubmissions()}
       empty={<Empty icon="add-location-alt" title={t("emptyTitle")} message={t("emptyMessage")} />}
     >
-      {(marker, index) => <SubmissionCard marker={marker} stripe={index} />}
+      {(marker, index) => (
+        <SubmissionCard marker={marker} stripe={index}>
+          {marker.status === "pending" && (
+            <ConfirmButton
+              kind="marker.withdraw"
+              quote={marker.title}
+              action={() => withdrawMarker(marker.id)}
+            />
+          )}
+        </SubmissionCard>
+      )}
     </PagedList>
   );
 }

@@ -17,7 +17,7 @@ import { useMemberAction } from "../../components/shared/useMemberAction";
 import { useOnline } from "../../data/api/connection";
 import { useGuide } from "../../data/guides/guide";
 import type { PricedProduct } from "../../data/membership/billing";
-import { useHoldings } from "../../data/membership/entitlements";
+import { useHasExtras, useHoldings } from "../../data/membership/entitlements";
 import {
   TAKES_NO_MONEY,
   useProducts,
@@ -41,7 +41,8 @@ export default function MembershipScreen({
   const game = useGuide(gameId).data?.title;
   const signedIn = useUserId() !== null;
   const holdings = useHoldings();
-  const products = useProducts(gameId);
+  const hasExtras = useHasExtras(gameId);
+  const products = useProducts(hasExtras ? gameId : undefined);
   const accepted = useStoreAccepted();
   const online = useOnline();
   const restore = useRestore();
@@ -50,7 +51,8 @@ export default function MembershipScreen({
   const canBuy = online && accepted === true;
   const gives = (kind: EntitlementKind): boolean =>
     BENEFITS[kind].some((benefit) => benefit === params?.wants);
-  const announce = (count: number): void => showNotice({ message: t("restored", { count }) });
+  const announce = ({ sent, held }: { sent: number; held: number }): void =>
+    showNotice({ message: sent === 0 && held > 0 ? t("allHere") : t("restored", { count: sent }) });
 
   return (
     <Screen title={t("title")} scroll>
@@ -105,7 +107,13 @@ export default function MembershipScreen({
           ),
         )}
       </Section>
-      {buying && signedIn && <PurchaseDialog product={buying} onClose={() => setBuying(null)} />}
+      {buying && signedIn && (
+        <PurchaseDialog
+          product={buying}
+          held={holdings.data?.items ?? []}
+          onClose={() => setBuying(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ const AddRow = memo(function AddRow({ row: game, ...place }: RowProps<Guide>): R
   const goBack = useGoBack();
   const asMember = useMemberAction();
   const status = useShelf().data?.items.find(({ id }) => id === game.id)?.status ?? null;
-  const { moveTo, busy } = useShelve(game, status);
+  const { moveTo, busy } = useShelve(game);
   const add = async (): Promise<void> => {
     // The player may have gone back while it was being saved.
     if (!busy && (await moveTo("playing")) && navigation.isFocused()) goBack();

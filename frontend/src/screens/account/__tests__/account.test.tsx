@@ -6,6 +6,7 @@ import { getItemAsync } from "expo-secure-store";
 import { openAuthSessionAsync } from "expo-web-browser";
 import { Platform } from "react-native";
 import { GoogleOneTapSignIn } from "react-native-nitro-google-signin";
+import { readDraft, writeDraft } from "../../../data/forms/drafts";
 import { isFound, setFound } from "../../../data/progress/ticks";
 import { storedOnDevice } from "../../../testing/deviceLimits";
 import { launch } from "../../../testing/launch";
@@ -82,7 +83,13 @@ test("a session lives in the keychain alone, and signing in and out loses no tic
   await type("E-mail", "player@example.com");
   await press("Send code");
   const field = await screen.findByLabelText("Code");
+  mail.refusing.add("player@example.com");
+  await press("Send a new code");
+  await screen.findByText(/The e-mail was not sent/);
+  await fireEventAsync.changeText(field, mail.code() === "000000" ? "111111" : "000000");
+  await screen.findByText(/That code is not right/);
   await fireEventAsync.changeText(field, mail.code());
+  await press("Add to my account");
   await press("Account & Security");
   await screen.findByText(/your only way to sign in/);
 
@@ -90,7 +97,12 @@ test("a session lives in the keychain alone, and signing in and out loses no tic
   expect(JSON.stringify(storedOnDevice())).not.toContain(session.token);
   expect(isFound("game~map~chest")).toBe(true);
 
+  await writeDraft(session.userId, "comment", { text: "Unsent" });
+  backend.switches.networkError = true;
   await press("Sign out");
+  await screen.findByText("Offline");
+  expect(await readDraft(session.userId, "comment")).toBeNull();
+  backend.switches.networkError = false;
   await waitFor(async () =>
     expect((await backend.server.call("GET /api/me", {}, session)).status).toBe(401),
   );
@@ -139,11 +151,29 @@ test("a member follows another, and finds them on their own profile", async () =
   await launch("/profile");
   await press("Edit profile");
   await type("Setup", "A desk");
+  await press("Close");
+  await backend.server.call("PATCH /api/me", { body: { bio: "From the tablet" } }, member);
+  await press("Edit profile");
+  await screen.findByDisplayValue("From the tablet");
+  expect(screen.getByLabelText("Setup")).toHaveDisplayValue("");
+  await press("Restore what you left unsaved");
+  await type("Display name", "Ember");
   await press("Save");
   await screen.findByText("A desk");
   await press(`Player ${other.id.slice(0, 4)}`);
   await press("Unfollow");
   await screen.findByRole("button", { name: "Follow" });
   const profile = await backend.server.call("GET /api/profiles/:id", { params: member });
-  expect(profile.body).toMatchObject({ setup: "A desk", following: [] });
+  expect(profile.body).toMatchObject({
+    displayName: "Ember",
+    bio: "From the tablet",
+    setup: "A desk",
+    following: [],
+  });
+
+  screen.unmount();
+  await launch("/account");
+  await press("Sign out everywhere");
+  await waitFor(async () => expect(await getItemAsync("session.v1")).toBeNull());
+  expect((await backend.server.call("GET /api/me", {}, member)).status).toBe(401);
 });

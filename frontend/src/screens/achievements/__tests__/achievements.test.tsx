@@ -29,7 +29,7 @@ test("each platform has its set, and a guest's tick asks for sign-in", async () 
   expect(await screen.findByRole("button", { name: "Send code" })).toBeOnTheScreen();
 });
 
-test("a tick that the server refuses is put back, with the reason", async () => {
+test("a tick that the server refuses is put back with the reason, and earned ones can be hidden", async () => {
   await backend.signIn();
   await launch("/games/moss/achievements");
   await screen.findByText("0 of 1 earned");
@@ -37,6 +37,12 @@ test("a tick that the server refuses is put back, with the reason", async () => 
   await press("Earned: Ringer", "checkbox");
   await screen.findByText("Not saved. The server refused.");
   expect(await screen.findByRole("checkbox", { checked: false })).toBeOnTheScreen();
+
+  backend.switches.refuseWith = null;
+  await press("Hide earned", "switch");
+  await press("Earned: Ringer", "checkbox");
+  await screen.findByText("You have earned them all");
+  expect(screen.queryByText("Ringer")).toBeNull();
 });
 
 test("the fifth rating shows the average, and hours that make no sense are refused", async () => {

@@ -2,7 +2,7 @@ import { COMMUNITY_GUIDE } from "@ggr/backend/testing/communityGuide";
 import { act, fireEventAsync, screen, userEvent } from "@testing-library/react-native";
 import type { AxiosAdapter } from "axios";
 import { ImageManipulator } from "expo-image-manipulator";
-import { getMediaLibraryPermissionsAsync } from "expo-image-picker";
+import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from "expo-image-picker";
 import { openSettings } from "expo-linking";
 import { http } from "../../../data/api/client";
 import { setSession } from "../../../data/session/session";
@@ -12,15 +12,20 @@ import { withStandIn } from "../../../testing/standIn";
 jest.mock("expo-image-picker", () => ({
   PermissionStatus: { DENIED: "denied" },
   getMediaLibraryPermissionsAsync: jest.fn(async () => ({ status: "undetermined" })),
-  launchImageLibraryAsync: async () => ({ assets: [{ uri: "file:///gallery/shot.heic" }] }),
+  launchImageLibraryAsync: jest.fn(async () => ({
+    assets: [{ uri: "file:///gallery/shot.heic" }],
+  })),
 }));
 jest.mock("expo-image-manipulator", () => {
-  const saveAsync = async () => ({ uri: "file:///cache/shot.jpg" });
+  const saveAsync = async ({ format }) => ({ uri: `file:///cache/shot.${format}` });
   const editor = {
     resize: jest.fn(() => editor),
     renderAsync: async () => ({ width: 3000, height: 4000, saveAsync }),
   };
-  return { SaveFormat: { JPEG: "jpeg" }, ImageManipulator: { manipulate: () => editor } };
+  return {
+    SaveFormat: { JPEG: "jpg", PNG: "png" },
+    ImageManipulator: { manipulate: () => editor },
+  };
 });
 
 const backend = withStandIn();
@@ -35,6 +40,14 @@ const type = async (label: string, text: string) =>
   fireEventAsync.changeText(await screen.findByLabelText(label), text);
 const become = ({ id, token }: { id: string; token: string }) =>
   act(() => setSession({ userId: id, token, role: "user" }));
+
+const chooseCategory = async (actionName: string) =>
+  fireEventAsync(await button(/^Category/), "accessibilityAction", { nativeEvent: { actionName } });
+async function submitAs(member, title: string) {
+  const body = { floorId: "main", x: 0.5, y: 0.5, categoryId: "chests", title };
+  const input = { params: { id: "game~vale" }, body };
+  return (await backend.server.call("POST /api/maps/:id/markers", input, member)).body;
+}
 
 /** As a phone's network layer does: sends the file that a form's part names by its address. */
 function sendFilesAsPhonesDo(files: Record<string, Buffer>) {
@@ -79,19 +92,25 @@ test("a draft waits out a lost connection and a 401, and shows to no other accou
 });
 
 test("a gallery photo is shrunk and sent with its marker, and a rejection comes back with its reason", async () => {
-  sendFilesAsPhonesDo({ "file:///cache/shot.jpg": await backend.tools.plainPicture(12, 16) });
+  sendFilesAsPhonesDo({ "file:///cache/shot.png": await backend.tools.plainPicture(12, 16) });
   const author = await backend.signIn();
   await launch(FORM);
   await press("Submit marker");
   await screen.findByText("Choose a category.");
-  await fireEventAsync(await button("Category"), "accessibilityAction", {
-    nativeEvent: { actionName: "Chests" },
-  });
+  await chooseCategory("Secrets");
+  await screen.findByText("This is a map extra");
+  expect(screen.queryByRole("button", { name: "Submit marker" })).toBeNull();
+  await chooseCategory("Chests");
   await type("Title", "Hidden chest");
   await press("Choose photo");
   await button("Change photo");
   expect(ImageManipulator.manipulate("").resize).toHaveBeenCalledWith({ height: 1600 });
+  // Submit waits for a photo that is still being made ready, and a PNG stays one.
+  let pick;
+  jest.mocked(launchImageLibraryAsync).mockReturnValueOnce(new Promise((done) => (pick = done)));
+  await press("Change photo");
   await press("Submit marker");
+  pick({ assets: [{ uri: "file:///gallery/map.png", mimeType: "image/png" }] });
   await screen.findByText(/Your marker is pending review/);
 
   screen.unmount();
@@ -107,8 +126,35 @@ test("a gallery photo is shrunk and sent with its marker, and a rejection comes 
 
   screen.unmount();
   await become(author);
-  await launch("/my-markers");
+  await launch("/guides");
+  await screen.findByText(/"Hidden chest" was turned down: Already on the map/);
+  await press("View");
   expect(await screen.findByText("Reason: Already on the map")).toBeOnTheScreen();
+});
+
+test("a reviewer hears that another approved first and removes it, and an author withdraws", async () => {
+  const staff = await backend.signIn("staff");
+  const { id } = await submitAs(await backend.server.addMember(), "Hidden chest");
+  await launch("/review");
+  await press("Reject");
+  await backend.server.call("POST /api/review/markers/:id/approve", { params: { id } }, staff);
+  await type("Reason", "Not there");
+  await press("Reject marker");
+  await screen.findByText("This marker is already approved.");
+  await press("Close");
+
+  await userEvent.press(await screen.findByRole("radio", { name: "Approved" }));
+  await press("Remove from map");
+  await screen.findByDisplayValue("Not there");
+  await press("Remove marker");
+  await screen.findByText("No player's marker is on a map");
+
+  screen.unmount();
+  await submitAs(staff, "Mistake");
+  await launch("/my-markers");
+  await press("Withdraw");
+  await press("Withdraw marker");
+  expect(await screen.findByText("No markers yet")).toBeOnTheScreen();
 });
 
 test("without photo permission the field is disabled and leads to settings", async () => {
@@ -140,6 +186,9 @@ test("a reported comment is hidden from the review queue", async () => {
   await press("Hide");
   await screen.findByText("No comments are reported");
   expect((await backend.server.call("GET /api/pages/:id/comments", input)).body.items).toEqual([]);
+  await press("Undo");
+  await press("Open thread");
+  expect(await screen.findByText('On "Ashen Gate"')).toBeOnTheScreen();
 });
 
 test("a note is added without a long press, and edited from the list", async () => {

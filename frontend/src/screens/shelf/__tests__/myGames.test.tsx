@@ -2,13 +2,26 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { launch } from "../../../testing/launch";
 import { withStandIn } from "../../../testing/standIn";
 
-const backend = withStandIn();
+declare const loadBackend: () => Promise<typeof import("@ggr/backend/testing/index")>;
+
+const env = {};
+const backend = withStandIn({ env });
+let steam;
+beforeAll(async () => {
+  const games = [{ appid: 1, name: "MOSS", playtime_forever: 9, playtime_2weeks: 9 }];
+  steam = await (
+    await loadBackend()
+  ).startSteamMock([{ steamId: "76561197960265851", name: "wick", games }]);
+  Object.assign(env, steam.env);
+});
+afterAll(() => steam.close());
+
 const press = async (name, role = "button") =>
   userEvent.press(await screen.findByRole(role, { name }));
 const shelfNamed = (name) => screen.findByRole("radio", { name });
 
 beforeEach(() =>
-  backend.publish("moss", { "guide.yaml": "title: Moss", "items.csv": "name\nAxe" }),
+  backend.publish("moss", { "guide.yaml": "title: Moss\nsteamAppId: 1", "items.csv": "name\nAxe" }),
 );
 
 test("a member adds a game, marks it as played, removes it and undoes that", async () => {
@@ -31,6 +44,25 @@ test("a member adds a game, marks it as played, removes it and undoes that", asy
   expect(await shelfNamed("Played (1)")).toBeOnTheScreen();
 });
 
+test("an import shows whose it is, brings a game whose Add was undone, and can be undone", async () => {
+  await backend.signIn();
+  await launch("/my-games");
+  await press("Add game");
+  await press(/^Moss/);
+  await press("Undo");
+  await shelfNamed("Currently Playing (0)");
+
+  await press("Import from Steam");
+  await userEvent.paste(screen.getByLabelText("Steam profile ID"), "123");
+  await press("Import");
+  await screen.findByText("The library of wick");
+  await press("Add to My Games");
+  await screen.findByText("Added 1 game to Currently Playing.");
+  await shelfNamed("Currently Playing (1)");
+  await press("Undo the last import");
+  expect(await shelfNamed("Currently Playing (0)")).toBeOnTheScreen();
+});
+
 test("a refused import gives its reason and keeps what was typed", async () => {
   await backend.signIn();
   await launch("/my-games");
@@ -40,7 +72,7 @@ test("a refused import gives its reason and keeps what was typed", async () => {
 
   await userEvent.paste(screen.getByLabelText("Steam profile ID"), "lamp");
   await press("Import");
-  expect(await screen.findByText(/isn't set up on this server/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Steam has no profile/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Steam profile ID")).toHaveDisplayValue("lamp");
 });
 
