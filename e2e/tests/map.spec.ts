@@ -54,12 +54,14 @@ test("two of five markers ticked and hidden: the count is 3 and they are not dra
   expect(await shards(page, 3)).toEqual(left);
 });
 
-test("the buttons turn and tilt, the view is remembered, and the compass resets it", async ({
+test("a key turns and a button tilts, the view is remembered, and the compass resets it", async ({
   page,
 }) => {
   await page.goto("/maps/ember~vale");
   const upright = await shards(page, 5);
-  await press(page, "Rotate right");
+  // Fingers turn the map by themselves, so a touch screen has no button for it.
+  await expect(page.getByRole("button", { name: "Rotate right" })).toHaveCount(0);
+  await page.getByTestId("map-canvas").press("Shift+ArrowRight");
   await press(page, "Tilt into 3D");
   await expect(page.getByRole("button", { name: "Flatten to 2D" })).toBeVisible();
   const turned = await shards(page, 5);
@@ -121,14 +123,14 @@ test("search flies to a filtered marker on another floor, and a checklist leads 
   await closeSheet(page);
   await expect(page).toHaveURL("/maps/ember~vale");
   const stepper = page.getByRole("region", { name: "Shards" });
-  await expect(stepper).toContainText("Step 4 of 5");
+  await expect(stepper).toContainText("Step 4 of 6");
   // The theme's colours outlast the screen that closed.
   await expect(stepper).not.toHaveCSS("background-color", "rgba(0, 0, 0, 0)");
   await expectAccessible(page);
 
   await press(page, "Next step");
   await page.reload();
-  await expect(stepper).toContainText("Step 5 of 5");
+  await expect(stepper).toContainText("Step 5 of 6");
   await expect(page.getByRole("button", { name: "Floor: Caves" })).toBeVisible();
 });
 

@@ -132,7 +132,8 @@ test("clusters part when tapped, and markers on one spot can each be reached", a
   // The floor fills the phone's width, less 28 points on each side.
   const place = (x: number, y: number) => moved(amber, (x - 500) * 0.334, (y - 300) * 0.334);
   const shot = await Shot.of(page);
-  expect([...shot.blobs(RED), ...shot.blobs(BLUE)]).toEqual([]);
+  // Each pair is one pin, in its category's colour.
+  expect([shot.blobs(RED).length, shot.blobs(BLUE).length]).toEqual([1, 1]);
 
   const [, arrowY] = place(0, 100);
   const white = shot.blobs("#e8e8e8", 3).concat(shot.blobs("#ffffff", 3));

@@ -23,6 +23,10 @@ export interface Screen {
   /** Points covered by bars and sheets. */
   topInset: number;
   bottomInset: number;
+  /** Covered by a sheet that is docked at the left. */
+  leftInset?: number;
+  /** Partly covered by buttons. Only a selected marker keeps out of it. */
+  rightInset?: number;
 }
 
 /** One floor on one screen. */
@@ -59,11 +63,12 @@ export function stageFor(floor: Floor, markerCount: number, screen: Screen): Sta
   const spread = Math.log2(64 * Math.sqrt(markerCount / (spanX * spanY)));
   const filled = Math.log2(Math.max(screen.width / spanX, screen.height / spanY));
   const deepest = floor.tileUrlTemplate ? Math.log2(longer) + 2 : whole + 8;
-  const topInset = clamp(screen.topInset, 0, screen.height / 2);
+  const bottomInset = clamp(screen.bottomInset, 0, screen.height - LEAST_OPEN);
   return {
     ...screen,
-    topInset,
-    bottomInset: Math.max(0, Math.min(screen.bottomInset, screen.height - topInset - LEAST_OPEN)),
+    // A sheet hides all that is under it, where the map shows between the chips at the top.
+    topInset: clamp(screen.topInset, 0, screen.height - bottomInset - LEAST_OPEN),
+    bottomInset,
     spanX,
     spanY,
     minZoom: whole - 1,
@@ -156,7 +161,10 @@ export function wrapAngle(radians: number): number {
 /** The middle of the part of the screen that nothing covers. */
 export function focusOf(stage: Stage): Point {
   "worklet";
-  return [stage.width / 2, (stage.topInset + stage.height - stage.bottomInset) / 2];
+  return [
+    ((stage.leftInset ?? 0) + stage.width) / 2,
+    (stage.topInset + stage.height - stage.bottomInset) / 2,
+  ];
 }
 
 function withinLimits(camera: Camera, stage: Stage): Camera {
@@ -196,7 +204,7 @@ export function framing(camera: Camera, stage: Stage, bounds: Bounds): Camera {
   "worklet";
   const focus = focusOf(stage);
   const middle: Point = [(bounds.left + bounds.right) / 2, (bounds.top + bounds.bottom) / 2];
-  const reachX = focus[0] - FIT_PADDING;
+  const reachX = stage.width - focus[0] - FIT_PADDING;
   const reachY = focus[1] - stage.topInset - FIT_PADDING;
   let fits = stage.minZoom;
   let tooNear = stage.maxZoom;

@@ -43,7 +43,7 @@ function overlap(a: Box, b: Box): boolean {
  */
 export function placeCaptions<Kind extends Caption>(
   captions: readonly Kind[],
-  pins: readonly Pick<Pin, "x" | "y" | "total">[],
+  pins: readonly Pick<Pin, "x" | "y">[],
   { camera, stage }: View,
   margin: number,
 ): Kind[] {
@@ -64,7 +64,7 @@ export function placeCaptions<Kind extends Caption>(
     if (free[0]?.y !== y) continue;
     const covered = (pinBoxes ??= pins.map((pin) => {
       const at = project(matrix, pin.x, pin.y);
-      return { x: at[0], y: at[1], halfWidth: pin.total > 1 ? 22 : 12, halfHeight: 11 };
+      return { x: at[0], y: at[1], halfWidth: 12, halfHeight: 11 };
     }));
     const box = free.find((box) => !covered.some((pin) => overlap(box, pin))) ?? free[0];
     placed.push(

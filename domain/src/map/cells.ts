@@ -1,106 +1,84 @@
 import { type View, visibleBounds } from "./camera";
 import type { MarkerTable } from "./markerTable";
 
-/** Which markers are drawn. */
+/** The markers to draw. */
 export interface Selection {
   table: MarkerTable;
-  /** A place in `table.floorIds`. */
-  floor: number;
-  /** 1 for each category that is shown. */
-  categories: Uint8Array;
-  /** 1 for each marker that is ticked. */
+  markers: Uint32Array;
+  /** 1 for each of the table's markers that is ticked. */
   found: Uint8Array;
-  hidesFound: boolean;
-  /** Markers that are drawn apart from the rest, and so are in no cluster. */
-  lifted: readonly number[];
+  /** 1 for each category whose markers are things to find. */
+  collectible: Uint8Array;
 }
 
 /** A cell is from half this to this many points wide: narrower than a pin. */
 const CELL_POINTS = 20;
-/** Any value but 0 in `ofMarker` keeps a marker out of the pass. */
-const LIFTED = 1;
 
 /**
- * The markers around a view, summed in a grid. One pass over the table is quicker than building an
- * index of it, and leaves nothing to rebuild when a filter changes. The grid's lines are fixed to
- * the floor, so that a pan moves no marker to another cell.
+ * The markers around a view, summed in a grid. One pass over them is quicker than building an
+ * index, and leaves nothing to rebuild when a filter changes. The grid's lines are fixed to the
+ * floor, so that a pan moves no marker to another cell.
  *
  * Cells that hold markers are numbered from 1 to `count`; 0 stands for none.
  */
 export class Cells {
-  count = 0;
+  readonly count: number;
   /** The mean of the cell's markers. */
   readonly x: Float64Array;
   readonly y: Float64Array;
   readonly total: Uint32Array;
-  readonly found: Uint32Array;
-  /** One of the cell's markers. */
-  readonly marker: Uint32Array;
-  readonly ofMarker: Uint32Array;
+  /** The markers in the grid, and the cell of each. */
+  readonly members: Uint32Array;
+  readonly ofMember: Uint32Array;
+  readonly at: (x: number, y: number) => number;
 
-  /** Cells across the whole floor, and the part of them that the grid spans. */
-  private readonly perX: number;
-  private readonly perY: number;
-  private readonly left: number;
-  private readonly top: number;
-  private readonly columns: number;
-  private readonly rows: number;
-  private readonly grid: Uint32Array;
-
-  constructor(selection: Selection, view: View, margin: number) {
+  constructor({ table, markers }: Selection, view: View, margin: number) {
     const across = 2 ** Math.ceil(view.camera.zoom - Math.log2(CELL_POINTS));
     const bounds = visibleBounds(view, margin);
-    this.perX = across * view.stage.spanX;
-    this.perY = across * view.stage.spanY;
-    this.left = Math.floor(bounds.left * this.perX);
-    this.top = Math.floor(bounds.top * this.perY);
-    this.columns = Math.ceil(bounds.right * this.perX) - this.left;
-    this.rows = Math.ceil(bounds.bottom * this.perY) - this.top;
-    this.grid = new Uint32Array(this.columns * this.rows);
+    const perX = across * view.stage.spanX;
+    const perY = across * view.stage.spanY;
+    const left = Math.floor(bounds.left * perX);
+    const top = Math.floor(bounds.top * perY);
+    const columns = Math.ceil(bounds.right * perX) - left;
+    const rows = Math.ceil(bounds.bottom * perY) - top;
+    const grid = new Uint32Array(columns * rows);
+    this.at = (x, y) => {
+      const column = Math.floor(x * perX - left);
+      const row = Math.floor(y * perY - top);
+      return column >= 0 && column < columns ? (grid[row * columns + column] ?? 0) : 0;
+    };
 
-    const room = Math.min(this.grid.length, selection.table.count) + 1;
-    this.x = new Float64Array(room);
-    this.y = new Float64Array(room);
-    this.total = new Uint32Array(room);
-    this.found = new Uint32Array(room);
-    this.marker = new Uint32Array(room);
-    this.ofMarker = new Uint32Array(selection.table.count);
-
-    for (const marker of selection.lifted) this.ofMarker[marker] = LIFTED;
-    this.fill(selection);
-    for (const marker of selection.lifted) this.ofMarker[marker] = 0;
-    for (let cell = 1; cell <= this.count; cell++) {
-      this.x[cell]! /= this.total[cell]!;
-      this.y[cell]! /= this.total[cell]!;
-    }
-  }
-
-  at(x: number, y: number): number {
-    return this.grid[this.squareAt(x, y)] ?? 0;
-  }
-
-  private squareAt(x: number, y: number): number {
-    const column = x * this.perX - this.left;
-    const row = y * this.perY - this.top;
-    if (column < 0 || row < 0 || column >= this.columns || row >= this.rows) return -1;
-    return (row | 0) * this.columns + (column | 0);
-  }
-
-  private fill({ table, floor, categories, found: ticks, hidesFound }: Selection): void {
-    const { x: xs, y: ys, floor: floors, category, count } = table;
-    const { grid, x, y, total, found, marker: member, ofMarker } = this;
-    for (let marker = 0; marker < count; marker++) {
-      if (floors[marker] !== floor || categories[category[marker]!] === 0) continue;
-      const square = this.squareAt(xs[marker]!, ys[marker]!);
-      const ticked = ticks[marker]!;
-      if (square < 0 || ofMarker[marker] !== 0 || (hidesFound && ticked === 1)) continue;
-      const cell = (grid[square] ||= ++this.count);
-      x[cell]! += xs[marker]!;
-      y[cell]! += ys[marker]!;
+    const room = Math.min(grid.length, markers.length) + 1;
+    const sumX = (this.x = new Float64Array(room));
+    const sumY = (this.y = new Float64Array(room));
+    const total = (this.total = new Uint32Array(room));
+    const members = new Uint32Array(markers.length);
+    const ofMember = new Uint32Array(markers.length);
+    const { x: xs, y: ys } = table;
+    let count = 0;
+    let held = 0;
+    // Without calls or property reads, which an engine with no JIT pays for at every marker.
+    for (let place = 0, end = markers.length; place < end; place++) {
+      const marker = markers[place]!;
+      const x = xs[marker]!;
+      const column = x * perX - left;
+      if (column < 0 || column >= columns) continue;
+      const y = ys[marker]!;
+      const row = y * perY - top;
+      if (row < 0 || row >= rows) continue;
+      const cell = (grid[(row | 0) * columns + (column | 0)] ||= ++count);
+      sumX[cell]! += x;
+      sumY[cell]! += y;
       total[cell]!++;
-      found[cell]! += ticked;
-      member[cell] = marker;
-      ofMarker[marker] = cell;
+      members[held] = marker;
+      ofMember[held++] = cell;
     }
+    for (let cell = 1; cell <= count; cell++) {
+      sumX[cell]! /= total[cell]!;
+      sumY[cell]! /= total[cell]!;
+    }
+    this.count = count;
+    this.members = members.subarray(0, held);
+    this.ofMember = ofMember.subarray(0, held);
   }
 }

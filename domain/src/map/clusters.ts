@@ -1,5 +1,4 @@
-import KDBush from "kdbush";
-import { matrixOf, project, type View } from "./camera";
+import { matrixOf, type View } from "./camera";
 import { Cells, type Selection } from "./cells";
 
 /** A marker on its own when `total` is 1, and otherwise a cluster. */
@@ -8,17 +7,21 @@ export interface Pin {
   y: number;
   total: number;
   found: number;
-  /** One of its markers. */
+  /** Its collectibles that are not found. */
+  left: number;
+  /** One of its markers, from the category that it has most of left to find. */
   marker: number;
 }
 
 /** Markers nearer than this on the screen would hide each other. */
 export const PIN_SPACING = 24;
-/** What a cluster takes in to each side, which is enough to keep the next one clear of it. */
-const REACH = { x: 54, y: 32 };
+/** What a cluster takes in around it, which is enough to keep the next one clear of its number. */
+const REACH = 42;
 /** Large clusters keep further apart, so that a crowded map can still be seen between them. */
-const WIDE_REACH = { x: 80, y: 60 };
+const WIDE_REACH = 76;
 const WIDE_FROM = 10;
+/** A marker's say in what its cluster looks like. Any number of one rank weigh less than the next. */
+const SAY = { found: 1, notCollectible: 2 ** 19, left: 2 ** 38 };
 
 /**
  * The pins for one view. Markers drop into the cells of a grid, and cells that then touch on the
@@ -34,89 +37,146 @@ export class Clusters {
   /** Clusters stay where `previous` had them if they can, so that they hold still under a pan. */
   constructor(selection: Selection, view: View, margin: number, previous: readonly Pin[] = []) {
     const cells = (this.cells = new Cells(selection, view, margin));
-    this.pinOfCell = new Uint32Array(cells.count + 1);
-    const { seen, index, places } = onScreen(cells, view, margin);
+    const pinOfCell = (this.pinOfCell = new Uint32Array(cells.count + 1));
+    const { pins } = this;
+    const { largestFirst, freeNear } = onScreen(cells, view, margin, pinOfCell);
+    const addPin = (cell: number): Pin => {
+      const [x, y, total] = [cells.x[cell]!, cells.y[cell]!, cells.total[cell]!];
+      const pin = { x, y, total, found: 0, left: 0, marker: 0 };
+      pinOfCell[cell] = pins.push(pin);
+      return pin;
+    };
 
     const lead = (cell: number): void => {
-      if (cell === 0 || this.pinOfCell[cell]) return;
-      const x = places[2 * cell]!;
-      const y = places[2 * cell + 1]!;
-      const isFree = (near: number): boolean => seen[near] !== cell && !this.pinOfCell[seen[near]!];
-      if (cells.total[cell] === 1 && !index.within(x, y, PIN_SPACING).some(isFree)) return;
-      const pin = this.addPin(cell);
+      if (cells.total[cell] === 1 && freeNear(cell, PIN_SPACING).length < 2) return;
+      const pin = addPin(cell);
       for (const reach of [REACH, WIDE_REACH]) {
-        for (const near of index.range(x - reach.x, y - reach.y, x + reach.x, y + reach.y)) {
-          const other = seen[near]!;
-          if (this.pinOfCell[other]) continue;
-          this.pinOfCell[other] = this.pins.length;
+        for (const other of freeNear(cell, reach)) {
+          pinOfCell[other] = pins.length;
           pin.total += cells.total[other]!;
-          pin.found += cells.found[other]!;
         }
         if (pin.total < WIDE_FROM) break;
       }
     };
-    for (const { x, y, total } of previous) if (total > 1) lead(cells.at(x, y));
-    const free = (): number[] => seen.filter((cell) => !this.pinOfCell[cell]);
-    free()
-      .sort((a, b) => cells.total[b]! - cells.total[a]!)
-      .forEach(lead);
-    for (const cell of free()) this.addPin(cell);
+    for (const { x, y, total } of previous) {
+      const cell = total > 1 ? cells.at(x, y) : 0;
+      if (cell !== 0 && pinOfCell[cell] === 0) lead(cell);
+    }
+    for (const cell of largestFirst) if (pinOfCell[cell] === 0) lead(cell);
+    for (const cell of largestFirst) if (pinOfCell[cell] === 0) addPin(cell);
+    this.sumUp(selection);
   }
 
-  pinOf(marker: number): Pin | undefined {
-    return this.pins[this.pinOfCell[this.cells.ofMarker[marker]!]! - 1];
+  /** The markers of the pin that holds this one; none when no pin does. */
+  markersWith(marker: number): number[] {
+    const { members, ofMember } = this.cells;
+    const wanted = this.pinOfCell[ofMember[members.indexOf(marker)] ?? 0];
+    if (!wanted) return [];
+    return [...members.filter((_, place) => this.pinOfCell[ofMember[place]!] === wanted)];
   }
 
-  markersOf(pin: Pin): number[] {
-    const wanted = this.pins.indexOf(pin) + 1;
-    const markers: number[] = [];
-    this.cells.ofMarker.forEach((cell, marker) => {
-      if (this.pinOfCell[cell] === wanted) markers.push(marker);
+  /** Gives each pin its ticks and its main category. */
+  private sumUp({ table, found: ticks, collectible }: Selection): void {
+    const { members, ofMember } = this.cells;
+    const { pins, pinOfCell } = this;
+    const categories = table.category;
+    const width = collectible.length;
+    const say = Float64Array.from(collectible, (is) => (is ? SAY.left : SAY.notCollectible));
+    const votes = new Float64Array((pins.length + 1) * width);
+    const most = new Float64Array(pins.length + 1);
+    const found = new Uint32Array(most.length);
+    const left = new Uint32Array(most.length);
+    const main = new Uint32Array(most.length);
+    for (let place = 0, end = members.length; place < end; place++) {
+      const pin = pinOfCell[ofMember[place]!]!;
+      const marker = members[place]!;
+      const category = categories[marker]!;
+      const isFound = ticks[marker] === 1;
+      if (isFound) found[pin]!++;
+      else left[pin]! += collectible[category]!;
+      const vote = (votes[pin * width + category]! += isFound ? SAY.found : say[category]!);
+      if (vote <= most[pin]!) continue;
+      most[pin] = vote;
+      main[pin] = marker;
+    }
+    pins.forEach((pin, place) => {
+      pin.found = found[place + 1]!;
+      pin.left = left[place + 1]!;
+      pin.marker = main[place + 1]!;
     });
-    return markers;
-  }
-
-  private addPin(cell: number): Pin {
-    const { x, y, total, found, marker } = this.cells;
-    const pin = {
-      x: x[cell]!,
-      y: y[cell]!,
-      total: total[cell]!,
-      found: found[cell]!,
-      marker: marker[cell]!,
-    };
-    this.pinOfCell[cell] = this.pins.push(pin);
-    return pin;
   }
 }
 
-/** Every cell's place on the screen, and an index of those within the margin. */
-function onScreen(
-  cells: Cells,
-  { camera, stage }: View,
-  margin: number,
-): { places: Float64Array; seen: number[]; index: KDBush } {
-  const matrix = matrixOf(camera, stage);
-  const places = new Float64Array(2 * (cells.count + 1));
-  const seen: number[] = [];
-  for (let cell = 1; cell <= cells.count; cell++) {
-    const at = project(matrix, cells.x[cell]!, cells.y[cell]!);
-    const x = (places[2 * cell] = at[0]);
-    const y = (places[2 * cell + 1] = at[1]);
-    if (Math.max(-x, -y, x - stage.width, y - stage.height) <= margin) seen.push(cell);
-  }
-  const index = new KDBush(seen.length);
-  for (const cell of seen) index.add(places[2 * cell]!, places[2 * cell + 1]!);
-  return { places, seen, index: index.finish() };
+interface Seen {
+  /** The cells within the margin. */
+  largestFirst: Uint32Array;
+  /** Those of them that are in no pin yet and within `reach` points of a cell. */
+  freeNear(cell: number, reach: number): number[];
 }
 
-function shortCount(count: number): string {
+/** Sorts the cells into squares of the screen. An index takes longer to build than it saves. */
+function onScreen(cells: Cells, view: View, margin: number, pinOfCell: Uint32Array): Seen {
+  const [acrossX, acrossY, across, downX, downY, down, depthX, depthY, depth] = matrixOf(
+    view.camera,
+    view.stage,
+  );
+  const width = view.stage.width + 2 * margin;
+  const height = view.stage.height + 2 * margin;
+  const columns = Math.floor(width / REACH) + 1;
+  const rows = Math.floor(height / REACH) + 1;
+  const { count, x: floorX, y: floorY, total } = cells;
+  const xs = new Float64Array(count + 1);
+  const ys = new Float64Array(count + 1);
+  // Each square's cells are a chain that ends at 0.
+  const first = new Uint32Array(columns * rows);
+  const next = new Uint32Array(count + 1);
+  const ranks = new Float64Array(count);
+  let seen = 0;
+  for (let cell = 1; cell <= count; cell++) {
+    const u = floorX[cell]!;
+    const v = floorY[cell]!;
+    const far = depthX * u + depthY * v + depth;
+    const x = (xs[cell] = (acrossX * u + acrossY * v + across) / far + margin);
+    const y = (ys[cell] = (downX * u + downY * v + down) / far + margin);
+    if (far <= 0 || x < 0 || y < 0 || x > width || y > height) continue;
+    const square = ((y / REACH) | 0) * columns + ((x / REACH) | 0);
+    next[cell] = first[square]!;
+    first[square] = cell;
+    // The cell is kept in the low 32 bits, so that the sort needs no comparing function.
+    ranks[seen++] = cell - total[cell]! * 2 ** 32;
+  }
+
+  const squareAt = (at: number, squares: number): number =>
+    Math.min(squares - 1, Math.max(0, Math.floor(at / REACH)));
+  return {
+    largestFirst: new Uint32Array(ranks.subarray(0, seen).sort()),
+    freeNear(cell, reach) {
+      const x = xs[cell]!;
+      const y = ys[cell]!;
+      const from = squareAt(x - reach, columns);
+      const to = squareAt(x + reach, columns);
+      const near: number[] = [];
+      for (
+        let row = squareAt(y - reach, rows), last = squareAt(y + reach, rows);
+        row <= last;
+        row++
+      ) {
+        for (let square = row * columns + from; square <= row * columns + to; square++) {
+          for (let other = first[square]!; other !== 0; other = next[other]!) {
+            if (pinOfCell[other] !== 0) continue;
+            const right = xs[other]! - x;
+            const below = ys[other]! - y;
+            if (right * right + below * below <= reach * reach) near.push(other);
+          }
+        }
+      }
+      return near;
+    },
+  };
+}
+
+/** At most four characters. It rounds down, so that it never reads as more than there are. */
+export function shortCount(count: number): string {
   if (count < 1000) return String(count);
-  // Rounded down, so that nearly all found never reads as more than there are.
   return `${count < 10_000 ? Math.floor(count / 100) / 10 : Math.floor(count / 1000)}k`;
-}
-
-/** With found markers hidden, a cluster holds none, so it shows only what is left. */
-export function clusterText({ found, total }: Pin, hidesFound: boolean): string {
-  return hidesFound ? shortCount(total) : `${shortCount(found)}/${shortCount(total)}`;
 }

@@ -42,16 +42,19 @@ export interface Flight {
 
 const TILTED = (50 * Math.PI) / 180;
 const REVEAL_MARGIN = 36;
+/** Ticking a marker brings up a notice, just above its sheet. */
+const NOTICE_ROOM = 56;
 const GLIDE_MS = 750;
 const STEP_MS = 260;
 
 function revealing(camera: Camera, stage: Stage, point: Point): Camera {
   "worklet";
   const [x, y] = project(matrixOf(camera, stage), point[0], point[1]);
-  const lowest = stage.height - stage.bottomInset - REVEAL_MARGIN;
+  const { width, height, topInset, bottomInset, leftInset = 0, rightInset = 0 } = stage;
+  const highest = topInset + REVEAL_MARGIN;
   const at: Point = [
-    clamp(x, REVEAL_MARGIN, stage.width - REVEAL_MARGIN),
-    clamp(y, stage.topInset + REVEAL_MARGIN, lowest),
+    clamp(x, leftInset + REVEAL_MARGIN, width - rightInset - REVEAL_MARGIN),
+    clamp(y, highest, Math.max(highest, height - bottomInset - NOTICE_ROOM - REVEAL_MARGIN)),
   ];
   const nudged = holding(camera, stage, point, at);
   const [focusX, focusY] = unproject(nudged, stage, focusOf(stage));

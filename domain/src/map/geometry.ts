@@ -25,6 +25,27 @@ export function between(a: Point, b: Point, share: number): Point {
   return [a[0] + (b[0] - a[0]) * share, a[1] + (b[1] - a[1]) * share];
 }
 
+export function distanceToSegment(point: Point, from: Point, to: Point): number {
+  const right = point[0] - from[0];
+  const down = point[1] - from[1];
+  const wayX = to[0] - from[0];
+  const wayY = to[1] - from[1];
+  const share = clamp((right * wayX + down * wayY) / (wayX * wayX + wayY * wayY || 1), 0, 1);
+  return Math.hypot(right - share * wayX, down - share * wayY);
+}
+
+/** The table keeps positions in single precision, so a marker on an edge may be this far past it. */
+const EDGE_SLACK = 1e-7;
+
+export function isWithin({ left, top, right, bottom }: Bounds, x: number, y: number): boolean {
+  return (
+    x >= left - EDGE_SLACK &&
+    x <= right + EDGE_SLACK &&
+    y >= top - EDGE_SLACK &&
+    y <= bottom + EDGE_SLACK
+  );
+}
+
 /** Needs at least one point. */
 export function boundsOf(points: readonly Point[]): Bounds {
   "worklet";

@@ -2,19 +2,16 @@ import type { Point, Zone } from "../content/map";
 import { matrixOf, project, type View } from "./camera";
 import { PIN_SPACING } from "./clusters";
 import { type Bounds, distance } from "./geometry";
-import { areaOf, contains, type ShapeIndex } from "./shapes";
+import { areaOf, covers, type ShapeIndex } from "./shapes";
 
 /** Half of a thumb's 44 points. */
 const TAP_REACH = 22;
-/** A cluster's pill is wider than a pin by about this much on each side. */
-const PILL_OVERHANG = 14;
 /** A finger cannot choose between pins that are nearer than this. */
 const SAME_SPOT = 8;
 
 interface Target {
   x: number;
   y: number;
-  total?: number;
 }
 
 /** The target nearest to a tap on the screen, followed by any others on the same spot. */
@@ -27,9 +24,7 @@ export function targetsAt<Kind extends Target>(
   const near = targets
     .map((target) => {
       const at = project(matrix, target.x, target.y);
-      const overhang = (target.total ?? 1) > 1 ? PILL_OVERHANG : 0;
-      const across = Math.max(0, Math.abs(at[0] - tap[0]) - overhang);
-      return { target, at, away: Math.hypot(across, at[1] - tap[1]) };
+      return { target, at, away: distance(at, tap) };
     })
     .filter(({ away }) => away <= TAP_REACH)
     .sort((a, b) => a.away - b.away);
@@ -49,6 +44,6 @@ export function zoneAt(zones: ShapeIndex<Zone>, point: Point): Zone | undefined 
   const [x, y] = point;
   return zones
     .touching({ left: x, top: y, right: x, bottom: y })
-    .filter(({ polygon }) => contains(polygon, point))
+    .filter((zone) => covers(zone, point))
     .sort((a, b) => areaOf(a.polygon) - areaOf(b.polygon))[0];
 }

@@ -1,4 +1,5 @@
 import type { PackedMarkers } from "../api/maps";
+import { finish, inChunks, type Work } from "../chunks";
 import type { GameMap, Marker, Point } from "../content/map";
 import { hashPart, hashText } from "../hash";
 import { childId, nameOf, ownerOf } from "../ids";
@@ -82,7 +83,9 @@ export class MarkerTable {
   readonly category: Uint16Array;
   private readonly names: TextColumn;
   private readonly titles: TextColumn;
-  private slots?: Int32Array;
+  /** Each holds an index plus one. A Map of ids would take several times the memory of the table. */
+  private readonly slots: Uint32Array;
+  private indexed = 0;
 
   constructor(packed: PackedMarkers) {
     this.mapId = packed.mapId;
@@ -94,6 +97,7 @@ export class MarkerTable {
     this.y = fractions(packed.y);
     this.floor = new Uint16Array(packed.floor);
     this.category = new Uint16Array(packed.category);
+    this.slots = new Uint32Array(this.count * 2 + 1);
     this.names = new TextColumn(packed.names, packed.nameLengths);
     this.titles = new TextColumn(packed.titles, packed.titleLengths);
   }
@@ -121,23 +125,25 @@ export class MarkerTable {
   /** -1 for a marker that is not in the table. */
   indexOf(id: string): number {
     if (ownerOf(id) !== this.mapId) return -1;
-    const slots = (this.slots ??= this.hashNames());
+    if (this.indexed < this.count) finish(this.indexIds());
+    const { slots } = this;
     const name = nameOf(id);
     let slot = (hashText(name) >>> 2) % slots.length;
-    while (slots[slot]! >= 0 && this.names.at(slots[slot]!) !== name) {
+    while (slots[slot]! > 0 && this.names.at(slots[slot]! - 1) !== name) {
       slot = (slot + 1) % slots.length;
     }
-    return slots[slot]!;
+    return slots[slot]! - 1;
   }
 
-  /** A Map of 100,000 ids would take several times the memory of the whole table. */
-  private hashNames(): Int32Array {
-    const slots = new Int32Array(this.count * 2 + 1).fill(-1);
-    for (let index = 0; index < this.count; index++) {
-      let slot = (this.names.hashAt(index) >>> 2) % slots.length;
-      while (slots[slot]! >= 0) slot = (slot + 1) % slots.length;
-      slots[slot] = index;
-    }
-    return slots;
+  /** The slow part of a first `indexOf`, which a caller can have done beforehand. */
+  indexIds(): Work {
+    const { slots, names } = this;
+    return inChunks(this.count, (_, end) => {
+      for (; this.indexed < end; this.indexed++) {
+        let slot = (names.hashAt(this.indexed) >>> 2) % slots.length;
+        while (slots[slot]! > 0) slot = (slot + 1) % slots.length;
+        slots[slot] = this.indexed + 1;
+      }
+    });
   }
 }

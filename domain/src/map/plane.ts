@@ -2,7 +2,7 @@ import earcut from "earcut";
 import type { Point } from "../content/map";
 import { footprint, type Matrix, type View } from "./camera";
 import { between, type Bounds, boundsOf, distance } from "./geometry";
-import { clipSegment } from "./shapes";
+import { clipPolygon, clipSegment } from "./shapes";
 
 /**
  * The floor, north up, measured in points of the screen from one view's camera. Flat layers are
@@ -141,13 +141,29 @@ export function strokeStrip(lines: readonly (readonly Point[])[], width: number)
   return strip;
 }
 
+/** An outline, and then its holes. */
+export type Rings = readonly (readonly Point[])[];
+
+/** What lies in the frame of a polygon that is already in the plane. */
+export function clipRings([outline = [], ...holes]: Rings, frame: readonly Point[]): Rings {
+  const outer = clipPolygon(outline, frame);
+  if (outer.length < 3) return [];
+  // A hole that shared an edge with its outline could not be cut out of it.
+  const inner = frame.map((corner) => between([0, 0], corner, 0.99));
+  return [outer, ...holes.map((hole) => clipPolygon(hole, inner))];
+}
+
 /** Polygons as one triangle strip of x, y pairs. Each triangle is set off by doubled corners. */
-export function fillStrip(polygons: readonly (readonly Point[])[]): number[] {
+export function fillStrip(polygons: readonly Rings[]): number[] {
   const strip: number[] = [];
-  for (const polygon of polygons) {
+  for (const rings of polygons) {
     const flat: number[] = [];
-    for (const point of polygon) flat.push(point[0], point[1]);
-    earcut(flat).forEach((corner, place) => {
+    const holeStarts: number[] = [];
+    for (const ring of rings.filter(({ length }) => length >= 3)) {
+      if (flat.length > 0) holeStarts.push(flat.length / 2);
+      for (const point of ring) flat.push(point[0], point[1]);
+    }
+    earcut(flat, holeStarts).forEach((corner, place) => {
       const x = flat[2 * corner]!;
       const y = flat[2 * corner + 1]!;
       strip.push(x, y);

@@ -1,5 +1,5 @@
 import Flatbush from "flatbush";
-import type { Point } from "../content/map";
+import type { Point, Zone } from "../content/map";
 import { between, type Bounds, boundsOf } from "./geometry";
 
 /** Finds the shapes near a place without looking at the rest. */
@@ -106,6 +106,13 @@ export function contains(polygon: readonly Point[], [x, y]: Point): boolean {
   return crossings(polygon, y).filter((crossing) => crossing > x).length % 2 === 1;
 }
 
+/** A polygon, less its holes. */
+export type Area = Pick<Zone, "polygon" | "holes">;
+
+export function covers({ polygon, holes = [] }: Area, point: Point): boolean {
+  return contains(polygon, point) && !holes.some((hole) => contains(hole, point));
+}
+
 export function areaOf(polygon: readonly Point[]): number {
   let twice = 0;
   eachEdge(polygon, (from, to) => (twice += from[0] * to[1] - to[0] * from[1]));
@@ -113,12 +120,12 @@ export function areaOf(polygon: readonly Point[]): number {
 }
 
 /** A roomy place for a title. The centroid of a crescent would be outside it. */
-export function innerPoint(polygon: readonly Point[]): Point {
+export function innerPoint({ polygon, holes = [] }: Area): Point {
   const { top, bottom } = boundsOf(polygon);
   let best = { point: polygon[0]!, room: 0 };
   for (const share of [0.5, 0.35, 0.65, 0.2, 0.8]) {
     const y = top + (bottom - top) * share;
-    const xs = crossings(polygon, y);
+    const xs = [polygon, ...holes].flatMap((ring) => crossings(ring, y)).sort((a, b) => a - b);
     for (let place = 0; place + 1 < xs.length; place += 2) {
       const room = (xs[place + 1]! - xs[place]!) * Math.min(share, 1 - share);
       if (room > best.room) best = { point: [(xs[place]! + xs[place + 1]!) / 2, y], room };

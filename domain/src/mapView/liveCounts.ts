@@ -1,3 +1,5 @@
+import { inChunks, type Work } from "../chunks";
+import { type Bounds, isWithin } from "../map/geometry";
 import type { MarkerTable } from "../map/markerTable";
 import type { FoundMode } from "./view";
 
@@ -6,49 +8,61 @@ export interface Tally {
   total: number;
 }
 
-export interface MarkerFilter {
-  floorId: string;
-  hiddenCategories: ReadonlySet<string>;
-  foundMode: FoundMode;
-}
-
 /** The number beside a category: its markers, less the found ones while those are hidden. */
 export function liveCount({ found, total }: Tally, foundMode: FoundMode): number {
   return foundMode === "hide" ? total - found : total;
 }
 
+export function sumOf(tallies: readonly Tally[]): Tally {
+  const sum = { found: 0, total: 0 };
+  for (const { found, total } of tallies) {
+    sum.found += found;
+    sum.total += total;
+  }
+  return sum;
+}
+
 /** A map's markers counted by floor and category. A tick adjusts one count and rescans nothing. */
 export class LiveCounts {
-  private readonly ticked: Uint8Array;
+  /** 1 for each marker that is ticked. */
+  readonly ticked: Uint8Array;
   private readonly totals: Uint32Array;
   private readonly founds: Uint32Array;
   private readonly categories: Map<string, number>;
 
-  constructor(
-    private readonly table: MarkerTable,
-    foundIds: Iterable<string>,
-  ) {
+  /** Nothing is counted until `count` has run. */
+  constructor(readonly table: MarkerTable) {
     const cells = table.floorIds.length * table.categoryIds.length;
     this.categories = new Map(table.categoryIds.map((id, place) => [id, place]));
     this.ticked = new Uint8Array(table.count);
     this.totals = new Uint32Array(cells);
     this.founds = new Uint32Array(cells);
-    for (let index = 0; index < table.count; index++) this.totals[this.cellOf(index)]!++;
-    this.recount(foundIds);
   }
 
-  recount(foundIds: Iterable<string>): void {
-    this.ticked.fill(0);
-    this.founds.fill(0);
-    for (const id of foundIds) this.setFound(id, true);
+  /** Run it once. `isFound` is asked as each id's turn comes, since ticks may change meanwhile. */
+  *count(ids: readonly string[], isFound: (id: string) => boolean): Work {
+    const { table, totals } = this;
+    const { floor, category } = table;
+    const width = table.categoryIds.length;
+    yield* table.indexIds();
+    yield* inChunks(table.count, (start, end) => {
+      for (let index = start; index < end; index++)
+        totals[floor[index]! * width + category[index]!]!++;
+    });
+    yield* inChunks(ids.length, (start, end) => {
+      for (const id of ids.slice(start, end)) this.setFound(id, isFound(id));
+    });
   }
 
-  /** A tick of a marker that is not on the map counts for nothing. */
-  setFound(id: string, found: boolean): void {
-    const index = this.table.indexOf(id);
-    if (index < 0 || this.ticked[index] === Number(found)) return;
+  /** Says whether that changed anything. A marker that is not on the map counts for nothing. */
+  setFound(id: string, found: boolean): boolean {
+    const { table } = this;
+    const index = table.indexOf(id);
+    if (index < 0 || this.ticked[index] === Number(found)) return false;
     this.ticked[index] = Number(found);
-    this.founds[this.cellOf(index)]! += found ? 1 : -1;
+    const cell = table.floor[index]! * table.categoryIds.length + table.category[index]!;
+    this.founds[cell]! += found ? 1 : -1;
+    return true;
   }
 
   /** On one floor, or on all of them. */
@@ -64,23 +78,18 @@ export class LiveCounts {
     return tally;
   }
 
-  shownCount({ floorId, hiddenCategories, foundMode }: MarkerFilter): number {
-    return this.table.categoryIds
-      .filter((id) => !hiddenCategories.has(id))
-      .reduce((sum, id) => sum + liveCount(this.ofCategory(id, floorId), foundMode), 0);
-  }
-
-  /** The indexes of the markers that the map draws, in the editor's order. */
-  shown({ floorId, hiddenCategories, foundMode }: MarkerFilter): number[] {
-    const { table } = this;
-    const floor = table.floorIds.indexOf(floorId);
-    const hidden = table.categoryIds.map((id) => hiddenCategories.has(id));
-    const indexes: number[] = [];
-    for (let index = 0; index < table.count; index++) {
-      if (table.floor[index] !== floor || hidden[table.category[index]!]) continue;
-      if (foundMode !== "hide" || !this.ticked[index]) indexes.push(index);
+  /** Each category's tally in one part of a floor. It reads the whole table. */
+  within(floorId: string, bounds: Bounds): Map<string, Tally> {
+    const { x, y, floor, category, count, floorIds, categoryIds } = this.table;
+    const tallies = categoryIds.map(() => ({ found: 0, total: 0 }));
+    const wanted = floorIds.indexOf(floorId);
+    for (let index = 0; index < count; index++) {
+      if (floor[index] !== wanted || !isWithin(bounds, x[index]!, y[index]!)) continue;
+      const tally = tallies[category[index]!]!;
+      tally.total++;
+      tally.found += this.ticked[index]!;
     }
-    return indexes;
+    return new Map(categoryIds.map((id, place) => [id, tallies[place]!]));
   }
 
   foundIds(categoryId: string): string[] {
@@ -90,9 +99,5 @@ export class LiveCounts {
       if (ticked && this.table.category[index] === category) ids.push(this.table.id(index));
     });
     return ids;
-  }
-
-  private cellOf(index: number): number {
-    return this.table.floor[index]! * this.table.categoryIds.length + this.table.category[index]!;
   }
 }

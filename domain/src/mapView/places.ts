@@ -1,5 +1,6 @@
 import type { GameMap, MapShapes, Point, Zone } from "../content/map";
-import { type Bounds, boundsOf } from "../map/geometry";
+import { type Bounds, boundsOf, isWithin } from "../map/geometry";
+import { covers } from "../map/shapes";
 
 /** Something named on a map that is not a marker. */
 export type Place = { id: string; title: string; floorId: string } & (
@@ -25,4 +26,23 @@ export function placesOf(map: Pick<GameMap, "regions">, shapes: MapShapes | unde
     if (title) places.push({ kind: "line", id, title, floorId, bounds: boundsOf(points) });
   }
   return places;
+}
+
+/** The name of the smallest region that holds a point, or else of the smallest zone that does. */
+export function regionAt(places: readonly Place[], floorId: string, point: Point): string | null {
+  const holding = places.flatMap((place) => {
+    if (place.kind === "label" || place.kind === "line" || place.floorId !== floorId) return [];
+    if (!isWithin(place.bounds, ...point)) return [];
+    if (place.kind === "zone" && !covers(place.zone, point)) return [];
+    const { left, top, right, bottom } = place.bounds;
+    return { ...place, area: (right - left) * (bottom - top) };
+  });
+  holding.sort((a, b) => Number(a.kind === "zone") - Number(b.kind === "zone") || a.area - b.area);
+  return holding[0]?.title ?? null;
+}
+
+/** Whether any of a place may lie within the bounds. */
+export function touches(place: Place, { left, top, right, bottom }: Bounds): boolean {
+  const own = place.kind === "label" ? boundsOf([place.point]) : place.bounds;
+  return own.left <= right && own.right >= left && own.top <= bottom && own.bottom >= top;
 }

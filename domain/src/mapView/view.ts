@@ -9,14 +9,20 @@ export interface Following {
   id: string;
   /** From 0. */
   step: number;
+  /** The id of what that step ticks, which outlasts an edit. Release 0.1.0 stored none. */
+  stepId?: string;
 }
 
 /** How a player last had a map. Ids that a later publish removed are ignored, not dropped. */
 export interface MapView {
   floorId: string | null;
+  /** It counts only while the player is on its floor. */
+  regionId: string | null;
   camera: Camera | null;
   /** The hidden ones are listed, so that a newly published category shows. */
   hiddenCategoryIds: string[];
+  /** Those that the player switched on, which matters where the editor hides one at first. */
+  shownCategoryIds: string[];
   foundMode: FoundMode;
   following: Following | null;
   skipFound: boolean;
@@ -25,15 +31,26 @@ export interface MapView {
 /** Each part falls back on its own, so one damaged value spoils no other. */
 export function restoreMapView(stored: unknown): MapView {
   const saved = Object(stored) as Record<keyof MapView, unknown>;
-  const hidden = Array.isArray(saved.hiddenCategoryIds) ? saved.hiddenCategoryIds : [];
   return {
     floorId: typeof saved.floorId === "string" ? saved.floorId : null,
+    regionId: typeof saved.regionId === "string" ? saved.regionId : null,
     camera: restoreCamera(saved.camera),
-    hiddenCategoryIds: hidden.filter((id) => typeof id === "string"),
+    hiddenCategoryIds: restoreIds(saved.hiddenCategoryIds),
+    shownCategoryIds: restoreIds(saved.shownCategoryIds),
     foundMode: FOUND_MODES.find((mode) => mode === saved.foundMode) ?? "fade",
     following: restoreFollowing(saved.following),
     skipFound: saved.skipFound === true,
   };
+}
+
+/** The view after a change. Going to another floor leaves the region behind. */
+export function changedView(view: MapView, changes: Partial<MapView>): MapView {
+  const leaves = changes.floorId !== undefined && changes.floorId !== view.floorId;
+  return { ...view, ...(leaves && { regionId: null }), ...changes };
+}
+
+function restoreIds(stored: unknown): string[] {
+  return Array.isArray(stored) ? stored.filter((id) => typeof id === "string") : [];
 }
 
 function restoreCamera(stored: unknown): Camera | null {
@@ -43,7 +60,8 @@ function restoreCamera(stored: unknown): Camera | null {
 }
 
 function restoreFollowing(stored: unknown): Following | null {
-  const { kind, id, step } = Object(stored) as Following;
+  const { kind, id, step, stepId } = Object(stored) as Following;
   const whole = ["route", "checklist"].includes(kind) && typeof id === "string";
-  return whole && Number.isInteger(step) && step >= 0 ? { kind, id, step } : null;
+  if (!whole || !Number.isInteger(step) || step < 0) return null;
+  return typeof stepId === "string" ? { kind, id, step, stepId } : { kind, id, step };
 }

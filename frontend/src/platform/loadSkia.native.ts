@@ -4,7 +4,7 @@ import { reportFault } from "./crashReports";
 import { addTypeface } from "./skiaImages.native";
 
 /** Skia is built in, but does not see the app's fonts. Without ours it uses the system's. */
-export async function loadSkia(): Promise<void> {
+export async function loadSkia(_onShare: (share: number) => void): Promise<void> {
   try {
     const { localUri } = await Asset.fromModule(manrope700).downloadAsync();
     if (localUri) await addTypeface(localUri);

@@ -8,3 +8,7 @@ export function useMouseAndKeys(
   _move: (move: Move, animate: boolean) => void,
   _keysHint: string,
 ): void {}
+
+export function hasMouse(): boolean {
+  return false;
+}

@@ -55,3 +55,7 @@ export function useMouseAndKeys(
     return () => listening.abort();
   }, [view, move, keysHint]);
 }
+
+export function hasMouse(): boolean {
+  return matchMedia("(any-pointer: fine)").matches;
+}

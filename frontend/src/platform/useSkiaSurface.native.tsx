@@ -20,6 +20,7 @@ export function useSkiaSurface(
 ): SkiaSurface {
   return useMemo(() => {
     const picture = makeMutable(record(() => {}));
+    const before = makeMutable<SkPicture | null>(null);
     return {
       element: (
         <Canvas style={StyleSheet.absoluteFill} pointerEvents="none">
@@ -28,6 +29,10 @@ export function useSkiaSurface(
       ),
       paint: (draw) => {
         "worklet";
+        // A picture holds the tiles that it drew, and the collector sees nothing of their size.
+        // The last one is spared for a frame, as a canvas that is mounting may be reading it.
+        before.get()?.dispose();
+        before.set(picture.get());
         picture.set(record(draw));
       },
     };

@@ -6,11 +6,8 @@ const { dark, light } = PALETTES;
 export const PIN_INK = {
   outline: dark.page,
   lightGlyph: "#ffffff",
-  pill: "#14141b",
-  pillEdge: dark.cyan,
-  /** Around a cluster whose markers are all found. */
-  pillDone: dark.success,
-  pillText: dark.text,
+  /** Behind the number of things left in a cluster, of the places in one, and of a path's step. */
+  tags: { left: dark.page, places: dark.text, step: dark.cyan },
   tick: dark.success,
   halo: "#ffffff",
   glow: "rgba(143,245,255,0.35)",

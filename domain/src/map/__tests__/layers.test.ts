@@ -5,8 +5,8 @@ import { MAX_PITCH, unproject } from "../camera";
 import { placeCaptions } from "../captions";
 import { cornersOf } from "../geometry";
 import { zoneAt } from "../hit";
-import { chevron, fillStrip, marksAlong, strokeStrip, traced } from "../plane";
-import { areaOf, clipLine, clipPolygon, contains, innerPoint, ShapeIndex } from "../shapes";
+import { chevron, clipRings, fillStrip, marksAlong, strokeStrip, traced } from "../plane";
+import { areaOf, clipLine, clipPolygon, contains, covers, innerPoint, ShapeIndex } from "../shapes";
 import { tileBounds, tilesInView } from "../tiles";
 import { anySight, floorOf, onScreen, PHONE_VIEW, point } from "./arbitraries";
 
@@ -74,13 +74,24 @@ describe("shapes", () => {
 
   it("put a horseshoe's title inside it", () => {
     const horseshoe = pairs(0, 0, 1, 0, 1, 9, 9, 9, 9, 0, 10, 0, 10, 10, 0, 10);
-    expect(contains(horseshoe, innerPoint(horseshoe))).toBe(true);
+    expect(contains(horseshoe, innerPoint({ polygon: horseshoe }))).toBe(true);
   });
 
   it("are filled by triangles of the same area, with nothing between two of them", () => {
-    const corners = pairs(...fillStrip([pairs(0, 0, 4, 0, 4, 4, 2, 1, 0, 4), square(10, 12)]));
+    const corners = pairs(...fillStrip([[pairs(0, 0, 4, 0, 4, 4, 2, 1, 0, 4)], [square(10, 12)]]));
     const areas = corners.slice(2).map((_, n) => areaOf(corners.slice(n, n + 3)));
     expect(areas.reduce((sum, area) => sum + area)).toBe(10 + 4);
+  });
+
+  it("keep their holes, also where the view cuts through one", () => {
+    const filled = (rings: Point[][]) => {
+      const corners = pairs(...fillStrip([clipRings(rings, square(-10, 10))]));
+      return corners.slice(2).reduce((sum, _, n) => sum + areaOf(corners.slice(n, n + 3)), 0);
+    };
+    expect(filled([square(-50, 50), square(0, 2), square(20, 30)])).toBeCloseTo(400 - 4);
+    expect(filled([square(-50, 50), square(5, 30)])).toBeCloseTo(400 - 4.9 ** 2);
+    const ring = { polygon: square(0, 1), holes: [square(0.2, 0.8)] };
+    expect([covers(ring, [0.5, 0.5]), covers(ring, innerPoint(ring))]).toEqual([false, true]);
   });
 
   it("give a tap to the innermost zone", () => {

@@ -16,7 +16,8 @@ import { Text } from "../shared/Text";
 import { Tick } from "../shared/Tick";
 import { Touch } from "../shared/Touch";
 import { useBottomSpace } from "../shared/useBottomSpace";
-import { describeMarker, type LoadedSession } from "./session";
+import { describeMarker, floorNameOn, joined } from "./describeMarker";
+import type { LoadedSession } from "./session";
 
 /** A list lays out every row it is given, so 100,000 are handed over a part at a time. */
 const FIRST_ROWS = 200;
@@ -41,12 +42,18 @@ export function EntryList({
   entries,
   empty,
   ...row
-}: RowProps & { entries: readonly MapEntry[]; empty?: ReactElement }): ReactElement {
+}: RowProps & { entries: ArrayLike<MapEntry>; empty?: ReactElement }): ReactElement {
   const paddingBottom = useBottomSpace();
   const list = useRef<FlashListRef<{ entry: MapEntry }>>(null);
   const [grown, setGrown] = useState({ entries, rows: FIRST_ROWS });
   const rows = grown.entries === entries ? grown.rows : FIRST_ROWS;
-  const data = useMemo(() => entries.slice(0, rows).map((entry) => ({ entry })), [entries, rows]);
+  const data = useMemo(
+    () =>
+      Array.from({ length: Math.min(rows, entries.length) }, (_, row) => ({
+        entry: entries[row]!,
+      })),
+    [entries, rows],
+  );
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [entries]);
   return (
     <RecycledList
@@ -70,34 +77,32 @@ export function EntryRow({
   stack,
 }: RowProps & { entry: MapEntry }): ReactElement {
   const { t } = useTranslation("map", { keyPrefix: "list" });
-  const { map, markers } = session;
-  const floorName = (id: string): string | undefined =>
-    map.floors.length > 1 ? map.floors.find((floor) => floor.id === id)?.name : undefined;
-
+  const { map, live } = session;
   if (typeof entry !== "number") {
     return (
       <Line
         title={entry.title}
         terms={terms}
-        details={[t(entry.kind), floorName(entry.floorId)]}
+        detail={joined(t(entry.kind), floorNameOn(map, entry.floorId))}
         badge={<Icon name={PLACE_ICONS[entry.kind]} size={24} color="violetText" />}
         onPress={() => session.showPlace(entry)}
       />
     );
   }
 
-  const { id, title, category } = describeMarker(session, entry)!;
-  const [x, y] = markers.point(entry).map((share) => Math.round(share * 100));
+  const { id, title, category, floorName, regionName, position } = describeMarker(session, entry)!;
+  const hindrance = terms && live.rule()(entry);
   return (
     <Line
       title={title}
       terms={terms}
       // Titles repeat, so the position tells one from the next.
-      details={[
+      detail={joined(
         category?.name,
-        floorName(markers.floorId(entry)),
-        !stack && t("position", { x, y }),
-      ]}
+        floorName,
+        !stack && joined(regionName, position),
+        hindrance && hindrance !== "floor" && t("filteredOut"),
+      )}
       badge={category && <CategoryBadge category={category} size={BADGE} />}
       onPress={() => {
         session.open({ kind: "marker", id, stack });
@@ -125,14 +130,13 @@ function RowTick({ id, title }: { id: string; title: string }): ReactElement {
 interface LineProps {
   title: string;
   terms: readonly string[] | undefined;
-  details: (string | undefined | false)[];
+  detail: string;
   badge: ReactNode;
   onPress: () => void;
   children?: ReactNode;
 }
 
-function Line({ title, terms = [], details, badge, onPress, children }: LineProps): ReactElement {
-  const detail = details.filter(Boolean).join(" · ");
+function Line({ title, terms = [], detail, badge, onPress, children }: LineProps): ReactElement {
   return (
     <View style={[styles.line, { borderColor: usePalette().border }]}>
       <Touch

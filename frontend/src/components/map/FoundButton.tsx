@@ -9,17 +9,18 @@ interface Props {
   markerId: string;
   title: string;
   onFound?: () => void;
+  onUndo?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The map's main action. */
-export function FoundButton({ markerId, title, onFound, style }: Props): ReactElement {
+export function FoundButton({ markerId, title, onFound, onUndo, style }: Props): ReactElement {
   const { t } = useTranslation("map");
   const { selected, cyanText } = usePalette();
   const found = useFound(markerId);
 
   function toggle(): void {
-    setFound(markerId, !found, title);
+    setFound(markerId, !found, title, onUndo);
     if (!found) onFound?.();
   }
 

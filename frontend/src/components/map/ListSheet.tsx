@@ -1,22 +1,34 @@
-import { placesOf } from "@ggr/domain/mapView/places";
+import { isWithin } from "@ggr/domain/map/geometry";
+import { touches } from "@ggr/domain/mapView/places";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Button } from "../shared/Button";
 import { Choices } from "../shared/Choices";
 import { Sheet } from "../shared/Sheet";
-import { Column } from "../shared/Stack";
+import { Column, Row } from "../shared/Stack";
 import { Empty } from "../shared/States";
+import { Text } from "../shared/Text";
 import { EntryList } from "./EntryList";
 import type { LoadedSession } from "./session";
 
-/** All that the floor draws, as a list: the map for a screen reader. */
+/** All that the floor draws, or its chosen region, as a list: the map for a screen reader. */
 export function ListSheet({ session }: { session: LoadedSession }): ReactElement {
   const { t } = useTranslation("map", { keyPrefix: "list" });
-  const { map, shapes, counts, filter, close } = session;
+  const { live, floor, region, places: allPlaces, close, showRegion } = session;
   // A row that is ticked stays until the list is opened again, so that focus is not lost.
-  const markers = useMemo(() => counts.shown(filter), [counts, filter]);
+  const markers = useMemo(() => {
+    const { x, y } = live.table;
+    const shown = live.shown();
+    return region
+      ? shown.filter((marker) => isWithin(region.bounds, x[marker]!, y[marker]!))
+      : shown;
+  }, [live, region]);
   const places = useMemo(
-    () => placesOf(map, shapes).filter(({ floorId }) => floorId === filter.floorId),
-    [map, shapes, filter],
+    () =>
+      allPlaces.filter(
+        (place) => place.floorId === floor.id && (!region || touches(place, region.bounds)),
+      ),
+    [allPlaces, floor, region],
   );
   const lists = { markers, places };
   const [listed, setListed] = useState<keyof typeof lists>(
@@ -29,6 +41,16 @@ export function ListSheet({ session }: { session: LoadedSession }): ReactElement
 
   return (
     <Sheet tall title={t("title")} onClose={close}>
+      {region && (
+        <Row paddingLeft="gutter">
+          <Column flex={1}>
+            <Text color="muted">
+              {t("inRegion", { count: markers.length, region: region.name })}
+            </Text>
+          </Column>
+          <Button look="quiet" label={t("wholeFloor")} onPress={() => showRegion(undefined)} />
+        </Row>
+      )}
       {places.length > 0 && (
         <Column paddingHorizontal="gutter" paddingVertical={4}>
           <Choices label={t("what")} options={options} value={listed} onChange={setListed} />

@@ -1,8 +1,9 @@
-import { WHOLE_FLOOR } from "@ggr/domain/map/geometry";
-import { type ReactElement, useState } from "react";
+import { sumOf } from "@ggr/domain/mapView/liveCounts";
+import { isCollectible } from "@ggr/domain/playthrough/collectibles";
+import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useProgressVersion } from "../../data/progress/useProgress";
+import { useLive } from "../../data/mapView/useLiveMarkers";
 import { Icon } from "../shared/Icon";
 import { Picker } from "../shared/Picker";
 import { Text } from "../shared/Text";
@@ -10,46 +11,31 @@ import { Touch } from "../shared/Touch";
 import { Floating } from "./MapButton";
 import type { MapSession } from "./session";
 
+interface Props {
+  session: MapSession;
+}
+
 /** The floor and region pickers, and the way to the filters. */
-export function MapChips({ session }: { session: MapSession }): ReactElement {
+export function MapChips({
+  session,
+  onHeight,
+}: Props & { onHeight: (height: number) => void }): ReactElement {
   const { t } = useTranslation("map");
-  const { map, floor, change, canvas } = session;
-  const [regionId, setRegionId] = useState<string | null>(null);
-
-  function showRegion(id: string | null): void {
-    const region = map.regions.find((candidate) => candidate.id === id);
-    setRegionId(region?.id ?? null);
-    if (region) change({ floorId: region.floorId });
-    canvas.current?.fitBounds(region?.bounds ?? WHOLE_FLOOR);
-  }
-
-  function showFloor(floorId: string): void {
-    setRegionId(null);
-    change({ floorId });
-  }
-
-  const optionsOf = (named: { id: string; name: string }[]): { value: string; label: string }[] =>
-    named.map(({ id, name }) => ({ value: id, label: name }));
+  const { map, region, showRegion } = session;
   return (
-    <View style={styles.chips}>
-      {map.floors.length > 1 && (
-        <View style={styles.chip}>
-          <Picker
-            label={t("floor")}
-            options={optionsOf(map.floors)}
-            value={floor.id}
-            onChange={showFloor}
-          />
-        </View>
-      )}
+    <View style={styles.chips} onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}>
+      {map.floors.length > 1 && <FloorChip session={session} />}
       {map.categories.length > 0 && <FilterChip session={session} />}
       {map.regions.length > 0 && (
         <View style={styles.chip}>
           <Picker
             label={t("region")}
-            options={[{ value: "", label: t("wholeFloor") }, ...optionsOf(map.regions)]}
-            value={regionId}
-            onChange={showRegion}
+            options={[
+              { value: "", label: t("wholeFloor") },
+              ...map.regions.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+            value={region?.id ?? null}
+            onChange={(chosen) => showRegion(map.regions.find(({ id }) => id === chosen))}
           />
         </View>
       )}
@@ -57,12 +43,48 @@ export function MapChips({ session }: { session: MapSession }): ReactElement {
   );
 }
 
-function FilterChip({ session }: { session: MapSession }): ReactElement {
+/** Its menu says what is left on each floor, of the categories that are switched on. */
+function FloorChip({ session: { map, floor, live, showFloor } }: Props): ReactElement {
+  const { t } = useTranslation("map");
+  const collectibles = useMemo(() => map.categories.filter(isCollectible), [map]);
+  useLive(live, () => live?.revision);
+
+  function detailOf(floorId: string): string | undefined {
+    if (!live) return undefined;
+    const tallyOf = (categories: typeof collectibles): ReturnType<typeof sumOf> =>
+      sumOf(
+        categories
+          .filter(({ id }) => !live.filter.hiddenCategories.has(id))
+          .map(({ id }) => live.counts.ofCategory(id, floorId)),
+      );
+    const { found, total } = tallyOf(collectibles);
+    if (total === 0) return t("markerCount", { count: tallyOf(map.categories).total });
+    return found < total ? t("leftCount", { count: total - found }) : t("paths.done");
+  }
+
+  return (
+    <View style={styles.chip}>
+      <Picker
+        label={t("floor")}
+        options={map.floors.map(({ id, name }) => ({
+          value: id,
+          label: name,
+          detail: detailOf(id),
+        }))}
+        value={floor.id}
+        onChange={showFloor}
+      />
+    </View>
+  );
+}
+
+function FilterChip({ session: { live, open } }: Props): ReactElement {
   const { t } = useTranslation("map", { keyPrefix: "filters" });
-  const { counts, filter, open } = session;
-  useProgressVersion();
-  const count = counts?.shownCount(filter);
-  const narrowed = filter.hiddenCategories.size > 0 || filter.foundMode === "hide";
+  const count = useLive(live, () => live?.shown().length);
+  const narrowed = useLive(
+    live,
+    () => !!live && (live.filter.hiddenCategories.size > 0 || live.filter.foundMode === "hide"),
+  );
   return (
     <Floating>
       <Touch

@@ -26,7 +26,7 @@ interface Props {
 /** The sheet that is open over the map. */
 export function MapPanel({ session, onHeight }: Props): ReactElement | null {
   const { t } = useTranslation("map");
-  const { map, markers, counts, panel, close } = session;
+  const { map, markers, live, panel, close } = session;
   const table = useMarkerTable(map.id);
   const lastQuery = useRef("");
 
@@ -48,20 +48,20 @@ export function MapPanel({ session, onHeight }: Props): ReactElement | null {
       // Back from buying them, the player finds the extras among the filters.
       if (markers?.includesExtras) break;
       return (
-        <Sheet key="locked" title={t("filters.extras")} onClose={close}>
+        <Sheet key="locked" title={t("filters.groups.extras")} onClose={close}>
           <LockedExtra gameId={map.gameId} />
         </Sheet>
       );
   }
 
-  if (!markers || !counts) {
+  if (!markers || !live) {
     return (
       <Sheet key="waiting" title={map.name} onClose={close}>
         <Loaded query={table}>{() => null}</Loaded>
       </Sheet>
     );
   }
-  const loaded = { ...session, markers, counts };
+  const loaded = { ...session, markers, live };
   switch (panel.kind) {
     case "locked":
     case "filters":

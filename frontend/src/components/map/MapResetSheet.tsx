@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { foundWithin, useTicks } from "../../data/progress/ticks";
+import { useLive } from "../../data/mapView/useLiveMarkers";
+import { foundWithin } from "../../data/progress/ticks";
 import { ResetRow, ResetSheet } from "../checklists/ResetSheet";
 import { CategoryBadge } from "../mapCanvas/CategoryBadge";
 import { Icon } from "../shared/Icon";
@@ -8,8 +9,9 @@ import type { LoadedSession } from "./session";
 
 export function MapResetSheet({ session }: { session: LoadedSession }): ReactElement {
   const { t } = useTranslation("map", { keyPrefix: "reset" });
-  const { map, markers, counts, close } = session;
-  useTicks(() => foundWithin(map.id).size);
+  const { map, markers, live, close } = session;
+  const { counts } = live;
+  useLive(live, () => live.tickRevision);
   const [categories] = useState(() =>
     map.categories.filter(({ id }) => counts.ofCategory(id).found > 0),
   );

@@ -1,51 +1,61 @@
 import type { Camera } from "@ggr/domain/map/camera";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useMarkerTable } from "../../data/maps/maps";
+import { TAB_BAR_HEIGHT } from "../../theme/metrics";
 import { usePlayerLayers } from "../community/usePlayerLayers";
 import { MapCanvas } from "../mapCanvas/MapCanvas";
 import type { MapTap } from "../mapCanvas/types";
 import { Button } from "../shared/Button";
 import { useDockWidth } from "../shared/useDockWidth";
-import { CameraButtons, Compass } from "./CameraButtons";
-import { Floating, MapButton } from "./MapButton";
+import { useNoticeClearance } from "../shared/useNoticeClearance";
+import { Floating } from "./MapButton";
 import { MapChips } from "./MapChips";
+import { MapTools, TOOL_SIDE, toolLayoutIn } from "./MapTools";
 import type { MapSession } from "./session";
 import { Stepper } from "./Stepper";
 
 const EDGE = 12;
-/** One row of chips. */
-const TOP_INSET = 46 + EDGE;
-/** With less of the map uncovered than this, the camera buttons would hide the rest of it. */
-const ROOM_FOR_BUTTONS = 300;
+/** A notice lies above whatever covers the foot, and no lower than a tab bar would. */
+const NOTICE_ROOM = 64;
+/** With less of the map uncovered below the chips, they give way to the selected marker. */
+const LEAST_OPEN = 120;
 
 interface Props {
   session: MapSession;
   /** How much of the map the open sheet covers; null when there is none. */
   sheetHeight: number | null;
+  /** Another map lies over this one. Browsers allow only a few canvases, so this one lets go. */
+  buried?: boolean;
 }
 
-/** The canvas and all that floats over it. */
-export function MapStage({ session, sheetHeight }: Props): ReactElement {
-  const { t } = useTranslation(["map", "community"]);
-  const { map, floor, markers, shapes, view, filter, paths, followed, canvas, panel } = session;
+/** The canvas and all that floats over it. It fills its parent, and goes by that one's size. */
+export function MapStage({ session, sheetHeight, buried }: Props): ReactElement {
+  const { map, floor, live, shapes, remembered, followed, canvas, panel } = session;
+  const { camera: initialCamera } = remembered.view;
   const own = usePlayerLayers(session);
   const { bottom } = useSafeAreaInsets();
-  const bearing = useSharedValue(view.camera?.bearing ?? 0);
-  const [tilted, setTilted] = useState((view.camera?.pitch ?? 0) > 0);
-  const [height, setHeight] = useState(0);
+  const bearing = useSharedValue(initialCamera?.bearing ?? 0);
+  const [tilted, setTilted] = useState((initialCamera?.pitch ?? 0) > 0);
+  const [{ width, height }, setSize] = useState({ width: Infinity, height: Infinity });
+  const [chipsHeight, setChipsHeight] = useState(TOOL_SIDE);
   const [stepperHeight, setStepperHeight] = useState(0);
-  const path = useMemo(
-    () => followed && { markerIds: followed.path.markerIds, current: followed.step },
-    [followed],
-  );
+  const path = useMemo(() => followed && { ...followed.path, current: followed.step }, [followed]);
+
   const stepping = sheetHeight === null && followed;
-  const docked = useDockWidth() !== null;
-  const covered = docked ? bottom : (sheetHeight ?? (followed ? stepperHeight : bottom));
-  const cramped = covered > bottom && height - covered < ROOM_FOR_BUTTONS;
+  const panelHeight = sheetHeight ?? (followed ? stepperHeight : null);
+  const dockWidth = useDockWidth();
+  const covered = dockWidth === null ? (panelHeight ?? bottom) : bottom;
+  const docked = panelHeight === null ? 0 : (dockWidth ?? 0);
+  const cramped = panelHeight !== null && height - covered - chipsHeight < LEAST_OPEN;
+  const layout = toolLayoutIn({
+    width: width - docked,
+    height: height - Math.max(covered, bottom + TAB_BAR_HEIGHT) - NOTICE_ROOM,
+  });
+  useNoticeClearance(stepping && dockWidth === null ? stepperHeight : 0);
 
   function onTap(tap: MapTap): void {
     if (own.takeTap(tap)) return;
@@ -55,54 +65,54 @@ export function MapStage({ session, sheetHeight }: Props): ReactElement {
 
   function onCameraSettled(camera: Camera): void {
     setTilted(camera.pitch > 0);
-    session.rememberCamera(camera);
+    remembered.rememberCamera(camera);
   }
 
+  // A screen that is covered by another measures nothing on the web.
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    if (layout.height > 0) setSize(layout);
+  };
+
   return (
-    <View style={styles.stage} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      <MapCanvas
-        ref={canvas}
-        map={map}
-        floor={floor}
-        markers={markers}
-        shapes={shapes}
-        hiddenCategories={filter.hiddenCategories}
-        foundMode={filter.foundMode}
-        selectedMarkerId={panel?.kind === "marker" ? panel.id : null}
-        selectedZoneId={panel?.kind === "zone" ? panel.zone.id : null}
-        path={path}
-        initialCamera={view.camera}
-        topInset={TOP_INSET}
-        bottomInset={covered}
-        bearing={bearing}
-        onCameraSettled={onCameraSettled}
-        pins={own.pins}
-        onTap={onTap}
-        onLongPress={own.startNote}
-      />
+    <View style={styles.stage} onLayout={measure}>
+      {!buried && (
+        <MapCanvas
+          ref={canvas}
+          map={map}
+          floor={floor}
+          markers={live}
+          shapes={shapes}
+          selectedMarkerId={panel?.kind === "marker" ? panel.id : null}
+          selectedZoneId={panel?.kind === "zone" ? panel.zone.id : null}
+          path={path}
+          initialCamera={initialCamera}
+          topInset={cramped ? 0 : chipsHeight + EDGE}
+          bottomInset={covered}
+          leftInset={docked}
+          rightInset={layout === "column" ? TOOL_SIDE + EDGE : 0}
+          bearing={bearing}
+          onCameraSettled={onCameraSettled}
+          pins={own.pins}
+          onTap={onTap}
+          onLongPress={own.startNote}
+          onShowList={() => session.open({ kind: "list" })}
+        />
+      )}
       <View style={styles.controls}>
-        <View style={styles.top}>
-          <MapChips session={session} />
-          <View style={styles.tools}>
-            <Compass canvas={canvas} bearing={bearing} />
-            {paths.length > 0 && (
-              <MapButton
-                icon="route"
-                label={t("paths.title")}
-                onPress={() => session.open({ kind: "paths" })}
-              />
-            )}
-            <MapButton
-              icon="add-location-alt"
-              label={t("community:marker.add")}
-              onPress={own.startMarker}
-            />
-          </View>
+        <View style={[styles.top, { left: docked }, cramped && styles.givenWay]}>
+          <MapChips
+            session={session}
+            onHeight={(measured) => measured > 0 && setChipsHeight(measured)}
+          />
+          <MapTools
+            session={session}
+            layout={layout}
+            bearing={bearing}
+            tilted={tilted}
+            onAddMarker={own.startMarker}
+          />
         </View>
         <MarkersFailure mapId={map.id} />
-        <View style={[styles.camera, { bottom: covered + EDGE }]}>
-          {!cramped && <CameraButtons canvas={canvas} tilted={tilted} />}
-        </View>
         {stepping && <Stepper session={session} {...stepping} onHeight={setStepperHeight} />}
       </View>
     </View>
@@ -130,16 +140,22 @@ function MarkersFailure({ mapId }: { mapId: string }): ReactElement | null {
 
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: "hidden" },
-  controls: { position: "absolute", inset: 0, pointerEvents: "box-none" },
+  controls: {
+    position: "absolute",
+    inset: 0,
+    justifyContent: "flex-end",
+    pointerEvents: "box-none",
+  },
   top: {
-    flex: 1,
+    position: "absolute",
+    top: 0,
+    right: 0,
     flexDirection: "row",
     alignItems: "flex-start",
     gap: 8,
     padding: EDGE,
     pointerEvents: "box-none",
   },
-  tools: { gap: 8, pointerEvents: "box-none" },
-  camera: { position: "absolute", right: EDGE, pointerEvents: "box-none" },
+  givenWay: { display: "none" },
   failure: { position: "absolute", top: "40%", alignSelf: "center", maxWidth: "90%" },
 });

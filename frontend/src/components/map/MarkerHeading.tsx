@@ -8,14 +8,21 @@ interface Props {
   title: string;
   detail: string;
   category: Category | undefined;
+  /** Screen readers say each new title. */
+  announced?: boolean;
 }
 
-export function MarkerHeading({ title, detail, category }: Props): ReactElement {
+export function MarkerHeading({ title, detail, category, announced }: Props): ReactElement {
   return (
     <Row gap={12}>
       {category && <CategoryBadge category={category} size={40} />}
       <Column flex={1}>
-        <Text type="title" heading={2} numberOfLines={3}>
+        <Text
+          type="title"
+          heading={2}
+          numberOfLines={3}
+          aria-live={announced ? "polite" : undefined}
+        >
           {title}
         </Text>
         {!!detail && (

@@ -1,23 +1,25 @@
 import type { MarkerDetail } from "@ggr/domain/api/maps";
 import { gameOf } from "@ggr/domain/ids";
+import { isCollectible } from "@ggr/domain/playthrough/collectibles";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { isGone, isOffline } from "../../data/api/client";
 import { isLocked, useMarkerDetail } from "../../data/maps/maps";
-import { useProgressVersion } from "../../data/progress/useProgress";
+import { useLive } from "../../data/mapView/useLiveMarkers";
+import { useMissable } from "../../data/playthrough/steps";
 import { Screenshot } from "../checklists/Screenshot";
 import { PendingDetail } from "../community/PendingDetail";
 import { Button } from "../shared/Button";
-import type { IconName } from "../shared/Icon";
+import { Icon, type IconName } from "../shared/Icon";
 import { Sheet } from "../shared/Sheet";
-import { Row } from "../shared/Stack";
 import { Text } from "../shared/Text";
+import { describeMarker, joined } from "./describeMarker";
 import { FoundButton } from "./FoundButton";
 import { LockedExtra } from "./LockedExtra";
 import { MarkerHeading } from "./MarkerHeading";
-import { describeMarker, type MapSession } from "./session";
+import type { MapSession } from "./session";
 
 interface Props {
   session: MapSession;
@@ -29,14 +31,20 @@ interface Props {
 /** The name and the tick come from the marker table, so they work at once and offline. */
 export function MarkerSheet({ session, id, stack, onHeight }: Props): ReactElement {
   const { t } = useTranslation("map");
-  const { map, markers, counts, open, close } = session;
+  const { map, markers, live, open, close } = session;
   const { data: detail, error } = useMarkerDetail(id);
-  useProgressVersion();
+  const missable = useMissable(id);
+  useLive(live, () => live?.tickRevision);
   const marker = describeMarker(session, markers?.indexOf(id) ?? -1);
   const title = marker?.title || detail?.title || t("marker.untitled");
   const category = marker?.category;
-  const tally = category && counts?.ofCategory(category.id);
-  const summary = tally ? `${category.name} · ${t("foundOf", { ...tally })}` : "";
+  const tally = category && isCollectible(category) && live?.counts.ofCategory(category.id);
+  const summary = joined(category?.name, tally && t("foundOf", { ...tally }));
+  const details = [
+    { key: t("region"), value: marker?.regionName ?? "" },
+    { key: t("marker.position"), value: marker?.position ?? "" },
+    ...(detail?.details ?? []),
+  ].filter(({ value }) => value);
 
   function explain(fault: Error): string {
     if (isOffline(fault)) return t("marker.offline");
@@ -51,11 +59,20 @@ export function MarkerSheet({ session, id, stack, onHeight }: Props): ReactEleme
       onClose={close}
       onHeight={onHeight}
     >
+      {missable && (
+        <View style={styles.warning}>
+          <Icon name="warning" size={18} color="error" />
+          <Text type="strong" color="error" style={styles.value}>
+            {missable.lostBy ? t("marker.missableBy", missable.lostBy) : t("marker.missable")}
+          </Text>
+        </View>
+      )}
       {marker && <FoundButton markerId={id} title={title} />}
       {isLocked(error) && <LockedExtra gameId={map.gameId} />}
       {error && !detail && !isLocked(error) && <Text color="muted">{explain(error)}</Text>}
       {!!detail?.description && <Text>{detail.description}</Text>}
-      {detail && <MarkerLinks marker={detail} />}
+      {details.length > 0 && <Details details={details} />}
+      {detail && <MarkerLinks session={session} marker={detail} />}
       {stack && (
         <Button
           icon="layers"
@@ -72,29 +89,67 @@ export function MarkerSheet({ session, id, stack, onHeight }: Props): ReactEleme
   );
 }
 
-function MarkerLinks({ marker }: { marker: MarkerDetail }): ReactElement | null {
+function Details({ details }: Pick<MarkerDetail, "details">): ReactElement {
+  return (
+    <View role="list" style={styles.details}>
+      {details.map(({ key, value }, place) => (
+        <View key={place} role="listitem" style={styles.detail}>
+          <Text color="muted" style={styles.key}>
+            {key}
+          </Text>
+          <Text selectable style={styles.value}>
+            {value}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function MarkerLinks({
+  session,
+  marker,
+}: {
+  session: MapSession;
+  marker: MarkerDetail;
+}): ReactElement | null {
   const { t } = useTranslation("map", { keyPrefix: "marker" });
   const { navigate } = useNavigation();
-  const { id, itemId, checklistId, pages } = marker;
-  if (!itemId && !checklistId && pages.length === 0) return null;
+  const { id, itemId, pages } = marker;
+  const holding = session.paths.filter(
+    ({ kind, steps }) => kind === "checklist" && steps.some((step) => step.id === id),
+  );
+  // The checklist that the player is following is the one they expect to go back to.
+  const main = holding.find((path) => path === session.followed?.path)?.id ?? marker.checklistId;
+  if (!itemId && !main && pages.length === 0) return null;
 
   const link = (key: string, icon: IconName, label: string, onPress: () => void): ReactElement => (
     <Button key={key} icon={icon} label={label} onPress={onPress} style={styles.link} />
   );
+  const checklist = (listId: string, label: string): ReactElement =>
+    link(listId, "checklist", label, () => navigate("Checklist", { id: listId, marker: id }));
   return (
-    <Row flexWrap="wrap" gap={8}>
+    <View style={styles.links}>
       {itemId && link("item", "inventory-2", t("item"), () => navigate("Item", { id: itemId }))}
-      {checklistId &&
-        link("checklist", "checklist", t("checklist"), () =>
-          navigate("Checklist", { id: checklistId, marker: id }, { pop: true }),
-        )}
+      {main && checklist(main, t("checklist"))}
+      {holding.map(
+        ({ id: listId, name }) => listId !== main && checklist(listId, t("alsoOn", { name })),
+      )}
       {pages.map((page) =>
         link(page.id, "menu-book", t("page", page), () =>
           navigate("Reader", { id: gameOf(id), pageId: page.id, peek: "1" }),
         ),
       )}
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ link: { flexGrow: 1, maxWidth: "100%", minHeight: 44 } });
+const styles = StyleSheet.create({
+  links: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  link: { flexGrow: 1, maxWidth: "100%", minHeight: 44 },
+  warning: { flexDirection: "row", alignItems: "center", gap: 8 },
+  details: { gap: 4 },
+  detail: { flexDirection: "row", gap: 12 },
+  key: { flex: 2 },
+  value: { flex: 3 },
+});

@@ -1,7 +1,6 @@
-import { firstOpenStep } from "@ggr/domain/mapView/stepping";
+import { countedIds, firstOpenStep, type MapPath } from "@ggr/domain/mapView/paths";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { MapPath } from "../../data/mapView/usePaths";
 import { isFound, useFoundCount } from "../../data/progress/ticks";
 import { ListRow } from "../shared/ListRow";
 import { Sheet } from "../shared/Sheet";
@@ -15,7 +14,7 @@ export function PathsSheet({ session }: { session: MapSession }): ReactElement {
 
   function follow(path: MapPath): void {
     close();
-    goToStep(path, firstOpenStep(path.markerIds, isFound));
+    goToStep(path, firstOpenStep(path.steps, isFound));
   }
 
   return (
@@ -31,8 +30,9 @@ export function PathsSheet({ session }: { session: MapSession }): ReactElement {
 
 function PathRow({ path, onPress }: { path: MapPath; onPress: () => void }): ReactElement {
   const { t } = useTranslation("map");
-  const { kind, name, markerIds } = path;
-  const tally = { found: useFoundCount(markerIds), total: markerIds.length };
+  const { kind, name } = path;
+  const ids = countedIds(path);
+  const tally = { found: useFoundCount(ids), total: ids.length };
   const detail = `${t(`paths.${kind}`)} · ${t("foundOf", tally)}`;
   return <ListRow icon={kind} title={name} detail={detail} onPress={onPress} />;
 }

@@ -1,8 +1,8 @@
-import { foldTitles, nameSearch } from "@ggr/domain/mapView/nameSearch";
-import { placesOf } from "@ggr/domain/mapView/places";
+import { foldTitles, type MapEntry, searchNames } from "@ggr/domain/mapView/nameSearch";
 import { searchTerms } from "@ggr/domain/text/search";
-import { type ReactElement, useDeferredValue, useEffect, useMemo, useState } from "react";
+import { type ReactElement, useCallback, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useWork } from "../../data/useWork";
 import { SheetInput } from "../../platform/SheetInput";
 import { SearchField } from "../shared/SearchField";
 import { Sheet } from "../shared/Sheet";
@@ -12,7 +12,7 @@ import { Text } from "../shared/Text";
 import { EntryList } from "./EntryList";
 import type { LoadedSession } from "./session";
 
-const SLID_IN_MS = 250;
+const NONE: MapEntry[] = [];
 
 interface Props {
   session: LoadedSession;
@@ -22,25 +22,27 @@ interface Props {
 
 export function SearchSheet({ session, lastQuery }: Props): ReactElement {
   const { t } = useTranslation("map", { keyPrefix: "search" });
-  const { map, markers, shapes, floor, close } = session;
+  const { map, live, places, close } = session;
   const [query, setQuery] = useState(lastQuery.current);
   const [opensBlank] = useState(query === "");
   useEffect(() => void (lastQuery.current = query), [lastQuery, query]);
 
-  const search = useMemo(
-    () => nameSearch(markers, map.categories, placesOf(map, shapes)),
-    [map, markers, shapes],
+  const terms = useMemo(() => searchTerms(query), [query]);
+  // Blank, it has the titles folded, ready for the first keystroke.
+  const found = useWork(
+    useCallback(
+      function* () {
+        yield* foldTitles(live.table);
+        return { live, terms, results: yield* searchNames(live, map.categories, places, terms) };
+      },
+      [live, map, places, terms],
+    ),
   );
-  useEffect(() => {
-    const timer = setTimeout(() => foldTitles(markers), SLID_IN_MS);
-    return () => clearTimeout(timer);
-  }, [markers]);
-  const asked = useDeferredValue(query);
-  const terms = useMemo(() => searchTerms(asked), [asked]);
-  const results = useMemo(() => search(terms, floor.id), [search, terms, floor.id]);
+  // Results are places in one table, and mean nothing in the next.
+  const { terms: shownTerms = [], results = NONE } = found?.live === live ? found : {};
 
   const empty =
-    terms.length === 0 ? (
+    shownTerms.length === 0 ? (
       <Empty icon="travel-explore" title={t("hintTitle")} message={t("hint")} />
     ) : (
       <Empty icon="search-off" title={t("none")} message={t("noneHint")} />
@@ -59,7 +61,7 @@ export function SearchSheet({ session, lastQuery }: Props): ReactElement {
           {results.length > 0 && t("results", { count: results.length })}
         </Text>
       </Column>
-      <EntryList session={session} entries={results} terms={terms} empty={empty} />
+      <EntryList session={session} entries={results} terms={shownTerms} empty={empty} />
     </Sheet>
   );
 }

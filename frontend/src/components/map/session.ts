@@ -1,13 +1,16 @@
-import type { Floor, GameMap, MapShapes, Point, Zone } from "@ggr/domain/content/map";
+import type { Floor, GameMap, MapShapes, Point, Region, Zone } from "@ggr/domain/content/map";
+import { isWithin, WHOLE_FLOOR } from "@ggr/domain/map/geometry";
 import type { MarkerTable } from "@ggr/domain/map/markerTable";
-import type { LiveCounts, MarkerFilter } from "@ggr/domain/mapView/liveCounts";
-import type { Place } from "@ggr/domain/mapView/places";
+import type { LiveMarkers } from "@ggr/domain/mapView/liveMarkers";
+import { currentStep, followingAt, type MapPath } from "@ggr/domain/mapView/paths";
+import { type Place, placesOf } from "@ggr/domain/mapView/places";
+import { floorOf } from "@ggr/domain/mapView/visibility";
 import { useFocusEffect } from "@react-navigation/native";
-import { type RefObject, useCallback, useMemo, useRef, useState } from "react";
+import { type RefObject, useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useMapShapes, useMarkerTable } from "../../data/maps/maps";
-import type { RememberedView } from "../../data/mapView/mapView";
-import { useLiveCounts } from "../../data/mapView/useLiveCounts";
-import { type MapPath, usePaths } from "../../data/mapView/usePaths";
+import { type RememberedView, useViewPart } from "../../data/mapView/mapView";
+import { useLiveMarkers } from "../../data/mapView/useLiveMarkers";
+import { usePaths } from "../../data/mapView/usePaths";
 import { dismissTickNotice } from "../../data/progress/ticks";
 import type { MapCanvasHandle } from "../mapCanvas/types";
 
@@ -21,14 +24,22 @@ export type Panel =
   | { kind: "note"; id: string; point: Point }
   | { kind: "zone"; zone: Zone };
 
-/** An open map: what it holds, how the player has it, and the moves that its parts share. */
-export interface MapSession extends RememberedView {
+/** The sheets about one spot of the map, which close when the player goes somewhere else. */
+const OF_A_SPOT: Panel["kind"][] = ["marker", "stack", "zone"];
+
+/**
+ * An open map: what it holds, how the player has it, and the moves that its parts share. A tick or
+ * a change of filter makes no new session; what shows those listens to `live`.
+ */
+export interface MapSession extends Pick<RememberedView, "change"> {
   map: GameMap;
   floor: Floor;
+  region: Region | undefined;
   markers: MarkerTable | undefined;
+  live: LiveMarkers | undefined;
   shapes: MapShapes | undefined;
-  counts: LiveCounts | undefined;
-  filter: MarkerFilter;
+  places: Place[];
+  remembered: RememberedView;
   paths: MapPath[];
   /** The path being followed, and the step on it. */
   followed: { path: MapPath; step: number } | null;
@@ -38,81 +49,100 @@ export interface MapSession extends RememberedView {
   close(): void;
   /** Moves to the marker, on its floor. */
   flyToMarker(id: string, options?: { animate?: boolean }): void;
+  showFloor(floorId: string): void;
+  /** Without a region, the whole floor. */
+  showRegion(region: Region | undefined): void;
   showPlace(place: Place): void;
   goToStep(path: MapPath, step: number): void;
 }
 
 /** A session whose markers have arrived. */
-export type LoadedSession = MapSession & { markers: MarkerTable; counts: LiveCounts };
+export type LoadedSession = MapSession & { markers: MarkerTable; live: LiveMarkers };
 
 export function useMapSession(map: GameMap, remembered: RememberedView): MapSession {
-  const { view, change } = remembered;
-  const markers = useMarkerTable(map.id).data;
+  const { change } = remembered;
+  const live = useLiveMarkers(map, useMarkerTable(map.id).data, remembered);
+  const markers = live?.table;
   const shapes = useMapShapes(map.id).data;
-  const counts = useLiveCounts(markers);
+  const places = useMemo(() => placesOf(map, shapes), [map, shapes]);
   const paths = usePaths(map, markers, shapes);
+  const followed = useFollowed(paths, remembered);
   const canvas = useRef<MapCanvasHandle>(null);
   const [panel, setPanel] = useState<Panel | null>(null);
+  const floor = floorOf(map, useViewPart(remembered, "floorId"));
+  const regionId = useViewPart(remembered, "regionId");
+  const region = map.regions.find(({ id, floorId }) => id === regionId && floorId === floor.id);
 
   useFocusEffect(useCallback(() => dismissTickNotice, []));
 
-  const floor = map.floors.find(({ id }) => id === view.floorId) ?? map.floors[0]!;
-  const { hiddenCategoryIds, foundMode, following } = view;
-  const hiddenCategories = useMemo(() => new Set(hiddenCategoryIds), [hiddenCategoryIds]);
-  const filter = useMemo(
-    () => ({ floorId: floor.id, hiddenCategories, foundMode }),
-    [floor.id, hiddenCategories, foundMode],
-  );
-  const followed = useMemo(() => {
-    const path = paths.find(({ kind, id }) => kind === following?.kind && id === following.id);
-    if (!path || !following) return null;
-    return { path, step: Math.min(following.step, path.markerIds.length - 1) };
-  }, [paths, following]);
+  const leaveSpot = (): void =>
+    setPanel((open) => (open && OF_A_SPOT.includes(open.kind) ? null : open));
 
   const flyToMarker: MapSession["flyToMarker"] = (id, options) => {
     const index = markers?.indexOf(id) ?? -1;
     if (!markers || index < 0) return;
-    change({ floorId: markers.floorId(index) });
-    canvas.current?.flyTo(markers.point(index), options);
+    const point = markers.point(index);
+    const leavesRegion = region && !isWithin(region.bounds, ...point);
+    change({ floorId: markers.floorId(index), ...(leavesRegion && { regionId: null }) });
+    canvas.current?.flyTo(point, options);
+  };
+
+  const showRegion: MapSession["showRegion"] = (chosen) => {
+    if (chosen) leaveSpot();
+    change({ floorId: chosen?.floorId ?? floor.id, regionId: chosen?.id ?? null });
+    canvas.current?.fitBounds(chosen?.bounds ?? WHOLE_FLOOR);
   };
 
   return {
-    ...remembered,
     map,
     floor,
+    region,
     markers,
+    live,
     shapes,
-    counts,
-    filter,
+    places,
+    remembered,
     paths,
     followed,
     canvas,
     panel,
+    change,
     open(next) {
       dismissTickNotice();
       setPanel(next);
     },
     close: () => setPanel(null),
     flyToMarker,
+    showFloor(floorId) {
+      if (floorId !== floor.id) leaveSpot();
+      change({ floorId });
+    },
+    showRegion,
     showPlace(place) {
-      change({ floorId: place.floorId });
+      change({ floorId: place.floorId, regionId: place.kind === "region" ? place.id : null });
       setPanel(place.kind === "zone" ? { kind: "zone", zone: place.zone } : null);
       if (place.kind === "label") canvas.current?.flyTo(place.point);
       else canvas.current?.fitBounds(place.bounds);
     },
-    goToStep({ kind, id, markerIds }, step) {
-      change({ following: { kind, id, step } });
-      flyToMarker(markerIds[step]!);
+    goToStep(path, step) {
+      change({ following: followingAt(path, step) });
+      flyToMarker(path.steps[step]!.id);
     },
   };
 }
 
-/** Undefined for a marker that the map's table does not hold. */
-export function describeMarker(
-  { map, markers }: MapSession,
-  index: number,
-): { id: string; title: string; category?: GameMap["categories"][number] } | undefined {
-  if (!markers || index < 0) return undefined;
-  const category = map.categories.find(({ id }) => id === markers.categoryId(index));
-  return { id: markers.id(index), title: markers.title(index) || (category?.name ?? ""), category };
+function useFollowed(paths: MapPath[], remembered: RememberedView): MapSession["followed"] {
+  const following = useViewPart(remembered, "following");
+  const followed = useMemo(() => {
+    const path = paths.find(({ kind, id }) => kind === following?.kind && id === following.id);
+    return path && following ? { path, step: currentStep(path, following) } : null;
+  }, [paths, following]);
+
+  // A view that holds only a number is tied to its marker before an edit can move that.
+  const isTied = following?.stepId !== undefined;
+  useEffect(() => {
+    if (followed && !isTied)
+      remembered.change({ following: followingAt(followed.path, followed.step) });
+  }, [followed, isTied, remembered]);
+  return followed;
 }

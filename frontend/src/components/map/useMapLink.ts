@@ -1,15 +1,15 @@
 import { childId, ownerOf } from "@ggr/domain/ids";
 import { boundsOf } from "@ggr/domain/map/geometry";
-import { firstOpenStep } from "@ggr/domain/mapView/stepping";
+import { firstOpenStep, followingAt, type MapPath } from "@ggr/domain/mapView/paths";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
-import type { MapPath } from "../../data/mapView/usePaths";
 import { isFound } from "../../data/progress/ticks";
 import type { MapSession } from "./session";
 
 interface Link {
   marker?: string;
   checklist?: string;
+  step?: string;
 }
 
 const AT_ONCE = { animate: false };
@@ -17,7 +17,7 @@ const AT_ONCE = { animate: false };
 /** Shows what the address asks for, and takes it out of the address once the player moves on. */
 export function useMapLink(session: MapSession, link: Link): void {
   const navigation = useNavigation();
-  const { map, markers, paths, panel, view } = session;
+  const { map, markers, paths, panel, followed } = session;
   const markerId =
     link.marker && (ownerOf(link.marker) ? link.marker : childId(map.id, link.marker));
   const path = paths.find(({ kind, id }) => kind === "checklist" && id === link.checklist);
@@ -34,35 +34,41 @@ export function useMapLink(session: MapSession, link: Link): void {
     if (markerId) showMarker(markerId);
   }, [link, markerId, hasMarker]);
 
-  const drawPath = useEffectEvent(() => path && drawChecklist(session, path, markerId));
+  const drawPath = useEffectEvent(() => {
+    if (!path) return;
+    const asked = path.steps.findIndex(({ id }) => id === (markerId ?? link.step));
+    const step = asked >= 0 ? asked : firstOpenStep(path.steps, isFound);
+    session.change({ following: followingAt(path, step) });
+    if (markerId) return;
+    session.close();
+    frame(session, path, step);
+  });
   useEffect(() => {
     if (hasPath) drawPath();
   }, [link, hasPath]);
 
   const sheetOpen = panel?.kind === "marker" && panel.id === markerId;
-  const pathDrawn = hasPath && view.following?.id === link.checklist;
+  const pathDrawn = hasPath && followed?.path.id === link.checklist;
   useEffect(() => {
     if (sheetOpen) shownId.current = markerId;
     // A checklist is remembered with the map, so its address is not needed once it is drawn.
     const done = markerId ? shownId.current === markerId && !sheetOpen : pathDrawn;
     if (!done) return;
     shownId.current = undefined;
-    navigation.setParams({ marker: undefined, checklist: undefined });
+    navigation.setParams({ marker: undefined, checklist: undefined, step: undefined });
   }, [navigation, link, markerId, sheetOpen, pathDrawn]);
 }
 
-function drawChecklist(session: MapSession, path: MapPath, markerId: string | undefined): void {
-  const { markers, canvas, change } = session;
-  const { kind, id, markerIds } = path;
-  const asked = markerId ? markerIds.indexOf(markerId) : -1;
-  const step = asked >= 0 ? asked : firstOpenStep(markerIds, isFound);
-  change({ following: { kind, id, step } });
-  if (markerId || !markers) return;
-
-  const indexes = markerIds.map((marker) => markers.indexOf(marker));
-  const floorId = markers.floorId(indexes[step]!);
-  const onFloor = indexes.filter((index) => markers.floorId(index) === floorId);
-  session.close();
-  change({ floorId });
-  canvas.current?.fitBounds(boundsOf(onFloor.map((index) => markers.point(index))), AT_ONCE);
+/** Shows all of the path that is on the floor of this step. */
+function frame({ markers, canvas, change }: MapSession, { steps }: MapPath, step: number): void {
+  const current = markers?.indexOf(steps[step]!.id) ?? -1;
+  if (!markers || current < 0) return;
+  const floorId = markers.floorId(current);
+  const points = steps
+    .map(({ id }) => markers.indexOf(id))
+    .filter((index) => index >= 0 && markers.floorId(index) === floorId)
+    .map((index) => markers.point(index));
+  change({ floorId, regionId: null });
+  if (points.length === 1) canvas.current?.flyTo(points[0]!, AT_ONCE);
+  else canvas.current?.fitBounds(boundsOf(points), AT_ONCE);
 }

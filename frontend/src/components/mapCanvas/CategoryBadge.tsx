@@ -1,26 +1,53 @@
 import type { Category } from "@ggr/domain/content/map";
-import type { ReactElement } from "react";
-import { View } from "react-native";
-import Svg, { Circle, Path } from "react-native-svg";
+import { memo, type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
 import { glyphInkOn } from "../../theme/mapInk";
-import { CATEGORY_GLYPHS, GLYPH_SIDE } from "./glyphs";
-
-const RADIUS = 20;
-const CORNER = GLYPH_SIDE / 2 - RADIUS;
+import { RADIUS } from "../../theme/metrics";
+import { Picture } from "../shared/Picture";
+import { Text } from "../shared/Text";
+import { CATEGORY_GLYPHS, GLYPH_SIDE, initialsShare, PICTURE_SHARE } from "./glyphs";
 
 interface Props {
-  category: Pick<Category, "icon" | "color">;
+  category: Pick<Category, "icon" | "color" | "initials" | "iconUrl">;
   size?: number;
 }
 
 /** A category's pin as the map draws it. Decoration: put its name beside it. */
-export function CategoryBadge({ category, size = 32 }: Props): ReactElement {
+export const CategoryBadge = memo(function CategoryBadge({
+  category,
+  size = 32,
+}: Props): ReactElement {
+  const { icon, color, initials, iconUrl } = category;
+  const [failedUrl, setFailedUrl] = useState<string>();
+  const ink = glyphInkOn(color);
+  const side = size * PICTURE_SHARE;
   return (
-    <View aria-hidden>
-      <Svg width={size} height={size} viewBox={`${CORNER} ${CORNER} ${2 * RADIUS} ${2 * RADIUS}`}>
-        <Circle cx={GLYPH_SIDE / 2} cy={GLYPH_SIDE / 2} r={RADIUS} fill={category.color} />
-        <Path d={CATEGORY_GLYPHS[category.icon]} fill={glyphInkOn(category.color)} />
-      </Svg>
+    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: color }]}>
+      {iconUrl && iconUrl !== failedUrl ? (
+        <Picture
+          url={iconUrl}
+          contentFit="contain"
+          onError={() => setFailedUrl(iconUrl)}
+          style={{ width: side, height: side, backgroundColor: color }}
+        />
+      ) : initials ? (
+        <Text
+          type="button"
+          allowFontScaling={false}
+          style={{ color: ink, fontSize: size * initialsShare(initials), lineHeight: size }}
+        >
+          {initials}
+        </Text>
+      ) : (
+        <Svg width={size * 0.6} height={size * 0.6} viewBox={`0 0 ${GLYPH_SIDE} ${GLYPH_SIDE}`}>
+          <Path d={CATEGORY_GLYPHS[icon]} fill={ink} />
+        </Svg>
+      )}
     </View>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  disc: { alignItems: "center", justifyContent: "center", borderRadius: RADIUS.pill },
+});

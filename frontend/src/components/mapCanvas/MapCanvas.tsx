@@ -3,13 +3,7 @@ import type { Move } from "@ggr/domain/map/flight";
 import { type ReactElement, useCallback, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
-import {
-  Gesture,
-  GestureDetector,
-  GestureHandlerRootView,
-  type ManualGesture,
-  State,
-} from "react-native-gesture-handler";
+import { Gesture, GestureDetector, type ManualGesture, State } from "react-native-gesture-handler";
 import { scheduleOnUI } from "react-native-worklets";
 import { useMouseAndKeys } from "../../platform/useMouseAndKeys";
 import { mapInkFor } from "../../theme/mapInk";
@@ -47,18 +41,17 @@ function touchesFor({ down, moved, up, cancel }: CameraDriver): ManualGesture {
 
 /** The map itself. It fills its parent, and renders nothing in React while the camera moves. */
 export function MapCanvas(props: MapCanvasProps): ReactElement {
-  const { map, floor, topInset = 0, bottomInset = 0 } = props;
+  const { map, floor, topInset = 0, bottomInset = 0, leftInset, rightInset } = props;
   const { t } = useTranslation("mapCanvas");
   const ink = mapInkFor(usePalette());
   const surface = useRef<View>(null);
   const hitTester = useRef<HitTester>(null);
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
 
-  const stage = useMemo<Stage | null>(
-    () =>
-      width > 0 ? stageFor(floor, map.markerCount, { width, height, topInset, bottomInset }) : null,
-    [floor, map.markerCount, width, height, topInset, bottomInset],
-  );
+  const stage = useMemo<Stage | null>(() => {
+    const screen = { width, height, topInset, bottomInset, leftInset, rightInset };
+    return width > 0 ? stageFor(floor, map.markerCount, screen) : null;
+  }, [floor, map.markerCount, width, height, topInset, bottomInset, leftInset, rightInset]);
   const driver = useCameraDriver(props, hitTester);
   useCamera(driver, stage, props);
   const touches = useMemo(() => touchesFor(driver), [driver]);
@@ -74,7 +67,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   };
 
   return (
-    <GestureHandlerRootView style={[StyleSheet.absoluteFill, { backgroundColor: ink.backdrop }]}>
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: ink.backdrop }]}>
       <GestureDetector gesture={touches}>
         <View
           ref={surface}
@@ -85,10 +78,17 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
           style={StyleSheet.absoluteFill}
         >
           {stage && (
-            <PainterHost ref={hitTester} content={props} stage={stage} ink={ink} driver={driver} />
+            <PainterHost
+              ref={hitTester}
+              content={props}
+              stage={stage}
+              ink={ink}
+              driver={driver}
+              onShowList={props.onShowList}
+            />
           )}
         </View>
       </GestureDetector>
-    </GestureHandlerRootView>
+    </View>
   );
 }

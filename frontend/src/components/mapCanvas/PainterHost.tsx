@@ -1,14 +1,24 @@
 import { Component, type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ApiError } from "../../data/api/client";
 import { useOnline } from "../../data/api/connection";
 import { reportFault } from "../../platform/crashReports";
-import { Failure, Loading } from "../shared/States";
+import { FloorPreview } from "./FloorPreview";
 import { loadedPainter, loadPainter } from "./loadPainter";
 import type { PainterProps } from "./MapPainter";
+import { PainterWait } from "./PainterWait";
+
+/** The painter starts to load by then, even if the floor's picture has not come. */
+const PICTURE_FIRST_MS = 3000;
+/** A shorter wait needs no words. */
+const QUIET_MS = 400;
+
+interface GuardProps {
+  fallback: (retry: () => void) => ReactNode;
+  children: ReactNode;
+}
 
 /** Keeps a failure of the graphics from taking the rest of the screen with it. */
-class Guard extends Component<{ message: string; children: ReactNode }, { failed: boolean }> {
+class Guard extends Component<GuardProps, { failed: boolean }> {
   override state = { failed: false };
 
   static getDerivedStateFromError(): { failed: boolean } {
@@ -20,35 +30,74 @@ class Guard extends Component<{ message: string; children: ReactNode }, { failed
   }
 
   override render(): ReactNode {
-    if (!this.state.failed) return this.props.children;
-    const retry = (): void => this.setState({ failed: false });
-    return <Failure error={new Error(this.props.message)} onRetry={retry} />;
+    const { fallback, children } = this.props;
+    return this.state.failed ? fallback(() => this.setState({ failed: false })) : children;
   }
 }
 
-/** The painter, once its code has loaded. */
-export function PainterHost(props: PainterProps): ReactElement {
+/** The painter once its code has loaded, and the floor's picture until then. */
+export function PainterHost({
+  onShowList,
+  ...props
+}: PainterProps & { onShowList?: () => void }): ReactElement {
   const { t } = useTranslation("mapCanvas");
+  const { stage, content } = props;
+  const template = content.floor.tileUrlTemplate;
   const online = useOnline();
   const [attempt, setAttempt] = useState(0);
-  const [outcome, setOutcome] = useState<"waiting" | "loaded" | "failed">("waiting");
+  const [outcome, setOutcome] = useState<"quiet" | "slow" | "loaded" | "failed">("quiet");
+  // On a slow connection, the painter's megabytes would hold the picture back.
+  const [mayLoad, setMayLoad] = useState(!template);
   const Painter = loadedPainter();
 
   useEffect(() => {
     if (Painter) return;
+    const timers = [
+      setTimeout(() => setMayLoad(true), PICTURE_FIRST_MS),
+      setTimeout(() => setOutcome((was) => (was === "quiet" ? "slow" : was)), QUIET_MS),
+    ];
+    return () => timers.forEach(clearTimeout);
+  }, [Painter]);
+
+  useEffect(() => {
+    if (Painter || !mayLoad) return;
+    setOutcome((was) => (was === "failed" ? "slow" : was));
     loadPainter().then(
       () => setOutcome("loaded"),
       () => setOutcome("failed"),
     );
-  }, [Painter, attempt, online]);
+  }, [Painter, mayLoad, attempt, online]);
 
-  if (Painter) {
-    return (
-      <Guard message={t("cannotDraw")}>
-        <Painter {...props} />
-      </Guard>
+  const standIn = (onRetry: () => void, fault?: string): ReactElement => (
+    <>
+      {template && (
+        <FloorPreview
+          key={template}
+          floor={content.floor}
+          template={template}
+          stage={stage}
+          onSettled={() => setMayLoad(true)}
+        />
+      )}
+      {(fault || outcome === "slow") && (
+        <PainterWait
+          fault={fault}
+          onRetry={onRetry}
+          onShowList={onShowList}
+          bottom={stage.bottomInset}
+        />
+      )}
+    </>
+  );
+  if (!Painter) {
+    return standIn(
+      () => setAttempt(attempt + 1),
+      outcome === "failed" ? t("cannotLoad") : undefined,
     );
   }
-  if (outcome !== "failed") return <Loading />;
-  return <Failure error={new ApiError("offline", "")} onRetry={() => setAttempt(attempt + 1)} />;
+  return (
+    <Guard fallback={(retry) => standIn(retry, t("cannotDraw"))}>
+      <Painter {...props} />
+    </Guard>
+  );
 }

@@ -1,5 +1,5 @@
 import type { Point } from "@ggr/domain/content/map";
-import { fillStrip, strokeStrip } from "@ggr/domain/map/plane";
+import { fillStrip, type Rings, strokeStrip } from "@ggr/domain/map/plane";
 import {
   BlendMode,
   type SkCanvas,
@@ -54,7 +54,7 @@ function drawStrip(canvas: SkCanvas, strip: number[], paint: SkPaint): void {
 /** All the polygons in one call. Their edges are left rough, for a stroke to cover. */
 export function fillPolygons(
   canvas: SkCanvas,
-  polygons: readonly (readonly Point[])[],
+  polygons: readonly Rings[],
   color: string,
   opacity = 1,
 ): void {

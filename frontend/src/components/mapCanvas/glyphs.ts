@@ -98,3 +98,12 @@ export const GLYPHS = {
   pending: mdiClockOutline,
   draft: mdiPlusThick,
 };
+
+/** The share of a pin's width that an editor's own picture takes. */
+export const PICTURE_SHARE = 0.7;
+
+/** The size of a pin's initials, as a share of its width. Wide scripts count double. */
+export function initialsShare(initials: string): number {
+  const width = initials.length + (initials.match(/[\u2e80-\ud7af]/g)?.length ?? 0);
+  return width <= 2 ? 0.46 : width === 3 ? 0.38 : 0.32;
+}

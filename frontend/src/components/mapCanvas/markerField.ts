@@ -1,8 +1,15 @@
 import type { Point } from "@ggr/domain/content/map";
 import type { View } from "@ggr/domain/map/camera";
 import { Clusters, type Pin } from "@ggr/domain/map/clusters";
+import {
+  type CategoryTraits,
+  detailIn,
+  layered,
+  levelsAmong,
+  traitsOf,
+} from "@ggr/domain/map/layering";
 import type { MarkerTable } from "@ggr/domain/map/markerTable";
-import { foundWithin, type TickChange } from "../../data/progress/ticks";
+import type { LiveMarkers } from "@ggr/domain/mapView/liveMarkers";
 import { Kept } from "./kept";
 import { SCENE_MARGIN } from "./scene";
 import type { MapContent } from "./types";
@@ -10,110 +17,114 @@ import type { MapContent } from "./types";
 /** This many of a path's steps to each side of the current one are kept out of clusters. */
 const STEPS_LIFTED = 60;
 
+/** A marker that is drawn apart from the rest, with its number if it is a step of the path. */
+export type LiftedPin = Pin & { step?: number };
+
 export interface Arrangement {
   pins: Pin[];
+  landmarks: Pin[];
   /** The path's markers, which are drawn over its line. */
-  onPath: Pin[];
+  onPath: LiftedPin[];
   /** The selected marker and the path's current step, where they are on this floor. */
-  selected: Pin[];
+  selected: LiftedPin[];
 }
 
-/** Decides which of a table's markers are drawn, alone or in clusters, and follows their ticks. */
+/** Decides how the visible markers are drawn: alone, in clusters, or only from nearer. */
 export class MarkerField {
-  private readonly found: Uint8Array;
-  private readonly clusters = new Kept<Clusters>();
+  readonly table: MarkerTable;
+  private readonly traits = new Kept<CategoryTraits>();
+  private readonly levels = new Kept<number[]>();
+  private readonly layers = new Kept<ReturnType<typeof layered>>();
+  private readonly clusters = { ordinary: new Kept<Clusters>(), landmarks: new Kept<Clusters>() };
   private readonly steps = new Kept<number[]>();
-  private hidesFound = false;
-  private revision = 0;
 
-  constructor(readonly table: MarkerTable) {
-    this.found = new Uint8Array(table.count);
-    this.readTicks();
+  constructor(private readonly markers: LiveMarkers) {
+    this.table = markers.table;
   }
 
-  /** Takes a change of progress, and says whether it touched this map. */
-  tick(changes: readonly TickChange[] | "all"): boolean {
-    if (changes === "all") {
-      this.readTicks();
-      return true;
-    }
-    let touched = false;
-    for (const { id, found } of changes) {
-      const marker = this.table.indexOf(id);
-      const step = marker < 0 ? 0 : Number(found) - this.found[marker]!;
-      if (step === 0) continue;
-      touched = true;
-      this.found[marker]! += step;
-      // Only a count changes, unless the tick also hides the marker or brings it back.
-      const pin = this.clusters.value?.pinOf(marker);
-      if (this.hidesFound) this.revision++;
-      else if (pin) pin.found += step;
-    }
-    return touched;
-  }
-
-  /** Where the path's steps are, with null for those on other floors. */
+  /** Where the path's steps are, with null for those that are not on this floor. */
   stops({ path, floor }: MapContent): (Point | null)[] {
-    return this.stepsOf(path)
-      .filter((marker) => marker >= 0)
-      .map((marker) => (this.table.floorId(marker) === floor.id ? this.table.point(marker) : null));
-  }
-
-  /** The current step's place among `stops`, which leave out markers that have vanished. */
-  currentStop({ path }: MapContent): number {
-    const before = this.stepsOf(path).slice(0, path?.current ?? 0);
-    return before.filter((marker) => marker >= 0).length;
+    return this.stepsOf(path).map((marker) =>
+      this.isOn(floor.id, marker) ? this.table.point(marker) : null,
+    );
   }
 
   arrange(content: MapContent, view: View): Arrangement {
-    const { table, found } = this;
-    const { floor, hiddenCategories, selectedMarkerId, path } = content;
-    const hidesFound = (this.hidesFound = content.foundMode === "hide");
-    const here = (markers: number[]): number[] =>
-      [...new Set(markers)].filter((marker) => marker >= 0 && table.floorId(marker) === floor.id);
+    const { table, markers } = this;
+    const { categories } = content.map;
+    const traits = this.traits.from([categories], () => traitsOf(table, categories));
+    const { onPath, selected } = this.lift(content, traits);
+    const lifted = [...onPath, ...selected].map(({ marker }) => marker);
 
-    const steps = this.stepsOf(path);
-    const current = path?.current ?? null;
-    const chosen = selectedMarkerId ? table.indexOf(selectedMarkerId) : -1;
-    const selected = here([steps[current ?? -1] ?? -1, chosen]);
-    const first = Math.max(0, (current ?? 0) - STEPS_LIFTED);
-    const onPath = here(steps.slice(first, first + 2 * STEPS_LIFTED)).filter(
-      (marker) => !selected.includes(marker) && !(hidesFound && found[marker]),
+    const shown = markers.shown();
+    const levels = this.levels.from([shown, traits], () => levelsAmong(table, shown, traits));
+    const detail = detailIn(view, levels);
+    const layers = this.layers.from([shown, traits, detail, lifted.join()], () =>
+      layered(table, shown, traits, detail, lifted),
     );
-
-    const lifted = [...onPath, ...selected];
-    const inputs = [view, floor.id, hiddenCategories, hidesFound, lifted.join(), this.revision];
-    const clusters = this.clusters.from(inputs, () => {
-      const categories = Uint8Array.from(table.categoryIds, (id) =>
-        Number(!hiddenCategories.has(id)),
-      );
-      const selection = { table, categories, found, hidesFound, lifted };
-      const place = table.floorIds.indexOf(floor.id);
-      const previous = this.clusters.value?.pins;
-      return new Clusters({ ...selection, floor: place }, view, SCENE_MARGIN, previous);
-    });
-    const alone = (marker: number): Pin => {
-      const [x, y] = table.point(marker);
-      return { x, y, total: 1, found: found[marker]!, marker };
+    const pinsOf = (layer: keyof typeof layers): Pin[] => {
+      const kept = this.clusters[layer];
+      const { collectible } = traits;
+      const selection = {
+        table,
+        markers: layers[layer],
+        found: markers.counts.ticked,
+        collectible,
+      };
+      if (selection.markers.length === 0) return [];
+      return kept.from(
+        [layers, view, markers.tickRevision],
+        () => new Clusters(selection, view, SCENE_MARGIN, kept.value?.pins),
+      ).pins;
     };
-    return { pins: clusters.pins, onPath: onPath.map(alone), selected: selected.map(alone) };
+    return { pins: pinsOf("ordinary"), landmarks: pinsOf("landmarks"), onPath, selected };
   }
 
-  markersOf(pin: Pin): number[] {
-    return pin.total === 1 ? [pin.marker] : (this.clusters.value?.markersOf(pin) ?? []);
+  markersOf({ total, marker }: Pin): number[] {
+    if (total === 1) return [marker];
+    const isLandmark = this.traits.value?.landmark[this.table.category[marker]!];
+    return this.clusters[isLandmark ? "landmarks" : "ordinary"].value?.markersWith(marker) ?? [];
+  }
+
+  /** These show even in a category that is filtered out, since the player has asked for them. */
+  private lift(
+    { floor, selectedMarkerId, path }: MapContent,
+    { collectible }: CategoryTraits,
+  ): Pick<Arrangement, "onPath" | "selected"> {
+    const { table, markers } = this;
+    const steps = this.stepsOf(path);
+    const current = path?.current ?? 0;
+    const first = Math.max(0, current - STEPS_LIFTED);
+    const near = [...steps.keys()].slice(first, first + 2 * STEPS_LIFTED);
+    // The nearest step comes last, so it is on top, and numbers a marker that is visited twice.
+    near.sort((a, b) => Math.abs(b - current) - Math.abs(a - current));
+    const numbers = new Map(near.map((step) => [steps[step]!, step + 1]));
+    const chosen = new Set([steps[current] ?? -1, table.indexOf(selectedMarkerId ?? "")]);
+
+    const pinsOf = (some: Iterable<number>): LiftedPin[] =>
+      [...some]
+        .filter((marker) => this.isOn(floor.id, marker))
+        .map((marker) => {
+          const [x, y] = table.point(marker);
+          const found = markers.counts.ticked[marker]!;
+          const left = found ? 0 : collectible[table.category[marker]!]!;
+          return { x, y, total: 1, found, left, marker, step: numbers.get(marker) };
+        });
+    const hindranceOf = markers.rule();
+    return {
+      onPath: pinsOf(numbers.keys()).filter(
+        ({ marker }) => !chosen.has(marker) && hindranceOf(marker) !== "found",
+      ),
+      selected: pinsOf(chosen),
+    };
+  }
+
+  private isOn(floorId: string, marker: number): boolean {
+    return marker >= 0 && this.table.floorId(marker) === floorId;
   }
 
   private stepsOf(path: MapContent["path"]): number[] {
-    const ids = path?.markerIds;
-    return this.steps.from([ids], () => ids?.map((id) => this.table.indexOf(id)) ?? []);
-  }
-
-  private readTicks(): void {
-    this.found.fill(0);
-    for (const id of foundWithin(this.table.mapId).keys()) {
-      const marker = this.table.indexOf(id);
-      if (marker >= 0) this.found[marker] = 1;
-    }
-    this.revision++;
+    const steps = path?.steps;
+    return this.steps.from([steps], () => steps?.map(({ id }) => this.table.indexOf(id)) ?? []);
   }
 }

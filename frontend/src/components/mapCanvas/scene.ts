@@ -31,6 +31,8 @@ const NUMBERS_PER_SPRITE = 8;
 
 export type Layer = Batch | { picture: SkPicture };
 
+type PackedBatch = Omit<Batch, "sprites"> & { sprites: Float32Array };
+
 /** All that the UI thread needs to draw frames near one view. */
 export interface Scene {
   view: View;
@@ -39,7 +41,30 @@ export interface Scene {
   backdrop: number[];
   plane: Plane;
   /** Lowest first. Pictures lie on the floor, and are recorded in the plane. */
-  layers: Layer[];
+  layers: (PackedBatch | { picture: SkPicture })[];
+}
+
+/**
+ * Layers as the UI thread gets them. A typed array crosses to it as one block of memory, where
+ * each number of a plain array takes a native call and an object of its own.
+ */
+export function packed(layers: readonly Layer[]): Scene["layers"] {
+  const joined: Layer[] = [];
+  for (const layer of layers) {
+    const last = joined.at(-1);
+    if (!("sprites" in layer)) joined.push(layer);
+    else if (
+      last &&
+      "sprites" in last &&
+      last.image === layer.image &&
+      last.paint === layer.paint
+    ) {
+      joined[joined.length - 1] = { ...last, sprites: last.sprites.concat(layer.sprites) };
+    } else if (layer.sprites.length > 0) joined.push(layer);
+  }
+  return joined.map((layer) =>
+    "sprites" in layer ? { ...layer, sprites: new Float32Array(layer.sprites) } : layer,
+  );
 }
 
 /** Centres a sprite on a point of the floor, moved by `right` and `down` pixels of the screen. */
@@ -60,7 +85,7 @@ export function wholeImage(image: SkImage): Sprite {
 
 function drawBatch(
   canvas: SkCanvas,
-  batch: Batch,
+  batch: PackedBatch,
   matrix: Matrix,
   view: View,
   density: number,

@@ -1,12 +1,12 @@
 import type { Line, Point, Zone } from "@ggr/domain/content/map";
 import type { Camera, Stage, View } from "@ggr/domain/map/camera";
+import { movedClear } from "@ggr/domain/map/clearance";
 import type { Pin } from "@ggr/domain/map/clusters";
 import { type Patch, patchFor } from "@ggr/domain/map/plane";
 import { ShapeIndex } from "@ggr/domain/map/shapes";
 import type { Tile } from "@ggr/domain/map/tiles";
 import { Skia, type SkImage, type SkPicture } from "@shopify/react-native-skia";
 import { PixelRatio } from "react-native";
-import { onTicks } from "../../data/progress/ticks";
 import type { MapInk } from "../../theme/mapInk";
 import { record } from "./brushes";
 import { type Hit, hitTest, type Targets } from "./hitTest";
@@ -16,6 +16,7 @@ import {
   captionsOf,
   drawArrows,
   type FloorCaption,
+  obstaclesOf,
   shownCaptions,
   Typesetter,
 } from "./layers/labels";
@@ -30,14 +31,16 @@ import {
 } from "./layers/pins";
 import { TileLayer } from "./layers/tiles";
 import { drawZones } from "./layers/zones";
-import { MarkerField } from "./markerField";
-import { type Disposable, type Layer, type Scene, SCENE_MARGIN } from "./scene";
+import { type Arrangement, type LiftedPin, MarkerField } from "./markerField";
+import { OwnIcons } from "./ownIcons";
+import { type Disposable, type Layer, packed, type Scene, SCENE_MARGIN } from "./scene";
 import { makeSpriteSheet, selectedPinImage, type SpriteSheet } from "./spriteSheet";
 import type { MapContent } from "./types";
 
 const FADED_OPACITY = 0.38;
 /** Tiles that arrive within this time are shown together. */
 const TILE_BATCH_MS = 16;
+const NO_MARKERS: Arrangement = { pins: [], landmarks: [], onPath: [], selected: [] };
 
 type Subject = MapContent & { stage: Stage; ink: MapInk };
 
@@ -46,8 +49,6 @@ const DRAWN = [
   "floor",
   "markers",
   "shapes",
-  "hiddenCategories",
-  "foundMode",
   "selectedMarkerId",
   "selectedZoneId",
   "path",
@@ -90,14 +91,13 @@ export class SceneBuilder {
     arrows: new Kept<SkPicture>(this.retire),
     path: new Kept<SkPicture>(this.retire),
     field: new Kept<MarkerField | null>(),
+    listening: new Kept<(() => void) | undefined>((stop) => stop?.()),
+    cleared: new Kept<readonly Pin[]>(),
+    icons: new Kept<OwnIcons>((icons) => icons.dispose()),
     typesetter: new Kept<Typesetter>((typesetter) => typesetter.dispose()),
     sheet: new Kept<SpriteSheet>(({ image }) => this.retire(image)),
     selected: new Kept<SkImage[]>((images) => images.forEach(this.retire)),
   };
-
-  private readonly stopListening = onTicks((changed) => {
-    if (this.kept.field.value?.tick(changed)) this.build();
-  });
 
   constructor(
     private readonly present: (scene: Scene | null, spent: Disposable[]) => void,
@@ -109,6 +109,13 @@ export class SceneBuilder {
   show(subject: Subject): void {
     if (DRAWN.every((name) => this.subject?.[name] === subject[name])) return;
     this.subject = subject;
+    const { markers } = subject;
+    this.kept.listening.from([markers], () =>
+      markers?.subscribe(() => {
+        // The markers hear of another floor a moment before the canvas is given it.
+        if (markers.filter.floorId === this.subject?.floor.id) this.build();
+      }),
+    );
     this.build();
   }
 
@@ -123,7 +130,6 @@ export class SceneBuilder {
 
   close(): void {
     this.closed = true;
-    this.stopListening();
     clearTimeout(this.tileTimer);
     for (const kept of Object.values(this.kept)) kept.clear();
     this.present(null, [...this.spent.splice(0), this.solid, this.faded]);
@@ -153,30 +159,39 @@ export class SceneBuilder {
     const shapes = this.floorShapes(draft);
     const style = this.pinStyle(draft);
     const overlays = draft.pins?.filter(({ floorId }) => floorId === draft.floor.id) ?? [];
-    const { pins = [], onPath = [], selected = [] } = field?.arrange(draft, view) ?? {};
+    const arrangement = field?.arrange(draft, view) ?? NO_MARKERS;
+    const { landmarks, onPath, selected } = arrangement;
+    const { captions, pins } = this.makeRoom(draft, shapes.captions, arrangement);
     this.targets = {
-      pins: [...selected, ...overlays, ...onPath, ...pins],
+      pins: [...selected, ...overlays, ...onPath, ...landmarks, ...pins],
       field,
       zones: shapes.zones,
     };
 
+    const drawn = (some: readonly Pin[]): Layer[] =>
+      field ? pinBatches(some, field.table, style) : [];
     const layers: Layer[] = [
       { picture: this.ground(draft) },
       { picture: this.shapes(draft, shapes) },
-      ...this.labels(draft, shapes.captions, pins, [...onPath, ...selected]),
+      ...this.captions(draft, captions),
+      ...drawn(pins),
+      ...this.arrows(draft, shapes.captions, captions),
+      ...drawn(landmarks),
+      ...(field ? this.path(draft, field) : []),
+      ...drawn(onPath),
+      overlayBatch(overlays, style),
+      ...(field ? this.selection(draft, field, selected, style) : [warmUpBatch(camera, style)]),
     ];
-    if (field) {
-      layers.push(...pinBatches(pins, field.table, style));
-      if (draft.path) layers.push({ picture: this.path(draft, field) });
-      layers.push(...pinBatches(onPath, field.table, style));
-    }
-    layers.push(overlayBatch(overlays, style));
-    if (field) layers.push(...this.selection(draft, field, selected, style));
-    else layers.push(warmUpBatch(camera, style));
 
     const { x, y, scaleX, scaleY } = patch;
     const backdrop = [...Skia.Color(ink.backdrop)];
-    return { view, density: draft.density, backdrop, plane: { x, y, scaleX, scaleY }, layers };
+    return {
+      view,
+      density: draft.density,
+      backdrop,
+      plane: { x, y, scaleX, scaleY },
+      layers: packed(layers),
+    };
   }
 
   private ground({ floor, view, patch, ink, density }: Draft): SkPicture {
@@ -222,45 +237,72 @@ export class SceneBuilder {
     );
   }
 
-  private path(draft: Draft, field: MarkerField): SkPicture {
+  private path(draft: Draft, field: MarkerField): Layer[] {
     const { patch, ink, path, floor } = draft;
-    return this.kept.path.from([patch, ink, path, floor, field], () =>
-      record((canvas) =>
-        drawPath(canvas, field.stops(draft), field.currentStop(draft), patch, ink),
-      ),
+    if (!path) return [];
+    const picture = this.kept.path.from([patch, ink, path, floor, field], () =>
+      record((canvas) => drawPath(canvas, field.stops(draft), path, patch, ink)),
     );
+    return [{ picture }];
   }
 
-  /** `pins` is a new list whenever `lifted` holds other markers. */
-  private labels(draft: Draft, all: FloorCaption[], pins: Pin[], lifted: Pin[]): Layer[] {
-    const { ink, density } = draft;
-    if (all.length === 0) return [];
-    const shown = this.kept.captions.from([all, pins, draft.view], () =>
-      shownCaptions(all, [...pins, ...lifted], draft),
+  /** Captions step aside from pins, and then clusters from all that must stay in sight. */
+  private makeRoom(
+    draft: Draft,
+    all: FloorCaption[],
+    { pins, landmarks, onPath, selected }: Arrangement,
+  ): { captions: FloorCaption[]; pins: readonly Pin[] } {
+    // `pins` is a new list whenever any of the others holds other markers.
+    const captions = this.kept.captions.from([all, pins, draft.view], () =>
+      shownCaptions(all, [...pins, ...landmarks, ...onPath, ...selected], draft),
     );
-    const picture = this.kept.arrows.from([shown, ink], () =>
-      record((canvas) => drawArrows(canvas, all, shown, draft)),
+    const cleared = this.kept.cleared.from([captions], () =>
+      movedClear(pins, obstaclesOf(captions, [...landmarks, ...onPath], draft.view), draft.view),
     );
+    return { captions, pins: cleared };
+  }
+
+  private captions({ ink, density }: Draft, shown: FloorCaption[]): Layer[] {
     const typesetter = this.kept.typesetter.from(
       [ink, density],
       () => new Typesetter(ink, density, this.retire),
     );
-    return [{ picture }, ...shown.map((caption) => typesetter.batchFor(caption, this.solid))];
+    return shown.map((caption) => typesetter.batchFor(caption, this.solid));
   }
 
-  private pinStyle({ map, density, foundMode }: Draft): PinStyle {
-    const sheet = this.kept.sheet.from([map.categories, density], () =>
-      makeSpriteSheet(map.categories, density),
+  private arrows(draft: Draft, all: FloorCaption[], shown: FloorCaption[]): Layer[] {
+    if (!all.some(({ arrowTo }) => arrowTo)) return [];
+    const picture = this.kept.arrows.from([shown, draft.ink], () =>
+      record((canvas) => drawArrows(canvas, all, shown, draft)),
     );
+    return [{ picture }];
+  }
+
+  private icons({ map: { categories } }: Draft): OwnIcons {
+    return this.kept.icons.from([categories], () => new OwnIcons(categories, () => this.build()));
+  }
+
+  private pinStyle(draft: Draft): PinStyle {
+    const { map, density, markers } = draft;
+    const icons = this.icons(draft);
+    const sheet = this.kept.sheet.from([icons, icons.revision, density], () =>
+      makeSpriteSheet(map.categories, icons, density),
+    );
+    const foundMode = markers?.filter.foundMode ?? "show";
     return { sheet, density, foundMode, solid: this.solid, faded: this.faded };
   }
 
-  private selection({ map }: Draft, { table }: MarkerField, pins: Pin[], style: PinStyle): Layer[] {
+  private selection(
+    draft: Draft,
+    { table }: MarkerField,
+    pins: LiftedPin[],
+    style: PinStyle,
+  ): Layer[] {
     const categoryIds = pins.map(({ marker }) => table.categoryId(marker));
     const images = this.kept.selected.from([style.sheet, categoryIds.join("\n")], () =>
       categoryIds.map((categoryId) => {
-        const category = map.categories.find(({ id }) => id === categoryId);
-        return selectedPinImage(category, style.density);
+        const category = draft.map.categories.find(({ id }) => id === categoryId);
+        return selectedPinImage(category, this.icons(draft), style.density);
       }),
     );
     return pins.flatMap((pin, place) => selectedBatches(pin, images[place]!, style));

@@ -1,7 +1,8 @@
 import type { Floor, GameMap, MapShapes, Point, Zone } from "@ggr/domain/content/map";
 import type { Camera } from "@ggr/domain/map/camera";
 import type { Bounds } from "@ggr/domain/map/geometry";
-import type { MarkerTable } from "@ggr/domain/map/markerTable";
+import type { LiveMarkers } from "@ggr/domain/mapView/liveMarkers";
+import type { MapPath } from "@ggr/domain/mapView/paths";
 import type { Ref } from "react";
 import type { SharedValue } from "react-native-reanimated";
 
@@ -15,11 +16,10 @@ export interface OverlayPin {
   y: number;
 }
 
-/** A route or a checklist, drawn as a line with direction arrows. */
-export interface DrawnPath {
-  markerIds: readonly string[];
-  /** A place in `markerIds`. The way up to it is drawn dimmer. */
-  current: number | null;
+/** A route or a checklist, drawn as numbered pins and a line with direction arrows. */
+export interface DrawnPath extends Pick<MapPath, "kind" | "steps"> {
+  /** A place in `steps`. The way up to it is drawn dimmer. */
+  current: number;
 }
 
 /** Tapping a cluster that can be taken apart zooms in instead. */
@@ -31,16 +31,13 @@ export type MapTap =
   | { kind: "pin"; pin: OverlayPin }
   | { kind: "nothing"; point: Point };
 
-/** What is drawn. Ticks come straight from the progress store. */
+/** What is drawn. A change of ticks or filter comes straight from `markers`, without a render. */
 export interface MapContent {
   map: GameMap;
   floor: Floor;
   /** Tiles are drawn while these two are on their way. */
-  markers?: MarkerTable;
+  markers?: LiveMarkers;
   shapes?: MapShapes;
-  /** Category ids. */
-  hiddenCategories: ReadonlySet<string>;
-  foundMode: "show" | "fade" | "hide";
   /** Drawn larger and on top, even when it is filtered out. So is the path's current step. */
   selectedMarkerId?: string | null;
   selectedZoneId?: string | null;
@@ -55,12 +52,16 @@ export interface MapCanvasProps extends MapContent {
   /** Points covered by bars and sheets. Flights aim between them, and a selected marker stays there. */
   topInset?: number;
   bottomInset?: number;
+  leftInset?: number;
+  rightInset?: number;
   /** Is given `Camera.bearing` on every frame: turn a compass needle by it. */
   bearing?: SharedValue<number>;
   onCameraSettled?: (camera: Camera) => void;
   onTap?: (tap: MapTap) => void;
   /** Only on the floor itself. */
   onLongPress?: (point: Point) => void;
+  /** Offered for as long as the map cannot be drawn. */
+  onShowList?: () => void;
 }
 
 /**

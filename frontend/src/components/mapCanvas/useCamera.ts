@@ -16,8 +16,9 @@ interface Order {
 }
 
 function selectedPoint({ markers, selectedMarkerId, floor }: MapCanvasProps): Point | null {
-  const index = markers && selectedMarkerId ? markers.indexOf(selectedMarkerId) : -1;
-  return index >= 0 && markers?.floorId(index) === floor.id ? markers.point(index) : null;
+  const table = markers?.table;
+  const index = table?.indexOf(selectedMarkerId ?? "") ?? -1;
+  return index >= 0 && table?.floorId(index) === floor.id ? table.point(index) : null;
 }
 
 /** Gives the driver its stage and the handle's moves, in that order, and keeps the selection in view. */
@@ -25,6 +26,7 @@ export function useCamera(driver: CameraDriver, stage: Stage | null, props: MapC
   const orders = useRef<Order[]>([]);
   const aimed = useRef<Order & { until: number }>(null);
   const staged = useRef<Stage>(null);
+  const selected = useRef(props.selectedMarkerId);
   const [, render] = useReducer((count: number) => count + 1, 0);
 
   useImperativeHandle(
@@ -55,11 +57,14 @@ export function useCamera(driver: CameraDriver, stage: Stage | null, props: MapC
     if (!stage) return;
     const opens = staged.current === null;
     const due = orders.current.splice(0);
-    if (staged.current !== stage) {
-      staged.current = stage;
-      scheduleOnUI(driver.setStage, stage, props.initialCamera ?? null);
+    const restaged = staged.current !== stage;
+    const reselected = selected.current !== props.selectedMarkerId;
+    staged.current = stage;
+    selected.current = props.selectedMarkerId;
+    if (restaged) scheduleOnUI(driver.setStage, stage, props.initialCamera ?? null);
+    if (restaged || reselected) {
       const last = aimed.current;
-      if (last && Date.now() < last.until) due.unshift(last);
+      if (restaged && last && Date.now() < last.until) due.unshift(last);
       else if (!opens) {
         scheduleOnUI(driver.move, { kind: "reveal", point: selectedPoint(props) }, true);
       }

@@ -9,7 +9,8 @@ import { Touch } from "./Touch";
 export interface ChoiceProps<Value> {
   /** What is being chosen. */
   label: string;
-  options: readonly { value: Value; label: string }[];
+  /** Only a picker's menu shows `detail`. */
+  options: readonly { value: Value; label: string; detail?: string }[];
   value: Value;
   onChange: (value: Value) => void;
 }

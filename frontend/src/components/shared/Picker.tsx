@@ -39,7 +39,10 @@ export function Picker<Value>(props: ChoiceProps<Value>): ReactElement {
         aria-label={chosen ? `${label}: ${chosen}` : label}
         aria-expanded={menu !== null}
         // VoiceOver sees the library's menu as one element, so each option is also an action.
-        accessibilityActions={options.map(({ label }) => ({ name: label, label }))}
+        accessibilityActions={options.map(({ label, detail }) => ({
+          name: label,
+          label: detail ? `${label}, ${detail}` : label,
+        }))}
         onAccessibilityAction={({ nativeEvent }) =>
           choose(options.findIndex((option) => option.label === nativeEvent.actionName))
         }

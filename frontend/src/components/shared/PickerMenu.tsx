@@ -9,13 +9,18 @@ import { Text } from "./Text";
 import { Touch } from "./Touch";
 
 const LEAST_WIDTH = 200;
+const DETAIL_WIDTH = 80;
 const OPTION_HEIGHT = 48;
 const TALLEST = 7.5 * OPTION_HEIGHT;
 
 const Choice = createContext({ chosen: -1, choose: (_index: number): void => {} });
 
 /** In place of the library's rows, which have no role or state for a screen reader. */
-function Option({ item, index, onLayout }: CellRendererProps<{ label: string }>): ReactElement {
+function Option({
+  item,
+  index,
+  onLayout,
+}: CellRendererProps<{ label: string; detail?: string }>): ReactElement {
   const palette = usePalette();
   const { chosen, choose } = use(Choice);
   const checked = index === chosen;
@@ -37,6 +42,11 @@ function Option({ item, index, onLayout }: CellRendererProps<{ label: string }>)
       <Text type="strong" color={checked ? "cyanText" : "text"} style={styles.label}>
         {item.label}
       </Text>
+      {item.detail && (
+        <Text type="caption" color="muted">
+          {item.detail}
+        </Text>
+      )}
       {checked && <Icon name="check" size={20} color="cyanText" />}
     </Touch>
   );
@@ -55,7 +65,7 @@ export function PickerMenu<Value>({
   const anchor = useRef<View>(null);
   const dropdown = useRef<IDropdownRef>(null);
   const [pill, setPill] = useState({ x: 0, y: 0, width: 0, height: 0 });
-  const data = useMemo(() => options.map(({ label }) => ({ label })), [options]);
+  const data = useMemo(() => options.map(({ label, detail }) => ({ label, detail })), [options]);
   useEffect(() => {
     anchor.current?.measureInWindow((x, y, width, height) => setPill({ x, y, width, height }));
     dropdown.current?.open();
@@ -69,7 +79,7 @@ export function PickerMenu<Value>({
       if (option) onChange(option.value);
     },
   };
-  const width = Math.max(pill.width, LEAST_WIDTH);
+  const width = Math.max(pill.width, LEAST_WIDTH + (options[0]?.detail ? DETAIL_WIDTH : 0));
   const below = screen.height - pill.y - pill.height;
   const dropsUp = below < Math.min(TALLEST, options.length * OPTION_HEIGHT) && pill.y > below;
   const frame = {

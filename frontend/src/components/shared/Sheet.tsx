@@ -3,15 +3,16 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import { type ReactElement, type ReactNode, useCallback, useState } from "react";
+import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useHeldFocus } from "../../platform/useHeldFocus";
 import { useDismiss } from "../../platform/useDismiss";
 import { COLUMN_WIDTH, GUTTER, RADIUS } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 import { IconButton } from "./IconButton";
+import { usePaneSize } from "./Pane";
 import { Text } from "./Text";
 import { useDockWidth } from "./useDockWidth";
 import { useNoticeClearance } from "./useNoticeClearance";
@@ -30,7 +31,8 @@ interface Props {
   onHeight?: (height: number) => void;
 }
 
-const TALL = ["85%"];
+/** The most that it covers of its pane. */
+const SHARE = { modal: 0.85, seeThrough: 0.6 };
 const GRIP_HEIGHT = 20;
 const SLIDE = { duration: 180 };
 
@@ -49,10 +51,11 @@ export function Sheet({
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { width, height } = usePaneSize();
   const dockWidth = useDockWidth();
   const docked = seeThrough && dockWidth !== null;
-  const tallest = height * (seeThrough && !docked ? 0.6 : 0.85);
+  const tallest = height * SHARE[seeThrough && !docked ? "seeThrough" : "modal"];
+  const snapPoints = useMemo(() => [tallest], [tallest]);
   const margins = docked
     ? { marginLeft: insets.left, marginRight: width - dockWidth }
     : { marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2) };
@@ -98,7 +101,7 @@ export function Sheet({
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
-        snapPoints={tall ? TALL : undefined}
+        snapPoints={tall ? snapPoints : undefined}
         enableDynamicSizing={!tall}
         maxDynamicContentSize={tallest}
         enablePanDownToClose

@@ -11,7 +11,8 @@ interface Props {
   label: string;
   /** The id of what it ticks, where labels may repeat. */
   subject?: string;
-  checked: boolean;
+  /** A press on a mixed one ticks it. */
+  checked: boolean | "mixed";
   onChange: (checked: boolean) => void;
   disabled?: boolean;
   /** Drawn beside the box, as part of the target. */
@@ -28,7 +29,8 @@ export function Tick({
   children,
   style,
 }: Props): ReactElement {
-  const empty = { borderWidth: 2, borderColor: usePalette().muted };
+  const palette = usePalette();
+  const empty = { borderWidth: 2, borderColor: palette.muted };
   return (
     <Touch
       role="checkbox"
@@ -36,12 +38,17 @@ export function Tick({
       subject={subject}
       aria-checked={checked}
       disabled={disabled}
-      onPress={() => onChange(!checked)}
+      onPress={() => onChange(checked !== true)}
       style={[styles.row, style]}
     >
-      <View ref={inert} aria-hidden style={[styles.box, !checked && empty]}>
+      <View ref={inert} aria-hidden style={[styles.box, checked !== true && empty]}>
         {/* Its mark is always white, so it needs the darker cyan; empty, it is a white square. */}
-        {checked && <Checkbox value color={PALETTES.light.cyanText} style={styles.checkbox} />}
+        {checked === true && (
+          <Checkbox value color={PALETTES.light.cyanText} style={styles.checkbox} />
+        )}
+        {checked === "mixed" && (
+          <View style={[styles.dash, { backgroundColor: palette.cyanText }]} />
+        )}
       </View>
       {children}
     </Touch>
@@ -58,5 +65,6 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     pointerEvents: "none",
   },
+  dash: { margin: "auto", width: 12, height: 3, borderRadius: 2 },
   checkbox: { width: 24, height: 24 },
 });

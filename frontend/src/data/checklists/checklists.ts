@@ -13,8 +13,8 @@ export function useChecklists(
   return usePersonalQuery("GET /api/games/:id/checklists", input, { keep: true, enabled });
 }
 
-export function useChecklist(id: string): UseQueryResult<ChecklistDetail> {
-  return usePersonalQuery("GET /api/checklists/:id", { params: { id } }, { keep: true });
+export function useChecklist(id: string, enabled = true): UseQueryResult<ChecklistDetail> {
+  return usePersonalQuery("GET /api/checklists/:id", { params: { id } }, { keep: true, enabled });
 }
 
 /** How many of these checklists' locations are ticked, and how many there are. */

@@ -1,15 +1,34 @@
 import type { Camera } from "@ggr/domain/map/camera";
-import { type MapView, restoreMapView } from "@ggr/domain/mapView/view";
-import { useEffect, useMemo, useRef, useState } from "react";
+import { changedView, type MapView, restoreMapView } from "@ggr/domain/mapView/view";
+import { useEffect, useState, useSyncExternalStore } from "react";
 import { type StoredValue, storedValue } from "../storage/storedValue";
 
-type Changes = Partial<MapView> | ((view: MapView) => Partial<MapView>);
-
-export interface RememberedView {
-  /** Its camera stays the one that the map opened with, since a move must not cause a render. */
+/** How one open map stands. Each change is also stored, for the next time that it opens. */
+export class RememberedView {
   view: MapView;
-  change(changes: Changes): void;
-  rememberCamera(camera: Camera): void;
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private readonly store: StoredValue<MapView>) {
+    this.view = store.get();
+  }
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
+  readonly change = (changes: Partial<MapView>): void => {
+    this.save(changes);
+    for (const listener of this.listeners) listener();
+  };
+
+  /** Tells no listener, since a move must not cause a render. */
+  readonly rememberCamera = (camera: Camera): void => this.save({ camera });
+
+  private save(changes: Partial<MapView>): void {
+    this.view = changedView(this.view, changes);
+    void this.store.set(changedView(this.store.get(), changes));
+  }
 }
 
 const stores = new Map<string, StoredValue<MapView>>();
@@ -22,22 +41,15 @@ function storeOf(mapId: string): StoredValue<MapView> {
 /** Null until the device has been read. It is read once, so another tab cannot move this map. */
 export function useRememberedView(mapId: string): RememberedView | null {
   const store = storeOf(mapId);
-  const [view, setView] = useState<MapView | null>(null);
-  const latest = useRef<MapView>(null);
-  useEffect(() => void store.loaded.then(() => setView((latest.current = store.get()))), [store]);
+  const [remembered, setRemembered] = useState<RememberedView | null>(null);
+  useEffect(() => void store.loaded.then(() => setRemembered(new RememberedView(store))), [store]);
+  return remembered;
+}
 
-  const actions = useMemo(() => {
-    const save = (changes: Partial<MapView>): void =>
-      void store.set({ ...store.get(), ...changes });
-    return {
-      change(asked: Changes): void {
-        if (!latest.current) return;
-        const changes = typeof asked === "function" ? asked(latest.current) : asked;
-        setView((latest.current = { ...latest.current, ...changes }));
-        save(changes);
-      },
-      rememberCamera: (camera: Camera) => save({ camera }),
-    };
-  }, [store]);
-  return view && { view, ...actions };
+/** Renders again only when this part of the view changes. */
+export function useViewPart<Part extends keyof MapView>(
+  remembered: RememberedView,
+  part: Part,
+): MapView[Part] {
+  return useSyncExternalStore(remembered.subscribe, () => remembered.view[part]);
 }

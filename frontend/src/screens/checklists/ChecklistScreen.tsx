@@ -1,6 +1,5 @@
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ChecklistBody } from "../../components/checklists/ChecklistBody";
 import { ResetRow, ResetSheet } from "../../components/checklists/ResetSheet";
 import { Button } from "../../components/shared/Button";
@@ -37,14 +36,12 @@ export default function ChecklistScreen({ route }: RouteProps<"Checklist">): Rea
     </ResetSheet>
   );
   return (
-    <GestureHandlerRootView>
-      <Screen title={data?.name ?? t("one")} actions={reset} overlay={sheet}>
-        <Loaded query={query}>
-          {(checklist) => (
-            <ChecklistBody key={id} checklist={checklist} tally={tally} openAt={marker} />
-          )}
-        </Loaded>
-      </Screen>
-    </GestureHandlerRootView>
+    <Screen title={data?.name ?? t("one")} actions={reset} overlay={sheet}>
+      <Loaded query={query}>
+        {(checklist) => (
+          <ChecklistBody key={id} checklist={checklist} tally={tally} openAt={marker} />
+        )}
+      </Loaded>
+    </Screen>
   );
 }

@@ -1,17 +1,21 @@
 import type { GameMap } from "@ggr/domain/content/map";
 import { gameOf } from "@ggr/domain/ids";
+import { useNavigationState, useRoute } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { LockedExtra } from "../../components/map/LockedExtra";
 import { MapPanel } from "../../components/map/MapPanel";
 import { MapStage } from "../../components/map/MapStage";
 import { useMapSession } from "../../components/map/session";
 import { useMapLink } from "../../components/map/useMapLink";
+import { useOpeningView } from "../../components/map/useOpeningView";
+import { FaultStrip } from "../../components/shared/FaultStrip";
 import { IconButton } from "../../components/shared/IconButton";
+import { Pane } from "../../components/shared/Pane";
 import { Screen } from "../../components/shared/Screen";
 import { Loaded, Loading } from "../../components/shared/States";
 import { isGone } from "../../data/api/client";
+import { useChecklists } from "../../data/checklists/checklists";
 import { isLocked, useGameMap, useMapShapes, useMarkerTable } from "../../data/maps/maps";
 import { type RememberedView, useRememberedView } from "../../data/mapView/mapView";
 import type { RouteProps } from "../../navigation/screenTable";
@@ -59,7 +63,16 @@ function OpenMap({ map, remembered, link }: Props): ReactElement {
   const { panel, open } = session;
   const [sheetHeight, setSheetHeight] = useState(0);
   const besideMap = ["marker", "stack", "zone", "placing"].includes(panel?.kind ?? "");
+  const { key } = useRoute();
+  const buried = useNavigationState(({ routes }) =>
+    routes
+      .slice(routes.findIndex((route) => route.key === key))
+      .slice(1)
+      .some(({ name }) => name === "Map"),
+  );
+  const reads = [useMarkerTable(map.id), useMapShapes(map.id), useChecklists(map.gameId)];
   useMapLink(session, link);
+  useOpeningView(session, !!(link.marker ?? link.checklist));
 
   const actions = (
     <>
@@ -72,14 +85,15 @@ function OpenMap({ map, remembered, link }: Props): ReactElement {
     </>
   );
   return (
-    <GestureHandlerRootView>
+    <Pane>
       <Screen
         title={map.name}
         actions={actions}
         overlay={<MapPanel session={session} onHeight={setSheetHeight} />}
       >
-        <MapStage session={session} sheetHeight={besideMap ? sheetHeight : null} />
+        <FaultStrip queries={reads} />
+        <MapStage session={session} sheetHeight={besideMap ? sheetHeight : null} buried={buried} />
       </Screen>
-    </GestureHandlerRootView>
+    </Pane>
   );
 }

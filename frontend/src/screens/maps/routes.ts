@@ -2,17 +2,22 @@ import { loadPainter } from "../../components/mapCanvas/loadPainter";
 import type { ScreenTable } from "../../navigation/screenTable";
 
 export type MapParams = {
-  /** Opens centred on `marker`, or with `checklist` drawn. */
-  Map: { id: string; marker?: string; checklist?: string };
+  /** Opens centred on `marker`, or with `checklist` drawn and at its `step`. */
+  Map: { id: string; marker?: string; checklist?: string; step?: string };
 };
+
+/** A screen that took longer to arrive shows a slow connection. */
+const QUICK_MS = 200;
 
 export const mapScreens: ScreenTable<MapParams> = {
   Map: {
     path: "maps/:id",
-    load() {
-      // Skia comes alongside the screen. The canvas shows a failure itself, and tries again.
-      loadPainter().catch(() => {});
-      return import("./MapScreen");
+    async load() {
+      const asked = Date.now();
+      const screen = await import("./MapScreen");
+      // Otherwise the canvas loads Skia, after the floor's picture. It also shows any failure.
+      if (Date.now() - asked < QUICK_MS) loadPainter().catch(() => {});
+      return screen;
     },
   },
 };

@@ -1,12 +1,13 @@
 import type { Point } from "@ggr/domain/content/map";
 import { matrixOf, project, stageFor } from "@ggr/domain/map/camera";
 import { MarkerTable } from "@ggr/domain/map/markerTable";
+import { LiveCounts } from "@ggr/domain/mapView/liveCounts";
+import { LiveMarkers } from "@ggr/domain/mapView/liveMarkers";
 import { type SkCanvas, Skia } from "@shopify/react-native-skia";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { createRef } from "react";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { api } from "../../../data/api/client";
-import { progress } from "../../../data/progress/progress";
 import { withStandIn } from "../../../testing/standIn";
 import { MapCanvas } from "../MapCanvas";
 import type { MapCanvasHandle, MapCanvasProps } from "../types";
@@ -51,32 +52,41 @@ async function open(game: string) {
     "maps/vale/map.yaml": `name: Vale
 floors: [{ id: top, name: Top, image: top.png }, { id: cave, name: Cave }]
 bounds: { left: 0, top: 0, right: 400, bottom: 400 }
-categories: [{ id: gems, name: Gems, icon: key, color: "#ff0000" }]
+categories: [{ id: gems, name: Gems, icon: key, color: "#ff0000" }, { name: Own, icon: own.png }]
 labels: [{ text: Ford, floor: top, x: 340, y: 30, arrowTo: [340, 150] }]`,
     "maps/vale/top.png": await backend.tools.plainPicture(400, 400, "#004000"),
+    "maps/vale/own.png": await backend.tools.plainPicture(16, 16, "#0000ff"),
+    "maps/vale/own.csv": "x,y\n40,370",
     "maps/vale/gems.csv":
       "id,title,floor,x,y\na,A,top,100,100\nb,B,top,260,100\nc,C,top,100,300\nd,D,top,100,300\ne,E,cave,200,200",
     "maps/vale/shapes.geojson": JSON.stringify({
       type: "FeatureCollection",
       features: [
-        shape("Polygon", "[[[220,220],[380,220],[380,380],[220,380]]]", {
-          title: "Fen",
-          floor: "top",
-        }),
+        shape(
+          "Polygon",
+          "[[[220,220],[380,220],[380,380],[220,380]], [[330,330],[370,330],[370,370],[330,370]]]",
+          {
+            title: "Fen",
+            floor: "top",
+          },
+        ),
         shape("LineString", "[[0,190.5],[180,190.5]]", { color: "#ffff00", floor: "top" }),
       ],
     }),
   });
   const input = { params: { id: `${game}~vale` } };
   const map = await api("GET /api/maps/:id", input);
+  const table = new MarkerTable(await api("GET /api/maps/:id/marker-table", input));
   const props = {
     ref: createRef<MapCanvasHandle>(),
     map,
     floor: map.floors[0],
-    markers: new MarkerTable(await api("GET /api/maps/:id/marker-table", input)),
+    markers: new LiveMarkers(new LiveCounts(table), {
+      floorId: "top",
+      hiddenCategories: new Set(),
+      foundMode: "fade",
+    }),
     shapes: await api("GET /api/maps/:id/shapes", input),
-    hiddenCategories: new Set<string>(),
-    foundMode: "fade" as const,
     initialCamera: FLAT,
     onTap: jest.fn(),
     onLongPress: jest.fn(),
@@ -101,25 +111,34 @@ labels: [{ text: Ford, floor: top, x: 340, y: 30, arrowTo: [340, 150] }]`,
 }
 
 test("draws each layer, follows ticks and filters, and rests when nothing changes", async () => {
-  const { change, map } = await open("layers");
+  const { change, map, markers } = await open("layers");
+  const filter = (changes: object) => markers.setFilter({ ...markers.filter, ...changes });
   await shows(100 + RIM, 100, [255, 0, 0]);
   await shows(90, 190, [255, 255, 0]);
   expect(pixel(240, 360)).not.toEqual(pixel(20, 20));
+  expect(pixel(350, 350)).toEqual(pixel(20, 20));
+  await shows(40, 370, [0, 0, 255]);
+  // Two markers on one spot keep their colour, under a dark plate with their number.
+  await shows(100 - RIM, 300, [255, 0, 0]);
+  await shows(100 + 18, 300 - 12, [14, 14, 19]);
   const alongArrow = Array.from({ length: 60 }, (_, step) => pixel(340, 55 + step)[0] > 200);
   expect(alongArrow.filter((lit, step) => lit && !alongArrow[step - 1]).length).toBeGreaterThan(4);
 
-  await act(() => progress().set("found", "layers~vale~a", true));
+  markers.tick([{ id: "layers~vale~a", found: true }]);
   await shows(100 + RIM, 100, [97, 40, 0]);
-  change({ foundMode: "hide" });
+  filter({ foundMode: "hide" });
   await shows(100 + RIM, 100, [0, 64, 0]);
-  await act(() => progress().set("found", "layers~vale~a", null));
+  markers.tick([{ id: "layers~vale~a", found: false }]);
   await shows(100 + RIM, 100, [255, 0, 0]);
 
-  change({ hiddenCategories: new Set(["gems"]), selectedMarkerId: "layers~vale~b" });
+  filter({ hiddenCategories: new Set(["gems"]) });
+  change({ selectedMarkerId: "layers~vale~b" });
   await shows(100 + RIM, 100, [0, 64, 0]);
   await shows(260 + 14, 100, [255, 0, 0]);
-  change({ path: { markerIds: ["layers~vale~a", "gone", "layers~vale~b"], current: 0 } });
+  const steps = ["a", "b"].map((name) => ({ id: `layers~vale~${name}`, where: "here" as const }));
+  change({ path: { kind: "route", steps, current: 0 } });
   await shows(140, 100, [143, 245, 255]);
+  filter({ floorId: "cave", hiddenCategories: new Set() });
   change({ floor: map.floors[1] });
   await shows(200 + RIM, 200, [255, 0, 0]);
   expect(pixel(100 + RIM, 100)[0]).toBeLessThan(80);
@@ -151,7 +170,7 @@ test("reports what is touched, also once turned and tilted", async () => {
   });
   const settled = () => onCameraSettled.mock.lastCall?.[0];
   await waitFor(() => expect(settled().pitch).toBeGreaterThan(0.8));
-  const stage = stageFor(floor, 5, { ...SIZE, topInset: 0, bottomInset: 0 });
+  const stage = stageFor(floor, 6, { ...SIZE, topInset: 0, bottomInset: 0 });
   const [x, y] = project(matrixOf(settled(), stage), 0.65, 0.25);
   await shows(x + RIM, y, [255, 0, 0]);
   expect(await tap([x, y])).toEqual({ kind: "marker", id: "taps~vale~b" });

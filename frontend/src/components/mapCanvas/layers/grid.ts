@@ -16,7 +16,7 @@ function outlineOf(patch: Patch): Point[] {
 
 /** A bare sheet in the floor's shape, which also stands in until a picture's first tile arrives. */
 export function drawSheet(canvas: SkCanvas, patch: Patch, ink: MapInk): void {
-  fillPolygons(canvas, [clipPolygon(outlineOf(patch), patch.frame)], ink.floor);
+  fillPolygons(canvas, [[clipPolygon(outlineOf(patch), patch.frame)]], ink.floor);
 }
 
 /** Squared paper, for a floor without a picture. The squares halve as the player zooms in. */

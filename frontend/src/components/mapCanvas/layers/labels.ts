@@ -1,11 +1,12 @@
 import type { Label, Point, Zone } from "@ggr/domain/content/map";
-import type { View } from "@ggr/domain/map/camera";
+import { matrixOf, project, type View } from "@ggr/domain/map/camera";
 import {
   type Caption,
   CAPTION_WIDEST,
   captionWidth,
   placeCaptions,
 } from "@ggr/domain/map/captions";
+import type { Obstacle } from "@ggr/domain/map/clearance";
 import type { Pin } from "@ggr/domain/map/clusters";
 import { between, distance } from "@ggr/domain/map/geometry";
 import { chevron, marksAlong, type Patch, toPlane } from "@ggr/domain/map/plane";
@@ -16,12 +17,15 @@ import { textImage } from "../../../platform/skiaImages";
 import { MAP_TYPE, type MapInk } from "../../../theme/mapInk";
 import { strokeJoined } from "../brushes";
 import { addSprite, type Batch, type Disposable, SCENE_MARGIN, wholeImage } from "../scene";
+import { PIN } from "../spriteSheet";
 
 const DASH = 6;
 const DASH_PERIOD = 11;
 const HEAD = 8;
 /** An arrow stops at the edge of the pin that it may be pointing at. */
 const TIP_GAP = 15;
+/** From a cluster's middle, past the number on its corner. */
+const ARROW_CLEARANCE = 24;
 const TEXT_HALF_HEIGHT = 12;
 /** A zone smaller than this many points across gets its title when the player comes nearer. */
 const SMALLEST_TITLED = 22;
@@ -35,8 +39,10 @@ export interface FloorCaption extends Caption {
 
 /** Labels first, then the titles of zones from the largest down: the order in which they get room. */
 export function captionsOf(labels: readonly Label[], zones: readonly Zone[]): FloorCaption[] {
-  const titles = zones.flatMap(({ title, showTitle, polygon }) =>
-    title && showTitle ? [{ text: title, point: innerPoint(polygon), area: areaOf(polygon) }] : [],
+  const titles = zones.flatMap((zone) =>
+    zone.title && zone.showTitle
+      ? [{ text: zone.title, point: innerPoint(zone), area: areaOf(zone.polygon) }]
+      : [],
   );
   return [
     ...labels.map(({ text, x, y, arrowTo }): FloorCaption => ({ text, point: [x, y], arrowTo })),
@@ -52,6 +58,30 @@ export function shownCaptions(
   const smallest = SMALLEST_TITLED ** 2 / (patch.scaleX * patch.scaleY);
   const roomy = all.filter(({ area = Infinity }) => area >= smallest);
   return placeCaptions(roomy, pins, view, SCENE_MARGIN);
+}
+
+/** What clusters keep off: the captions, their arrows and the pins that stand above the rest. */
+export function obstaclesOf(
+  shown: readonly FloorCaption[],
+  above: readonly Pin[],
+  view: View,
+): Obstacle[] {
+  const matrix = matrixOf(view.camera, view.stage);
+  const obstacles = above.map(({ x, y }): Obstacle => {
+    const at = project(matrix, x, y);
+    return { from: at, to: at, reach: PIN + 4 };
+  });
+  for (const { text, point, arrowTo } of shown) {
+    const [x, y] = project(matrix, ...point);
+    const half = Math.max(0, captionWidth(text) / 2 - TEXT_HALF_HEIGHT);
+    obstacles.push({ from: [x - half, y], to: [x + half, y], reach: PIN / 2 + TEXT_HALF_HEIGHT });
+    if (!arrowTo) continue;
+    // It ends short of the tip, so that what the arrow points at stays there.
+    const tip = project(matrix, ...arrowTo);
+    const share = Math.min(1, (ARROW_CLEARANCE + 1) / distance(tip, [x, y]));
+    obstacles.push({ from: [x, y], to: between(tip, [x, y], share), reach: ARROW_CLEARANCE });
+  }
+  return obstacles;
 }
 
 function arrowOf({ text, point, arrowTo }: FloorCaption, view: View, patch: Patch): Point[][] {

@@ -5,6 +5,7 @@ import { clipLine } from "@ggr/domain/map/shapes";
 import type { SkCanvas } from "@shopify/react-native-skia";
 import type { MapInk } from "../../../theme/mapInk";
 import { strokeJoined } from "../brushes";
+import type { DrawnPath } from "../types";
 
 const ARROW_SPACING = 110;
 const ARROW_SIZE = 10;
@@ -21,11 +22,14 @@ function arrowsOn(leg: [Point, Point], { frame, boldness }: Patch): Point[][] {
   );
 }
 
-/** A route or checklist. A stop is null when it is on another floor. */
+/**
+ * A route is drawn whole. A checklist's order is no way to walk, so only the legs to and from its
+ * current step are. A stop is null when it is not on this floor.
+ */
 export function drawPath(
   canvas: SkCanvas,
   stops: readonly (Point | null)[],
-  current: number | null,
+  { kind, current }: DrawnPath,
   patch: Patch,
   ink: MapInk,
 ): void {
@@ -33,9 +37,10 @@ export function drawPath(
   const ahead: Point[][] = [];
   stops.forEach((to, place) => {
     const from = stops[place - 1];
-    if (!from || !to) return;
+    const isNear = place === current || place === current + 1;
+    if (!from || !to || (kind === "checklist" && !isNear)) return;
     const leg: [Point, Point] = [toPlane(patch, from), toPlane(patch, to)];
-    const lines = place <= (current ?? 0) ? done : ahead;
+    const lines = place <= current ? done : ahead;
     lines.push(...arrowsOn(leg, patch), ...clipLine(leg, patch.frame));
   });
   strokeJoined(canvas, done, {

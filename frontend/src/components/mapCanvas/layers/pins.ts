@@ -1,55 +1,73 @@
-import { clusterText, type Pin } from "@ggr/domain/map/clusters";
+import { type Pin, shortCount } from "@ggr/domain/map/clusters";
 import type { MarkerTable } from "@ggr/domain/map/markerTable";
+import type { FoundMode } from "@ggr/domain/mapView/view";
 import type { SkImage, SkPaint } from "@shopify/react-native-skia";
+import type { LiftedPin } from "../markerField";
 import { addSprite, type Batch, wholeImage } from "../scene";
-import { PILL_PADDING, type SpriteSheet } from "../spriteSheet";
-import type { MapContent, OverlayPin } from "../types";
+import { TAG_PADDING, type SpriteSheet, type TagKind } from "../spriteSheet";
+import type { OverlayPin } from "../types";
 
-/** Points from a pin's middle to its tick, up and to the right. */
-const TICK_OFFSET = 10;
-const SELECTED_TICK_OFFSET = 15;
+/** Points from a pin's middle to its tick or number, up and to the side. */
+const CORNER = 12;
+const SELECTED_CORNER = 17;
 
 export interface PinStyle {
   sheet: SpriteSheet;
   density: number;
   solid: SkPaint;
   faded: SkPaint;
-  foundMode: MapContent["foundMode"];
+  foundMode: FoundMode;
 }
 
-function addCluster(batch: Batch, pin: Pin, { sheet, density, foundMode }: PinStyle): void {
-  const letters = [...clusterText(pin, foundMode === "hide")].map((text) =>
-    sheet.letters.get(text)!,
-  );
-  const width = letters.reduce((sum, letter) => sum + letter.width, 0);
-  const pills = pin.found === pin.total ? sheet.donePills : sheet.pills;
-  const pill = pills.find((sprite) => sprite.width >= width + PILL_PADDING * density);
-  addSprite(batch, pin, pill ?? pills[pills.length - 1]!);
-  let left = -width / 2;
-  for (const letter of letters) {
-    addSprite(batch, pin, letter, left + letter.width / 2);
+/** A number on a small plate, whose middle is `right` and `up` points from the pin's. */
+function addTag(
+  batch: Batch,
+  pin: Pin,
+  { kind, text, right, up }: { kind: TagKind; text: string; right: number; up: number },
+  { sheet, density }: PinStyle,
+): void {
+  const { plates, letters } = sheet.tags[kind];
+  const sprites = [...text].map((letter) => letters.get(letter)!);
+  const width = sprites.reduce((sum, letter) => sum + letter.width, 0);
+  const plate = plates.find((sprite) => sprite.width >= width + TAG_PADDING * density);
+  addSprite(batch, pin, plate ?? plates.at(-1)!, right * density, -up * density);
+  let left = right * density - width / 2;
+  for (const letter of sprites) {
+    addSprite(batch, pin, letter, left + letter.width / 2, -up * density);
     left += letter.width;
   }
 }
 
+/** A step's number at the left. At the right, what is left in a cluster, or else a tick. */
+function addCorners(batch: Batch, pin: LiftedPin, corner: number, style: PinStyle): void {
+  const { total, found, left, step } = pin;
+  if (step)
+    addTag(batch, pin, { kind: "step", text: `${step}`, right: -corner, up: corner }, style);
+  if (total > 1 && found < total) {
+    const text = shortCount(left || total - found);
+    addTag(batch, pin, { kind: left ? "left" : "places", text, right: corner, up: corner }, style);
+  } else if (found === total && (total > 1 || batch.paint === style.solid)) {
+    addSprite(batch, pin, style.sheet.tick, corner * style.density, -corner * style.density);
+  }
+}
+
 /** Markers and clusters, with the faded ones underneath. */
-export function pinBatches(pins: readonly Pin[], table: MarkerTable, style: PinStyle): Batch[] {
-  const { sheet, density, foundMode } = style;
+export function pinBatches(
+  pins: readonly LiftedPin[],
+  table: MarkerTable,
+  style: PinStyle,
+): Batch[] {
+  const { sheet, foundMode } = style;
   const faded: Batch = { image: sheet.image, paint: style.faded, sprites: [] };
   const solid: Batch = { image: sheet.image, paint: style.solid, sprites: [] };
+  const batchOf = (pin: Pin): Batch =>
+    pin.found === pin.total && foundMode === "fade" ? faded : solid;
   for (const pin of pins) {
-    const isFound = pin.found === pin.total;
-    const batch = isFound && foundMode === "fade" ? faded : solid;
-    if (pin.total > 1) {
-      addCluster(batch, pin, style);
-      continue;
-    }
     const sprite = sheet.categories.get(table.categoryId(pin.marker));
-    addSprite(batch, pin, sprite ?? sheet.unknown);
-    if (isFound && batch === solid) {
-      addSprite(batch, pin, sheet.tick, TICK_OFFSET * density, -TICK_OFFSET * density);
-    }
+    addSprite(batchOf(pin), pin, sprite ?? sheet.unknown);
   }
+  // After all the pins, so that a neighbour covers no number.
+  for (const pin of pins) addCorners(batchOf(pin), pin, CORNER, style);
   return [faded, solid];
 }
 
@@ -66,12 +84,11 @@ export function warmUpBatch(at: { x: number; y: number }, { sheet, solid }: PinS
   return batch;
 }
 
-export function selectedBatches(pin: Pin, image: SkImage, style: PinStyle): Batch[] {
+export function selectedBatches(pin: LiftedPin, image: SkImage, style: PinStyle): Batch[] {
   const { sheet, solid: paint } = style;
   const large: Batch = { image, paint, sprites: [] };
-  const tick: Batch = { image: sheet.image, paint, sprites: [] };
-  const offset = SELECTED_TICK_OFFSET * style.density;
+  const corners: Batch = { image: sheet.image, paint, sprites: [] };
   addSprite(large, pin, wholeImage(image));
-  if (pin.found > 0) addSprite(tick, pin, sheet.tick, offset, -offset);
-  return [large, tick];
+  addCorners(corners, pin, SELECTED_CORNER, style);
+  return [large, corners];
 }

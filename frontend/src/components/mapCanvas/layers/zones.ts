@@ -1,7 +1,7 @@
 import type { Zone } from "@ggr/domain/content/map";
 import { hashText } from "@ggr/domain/hash";
-import { type Patch, traced } from "@ggr/domain/map/plane";
-import { clipLine, clipPolygon } from "@ggr/domain/map/shapes";
+import { clipRings, type Patch, traced } from "@ggr/domain/map/plane";
+import { clipLine } from "@ggr/domain/map/shapes";
 import type { SkCanvas } from "@shopify/react-native-skia";
 import type { MapInk } from "../../../theme/mapInk";
 import { byColor, fillPolygons, strokeLines } from "../brushes";
@@ -23,17 +23,19 @@ export function drawZones(
   const draw = (some: readonly Zone[], { fill, width }: typeof PLAIN): void => {
     const groups = [...byColor(some, colorOf)].map(([color, group]) => ({
       color,
-      polygons: group.map(({ polygon }) => traced(patch, polygon)),
+      polygons: group.map(({ polygon, holes = [] }) =>
+        [polygon, ...holes].map((ring) => traced(patch, ring)),
+      ),
     }));
     for (const { color, polygons } of groups) {
-      const clipped = polygons.map((polygon) => clipPolygon(polygon, frame));
+      const clipped = polygons.map((rings) => clipRings(rings, frame));
       fillPolygons(canvas, clipped, color, fill);
     }
     for (const { color, polygons } of groups) {
       // An outline goes one point past its start, so that the first corner is joined like the rest.
-      const runs = polygons.flatMap((points) =>
-        clipLine([...points, ...points.slice(0, 2)], frame),
-      );
+      const runs = polygons
+        .flat()
+        .flatMap((points) => clipLine([...points, ...points.slice(0, 2)], frame));
       strokeLines(canvas, runs, { color, width: width * boldness, casing: ink.casing });
     }
   };

@@ -15,6 +15,9 @@ const find = (role: string, name: string | RegExp) => screen.findByRole(role, { 
 const press = async (role: string, name: string | RegExp) =>
   userEvent.press(await find(role, name));
 
+const pick = async (name: RegExp, actionName: string) =>
+  fireEvent(await find("button", name), "accessibilityAction", { nativeEvent: { actionName } });
+
 /** The count on the map itself, which an open sheet hides from screen readers. */
 const expectShown = (count: number) =>
   expect(screen.getByText(`${count} shown`, { includeHiddenElements: true })).toBeOnTheScreen();
@@ -40,8 +43,11 @@ test("a linked marker opens with its links, and its tick is felt and can be undo
   await press("button", "Show on map: Émile's Shard");
   expect(await screen.findByText("Under the falls.")).toBeOnTheScreen();
   await press("button", "Close");
-  expect(await screen.findByText("Step 5 of 5 · Shards")).toBeOnTheScreen();
+  expect(await screen.findByText("Step 5 of 6 · Shards")).toBeOnTheScreen();
   await find("button", "Floor: Caves");
+  await press("button", "Next step");
+  await press("button", "Unlock this step");
+  expect(await screen.findByText("This is a map extra")).toBeOnTheScreen();
 });
 
 test("counts follow the floor, the filters and the found mode, and a reset can be undone", async () => {
@@ -51,13 +57,20 @@ test("counts follow the floor, the filters and the found mode, and a reset can b
   await press("checkbox", "Found: Upper chest");
   await press("button", "Close");
   await press("button", "Filters, 7 shown");
-  await find("checkbox", "Shards, 5, 1 of 5 found");
+  await find("checkbox", "Shards, 5, 1 of 6 found · 1 left on Caves");
   await press("radio", "Hide");
-  await find("checkbox", "Shards, 4, 1 of 5 found");
+  await find("checkbox", "Shards, 4, 1 of 6 found · 1 left on Caves");
   await press("button", "Only Chests");
   expectShown(1);
-  await press("button", "None");
-  await press("checkbox", /^Shards/);
+  expect(await find("checkbox", "All of Collectibles")).toBePartiallyChecked();
+  await press("checkbox", "All of Collectibles");
+  expectShown(5);
+  await press("button", "Collectibles, 2 of 8");
+  expect(screen.queryByRole("checkbox", { name: /^Shards/ })).toBeNull();
+  fireEvent.changeText(await find("searchbox", "Find a category"), "chest");
+  await press("checkbox", /^Chests/);
+  expect(screen.queryByText("Secrets")).toBeNull();
+  await press("button", "Clear search");
   expectShown(4);
 
   await press("button", "Reset progress");
@@ -68,9 +81,12 @@ test("counts follow the floor, the filters and the found mode, and a reset can b
   expectShown(4);
   await press("button", "Close");
 
-  fireEvent(await find("button", "Floor: Surface"), "accessibilityAction", {
-    nativeEvent: { actionName: "Caves" },
-  });
+  const floors = await find("button", "Floor: Surface");
+  expect(floors.props.accessibilityActions).toMatchObject([
+    { label: "Surface, 4 left" },
+    { label: "Caves, 1 left" },
+  ]);
+  await pick(/^Floor/, "Caves");
   await find("button", "Filters, 1 shown");
 });
 
@@ -81,7 +97,10 @@ test("search reaches a filtered marker on another floor, and a zone", async () =
   await press("button", "Close");
   await press("button", "Search the map");
   fireEvent.changeText(await find("searchbox", "Search by name"), "EMILES");
-  await press("button", /^Émile's Shard, Shards · Caves/);
+  await press(
+    "button",
+    "Émile's Shard, Shards · Caves · Deep Hollow · 500, 500 · Hidden by filters",
+  );
   expect(await screen.findByText("Under the falls.")).toBeOnTheScreen();
   await find("button", "Floor: Caves");
 
@@ -104,10 +123,77 @@ test("a route ticks, skips what is found and changes floor", async () => {
   await press("checkbox", "Found");
   expect(screen.getByText("Step 3 of 4 · Shard run")).toBeOnTheScreen();
   expect(await find("button", "Previous step")).toBeDisabled();
+  expect(screen.getByText("Found Shard 1")).toBeOnTheScreen();
+  await press("button", "Undo");
+  expect(screen.getByText("Step 1 of 4 · Shard run")).toBeOnTheScreen();
+  await press("button", "Next step");
+
+  const yaml = MAPPED_GUIDE["maps/vale/map.yaml"]
+    .toString()
+    .replace("steps: [", "steps: [shard-5, ");
+  await backend.publish("route", { ...MAPPED_GUIDE, "maps/vale/map.yaml": yaml });
+  await act(refreshMaps);
+  expect(await screen.findByText("Step 4 of 5 · Shard run")).toBeOnTheScreen();
+  await find("heading", "Shard 3");
   await press("button", "Next step");
   await find("button", "Floor: Caves");
   await press("button", "Stop following Shard run");
   expect(screen.queryByRole("button", { name: "Next step" })).toBeNull();
+});
+
+test("a region narrows the list, and neither it nor a sheet outlasts its floor", async () => {
+  await backend.publish("region", {
+    ...MAPPED_GUIDE,
+    "maps/vale/more.csv":
+      "id,category,floor,x,y,elevation,missable\nfar,chest,caves,10,10,-40 m,yes",
+  });
+  await launch("/maps/region~vale?marker=far");
+  for (const words of ["-40 m", "10, 10", "Missable"]) await screen.findByText(words);
+  await pick(/^Floor/, "Surface");
+  expect(screen.queryByText("-40 m")).toBeNull();
+
+  await pick(/^Region/, "Deep Hollow");
+  await press("button", "Filters, 2 shown");
+  await find("checkbox", /^Chests, 1, 0 of 0 in Deep Hollow/);
+  await press("button", "List view");
+  expect(screen.getByText("1 in Deep Hollow")).toBeOnTheScreen();
+  expect(screen.getAllByRole("checkbox")).toHaveLength(1);
+  await press("button", "Close");
+  await pick(/^Floor/, "Surface");
+  await pick(/^Floor/, "Caves");
+  await find("button", "Region");
+});
+
+test("a checklist leads from map to map, and Back retraces the way", async () => {
+  const map = (name: string) => ({
+    [`maps/${name}/map.yaml`]: "bounds: { left: 0, top: 0, right: 9, bottom: 9 }",
+    [`maps/${name}/keys.csv`]: `id,title,x,y\n${name},${name} key,1,1`,
+  });
+  await backend.publish("two", {
+    "guide.yaml": "title: Two",
+    ...map("east"),
+    ...map("west"),
+    "checklists/another.csv": "marker\neast",
+    "checklists/keys.csv": "marker,text\neast,Under the mat.\nwest,\n,Wave to the guard",
+  });
+  await launch("/checklists/two~keys");
+  await press("checkbox", "Wave to the guard");
+  await press("button", "Show on map: east key");
+  await press("checkbox", "Found");
+  await find("button", "Also on Another");
+  await press("button", "Checklist");
+  await find("heading", "Keys");
+  await press("button", "Back");
+  await press("button", "Close");
+
+  expect(await screen.findByText("Under the mat.")).toBeOnTheScreen();
+  expect(screen.getByText("2 of 3 found")).toBeOnTheScreen();
+  await press("button", "Continue on West");
+  expect(await screen.findByText("Step 2 of 3 · Keys")).toBeOnTheScreen();
+  await press("button", "Back");
+  await find("heading", "East");
+  await press("button", "Back");
+  await find("button", "Draw on map");
 });
 
 test.each([
