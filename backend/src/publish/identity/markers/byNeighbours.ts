@@ -31,7 +31,8 @@ export function byNeighbours(markers: MarkerMatching): void {
     );
     return new Set(passed.map(({ spot }) => spot)).size <= MOST_PASSED + 1;
   };
-  const stayed = (old: Old, now: New): boolean => distance(old.point, now.point) <= SAME_SPOT;
+  const stayed = (old: Old, now: New): boolean =>
+    distance(old.point, now.point) <= (old.isShifted ? SAME_SPOT : SAME_SPOT / 5);
   const isAlike = (old: Old, now: New): boolean => {
     if (habits.renames(old, now)) return true;
     if (old.traits.category !== now.traits.category) return lookOf(old) === lookOf(now);
@@ -52,7 +53,7 @@ export function byNeighbours(markers: MarkerMatching): void {
     {
       keyOf: ({ traits }) => traits.floor,
       reach: SAME_SPOT,
-      couldBe: () => markers.pairs.length * 2 < markers.news.length,
+      couldBe: (old) => !!old.isShifted && markers.pairs.length * 2 < markers.news.length,
     },
   ];
   let [olds, news] = markers.free();

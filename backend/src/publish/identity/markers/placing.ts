@@ -27,6 +27,8 @@ export interface Marker<Of> extends Placed {
   traits: MarkerTraits;
   spot: string;
   stem: string;
+  /** Its floor was shifted, and the editor may have rounded the result. */
+  isShifted?: true;
 }
 export type Old = Marker<Holder<MarkerTraits>>;
 export type New = Marker<Claimant<MarkerTraits>>;
@@ -79,6 +81,7 @@ export function placeMarkers(
       old.spot =
         nearby(old.point, 1, EXACT)[0]?.spot ??
         typed.map((unit) => Number(unit.toPrecision(9))).join();
+      old.isShifted = true;
       old.of.traits = { ...old.traits, x, y, typed: old.spot };
     }
   }
