@@ -4,3 +4,4 @@ releaseDate: 2022-09-09
 updated: 2026-06-17
 cover: cover.webp
 sample: true
+summary: Hints for every room, with a nudge before each answer.
