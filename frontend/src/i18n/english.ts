@@ -5,6 +5,7 @@ import map from "./en/map.json";
 import mapCanvas from "./en/mapCanvas.json";
 import checklists from "./en/checklists.json";
 import runs from "./en/runs.json";
+import playthrough from "./en/playthrough.json";
 import database from "./en/database.json";
 import achievements from "./en/achievements.json";
 import updates from "./en/updates.json";
@@ -23,6 +24,7 @@ export const english = {
   mapCanvas,
   checklists,
   runs,
+  playthrough,
   database,
   achievements,
   updates,

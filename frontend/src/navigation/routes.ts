@@ -4,6 +4,7 @@ import { type GuideParams, guideScreens } from "../screens/guides/routes";
 import { type ReaderParams, readerScreens } from "../screens/reader/routes";
 import { type MapParams, mapScreens } from "../screens/maps/routes";
 import { type ChecklistParams, checklistScreens } from "../screens/checklists/routes";
+import { type PlaythroughParams, playthroughScreens } from "../screens/playthrough/routes";
 import { type DatabaseParams, databaseScreens } from "../screens/database/routes";
 import { type AchievementParams, achievementScreens } from "../screens/achievements/routes";
 import { type UpdateParams, updateScreens } from "../screens/updates/routes";
@@ -19,6 +20,7 @@ type AllParams = SettingsParams &
   ReaderParams &
   MapParams &
   ChecklistParams &
+  PlaythroughParams &
   DatabaseParams &
   AchievementParams &
   UpdateParams &
@@ -34,6 +36,7 @@ export const SCREENS: ScreenTable<AllParams> = {
   ...readerScreens,
   ...mapScreens,
   ...checklistScreens,
+  ...playthroughScreens,
   ...databaseScreens,
   ...achievementScreens,
   ...updateScreens,

@@ -17,6 +17,10 @@ const dark = {
   limeText: "#cafd00",
   error: "#ff716c",
   success: "#4ade80",
+  /** For what can be missed: its text, and the ground and edge of its card. */
+  warning: "#ffb866",
+  warningTile: "#221b16",
+  warningBorder: "#6b4f2c",
   onFill: "#0e0e13",
   /** Behind the current row of a list. */
   selected: "#25353b",
@@ -47,6 +51,9 @@ const light: Palette = {
   limeText: "#526200",
   error: "#b02a23",
   success: "#166b35",
+  warning: "#8a4500",
+  warningTile: "#fff0dc",
+  warningBorder: "#d9a866",
   onFill: "#0e0e13",
   selected: "#d9ebdd",
   chrome: "rgba(245,236,215,0.9)",

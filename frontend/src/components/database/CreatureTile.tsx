@@ -1,12 +1,13 @@
 import { type EntryRow, groupsOf, numberLabel } from "@ggr/domain/database/entryFinder";
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { RADIUS } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 import { Text } from "../shared/Text";
 import { Touch } from "../shared/Touch";
 import { Artwork } from "./Artwork";
+import { EntryTick } from "./EntryTick";
 
 export const LEAST_TILE_WIDTH = 124;
 
@@ -16,7 +17,7 @@ export const CreatureTile = memo(function CreatureTile({ row }: { row: EntryRow 
   const number = numberLabel(row);
   const types = groupsOf(row);
   return (
-    <Touch
+    <View style={styles.frame}><Touch
       aria-label={[row.name, number, ...types].filter(Boolean).join(", ")}
       onPress={() => navigation.navigate("Creature", { id: row.id })}
       style={[styles.tile, { backgroundColor: palette.card }]}
@@ -31,11 +32,13 @@ export const CreatureTile = memo(function CreatureTile({ row }: { row: EntryRow 
       <Text type="caption" color="muted" center numberOfLines={2} style={styles.words}>
         {types.join(" · ")}
       </Text>
-    </Touch>
+    </Touch><View style={styles.tick}><EntryTick entry={row} kind="creature" inList /></View></View>
   );
 });
 
 const styles = StyleSheet.create({
+  frame: { flexGrow: 1 },
+  tick: { position: "absolute", top: 0, right: 0 },
   tile: {
     flexGrow: 1,
     alignItems: "center",

@@ -11,6 +11,7 @@ import { Empty } from "../shared/States";
 import { Text } from "../shared/Text";
 import { Artwork } from "./Artwork";
 import { CreatureTile, LEAST_TILE_WIDTH } from "./CreatureTile";
+import { EntryTick } from "./EntryTick";
 
 interface Props {
   kind: "items" | "creatures";
@@ -21,12 +22,12 @@ interface Props {
 const ItemLine = memo(function ItemLine({ row }: { row: EntryRow }): ReactElement {
   const navigation = useNavigation();
   return (
-    <ListRow
+    <Row marginLeft={-10}><EntryTick entry={row} kind="item" inList /><Column flex={1}><ListRow
       title={row.name}
       detail={groupsOf(row)[0]}
       leading={<Artwork entry={row} size={44} />}
       onPress={() => navigation.navigate("Item", { id: row.id })}
-    />
+    /></Column></Row>
   );
 });
 

@@ -35,10 +35,11 @@ export function videoFact(t: Translate, guide: Guide): Fact {
 
 /** What a guide holds. What it lacks is left out. */
 export function guideFacts(t: Translate, guide: Guide): Fact[] {
-  const { pageCount, mapCount, achievementCount } = guide;
+  const { pageCount, stepCount = 0, mapCount, achievementCount } = guide;
   const entries = databaseSize(guide);
   const facts: (Fact | false)[] = [
     pageCount > 0 && { icon: "menu-book", text: t("count.page", { count: pageCount }) },
+    stepCount > 0 && { icon: "task-alt", text: t("count.step", { count: stepCount }) },
     mapCount > 0 && { icon: "map", text: t("count.map", { count: mapCount }) },
     entries > 0 && {
       icon: "inventory-2",

@@ -46,8 +46,8 @@ export function useGroupTallies(gameId: string, goals: Goals | undefined): Group
 }
 
 /** The game's one figure. Undefined until it is known, and when the game has nothing to tick. */
-export function useGameTally(gameId: string, when: When): Tally | undefined {
-  const { data, error } = useGoals(gameId, when);
+export function useGameTally(gameId: string): Tally | undefined {
+  const { data, error } = useGoals(gameId);
   const tally = sumOf(useGroupTallies(gameId, data));
   return tally.total > 0 && !isGone(error) ? tally : undefined;
 }

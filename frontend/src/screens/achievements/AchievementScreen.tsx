@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { difficultyWords } from "../../components/achievements/achievementWords";
 import { MyProgress } from "../../components/achievements/MyProgress";
 import { StatTable } from "../../components/database/StatTable";
+import { TrackedRow } from "../../components/playthrough/TrackedRow";
 import { Button } from "../../components/shared/Button";
 import { Card } from "../../components/shared/Card";
 import { Screen } from "../../components/shared/Screen";
@@ -45,6 +46,7 @@ function Details({ achievement }: { achievement: AchievementDetail }): ReactElem
           {achievement.name}
         </Text>
         <Text color={requirement ? "text" : "muted"}>{requirement || t("noRequirement")}</Text>
+        {achievement.tracks && <TrackedRow gameId={game.id} tracks={achievement.tracks} />}
         <StatTable stats={byEditors} />
         {guidePageId && (
           <Button

@@ -3,6 +3,7 @@ import { groupsOf, numberLabel } from "@ggr/domain/database/entryFinder";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Artwork } from "../../components/database/Artwork";
+import { EntryTick } from "../../components/database/EntryTick";
 import { EvolutionChain } from "../../components/database/EvolutionChain";
 import { Locations } from "../../components/database/Locations";
 import { MatchupGrid } from "../../components/database/MatchupGrid";
@@ -34,6 +35,9 @@ function Entry({ entry }: { entry: DatabaseEntry }): ReactElement {
           </Column>
         </Row>
         {description !== "" && <Text>{description}</Text>}
+        <Column alignSelf="flex-start" marginLeft={-10}>
+<EntryTick entry={entry} kind={entry.kind} />
+</Column>
       </Card>
       {stats.length > 0 && (
         <Section title={t("stats")}>

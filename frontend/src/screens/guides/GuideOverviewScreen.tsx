@@ -8,6 +8,7 @@ import { OverviewHeader } from "../../components/guides/OverviewHeader";
 import { OverviewTiles } from "../../components/guides/OverviewTiles";
 import { ReadButtons } from "../../components/guides/ReadButtons";
 import { WhatChanged } from "../../components/guides/WhatChanged";
+import { ProgressLink } from "../../components/playthrough/ProgressLink";
 import { Screen } from "../../components/shared/Screen";
 import { Loaded } from "../../components/shared/States";
 import { isGone } from "../../data/api/client";
@@ -31,6 +32,7 @@ export default function GuideOverviewScreen({ route }: RouteProps<"GuideOverview
             <OverviewHeader guide={guide} />
             {guide.pageCount > 0 ? <ReadButtons guide={guide} /> : <LeadButton guide={guide} />}
             <GuideDownload guideId={guide.id} />
+            <ProgressLink gameId={guide.id} />
             <OverviewTiles guide={guide} />
             {guide.pageCount > 0 && <BookmarksRow guideId={guide.id} />}
             <WhatChanged key={guide.id} guide={guide} />

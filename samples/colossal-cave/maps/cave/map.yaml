@@ -8,8 +8,8 @@ categories:
   - { id: treasures, name: Treasures, icon: diamond-stone, color: "#ffd166" }
   - { id: tools, name: Tools, icon: key, color: "#7fe3a8" }
   - { id: creatures, name: Creatures, icon: paw, color: "#ff8a7a" }
-  - { id: magic, name: Magic words, icon: star, color: "#c9a2ff" }
-  - { id: puzzles, name: Puzzles, icon: puzzle, color: "#5ee0f0" }
+  - { id: magic, name: Magic words, icon: star, color: "#c9a2ff", collectible: false }
+  - { id: puzzles, name: Puzzles, icon: puzzle, color: "#5ee0f0", collectible: false }
 labels:
   - { text: Down to the Hall of Mists, x: 170, y: 710, floor: surface, arrowTo: [122, 810] }
   - { text: Down to the deep cave, x: 500, y: 190, floor: upper, arrowTo: [700, 208] }

@@ -12,7 +12,7 @@ regions:
   - { name: Mirror Vale, bounds: { left: 370, top: 340, right: 660, bottom: 590 } }
 categories:
   - { id: towns, name: Towns, icon: home, color: "#ffd166" }
-  - { id: mills, name: Wind prisons, icon: castle, color: "#ff6b6b" }
+  - { id: mills, name: Wind prisons, icon: castle, color: "#ff6b6b", collectible: false }
   - { id: roosts, name: Roosts, icon: flag, color: "#5ee0f0" }
   - { id: landmarks, name: Landmarks, icon: eye, color: "#f4ead0" }
   - { id: kites, name: Lost kites, icon: feather, color: "#ff8fc7" }
