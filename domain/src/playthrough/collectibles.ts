@@ -2,7 +2,7 @@ import { foldLetters } from "../text/fold";
 
 // Games invent names for what is collected, but not for where one goes, so those are the ones listed.
 const PLACES = `town city village hamlet settlement capital camp outpost fort castle keep house home inn
-  tavern place location landmark interest area region zone room building cave dungeon ruin farm
+  tavern place location landmark area region zone room building cave dungeon ruin farm
   island river lake mountain forest harbour harbor port dock`;
 const SERVICES = `bank shop store merchant vendor trader market smith blacksmith anvil forge furnace altar
   apothecary stable office doctor healer trainer workbench station service npc people character
@@ -30,7 +30,7 @@ interface Described {
 /** The editor's word, or else true unless the name is of a place, service, way or resource. */
 export function isCollectible(category: Described): boolean {
   if (category.isCollectible !== undefined) return category.isCollectible;
-  const name = foldLetters(category.name).replace(/\(.*/, "");
+  const name = foldLetters(category.name).replace(/(\(| of ).*/, "");
   // The last word says what they are: "Bank notes" are notes.
   const nouns = name.split(/ and |[&,/]/).map((part) => part.match(/[a-z]+/g)?.at(-1) ?? "");
   return (

@@ -10,24 +10,32 @@ export interface GoalLine<Subject> extends Tally {
 
 /** A whole map, one of its regions, or what lies in none of them. */
 export type Area = { mapId: string } & (
-  | { level: "map" | "region"; name: string }
-  | { level: "elsewhere" }
+  { level: "map" | "region"; name: string } | { level: "elsewhere" }
 );
 
 function lineOf<Subject>(subject: Subject, tallies: GroupTally[]): GoalLine<Subject> {
   return { subject, tallies, ...sumOf(tallies) };
 }
 
-function listedBy(field: "kind" | "place", count: number, tallies: readonly GroupTally[]): GroupTally[][] {
+function listedBy(
+  field: "kind" | "place",
+  count: number,
+  tallies: readonly GroupTally[],
+): GroupTally[][] {
   const lists = Array.from({ length: count }, (): GroupTally[] => []);
   for (const tally of tallies) lists[tally.group[field] ?? -1]?.push(tally);
   return lists;
 }
 
 /** These add up to the game's total. */
-export function linesByKind({ kinds }: Goals, tallies: readonly GroupTally[]): GoalLine<GoalKind>[] {
+export function linesByKind(
+  { kinds }: Goals,
+  tallies: readonly GroupTally[],
+): GoalLine<GoalKind>[] {
   const lists = listedBy("kind", kinds.length, tallies);
-  return kinds.map((kind, index) => lineOf(kind, lists[index] ?? [])).filter(({ total }) => total > 0);
+  return kinds
+    .map((kind, index) => lineOf(kind, lists[index] ?? []))
+    .filter(({ total }) => total > 0);
 }
 
 /** Each map, followed by its regions where it has collectibles in any. */
@@ -38,11 +46,19 @@ export function linesByArea({ places }: Goals, tallies: readonly GroupTally[]): 
     if (!place || list.length === 0) return;
     const { mapId, mapName, regionName: name } = place;
     const map = maps.get(mapId) ?? { name: mapName, parts: [] };
-    map.parts.push(lineOf(name === null ? { mapId, level: "elsewhere" } : { mapId, level: "region", name }, list));
+    map.parts.push(
+      lineOf(
+        name === null ? { mapId, level: "elsewhere" } : { mapId, level: "region", name },
+        list,
+      ),
+    );
     maps.set(mapId, map);
   });
   return [...maps].flatMap(([mapId, { name, parts }]) => [
-    lineOf<Area>({ mapId, level: "map", name }, parts.flatMap((part) => part.tallies)),
+    lineOf<Area>(
+      { mapId, level: "map", name },
+      parts.flatMap((part) => part.tallies),
+    ),
     ...(parts[0]?.subject.level === "region" ? parts : []),
   ]);
 }

@@ -22,6 +22,7 @@ const DEEDS = [
   "sell",
   "open unlock",
   "close shut lock",
+  "pull push press activate use",
   "give hand bring deliver",
 ].map((line) => line.split(" "));
 const DEED_OF = new Map(DEEDS.flatMap((words) => words.map((word) => [word, words[0] as string])));
@@ -49,6 +50,10 @@ export function wordingOf(text: string): Wording {
   const plain = written.map(foldLetters);
   const said = plain.filter((word) => !FILLER.has(word)).map((word) => DEED_OF.get(word) ?? word);
   const names = written.slice(1).filter((word) => /^\p{Lu}/u.test(word));
+  // In a list of names, "Crest Shield" is not short for "Golden Crest Shield".
+  const isName =
+    names.length > 0 &&
+    written.every((word, at) => /^[^\p{Ll}]/u.test(word) || FILLER.has(plain[at] ?? ""));
   return {
     words: [...new Set(said.map(stem))],
     marks: [
@@ -57,6 +62,7 @@ export function wordingOf(text: string): Wording {
         .map(foldLetters)
         .filter((name) => !FILLER.has(name))
         .map(stem),
+      isName ? [`${said.length} words`] : [],
       said.slice(0, 1).filter((word) => DEED_OF.has(word)),
       ...CONTRASTS.map((line) => plain.filter((word) => line.includes(word))),
     ],
@@ -67,11 +73,13 @@ function stem(word: string): string {
   return word.replace(/(?<=\p{L}{3})(ing|ed|es|e|s)$/u, "");
 }
 
-/** Equal, a slip of one letter apart, or one the end of the other, as "smith" is of "blacksmith". */
+/** Equal, one typing slip apart, or one the end of the other, as "smith" is of "blacksmith". */
 function isAlike(a: string, b: string): boolean {
   if (a === b) return true;
   if (Math.min(a.length, b.length) < 5 || /\d/.test(a + b)) return false;
-  return a.endsWith(b) || b.endsWith(a) || editDistance(a, b) === 1;
+  const slips = editDistance(a, b);
+  const isShuffled = slips === 2 && [...a].sort().join() === [...b].sort().join();
+  return slips === 1 || isShuffled || a.endsWith(b) || b.endsWith(a);
 }
 
 function lackedBy(other: string[], words: string[]): string[] {
@@ -82,7 +90,7 @@ export interface Likeness {
   /** From 0 to 1. */
   share: number;
   shared: number;
-  /** Each says something that the other does not, besides the word that it starts with. */
+  /** Each says something that the other does not. */
   swapsWords: boolean;
 }
 
@@ -98,7 +106,6 @@ export function likenessOf(a: Wording, b: Wording): Likeness | undefined {
   return {
     share: (2 * shared) / Math.max(1, a.words.length + b.words.length),
     shared,
-    swapsWords:
-      onlyA.some((word) => word !== a.words[0]) && onlyB.some((word) => word !== b.words[0]),
+    swapsWords: onlyA.length > 0 && onlyB.length > 0,
   };
 }

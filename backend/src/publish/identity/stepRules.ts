@@ -180,7 +180,7 @@ function plausibility(was: StepTraits, before: Wording, now: StepTraits, after: 
   const { share, shared, swapsWords } = likeness;
   const stayed = was.home === now.home;
   const inPlace = stayed && (was.before === now.before || was.after === now.after);
-  if (swapsWords) return shared >= 3 && share >= (inPlace ? 0.5 : stayed ? 0.7 : 0.8) ? share : 0;
-  if (inPlace) return share >= 0.4 ? share + CLEAR_LEAD : 0;
+  if (swapsWords) return shared >= 3 && share >= (inPlace ? 0.6 : stayed ? 0.7 : 0.8) ? share : 0;
+  if (inPlace) return share >= 0.5 ? share + CLEAR_LEAD : 0;
   return shared >= 2 && share >= (stayed ? 0.6 : 0.7) ? share : 0;
 }

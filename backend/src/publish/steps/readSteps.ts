@@ -51,6 +51,20 @@ export function readSteps(around: Surroundings, pages: OpenPage[], siteMap: Site
     pages.map(({ id }) => [id, { id, isPointOfNoReturn: points.has(id), steps: [] as Step[] }]),
   );
 
+  const orders = new Map<string | null, number>(pages.map(({ id }, order) => [id, order]));
+
+  function untilPage({ mark: { until }, page: { id, document } }: Written): string | null {
+    const place = (): Place => document.locate(until);
+    const pageId = pageAt(build, siteMap, until, place, document.file);
+    if (!pageId || (orders.get(pageId) ?? 0) >= (orders.get(id) ?? 0)) return pageId;
+    build.problems.warn(
+      place,
+      `A step cannot be lost by ${quote(until)}, an earlier page.`,
+      IGNORED,
+    );
+    return null;
+  }
+
   for (const [id, { written }] of identify(around, pages)) {
     const { page, mark, item, label: text, marker } = written;
     const { document } = page;
@@ -63,9 +77,7 @@ export function readSteps(around: Surroundings, pages: OpenPage[], siteMap: Site
     writeOn(item, step);
 
     if (!step.tags.includes(MISSABLE) || known?.stepId) continue;
-    const place = (): Place => document.locate(mark.until);
-    const until = pageAt(build, siteMap, mark.until, place, document.file);
-    const lostByPageId = until ?? known?.lostByPageId ?? null;
+    const lostByPageId = untilPage(written) ?? known?.lostByPageId ?? null;
     const errand = { tickId, stepId: id, text, tags: step.tags, pageId: page.id, isExtra: false };
     missables.set(tickId, { ...errand, lostByPageId });
   }

@@ -17,22 +17,27 @@ export const CreatureTile = memo(function CreatureTile({ row }: { row: EntryRow 
   const number = numberLabel(row);
   const types = groupsOf(row);
   return (
-    <View style={styles.frame}><Touch
-      aria-label={[row.name, number, ...types].filter(Boolean).join(", ")}
-      onPress={() => navigation.navigate("Creature", { id: row.id })}
-      style={[styles.tile, { backgroundColor: palette.card }]}
-    >
-      <Artwork entry={row} size={80} />
-      <Text type="label" color="cyanText" style={styles.number}>
-        {number}
-      </Text>
-      <Text type="button" center numberOfLines={2} style={styles.words}>
-        {row.name}
-      </Text>
-      <Text type="caption" color="muted" center numberOfLines={2} style={styles.words}>
-        {types.join(" · ")}
-      </Text>
-    </Touch><View style={styles.tick}><EntryTick entry={row} kind="creature" inList /></View></View>
+    <View style={styles.frame}>
+      <Touch
+        aria-label={[row.name, number, ...types].filter(Boolean).join(", ")}
+        onPress={() => navigation.navigate("Creature", { id: row.id })}
+        style={[styles.tile, { backgroundColor: palette.card }]}
+      >
+        <Artwork entry={row} size={80} />
+        <Text type="label" color="cyanText" style={styles.number}>
+          {number}
+        </Text>
+        <Text type="button" center numberOfLines={2} style={styles.words}>
+          {row.name}
+        </Text>
+        <Text type="caption" color="muted" center numberOfLines={2} style={styles.words}>
+          {types.join(" · ")}
+        </Text>
+      </Touch>
+      <View style={styles.tick}>
+        <EntryTick entry={row} kind="creature" inList />
+      </View>
+    </View>
   );
 });
 

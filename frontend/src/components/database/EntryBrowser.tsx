@@ -22,12 +22,17 @@ interface Props {
 const ItemLine = memo(function ItemLine({ row }: { row: EntryRow }): ReactElement {
   const navigation = useNavigation();
   return (
-    <Row marginLeft={-10}><EntryTick entry={row} kind="item" inList /><Column flex={1}><ListRow
-      title={row.name}
-      detail={groupsOf(row)[0]}
-      leading={<Artwork entry={row} size={44} />}
-      onPress={() => navigation.navigate("Item", { id: row.id })}
-    /></Column></Row>
+    <Row marginLeft={-10}>
+      <EntryTick entry={row} kind="item" inList />
+      <Column flex={1}>
+        <ListRow
+          title={row.name}
+          detail={groupsOf(row)[0]}
+          leading={<Artwork entry={row} size={44} />}
+          onPress={() => navigation.navigate("Item", { id: row.id })}
+        />
+      </Column>
+    </Row>
   );
 });
 

@@ -32,7 +32,9 @@ function Row({ row: guide, tally, ...place }: RowProps<Guide> & { tally?: Tally 
   const text = [
     tally && t("percentDone", { percent: percentOf(tally) }),
     page > 0 && t("pageOf", { page, total }),
-  ].filter(Boolean).join(" · ");
+  ]
+    .filter(Boolean)
+    .join(" · ");
   const share = tally ? tally.done / tally.total : page / total;
   return (
     <BrowseRow

@@ -24,7 +24,9 @@ export function ErrandList({ gameId, list, sectionsOf }: Props): ReactElement {
       errands.map((errand) => ({
         key: errand.tickId,
         type: "errand",
-        draw: () => <ErrandRow errand={errand} outlook={outlook} marksMissable={list === "behind"} />,
+        draw: () => (
+          <ErrandRow errand={errand} outlook={outlook} marksMissable={list === "behind"} />
+        ),
       })),
     ),
   );

@@ -26,7 +26,11 @@ const BADGES = {
 } as const;
 
 function nextIn({ line, upcoming }: Props<unknown>): string | undefined {
-  return nextGoal(line.tallies, upcoming.map(({ tickId }) => tickId), foundWithin);
+  return nextGoal(
+    line.tallies,
+    upcoming.map(({ tickId }) => tickId),
+    foundWithin,
+  );
 }
 
 /** Opens the map on the line's next marker or, when none is left, on its first map. */
@@ -62,7 +66,9 @@ export function KindRow(props: Props<GoalKind>): ReactElement {
     else navigate("Database", { id: gameId });
   }
   const title = kind.type === "checklist" ? kind.name : t(`kind.${kind.type}`);
-  return <TallyRow title={title} tally={line} badge={<Badge {...BADGES[kind.type]} />} onPress={open} />;
+  return (
+    <TallyRow title={title} tally={line} badge={<Badge {...BADGES[kind.type]} />} onPress={open} />
+  );
 }
 
 export function AreaRow(props: Props<Area>): ReactElement {

@@ -13,7 +13,13 @@ import { ErrandRow } from "./ErrandRow";
 const MOST_SHOWN = 4;
 
 /** The missables that will be lost first, and the way to the rest. */
-export function MissablesCard({ gameId, outlook }: { gameId: string; outlook: Outlook }): ReactElement | null {
+export function MissablesCard({
+  gameId,
+  outlook,
+}: {
+  gameId: string;
+  outlook: Outlook;
+}): ReactElement | null {
   const { t } = useTranslation("playthrough");
   const { navigate } = useNavigation();
   const [next] = outlook.ahead;

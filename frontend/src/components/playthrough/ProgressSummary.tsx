@@ -23,7 +23,9 @@ export function ProgressSummary({ gameId, tally, outlook }: Props): ReactElement
       <Row gap={20} flexWrap="wrap">
         <ProgressRing tally={tally} />
         <Column flexGrow={1} flexShrink={1} flexBasis={150} alignItems="flex-start" gap={2}>
-          <Column maxWidth="100%" paddingBottom={6}><RunPicker gameId={gameId} /></Column>
+          <Column maxWidth="100%" paddingBottom={6}>
+            <RunPicker gameId={gameId} />
+          </Column>
           <Text aria-live="polite">{t("doneOf", { ...tally })}</Text>
           {order > 0 && pages.size > 0 && (
             <Text color="muted">{t("reading", { page: order, total: pages.size })}</Text>

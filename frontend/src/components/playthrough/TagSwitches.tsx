@@ -10,7 +10,12 @@ export function TagSwitches({ gameId, tags }: { gameId: string; tags: Tag[] }): 
   return (
     <Column>
       {tags.map(({ id, name }) => (
-        <Toggle key={id} label={name} value={!off.has(id)} onChange={(on) => setTagOn(gameId, id, on)} />
+        <Toggle
+          key={id}
+          label={name}
+          value={!off.has(id)}
+          onChange={(on) => setTagOn(gameId, id, on)}
+        />
       ))}
     </Column>
   );

@@ -28,5 +28,7 @@ export function TrackedRow({ gameId, tracks }: { gameId: string; tracks: Tracked
   if (ids.length === 0) return <ListRow title={tracks.name} leading={badge} onPress={open} />;
   const tally = tallyOf(ids, isTicked);
   const figure = t("countOf", { ...tally });
-  return <TallyRow title={tracks.name} tally={tally} figure={figure} badge={badge} onPress={open} />;
+  return (
+    <TallyRow title={tracks.name} tally={tally} figure={figure} badge={badge} onPress={open} />
+  );
 }

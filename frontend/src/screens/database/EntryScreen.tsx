@@ -36,8 +36,8 @@ function Entry({ entry }: { entry: DatabaseEntry }): ReactElement {
         </Row>
         {description !== "" && <Text>{description}</Text>}
         <Column alignSelf="flex-start" marginLeft={-10}>
-<EntryTick entry={entry} kind={entry.kind} />
-</Column>
+          <EntryTick entry={entry} kind={entry.kind} />
+        </Column>
       </Card>
       {stats.length > 0 && (
         <Section title={t("stats")}>
