@@ -24,7 +24,8 @@ export type Move =
   | { kind: "toggleTilt" }
   | { kind: "reset" }
   | { kind: "show"; point: Point }
-  | { kind: "fit"; bounds: Bounds; leastZoom?: number }
+  /** With `keep`, it goes no further out than the whole floor, and leaves that point in the clear. */
+  | { kind: "fit"; bounds: Bounds; leastZoom?: number; keep?: Point }
   /** As little as brings the point out from under the insets; without one, just stays in limits. */
   | { kind: "reveal"; point: Point | null };
 
@@ -95,8 +96,9 @@ function target(camera: Camera, stage: Stage, move: Move, pivot: Point): Camera 
     }
     case "fit": {
       const framed = framing(camera, stage, move.bounds);
-      const zoom = Math.max(framed.zoom, move.leastZoom ?? framed.zoom);
-      return shift(framed, stage, pivot, pivot, { zoom });
+      const zoom = Math.max(framed.zoom, move.leastZoom ?? stage.minZoom + (move.keep ? 1 : 0));
+      const fitted = shift(framed, stage, pivot, pivot, { zoom });
+      return move.keep ? revealing(fitted, stage, move.keep) : fitted;
     }
     case "reveal":
       return move.point ? revealing(camera, stage, move.point) : confine(camera, stage);

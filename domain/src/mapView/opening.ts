@@ -4,13 +4,13 @@ import type { MarkerTable } from "../map/markerTable";
 
 /** With fewer markers, the whole floor reads well enough. */
 const DENSE_FROM = 150;
-const SAMPLE = 1000;
+const SAMPLE = 1500;
 /** Squares along the floor's longer side. */
-const SQUARES = 16;
+const SQUARES = 28;
 /** A square with less than this share of the usual crowd holds strays, which join nothing. */
 const STRAY = 0.25;
 /** A crowd with less than this share of the markers does not speak for the map. */
-const MAIN_SHARE = 0.3;
+const MAIN_SHARE = 0.4;
 /** A crowd that covers this share of the floor's area is as good as the whole floor. */
 const MOST_OF_THE_FLOOR = 0.45;
 

@@ -8,6 +8,8 @@ export const PIN_INK = {
   lightGlyph: "#ffffff",
   /** Behind the number of things left in a cluster, of the places in one, and of a path's step. */
   tags: { left: dark.page, places: dark.text, step: dark.cyan },
+  /** Sets a dark plate off from a dark map. */
+  tagEdge: dark.outline,
   tick: dark.success,
   halo: "#ffffff",
   glow: "rgba(143,245,255,0.35)",

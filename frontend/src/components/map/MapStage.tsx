@@ -5,6 +5,7 @@ import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useMarkerTable } from "../../data/maps/maps";
+import { noteMapTap } from "../../data/preview/previewing";
 import { TAB_BAR_HEIGHT } from "../../theme/metrics";
 import { usePlayerLayers } from "../community/usePlayerLayers";
 import { MapCanvas } from "../mapCanvas/MapCanvas";
@@ -58,6 +59,7 @@ export function MapStage({ session, sheetHeight, buried }: Props): ReactElement 
   useNoticeClearance(stepping && dockWidth === null ? stepperHeight : 0);
 
   function onTap(tap: MapTap): void {
+    if ("point" in tap) noteMapTap(floor, tap.point);
     if (own.takeTap(tap)) return;
     if (tap.kind === "marker" || tap.kind === "stack" || tap.kind === "zone") session.open(tap);
     else session.close();

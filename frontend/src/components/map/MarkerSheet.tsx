@@ -61,8 +61,8 @@ export function MarkerSheet({ session, id, stack, onHeight }: Props): ReactEleme
     >
       {missable && (
         <View style={styles.warning}>
-          <Icon name="warning" size={18} color="error" />
-          <Text type="strong" color="error" style={styles.value}>
+          <Icon name="warning" size={18} color="warning" />
+          <Text type="strong" color="warning" style={styles.value}>
             {missable.lostBy ? t("marker.missableBy", missable.lostBy) : t("marker.missable")}
           </Text>
         </View>

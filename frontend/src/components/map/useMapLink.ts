@@ -70,5 +70,5 @@ function frame({ markers, canvas, change }: MapSession, { steps }: MapPath, step
     .map((index) => markers.point(index));
   change({ floorId, regionId: null });
   if (points.length === 1) canvas.current?.flyTo(points[0]!, AT_ONCE);
-  else canvas.current?.fitBounds(boundsOf(points), AT_ONCE);
+  else canvas.current?.fitBounds(boundsOf(points), { ...AT_ONCE, keep: markers.point(current) });
 }

@@ -31,9 +31,10 @@ export function drawPlate(
   canvas: SkCanvas,
   [width, height, corner]: [width: number, height: number, corner: number],
   fill: string,
+  edge = PIN_INK.outline,
 ): void {
   for (const [color, inset] of [
-    [PIN_INK.outline, 0],
+    [edge, 0],
     [fill, OUTLINE],
   ] as const) {
     const x = inset - width / 2;

@@ -289,7 +289,14 @@ export class SceneBuilder {
       makeSpriteSheet(map.categories, icons, density),
     );
     const foundMode = markers?.filter.foundMode ?? "show";
-    return { sheet, density, foundMode, solid: this.solid, faded: this.faded };
+    return {
+      sheet,
+      density,
+      foundMode,
+      fadesClusters: !!draft.path,
+      solid: this.solid,
+      faded: this.faded,
+    };
   }
 
   private selection(

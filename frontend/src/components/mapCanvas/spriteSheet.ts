@@ -91,10 +91,10 @@ export function makeSpriteSheet(
     });
     return [text, sprite];
   };
-  const tag = (fill: string): SpriteSheet["tags"][TagKind] => ({
+  const tag = (fill: string, edge?: string): SpriteSheet["tags"][TagKind] => ({
     plates: TAG_WIDTHS.map((width) =>
       shape(width, TAG_HEIGHT, (canvas) =>
-        drawPlate(canvas, [width, TAG_HEIGHT, TAG_HEIGHT / 2], fill),
+        drawPlate(canvas, [width, TAG_HEIGHT, TAG_HEIGHT / 2], fill, edge),
       ),
     ),
     letters: new Map(COUNT_LETTERS.map((text) => letter(text, glyphInkOn(fill)))),
@@ -110,7 +110,7 @@ export function makeSpriteSheet(
     blank: reserve(1, 1),
     overlays: { note: own("note"), pending: own("pending"), draft: own("draft") },
     tick: pin({ color: PIN_INK.tick, glyph: GLYPHS.tick }, TICK),
-    tags: { left: tag(left), places: tag(places), step: tag(step) },
+    tags: { left: tag(left, PIN_INK.tagEdge), places: tag(places), step: tag(step) },
   };
   const image = rasterImage(SHEET_PIXELS, shelf.bottom, (canvas) => {
     for (const job of jobs) job(canvas);

@@ -71,7 +71,8 @@ export interface MapCanvasProps extends MapContent {
 export interface MapCanvasHandle {
   /** Centres the point, and zooms in if the view is far out. */
   flyTo(point: Point, options?: { animate?: boolean }): void;
-  fitBounds(bounds: Bounds, options?: { animate?: boolean }): void;
+  /** `keep` is a point that must stay in the clear, where there is no room for all. */
+  fitBounds(bounds: Bounds, options?: { animate?: boolean; keep?: Point }): void;
   /** Each level doubles the scale. */
   zoomBy(levels: number): void;
   /** Clockwise. */

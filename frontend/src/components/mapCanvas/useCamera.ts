@@ -38,7 +38,8 @@ export function useCamera(driver: CameraDriver, stage: Stage | null, props: MapC
       };
       return {
         flyTo: (point, options) => order({ kind: "show", point }, options?.animate),
-        fitBounds: (bounds, options) => order({ kind: "fit", bounds }, options?.animate),
+        fitBounds: (bounds, options) =>
+          order({ kind: "fit", bounds, keep: options?.keep }, options?.animate),
         zoomBy: (levels) => order({ kind: "zoom", levels }),
         rotateBy: (bearing) => order({ kind: "turn", bearing, pitch: 0 }),
         toggleTilt: () => order({ kind: "toggleTilt" }),

@@ -8,7 +8,7 @@ import { TAG_PADDING, type SpriteSheet, type TagKind } from "../spriteSheet";
 import type { OverlayPin } from "../types";
 
 /** Points from a pin's middle to its tick or number, up and to the side. */
-const CORNER = 12;
+const CORNER = 13;
 const SELECTED_CORNER = 17;
 
 export interface PinStyle {
@@ -17,23 +17,28 @@ export interface PinStyle {
   solid: SkPaint;
   faded: SkPaint;
   foundMode: FoundMode;
+  /** While a path is followed, clusters step back from its pins. */
+  fadesClusters: boolean;
 }
 
-/** A number on a small plate, whose middle is `right` and `up` points from the pin's. */
+/** A number on a small plate over one of the pin's upper corners. A long one grows outwards. */
 function addTag(
   batch: Batch,
   pin: Pin,
-  { kind, text, right, up }: { kind: TagKind; text: string; right: number; up: number },
+  { kind, text, corner }: { kind: TagKind; text: string; corner: number },
   { sheet, density }: PinStyle,
 ): void {
   const { plates, letters } = sheet.tags[kind];
   const sprites = [...text].map((letter) => letters.get(letter)!);
   const width = sprites.reduce((sum, letter) => sum + letter.width, 0);
-  const plate = plates.find((sprite) => sprite.width >= width + TAG_PADDING * density);
-  addSprite(batch, pin, plate ?? plates.at(-1)!, right * density, -up * density);
-  let left = right * density - width / 2;
+  const plate =
+    plates.find((each) => each.width >= width + TAG_PADDING * density) ?? plates.at(-1)!;
+  const outwards = corner * density + (plate.width - plate.height) / 2;
+  const right = kind === "step" ? -outwards : outwards;
+  addSprite(batch, pin, plate, right, -corner * density);
+  let left = right - width / 2;
   for (const letter of sprites) {
-    addSprite(batch, pin, letter, left + letter.width / 2, -up * density);
+    addSprite(batch, pin, letter, left + letter.width / 2, -corner * density);
     left += letter.width;
   }
 }
@@ -41,11 +46,10 @@ function addTag(
 /** A step's number at the left. At the right, what is left in a cluster, or else a tick. */
 function addCorners(batch: Batch, pin: LiftedPin, corner: number, style: PinStyle): void {
   const { total, found, left, step } = pin;
-  if (step)
-    addTag(batch, pin, { kind: "step", text: `${step}`, right: -corner, up: corner }, style);
+  if (step) addTag(batch, pin, { kind: "step", text: `${step}`, corner }, style);
   if (total > 1 && found < total) {
     const text = shortCount(left || total - found);
-    addTag(batch, pin, { kind: left ? "left" : "places", text, right: corner, up: corner }, style);
+    addTag(batch, pin, { kind: left ? "left" : "places", text, corner }, style);
   } else if (found === total && (total > 1 || batch.paint === style.solid)) {
     addSprite(batch, pin, style.sheet.tick, corner * style.density, -corner * style.density);
   }
@@ -57,11 +61,13 @@ export function pinBatches(
   table: MarkerTable,
   style: PinStyle,
 ): Batch[] {
-  const { sheet, foundMode } = style;
+  const { sheet, foundMode, fadesClusters } = style;
   const faded: Batch = { image: sheet.image, paint: style.faded, sprites: [] };
   const solid: Batch = { image: sheet.image, paint: style.solid, sprites: [] };
   const batchOf = (pin: Pin): Batch =>
-    pin.found === pin.total && foundMode === "fade" ? faded : solid;
+    (pin.found === pin.total && foundMode === "fade") || (fadesClusters && pin.total > 1)
+      ? faded
+      : solid;
   for (const pin of pins) {
     const sprite = sheet.categories.get(table.categoryId(pin.marker));
     addSprite(batchOf(pin), pin, sprite ?? sheet.unknown);
