@@ -17,6 +17,8 @@ export interface SiteOptions {
   env?: Record<string, string>;
   /** An installed `game-guide-reader`, in place of the checkout's. */
   program?: string;
+  /** Runs `preview` on this folder, in place of `serve`. */
+  preview?: string;
 }
 
 /** The built server, run as an operator runs it, on a free port and scratch data. */
@@ -40,6 +42,7 @@ export async function startSite({
   samples = false,
   env: extra,
   program = COMMAND,
+  preview,
 }: SiteOptions = {}): Promise<Site> {
   const scratch = await mkdtemp(join(tmpdir(), "guide-site-"));
   const env = {
@@ -52,14 +55,15 @@ export async function startSite({
     ...extra,
   };
   const flags = demo || samples ? ["--demo", ...(samples ? [] : ["--no-samples"])] : [];
-  const server = spawn(process.execPath, [program, "serve", ...flags], { env });
+  const command = preview ? ["preview", preview] : ["serve", ...flags];
+  const server = spawn(process.execPath, [program, ...command], { env });
   const exited = once(server, "exit");
   let output = "";
 
   const url = await new Promise<string>((resolve, reject) => {
     const listen = (chunk: Buffer): void => {
       output += chunk.toString();
-      const address = /is at (http\S+)\s/.exec(output)?.[1];
+      const address = /is at (http:\/\/[^\s/]+)[\s/]/.exec(output)?.[1];
       if (address) resolve(address);
     };
     server.stdout.on("data", listen);

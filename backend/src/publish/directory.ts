@@ -1,4 +1,4 @@
-import { looseName } from "./names";
+import { looseName, plainId } from "./names";
 import { Abandoned, Fault, type Place, placeInWords, quote } from "./problems";
 
 const NAMING_COLUMNS = ["id", "title", "name"];
@@ -19,7 +19,7 @@ export class Directory<Value> {
   constructor(private readonly subject: string) {}
 
   add(value: Value, id: string | undefined, ...names: string[]): void {
-    if (id) append(this.byId, id, value);
+    if (id) append(this.byId, plainId(id), value);
     for (const name of id ? [id, ...names] : names) this.named.push([name, value]);
     this.byName = undefined;
   }
@@ -58,7 +58,12 @@ export class Directory<Value> {
   }
 
   private matches(reference: string): Value[] {
-    return this.byId.get(reference) ?? this.names().get(looseName(reference)) ?? [];
+    return (
+      this.byId.get(plainId(reference)) ??
+      this.names().get(looseName(reference)) ??
+      this.names().get(plainId(reference)) ??
+      []
+    );
   }
 
   /** Built on first use, as most references are ids. */

@@ -19,6 +19,11 @@ export function slug(text: string): string {
   return `${start}${start && "-"}${contentHash(folded).slice(0, 8)}`;
 }
 
+/** Spreadsheets and data tools may write the id 1 as 1.0. */
+export function plainId(id: string): string {
+  return id.replace(/(?<=(?:^|\s)-?\d+)[.,]0+$/, "");
+}
+
 export function isSafeName(text: string): boolean {
   return text.length <= LIMITS.idLength && SAFE_NAME.test(text);
 }

@@ -94,6 +94,16 @@ describe("files that each number their rows", () => {
     expect(await idsByTitle(game)).toEqual({ Groat: Penny });
   });
 
+  test("an id that a spreadsheet rewrites as 1.0 is the same id", async () => {
+    const files = (id) => ({
+      ...GRID,
+      "maps/m/a.csv": `id,x,y\n${id},1,1`,
+      "checklists/c.csv": "marker\n1",
+    });
+    const game = await publisher.published(files("1"));
+    expect((await game.publish(files("1.0"))).changes).toEqual([]);
+  });
+
   test("items and achievements may too", async () => {
     const { report } = await publisher.published({
       "items/a.csv": "id,name\n1,Spade",

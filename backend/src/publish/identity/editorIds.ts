@@ -1,5 +1,5 @@
 import { append } from "../directory";
-import { safeName, stemOf } from "../names";
+import { plainId, safeName, stemOf } from "../names";
 import { Fault, type Place, placeInWords, quote } from "../problems";
 
 /** An editor's id, and the file that it is in, as each file may number its rows from 1. */
@@ -29,14 +29,14 @@ export function rowIds<Row extends Identified>(
   rows: Row[],
   groupOf: (row: Row) => string = () => "",
 ): (row: Row) => RowId | undefined {
-  const keyOf = (row: Row): string => `${groupOf(row)}\n${row.text("id")}`;
+  const keyOf = (row: Row): string => `${groupOf(row)}\n${plainId(row.text("id"))}`;
   const identified = rows.filter((row) => row.text("id"));
   const numbered = filesThatShareIds(
     identified.map((row) => ({ editorId: keyOf(row), idFile: row.file })),
   );
   const firsts = new Map(identified.toReversed().map((row) => [row.file + keyOf(row), row]));
   return (row) => {
-    const id = row.text("id");
+    const id = plainId(row.text("id"));
     if (!id) return undefined;
     const first = firsts.get(row.file + keyOf(row)) ?? row;
     if (first !== row) {
@@ -61,10 +61,10 @@ export function withEqualIds<Holder extends EditorId, Claimant extends EditorId>
   claimants: Claimant[],
 ): [Holder, Claimant][] {
   const byId = new Map<string, Holder[]>();
-  for (const holder of holders) if (holder.editorId) append(byId, holder.editorId, holder);
+  for (const holder of holders) if (holder.editorId) append(byId, plainId(holder.editorId), holder);
   const numbered = new Set([...filesThatShareIds(holders), ...filesThatShareIds(claimants)]);
   return claimants.flatMap((claimant): [Holder, Claimant][] => {
-    const equals = byId.get(claimant.editorId ?? "") ?? [];
+    const equals = byId.get(plainId(claimant.editorId ?? "")) ?? [];
     const mayMove = ({ idFile }: Holder): boolean =>
       !numbered.has(idFile) && !numbered.has(claimant.idFile);
     const holder = equals.find(({ idFile }) => idFile === claimant.idFile) ?? equals.find(mayMove);
@@ -72,13 +72,18 @@ export function withEqualIds<Holder extends EditorId, Claimant extends EditorId>
   });
 }
 
+/** True when the editor's ids say that these are two things. */
+export function haveOtherIds({ editorId: a }: EditorId, { editorId: b }: EditorId): boolean {
+  return !!a && !!b && a !== b && plainId(a) !== plainId(b);
+}
+
 function filesThatShareIds(things: EditorId[]): Set<string | undefined> {
   const firstFiles = new Map<string, string>();
   const files = new Set<string | undefined>();
   for (const { editorId, idFile } of things) {
     if (!editorId || !idFile) continue;
-    const first = firstFiles.get(editorId) ?? idFile;
-    firstFiles.set(editorId, first);
+    const first = firstFiles.get(plainId(editorId)) ?? idFile;
+    firstFiles.set(plainId(editorId), first);
     if (first !== idFile) files.add(first).add(idFile);
   }
   return files;

@@ -1,5 +1,5 @@
 import { append } from "../directory";
-import { type EditorId, withEqualIds } from "./editorIds";
+import { type EditorId, haveOtherIds, withEqualIds } from "./editorIds";
 
 /** An id that was given out, and what its holder looked like when last published. */
 export interface Holder<Traits> extends EditorId {
@@ -69,7 +69,7 @@ export class Matching<Traits> {
   /** False when either is spoken for, or the editor's ids say that they are two things. */
   pair(holder: Holder<Traits>, claimant: Claimant<Traits>): boolean {
     if (this.taken.has(holder) || this.pairs.has(claimant)) return false;
-    if (holder.editorId && claimant.editorId && holder.editorId !== claimant.editorId) return false;
+    if (haveOtherIds(holder, claimant)) return false;
     this.join(holder, claimant);
     return true;
   }

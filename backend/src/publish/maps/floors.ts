@@ -138,8 +138,7 @@ export function buildFloors(
   });
   return {
     all,
-    get: (reference = "", place) =>
-      (!reference && all[0]) || directory.require(withoutDecimals(reference, directory), place),
+    get: (reference = "", place) => (!reference && all[0]) || directory.require(reference, place),
   };
 }
 
@@ -152,11 +151,6 @@ export function openingFloor(
   const used = new Set(markers.map(({ floorId }) => floorId));
   const first = value.openingFloor ? undefined : floors.all.find(({ id }) => used.has(id));
   return first ?? floors.get(value.openingFloor, at("openingFloor"));
-}
-
-/** Spreadsheets may write floor 1 as 1.0. */
-function withoutDecimals(reference: string, floors: Directory<Plane>): string {
-  return floors.has(reference) ? reference : reference.replace(/(?<=\d)[.,]0+$/, "");
 }
 
 /** The smallest square with round edges that holds the origin and every position. */

@@ -8,7 +8,7 @@ import type { Directory } from "../directory";
 import { type Cells, titleIn } from "../folder/row";
 import { rowIds } from "../identity/editorIds";
 import { markerRules } from "../identity/markers/markerRules";
-import { labelled, oneLine, readable, shortHash, stemOf } from "../names";
+import { labelled, oneLine, plainId, readable, shortHash, stemOf } from "../names";
 import { Fault, quote } from "../problems";
 import { pictureIn, proseIn, readRows } from "../tables/common";
 import type { Database } from "../tables/readDatabase";
@@ -92,7 +92,7 @@ export async function buildMarkers(
     category.markerCount++;
     const entry = entryOf(build, cells, entries);
     const given = titleIn(cells, "title") || entry?.name;
-    const title = given || titleFromId(titleIn(cells, "id"), category.name);
+    const title = given || titleFromId(plainId(titleIn(cells, "id")), category.name);
     const description = proseIn(cells, "description");
     const traits = {
       floor: floor.id,

@@ -2,7 +2,7 @@ import type { Stat } from "@ggr/domain/content/database";
 import { append } from "../directory";
 import { missingInWords } from "../folder/header";
 import type { Row } from "../folder/row";
-import { fieldKey, looseName } from "../names";
+import { fieldKey, looseName, plainId } from "../names";
 import { placeInWords, type Problems, quote } from "../problems";
 import { changed, LOST_DATA } from "../warningKinds";
 
@@ -89,7 +89,7 @@ export function joinTables<Name extends string>(
 const MOST_NAMESAKES = 50;
 
 function keyOf<Name extends string>(row: { text(column: Name | Key): string }, key: Key): string {
-  return `${key} ${key === "id" ? row.text(key) : looseName(row.text(key))}`;
+  return `${key} ${key === "id" ? plainId(row.text(key)) : looseName(row.text(key))}`;
 }
 
 /** The table that says most about what its things are leads; then the longest. */

@@ -1,6 +1,7 @@
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
-import { api } from "../../data/api/client";
+import { api, http } from "../../data/api/client";
 import { queryClient } from "../../data/api/queryClient";
+import { noteMapTap, previewing$ } from "../../data/preview/previewing";
 import { launch } from "../../testing/launch";
 import { withStandIn } from "../../testing/standIn";
 
@@ -33,3 +34,33 @@ test.each([{ networkError: true }, { delayMs: 10_000 }])(
     expect(banner).not.toBeOnTheScreen();
   },
 );
+
+test("under a preview, a save shows its problems and redraws the screen", async () => {
+  await backend.publish("vale", { "guide.yaml": "title: Vale", "pages/a.md": "A" });
+  const send = http.defaults.adapter;
+  let answer;
+  http.defaults.adapter = async (config) => {
+    const headers = { "x-preview": "1" };
+    if (!config.url.startsWith("/api/preview")) {
+      const response = await send(config);
+      return { ...response, headers: { ...response.headers, ...headers } };
+    }
+    return { config, headers, status: 200, data: await new Promise((done) => (answer = done)) };
+  };
+  await launch();
+  await screen.findByText("Vale");
+  await screen.findByText("Preview");
+
+  await backend.publish("vale", { "guide.yaml": "title: Dale", "pages/a.md": "A" });
+  const problems = [{ place: "pages/a.md:3", message: "No such picture." }];
+  const groups = [{ heading: "Pictures left out", problems, leftOut: 2 }];
+  await act(async () => answer({ edition: "2", errorCount: 0, warningCount: 3, groups }));
+  expect(await screen.findByText("Dale")).toBeOnTheScreen();
+  await userEvent.press(screen.getByText("3 warnings"));
+  expect(screen.getByText("pages/a.md:3")).toBeOnTheScreen();
+
+  const floor = { name: "Main", bounds: { left: 0, top: 100, right: 100, bottom: 0 } };
+  await act(async () => noteMapTap(floor, [0.123456, 0.25]));
+  expect(screen.getByText("12.35,75")).toBeOnTheScreen();
+  await act(async () => previewing$.set(false));
+});
