@@ -1,7 +1,6 @@
-import { gameOf } from "@ggr/domain/ids";
 import { joinedRecord } from "@ggr/domain/progress/join";
-import { FIRST_RUN, scopeOf } from "@ggr/domain/progress/kinds";
-import { runKey, UNNAMED_FIRST_RUN } from "@ggr/domain/progress/runs";
+import { FIRST_RUN } from "@ggr/domain/progress/kinds";
+import { parseRunKey, UNNAMED_FIRST_RUN } from "@ggr/domain/progress/runs";
 import { durableStore } from "../../platform/durableStore";
 import { deviceStorage, FORMAT, trySave } from "../storage/deviceStorage";
 import { bookOf } from "./progress";
@@ -13,16 +12,20 @@ const SEPARATED = `${FORMAT}accountsSeparated`;
 
 /** Copies the guest's progress into an account's, and says whether it was saved. */
 export async function addGuestProgress(userId: string): Promise<boolean> {
-  const { store } = bookOf(userId);
-  const [records] = await Promise.all([bookOf(null).belongings(), store.loaded]);
+  const [{ store }, guest] = [bookOf(userId), bookOf(null)];
+  const runs = await store.records("all", ({ kind }) => kind === "run");
+  const records = await guest.belongings();
   // The guest's first run is added to the account's, which returns if it was deleted.
-  const played = records.filter(({ kind }) => !kind.includes("@") && scopeOf(kind) === "run");
-  const deletedRuns = [...new Set(played.map(({ id }) => gameOf(id)))]
-    .flatMap((gameId) => store.record("run", runKey(gameId, FIRST_RUN)) ?? [])
-    .filter(({ value }) => value === null)
+  const deletedRuns = runs
+    .filter(({ id, value }) => {
+      const { gameId, runId } = parseRunKey(id);
+      const played =
+        guest.store.countInGame("found", gameId) > 0 || guest.store.record("position", gameId);
+      return value === null && runId === FIRST_RUN && played;
+    })
     .map((run) => ({ ...run, value: UNNAMED_FIRST_RUN }));
   const now = Date.now();
-  return store.merge([...records, ...deletedRuns], (guests, own) => joinedRecord(guests, own, now));
+  return store.merge(records.concat(deletedRuns), (guests, own) => joinedRecord(guests, own, now));
 }
 
 /** At an account's first sign-in on this device, raises the question if the guest has anything. */

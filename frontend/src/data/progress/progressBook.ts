@@ -104,13 +104,14 @@ export class ProgressBook {
     const isLive = (kind: string, id: string): boolean =>
       scopeOf(kind) !== "run" ||
       this.runs(gameOf(id)).some((run) => run.id === parseKind(kind).runId);
-    const records = await this.store.records(
-      "all",
-      ({ kind, ownerId }) => travels(kind) && (!ownerId || isLive(kind, ownerId)),
-    );
-    return records.filter(
-      ({ kind, id, value }) => value !== null && (ownerOf(id) !== "" || isLive(kind, id)),
-    );
+    const [byGuide, owned] = await Promise.all([
+      this.store.records("set", ({ kind, ownerId }) => travels(kind) && !ownerId),
+      this.store.records(
+        "set",
+        ({ kind, ownerId }) => travels(kind) && !!ownerId && isLive(kind, ownerId),
+      ),
+    ]);
+    return byGuide.filter(({ kind, id }) => isLive(kind, id)).concat(owned);
   }
 
   /** The kind as it is stored for this id's game, in the run being played. */

@@ -7,6 +7,12 @@ import { ROWS_AT_ONCE, ShardFiles, type StoreListener } from "./shardFiles";
 
 export type Change = Omit<StoredRecord, "updatedAt">;
 
+const WHICH = {
+  all: (): boolean => true,
+  set: ([, , value]: Row): boolean => value !== null,
+  pending: isPending,
+};
+
 /** The row to store for a record, given the one that is there; none to leave that as it is. */
 type Decide<Item> = (item: Item, ours: Row | undefined, shard: Shard) => Row | undefined;
 
@@ -48,22 +54,21 @@ export class RecordStore {
   }
 
   /**
-   * Every record, removals included, or only those that the server has not acknowledged. Those
+   * Every record, those that are not removals, or those that the server has not acknowledged. Those
    * stored by guide come first, and those of one shard stay together.
    */
   async records(
-    which: "all" | "pending" = "all",
+    which: keyof typeof WHICH = "all",
     wanted: (shard: Pick<Shard, "kind" | "ownerId">) => boolean = () => true,
   ): Promise<StoredRecord[]> {
     await this.loaded;
     const shards = [...this.files.shards.values()]
-      .filter((shard) => (which === "all" || shard.mayBePending) && wanted(shard))
+      .filter((shard) => (which !== "pending" || shard.mayBePending) && wanted(shard))
       .sort((a, b) => Number(!!a.ownerId) - Number(!!b.ownerId));
     const records: StoredRecord[] = [];
     await inSlices(shards, (shard) => {
-      const all = [...shard.rows.values()];
-      const rows = which === "all" ? all : all.filter(isPending);
-      if (rows.length === 0) shard.mayBePending = false;
+      const rows = [...shard.rows.values()].filter(WHICH[which]);
+      if (which === "pending" && rows.length === 0) shard.mayBePending = false;
       for (const row of rows) records.push(shard.toRecord(row));
     });
     return records;

@@ -22,13 +22,13 @@ export async function startRun(gameId: string, name: string, copyOf?: string): P
   const { store } = progress();
   const id = randomId().slice(0, 13);
   if (copyOf) {
-    const records = await store.records("all", ({ kind, ownerId }) => {
+    const records = await store.records("set", ({ kind, ownerId }) => {
       const inRun = scopeOf(kind) === "run" && parseKind(kind).runId === copyOf;
       return inRun && (!ownerId || gameOf(ownerId) === gameId);
     });
     await store.merge(
       records
-        .filter((record) => record.value !== null && gameOf(record.id) === gameId)
+        .filter((record) => gameOf(record.id) === gameId)
         .map((record) => ({ ...record, kind: storedKind(parseKind(record.kind).kind, id) })),
     );
   }
