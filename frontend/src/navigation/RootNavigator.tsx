@@ -6,10 +6,12 @@ import {
   type Theme,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { type ReactElement, useEffect, useMemo } from "react";
+import { type ReactElement, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { VerdictNotices } from "../components/community/VerdictNotices";
+import { BehindFrost, type BlurTarget } from "../components/shared/Frosted";
 import { TabStrip } from "../components/shell/TabStrip";
+import { UnderTabStrip } from "../components/shell/UnderTabStrip";
 import { signInWanted } from "../data/session/session";
 import GuidesScreen from "../screens/guides/GuidesScreen";
 import { PALETTES } from "../theme/palettes";
@@ -22,6 +24,8 @@ import { useWarmUp } from "./useWarmUp";
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 const OPTIONS = { headerShown: false };
+/** From iOS 26 a swipe anywhere goes back, and would take a pan of the map or a turn of a page. */
+const STACK_OPTIONS = { ...OPTIONS, fullScreenGestureEnabled: false };
 
 preloaded(SCREENS.Guides!, GuidesScreen);
 
@@ -35,11 +39,13 @@ const stackScreens = STACK_SCREENS.map(([name, entry]) => (
 export const navigator = createNavigationContainerRef<StackParams>();
 
 function Home(): ReactElement {
+  const [shownTab, setShownTab] = useState<BlurTarget>();
   return (
     <Tabs.Navigator
       screenOptions={OPTIONS}
       backBehavior="history"
-      tabBar={(props) => <TabStrip {...props} />}
+      screenLayout={({ children }) => <UnderTabStrip onShown={setShownTab}>{children}</UnderTabStrip>}
+tabBar={(props) => <BehindFrost value={shownTab}><TabStrip {...props} /></BehindFrost>}
     >
       {tabScreens}
     </Tabs.Navigator>
@@ -68,7 +74,7 @@ export function RootNavigator(): ReactElement {
       theme={useNavigatorTheme()}
       documentTitle={{ formatter }}
     >
-      <Stack.Navigator screenOptions={OPTIONS}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Home" component={Home} />
         {stackScreens}
       </Stack.Navigator>

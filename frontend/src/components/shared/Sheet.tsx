@@ -11,6 +11,7 @@ import { useHeldFocus } from "../../platform/useHeldFocus";
 import { useDismiss } from "../../platform/useDismiss";
 import { COLUMN_WIDTH, GUTTER, RADIUS } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
+import { useCoverScreen } from "./BehindSheets";
 import { IconButton } from "./IconButton";
 import { usePaneSize } from "./Pane";
 import { Text } from "./Text";
@@ -66,6 +67,7 @@ export function Sheet({
     "aria-modal": !seeThrough,
   } as const;
   useDismiss(onClose);
+  useCoverScreen(!seeThrough);
   const [covered, setCovered] = useState(0);
   useNoticeClearance(covered);
 
