@@ -15,4 +15,7 @@ config.transformer.getTransformOptions = async () => ({
 
 config.resolver.resolveRequest = require("./bundling/trimWebExport")();
 
+// Set by `npm test`, which checks that both phones bundle.
+if (process.env.BOTH_PHONES) config.transformerPath = require.resolve("./bundling/transformOnce");
+
 module.exports = config;
