@@ -4,6 +4,11 @@ import { expect, type Page } from "@playwright/test";
 const CONTROLS =
   "[role=button],[role=tab],[role=checkbox],[role=radio],[role=switch],[role=slider],[role=link],[role=combobox],button,input,textarea";
 const PAGE_COLORS = { dark: "rgb(14, 14, 19)", light: "rgb(245, 236, 215)" };
+/** The themes differ only in colour, so the other rules need one run. */
+const AXE_RULES = {
+  light: ["color-contrast", "link-in-text-block"],
+  dark: ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"],
+};
 const PREFS_KEY = "v1/prefs";
 
 /** Changes the theme under whatever is on screen, as choosing it in another tab does. */
@@ -35,7 +40,7 @@ export async function expectAccessible(page: Page): Promise<void> {
   for (const theme of ["light", "dark"] as const) {
     await setTheme(page, theme);
     const axe = new AxeBuilder({ page })
-      .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"])
+      .options({ runOnly: AXE_RULES[theme], resultTypes: ["violations"] })
       .setLegacyMode();
     const { violations } = await axe.analyze();
     const found = violations.flatMap(({ id, nodes }) =>

@@ -44,8 +44,14 @@ function Home(): ReactElement {
     <Tabs.Navigator
       screenOptions={OPTIONS}
       backBehavior="history"
-      screenLayout={({ children }) => <UnderTabStrip onShown={setShownTab}>{children}</UnderTabStrip>}
-tabBar={(props) => <BehindFrost value={shownTab}><TabStrip {...props} /></BehindFrost>}
+      screenLayout={({ children }) => (
+        <UnderTabStrip onShown={setShownTab}>{children}</UnderTabStrip>
+      )}
+      tabBar={(props) => (
+        <BehindFrost value={shownTab}>
+          <TabStrip {...props} />
+        </BehindFrost>
+      )}
     >
       {tabScreens}
     </Tabs.Navigator>
