@@ -84,6 +84,15 @@ export function looseName(text: string): string {
     .replace(/(?<=\p{L})\.$/u, "");
 }
 
+/** Gives each name as it was first written, whatever its letter case later. */
+export function firstSpellings(spellings = new Map<string, string>()): (name: string) => string {
+  return (name) => {
+    const key = looseName(name);
+    if (!spellings.has(key)) spellings.set(key, name);
+    return spellings.get(key) ?? name;
+  };
+}
+
 /** The form in which column and setting names are compared. */
 export function fieldKey(text: string): string {
   return text.toLowerCase().replace(/[\s_-]+/g, "");

@@ -22,13 +22,23 @@ describe("markers", () => {
     const game = await publisher.published({
       ...GRID,
       "maps/m/a.geojson": `[\n${features.map((each) => JSON.stringify(each)).join(",\n")}]`,
-      "maps/m/b.geojson": JSON.stringify([{ type: "FeatureCollection", features: [point(3, 4)] }]),
+      "maps/m/b.geojson": JSON.stringify([
+        { type: "FeatureCollection", features: [point("3", "4")] },
+      ]),
     });
     expect(await game.markers()).toMatchObject([{ title: "Well" }, { title: "B" }]);
     expect(game.report.problems).toMatchObject([
       { line: 2, message: 'The property "loot" is not used.' },
       { line: 3, message: expect.stringContaining('"Nowhere", has no position') },
     ]);
+  });
+
+  test("what is not JSON is refused with its line", async () => {
+    const files = {
+      ...GRID,
+      "maps/m/a.geojson": '{"type": "Point",\n"coordinates": [\n1,\nNaN\n], "bbox": []}',
+    };
+    expect(await publisher.refusal(files)).toMatch(/a.geojson:4 This is not valid JSON/);
   });
 
   test("one without a title is named after its id, and keeps the id it had without one", async () => {
@@ -179,6 +189,14 @@ describe("related tables", () => {
   ])("stay apart when they have %s", async (_, a, b) => {
     const game = await publisher.published({ "items/a.csv": a, "items/b.csv": b });
     expect((await game.records("items")).filter(({ name }) => name === "Iron")).toHaveLength(2);
+  });
+
+  test("a category is one category in any letter case", async () => {
+    const game = await publisher.published({ "items.csv": "name,category\nAxe,Tools\nSaw,tools" });
+    expect(await game.records("items")).toMatchObject([
+      { category: "Tools" },
+      { category: "Tools" },
+    ]);
   });
 
   test("a table without names must describe things that have them", async () => {

@@ -1,10 +1,11 @@
 import type { Stat } from "@ggr/domain/content/database";
 import type { Point } from "@ggr/domain/content/map";
 import type { Build } from "../build";
+import { parseNumber } from "../folder/numbers";
 import type { Cells } from "../folder/row";
 import { readText, storable } from "../folder/text";
 import { countInWords, LIMITS } from "../limits";
-import { fieldKey } from "../names";
+import { fieldKey, oneLine } from "../names";
 import { Fault, lineAt, quote } from "../problems";
 import { IGNORED, LOST_DATA } from "../warningKinds";
 
@@ -129,7 +130,10 @@ function shapesOf(geometry: Json, fail: (cause: string) => never): Omit<Feature,
   const listOf = (value: unknown): unknown[] =>
     Array.isArray(value) ? value : fail("has coordinates that are not lists.");
   const pointOf = (value: unknown): Point => {
-    const [x, y] = listOf(value);
+    // Exports from spreadsheets put numbers in quotes.
+    const [x, y] = listOf(value).map((part) =>
+      typeof part === "string" ? parseNumber(part, ".") : part,
+    );
     const isPoint = Number.isFinite(x) && Number.isFinite(y);
     return isPoint ? ([x, y] as Point) : fail("has a position that is not two numbers.");
   };
@@ -152,9 +156,11 @@ function parseJson(text: string, file: string): unknown {
     return JSON.parse(text);
   } catch (error) {
     const { message } = error as Error;
-    const offset = /position (\d+)/.exec(message)?.[1];
-    const line = offset ? lineAt(text, Number(offset)) : undefined;
-    throw new Fault({ file, line }, `This is not valid JSON: ${message}`);
+    // The message has either a position, or the ten characters each side of the fault.
+    const [, position, excerpt] = /position (\d+)|\.\.\."(.{11,})"/s.exec(message) ?? [];
+    const offset = excerpt ? text.indexOf(excerpt) + 10 : Number(position);
+    const line = offset >= 0 ? lineAt(text, offset) : undefined;
+    throw new Fault({ file, line }, `This is not valid JSON: ${oneLine(message)}`);
   }
 }
 

@@ -6,7 +6,7 @@ import { titleIn } from "../folder/row";
 import { type RowId, rowIds } from "../identity/editorIds";
 import type { Claimant } from "../identity/matching";
 import { type NamedTraits, namedTraits, ROW_RULES } from "../identity/namedRules";
-import { labelled, readable, slug, stemOf } from "../names";
+import { firstSpellings, labelled, readable, slug, stemOf } from "../names";
 import { Fault, type Place } from "../problems";
 import { BROKEN_LINK } from "../warningKinds";
 import { pictureIn, proseIn, readRows, tableFiles } from "./common";
@@ -80,12 +80,19 @@ async function draftItems(build: Build): Promise<Draft[]> {
   const isOneList =
     addedTo.size === 1 &&
     things.every(({ main: { file } }) => addedTo.has(file) || joined.has(file));
+  const spell = firstSpellings();
   return build.problems.each(things, async (thing) => {
     const id = idOf(thing.at("id"));
     const category =
       titleIn(thing.at("category"), "category") ||
       (isOneList ? "Items" : readable(stemOf(thing.main.file)));
-    return draftOf(thing, id, { ...(await entryOf(build, thing)), category }, category, []);
+    return draftOf(
+      thing,
+      id,
+      { ...(await entryOf(build, thing)), category: spell(category) },
+      category,
+      [],
+    );
   });
 }
 

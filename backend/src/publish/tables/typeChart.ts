@@ -2,7 +2,7 @@ import type { TypeChart } from "@ggr/domain/database/matchups";
 import type { Build } from "../build";
 import { naturalOrder } from "../folder/guideFolder";
 import { LIMITS } from "../limits";
-import { looseName } from "../names";
+import { firstSpellings } from "../names";
 import { Fault } from "../problems";
 import { readRows, tableFiles } from "./common";
 
@@ -14,10 +14,7 @@ export interface Types {
 
 export async function readTypes(build: Build): Promise<Types> {
   const spellings = new Map<string, string>();
-  const spell = (name: string): string => {
-    if (!spellings.has(looseName(name))) spellings.set(looseName(name), name);
-    return spellings.get(looseName(name)) ?? name;
-  };
+  const spell = firstSpellings(spellings);
   const chart = new Map<string, Map<string, number>>();
   const rows = await readRows(build, tableFiles(build, "types"), {
     required: ["attacker", "defender", "multiplier"],
