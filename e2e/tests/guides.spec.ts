@@ -15,7 +15,7 @@ const CREPE = {
 };
 
 test.beforeAll(async () => {
-  await seedCatalogue(site, 250);
+  await seedCatalogue(site, 450);
   await site.publish("crepe", CREPE);
 });
 
@@ -34,13 +34,15 @@ function rowsInView(page: Page): Promise<{ title: string; x: number; y: number }
 const expectFirst = (page: Page, title: string) =>
   expect.poll(async () => (await rowsInView(page))[0]?.title).toBe(title);
 
+/** A `top` below zero is that far above the list's end. */
 function scrollTo(page: Page, top: number): Promise<void> {
   return page
     .getByTestId("guide-row")
     .first()
     .evaluate((element, top) => {
       while (getComputedStyle(element).overflowY !== "auto") element = element.parentElement!;
-      element.scrollTop = top;
+      element.scrollTop = top < 0 ? element.scrollHeight - element.clientHeight + top : top;
+      return new Promise<void>((drawn) => requestAnimationFrame(() => setTimeout(drawn)));
     }, top);
 }
 
@@ -169,6 +171,58 @@ test("pulling down, or coming back later, shows what was published since", async
   await page.clock.setSystemTime(Date.now() + 60_000);
   await page.getByRole("tab", { name: "Guides" }).click();
   await expectFirst(page, "Assassin's Crêpe 2");
+});
+
+test("far down a list that changes order, Back returns to the same row", async ({
+  page,
+  context,
+}) => {
+  const riser = (text: string) =>
+    site.publish("riser", {
+      "guide.yaml": "title: Riser\nupdated: 1990-01-01",
+      "pages/1.md": `# One\n\n${text}`,
+    });
+  await riser("First.");
+  await page.goto("/");
+  const last = page.getByRole("button", { name: /^Riser/ });
+  await expect
+    .poll(() => scrollTo(page, 1e6).then(() => last.count()), { intervals: [100] })
+    .toBe(1);
+  await page.evaluate(() => document.fonts.ready);
+
+  /** The list is read again, and the row that was at this height still is. */
+  async function expectHeld(leave: () => Promise<unknown>, comeBack: () => Promise<unknown>) {
+    const held = (await rowsInView(page))[1]!;
+    await leave();
+    const lastPage = page.waitForResponse(async (reply) => {
+      return reply.url().includes("cursor=") && !(await reply.json()).nextCursor;
+    });
+    await comeBack();
+    await lastPage;
+    return async () => {
+      const heightOf = async () =>
+        (await rowsInView(page)).find(({ title }) => title === held.title)?.y;
+      await expect.poll(heightOf).toBeCloseTo(held.y, -1);
+    };
+  }
+
+  await scrollTo(page, -300);
+  const { y } = (await rowsInView(page))[1]!;
+  const afterBack = await expectHeld(
+    () => page.mouse.click(200, y + 40).then(() => riser("Second.")),
+    () => page.getByRole("button", { name: "Back" }).click(),
+  );
+  await expect(last).toHaveCount(0);
+  await afterBack();
+
+  const afterReconnecting = await expectHeld(
+    async () => {
+      await context.setOffline(true);
+      await site.command("unpublish", "riser");
+    },
+    () => context.setOffline(false),
+  );
+  await afterReconnecting();
 });
 
 test("rows fit a small phone, and take three columns on a tablet", async ({ page }) => {

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { unpublishGame } from "../../publish/unpublish";
-import { publishFiles, startTestServer } from "../../testing";
+import { plainPicture, publishFiles, startTestServer } from "../../testing";
 
 const article = (kind, date, more = "") =>
   `---\nkind: ${kind}\ntitle: A ${kind}\ndate: ${date}\n${more}\n---\nOpening words.`;
@@ -49,4 +49,34 @@ test("an unpublished game's updates are hidden", async () => {
   expect(ids(await list())).not.toContain("gone news");
   expect((await list({ gameId: "gone" })).code).toBe("not_found");
   expect((await server.call("GET /api/updates/:id", { params: { id } })).status).toBe(404);
+});
+
+test("an update dated in the future waits for its day, and so does its score", async () => {
+  const DAY_MS = 86_400_000;
+  const tomorrow = new Date(server.context.now().getTime() + DAY_MS).toISOString().slice(0, 10);
+  await publishFiles(server, "soon", {
+    "updates/a.md": article("review", "2026-01-01", "score: 9"),
+    "updates/b.md": article("review", tomorrow, "score: 2"),
+  });
+  const seen = async () => [
+    (await server.call("GET /api/guides", { query: { q: "soon" } })).body.items[0].reviewScore,
+    (await list({ gameId: "soon" })).items.length,
+    (await server.call("GET /api/updates/:id", { params: { id: "soon~b" } })).status,
+  ];
+  expect(await seen()).toEqual([9, 1, 404]);
+  server.skip(DAY_MS);
+  expect(await seen()).toEqual([2, 2, 200]);
+});
+
+test("an update's picture is its first that is neither an icon nor a spoiler", async () => {
+  const pictures = "![](icon.png)\n\n<details>\n\n![](end.png)\n\n</details>\n\n![](view.png)";
+  await publishFiles(server, "shown", {
+    "updates/a.md": `${article("news", "2026-01-01")}\n\n${pictures}`,
+    "updates/icon.png": await plainPicture(16, 16),
+    "updates/end.png": await plainPicture(300, 20),
+    "updates/view.png": await plainPicture(301, 20),
+  });
+  const [{ id, pictureUrl }] = (await list({ gameId: "shown" })).items;
+  const { html } = (await server.call("GET /api/updates/:id", { params: { id } })).body;
+  expect(html).toMatch(new RegExp(`src="${pictureUrl}"[^>]*width="301"`));
 });

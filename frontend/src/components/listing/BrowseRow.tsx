@@ -44,7 +44,7 @@ interface Props extends RowPlace {
 export const NARROW_BELOW = 360;
 /** With less room than this beside the cover, as with large text, the words go under it. */
 const LEAST_WORDS_WIDTH = 140;
-const FACTS_THAT_OUTGROW_COVER = 5;
+const FACTS_THAT_OUTGROW_COVER = 6;
 /** This few are drawn large, so that they fill the room beside the cover. */
 const FEW_FACTS = 2;
 
@@ -70,7 +70,8 @@ export function BrowseRow(props: Props): ReactElement {
   const coverWidth = width < NARROW_BELOW ? 88 : 108;
   const fullness = facts.length + (summary ? FEW_FACTS : 0);
   const progressUnderCover = fullness >= FACTS_THAT_OUTGROW_COVER && fontScale === 1;
-  const large = fullness <= FEW_FACTS;
+  const large = fullness + (progress ? 1 : 0) <= FEW_FACTS && fontScale === 1;
+  const factType = !large ? "label" : facts.length > 1 ? "strong" : "title";
   const bar = progress && (
     <View style={styles.progress}>
       <Text type="label" color={progress.share > 0 ? "cyanText" : "muted"}>
@@ -110,8 +111,8 @@ export function BrowseRow(props: Props): ReactElement {
           <View style={[styles.facts, large && styles.largeFacts]}>
             {facts.map(({ icon, text }) => (
               <View key={icon} style={[styles.fact, large && [styles.largeFact, tile]]}>
-                <Icon name={icon} size={large ? 20 : 15} color="cyanText" />
-                <Text type={large ? "strong" : "label"} style={styles.factText}>
+                <Icon name={icon} size={large ? 22 : 15} color="cyanText" />
+                <Text type={factType} style={styles.factText}>
                   {text}
                 </Text>
               </View>

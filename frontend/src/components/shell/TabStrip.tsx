@@ -1,8 +1,9 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { RADIUS, TAB_BAR_HEIGHT } from "../../theme/metrics";
+import { TYPE } from "../../theme/typography";
 import { usePalette } from "../../theme/usePalette";
 import { AccentFill } from "../shared/AccentFill";
 import { Frosted } from "../shared/Frosted";
@@ -18,14 +19,18 @@ const ICONS = {
   MyGames: "sports-esports",
 } satisfies Record<string, IconName>;
 
-/** The five labels need this width at their usual size, and grow only as far as there is room. */
-const LABELS_WIDTH = 320;
-const LARGEST_LABELS = 1.5;
+/** The five labels need this width at their usual size. With less, only the open tab is named. */
+const LABELS_WIDTH = 310;
+const LARGEST_LABELS = 2;
+const WIDEST = 640;
 
 export function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const room = useWindowDimensions().width / LABELS_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  // Measured, as a browser that enlarges text does not say so.
+  const [labelScale, setLabelScale] = useState(fontScale);
+  const namesAll = labelScale * LABELS_WIDTH <= Math.min(width, WIDEST);
   return (
     <View
       role="navigation"
@@ -49,6 +54,7 @@ export function TabStrip({ state, navigation, insets }: BottomTabBarProps): Reac
             <Touch
               key={route.key}
               role="tab"
+              aria-label={t(`tabs.${name}`)}
               aria-selected={active}
               onPress={open}
               style={styles.tab}
@@ -57,15 +63,20 @@ export function TabStrip({ state, navigation, insets }: BottomTabBarProps): Reac
                 {active && <AccentFill />}
                 <Icon name={ICONS[name]} color={active ? "onFill" : "muted"} />
               </View>
+              {(active || namesAll) && (
               <Text
                 type="label"
                 color={active ? "text" : "muted"}
                 numberOfLines={1}
-                maxFontSizeMultiplier={Math.max(1, Math.min(room, LARGEST_LABELS))}
+                maxFontSizeMultiplier={LARGEST_LABELS}
+                onLayout={({ nativeEvent: { layout } }) => {
+                  if (layout.height > 0) setLabelScale(layout.height / TYPE.label.lineHeight!);
+                }}
                 style={styles.label}
               >
                 {t(`tabs.${name}`)}
               </Text>
+              )}
             </Touch>
           );
         })}
@@ -88,7 +99,7 @@ const styles = StyleSheet.create({
   tabs: {
     height: TAB_BAR_HEIGHT,
     width: "100%",
-    maxWidth: 640,
+    maxWidth: WIDEST,
     flexDirection: "row",
     paddingHorizontal: 4,
   },
@@ -96,7 +107,7 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    paddingHorizontal: 2,
+    minWidth: 0, paddingHorizontal: 2,
     alignItems: "center",
     justifyContent: "center",
     gap: 3,
