@@ -5,3 +5,4 @@ export * from "./localIssuer";
 export * from "./localMail";
 export * from "./grant";
 export * from "./steamMock";
+export { unpublishGame } from "../publish/unpublish";

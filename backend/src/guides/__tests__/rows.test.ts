@@ -21,7 +21,17 @@ const ZONED = {
   "maps/fen/zones.geojson": JSON.stringify({
     type: "Feature",
     properties: { title: "Bog", color: "#00ff00" },
-    geometry: { type: "Polygon", coordinates: [[[1, 1], [8, 1], [8, 8], [1, 8]]] },
+    geometry: {
+      type: "Polygon",
+      coordinates: [
+        [
+          [1, 1],
+          [8, 1],
+          [8, 8],
+          [1, 8],
+        ],
+      ],
+    },
   }),
 };
 
@@ -69,7 +79,11 @@ test("the migration mends the counts that release 0.1.0 stored", async () => {
   const record = JSON.stringify({ ...guide, achievementCount: 4, reviewScore: 1, lastChange: [] });
   const thrice = JSON.stringify([...changes, changes.at(-1), changes.at(-1)]);
   await db.updateTable("games").set({ record }).where("id", "=", "old").execute();
-  await db.updateTable("contentUpdates").set({ changes: thrice }).where("gameId", "=", "old").execute();
+  await db
+    .updateTable("contentUpdates")
+    .set({ changes: thrice })
+    .where("gameId", "=", "old")
+    .execute();
   await db.schema.alterTable("games").dropColumn("nextUpdateOn").execute();
   await up(db);
   server.skip(86_400_000);

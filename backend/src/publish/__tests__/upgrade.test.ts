@@ -15,7 +15,8 @@ const FILES = {
 
 /** How a release with a poorer parser drew those pages. */
 const AS_DRAWN_BEFORE = {
-  Gate: (id) => `<p>Do not knock &lt;!-- hint --&gt; at the <a href="page:${id}~2-belfry">belfry</a>.</p>`,
+  Gate: (id) =>
+    `<p>Do not knock &lt;!-- hint --&gt; at the <a href="page:${id}~2-belfry">belfry</a>.</p>`,
   Belfry: () => "<p>Ring it 103 times.</p><p>Then wait.</p><p>Then run.</p>",
   Yard: () => "<p>Dig here[^1] at dawn.</p><p>[^1]: By the oak.</p>",
 };

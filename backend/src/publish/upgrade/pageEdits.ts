@@ -27,11 +27,11 @@ export class PageSource {
   private readonly places = new Map<string, number[]>();
 
   constructor(
-    file: string,
+    readonly file: string,
     readonly text: string,
   ) {
-    // A page may be named after its file. Entities are read, and tags left as they are.
-    this.words = wordsOf(`${file} ${pageText(text.replace(/[<>]/g, " ")).text}`);
+    // Entities are read, and tags left as they are.
+    this.words = wordsOf(pageText(text.replace(/[<>]/g, " ")).text);
     this.words.forEach((word, place) => append(this.places, word, place));
   }
 
@@ -91,6 +91,13 @@ function onlyIn(these: Set<string>, those: Set<string>): string[] {
   return [...these].filter((value) => !those.has(value));
 }
 
+/** Releases differ in which they take for the title: the file's name, a heading or a menu's line. */
+function wasRetitled(was: string[], now: string[], body: string[], source: PageSource): boolean {
+  if (was.join() === now.join() || source.says(was)) return false;
+  const wasFileName = wordsOf(source.file).join().includes(was.join());
+  return !wasFileName || (source.says(now) && !body.join().includes(now.join()));
+}
+
 /**
  * Whether an editor changed a page between two drawings by different releases. The earlier source
  * is not at hand, so each difference is held against the present one. Words that have gone from the
@@ -106,9 +113,8 @@ export function wasEdited(
   wasWarnedOf: boolean,
 ): boolean {
   const title = wordsOf(was.title);
-  if (title.join() !== wordsOf(now.title).join() && !source.says(title)) return true;
-
   const [before, after] = [wordsOf(pageText(was.html).text), wordsOf(pageText(now.html).text)];
+  if (wasRetitled(title, wordsOf(now.title), before, source)) return true;
   const found = differences(before, after);
   if (!found) return true;
   const lost = found.lost.map((stretch) => before.slice(...stretch));

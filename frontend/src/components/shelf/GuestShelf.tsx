@@ -11,7 +11,6 @@ import { Section } from "../shared/Section";
 import { Column } from "../shared/Stack";
 import { Loading } from "../shared/States";
 import { Text } from "../shared/Text";
-import { BrowseAllButton } from "./BrowseAllButton";
 
 const NO_TERMS: string[] = [];
 
@@ -40,7 +39,6 @@ export function GuestShelf(): ReactElement {
       renderRow={(guide, index) => <GuideRow row={guide} index={index} terms={NO_TERMS} />}
       onRefresh={() => refresh("GET /api/guides/:id")}
       ListHeaderComponent={header}
-      ListFooterComponent={<BrowseAllButton />}
     />
   );
 }

@@ -8,7 +8,6 @@ import { Button } from "../shared/Button";
 import { Choices } from "../shared/Choices";
 import { Column, Row } from "../shared/Stack";
 import { Empty } from "../shared/States";
-import { BrowseAllButton } from "./BrowseAllButton";
 import { ImportDialog } from "./ImportDialog";
 import { ShelfRow } from "./ShelfRow";
 
@@ -72,7 +71,6 @@ export function MemberShelf({
             message={t(`${shown}.emptyMessage`)}
           />
         }
-        ListFooterComponent={<BrowseAllButton />}
       />
       {importing && (
         <ImportDialog

@@ -64,18 +64,18 @@ export function TabStrip({ state, navigation, insets }: BottomTabBarProps): Reac
                 <Icon name={ICONS[name]} color={active ? "onFill" : "muted"} />
               </View>
               {(active || namesAll) && (
-              <Text
-                type="label"
-                color={active ? "text" : "muted"}
-                numberOfLines={1}
-                maxFontSizeMultiplier={LARGEST_LABELS}
-                onLayout={({ nativeEvent: { layout } }) => {
-                  if (layout.height > 0) setLabelScale(layout.height / TYPE.label.lineHeight!);
-                }}
-                style={styles.label}
-              >
-                {t(`tabs.${name}`)}
-              </Text>
+                <Text
+                  type="label"
+                  color={active ? "text" : "muted"}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={LARGEST_LABELS}
+                  onLayout={({ nativeEvent: { layout } }) => {
+                    if (layout.height > 0) setLabelScale(layout.height / TYPE.label.lineHeight!);
+                  }}
+                  style={styles.label}
+                >
+                  {t(`tabs.${name}`)}
+                </Text>
               )}
             </Touch>
           );
@@ -107,7 +107,8 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 0, paddingHorizontal: 2,
+    minWidth: 0,
+    paddingHorizontal: 2,
     alignItems: "center",
     justifyContent: "center",
     gap: 3,

@@ -152,3 +152,37 @@ test("with nothing saved, a failure says why and can be retried", async () => {
   await userEvent.press(await button("Try again"));
   await expectTitles("Dark Souls");
 });
+
+test("a game without pages is listed, and leads with what it has", async () => {
+  await backend.publish("moss", {
+    "guide.yaml": "title: Moss II\notherNames: [Lichen]",
+    "items.csv": "name\nAxe",
+  });
+  await launch();
+  await button(/^Moss II/);
+  search("lichen 2");
+  await userEvent.press(await button(/^Moss II.*Also called Lichen/));
+  expect(await screen.findByText(/^First published on/)).toBeOnTheScreen();
+  await userEvent.press(await button("Browse the database"));
+  expect(await screen.findByText("Axe")).toBeOnTheScreen();
+});
+
+test("one route's failure is said with a retry, and an unpublished guide offers nothing", async () => {
+  await publishTitles("Dark Souls");
+  await launch();
+  const { db } = backend.server.context;
+  backend.server.app.log.level = "silent";
+  await db.schema.alterTable("contentUpdates").renameTo("away").execute();
+  await userEvent.press(await button(/^Dark Souls/));
+  expect(await screen.findByText(/^The server failed to send part/)).toBeOnTheScreen();
+  expect(screen.queryByText("Offline")).toBeNull();
+  await db.schema.alterTable("away").renameTo("contentUpdates").execute();
+  await userEvent.press(await button("Try again"));
+  await waitFor(() => expect(screen.queryByText(/^The server failed/)).toBeNull());
+
+  expect(await button(/^Download/)).toBeOnTheScreen();
+  await backend.tools.unpublishGame(db, "game0");
+  await act(() => queryClient.invalidateQueries());
+  expect(await screen.findByText("There is no such guide.")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /^Download/ })).toBeNull();
+});

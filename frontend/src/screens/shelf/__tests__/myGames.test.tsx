@@ -75,11 +75,3 @@ test("a refused import gives its reason and keeps what was typed", async () => {
   expect(await screen.findByText(/Steam has no profile/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Steam profile ID")).toHaveDisplayValue("lamp");
 });
-
-test("a guest can reach a game that has only a database", async () => {
-  await launch("/my-games");
-  await press("Browse all games");
-  await press(/^Moss/);
-  await press("Database, 1");
-  expect(await screen.findByText("Axe")).toBeOnTheScreen();
-});

@@ -1,5 +1,7 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
+import { queryClient } from "../../../data/api/queryClient";
+import { storedOnDevice } from "../../../testing/deviceLimits";
 import { launch } from "../../../testing/launch";
 import { withStandIn } from "../../../testing/standIn";
 
@@ -23,4 +25,29 @@ test("a game's videos open in the system's browser, beside its other updates", a
   await userEvent.press(screen.getByRole("button", { name: /^First hour/ }));
   await userEvent.press(await screen.findByRole("button", { name: "Watch video" }));
   expect(openURL).toHaveBeenCalledWith(url);
+});
+
+test("offline, a filter and an article that was read are shown from what is kept", async () => {
+  await backend.publish("fern", {
+    "updates/a.md": `---\ntitle: Patch\ndate: 2026-03-01\nurl: ${url}\n---\nFixes.`,
+    "updates/b.md": "---\nkind: review\ntitle: Fronds\ndate: 2026-05-01\n---\nYes.",
+  });
+  await launch("/updates");
+  const read = async () => {
+    await userEvent.press(await screen.findByRole("button", { name: /^Patch.*Fixes/ }));
+    await screen.findByRole("button", { name: "Read more at example.com" });
+  };
+  await read();
+  await waitFor(() => expect(Object.keys(storedOnDevice()).join()).toContain("updates/:id"));
+
+  screen.unmount();
+  queryClient.clear();
+  backend.switches.networkError = true;
+  await launch("/updates");
+  await screen.findByText("Fronds");
+  fireEvent(screen.getByRole("button", { name: "Show: All updates" }), "accessibilityAction", {
+    nativeEvent: { actionName: "News" },
+  });
+  await waitFor(() => expect(screen.queryByText("Fronds")).toBeNull());
+  await read();
 });
