@@ -48,7 +48,7 @@ async function suggest(index: SearchIndex, terms: string[]): Promise<string | un
   let misspelt = 0;
   for (const term of terms) {
     await giveWay();
-    const isKnown = index.dictionary.holders(term) !== null;
+    const isKnown = index.words.has(term);
     const word = isKnown ? term : ++misspelt <= MOST_MISSPELT && index.dictionary.nearest(term);
     if (!word) return undefined;
     mended.push(word);

@@ -9,12 +9,12 @@ import { readInTurns } from "../db/inBatches";
 import { fromJson } from "../db/json";
 import { giveWay } from "../giveWay";
 import { listedGames } from "../guides/browse";
-import { Dictionary, hasWord, type IndexedRows } from "./wordIndex";
+import { Dictionary, type Lists, WordIndex } from "./wordIndex";
 
 /** Keys hold no punctuation, so each run of it is indexed as a word, for a query such as "%". */
 const SYMBOLS = /[^\p{L}\p{N}\p{M}\s]+/gu;
 
-interface IndexedGame extends IndexedRows {
+interface IndexedGame {
   game: Guide;
   revision: number;
   /** Its folded title. */
@@ -22,10 +22,15 @@ interface IndexedGame extends IndexedRows {
   /** What each of its achievements' places begins with; the rest is the achievement's id. */
   place: string;
   ids: string[];
+  /** Each achievement's. */
+  words: Lists;
 }
 
 export interface SearchIndex {
   dictionary: Dictionary;
+  words: WordIndex;
+  /** All the games' titles, to tell at once that a term is in none. */
+  titles: string;
   /** In the order of their places. */
   games: IndexedGame[];
 }
@@ -54,9 +59,9 @@ async function indexGame(
   rows.sort((a, b) => compareKeys(a.id, b.id));
   const title = fold(game.title);
   // So that a misspelt title is mended too.
-  dictionary.index([title.match(/\S+/g) ?? []]);
+  dictionary.number([title.match(/\S+/g) ?? []]);
   return {
-    ...dictionary.index(rows.map(({ words }) => words)),
+    words: dictionary.number(rows.map(({ words }) => words)),
     game,
     revision,
     title,
@@ -79,46 +84,66 @@ export const searchIndex = perCatalogue<SearchIndex>(async (db, previous) => {
       held?.revision === revision ? held : await indexGame(db, dictionary, guide, revision),
     );
   }
-  return { dictionary, games: games.sort((a, b) => compareKeys(a.place, b.place)) };
+  games.sort((a, b) => compareKeys(a.place, b.place));
+  const words = await WordIndex.of(dictionary, games.map((indexed) => indexed.words));
+  return { dictionary, words, games, titles: games.map(({ title }) => title).join("\n") };
 });
 
+/** Four rows at a time, which is why the marks' length is a multiple of four. */
+function combine(all: Uint8Array, marks: Uint8Array, how: "and" | "or"): void {
+  const [into, from] = [new Uint32Array(all.buffer), new Uint32Array(marks.buffer)];
+  if (how === "and") for (let at = 0; at < into.length; at++) into[at]! &= from[at]!;
+  else for (let at = 0; at < into.length; at++) into[at]! |= from[at]!;
+}
+
+function markGames(games: IndexedGame[], term: string, marks: Uint8Array): void {
+  let first = 0;
+  for (const { title, ids } of games) {
+    if (title.includes(term)) marks.fill(1, first, first + ids.length);
+    first += ids.length;
+  }
+}
+
 /**
- * The achievements that have every term, in their own text or their game's title. One term at
- * least must be their own, or a title alone would bury the matches under its game's whole list.
+ * 1 for each achievement that has every term, in its own text or its game's title. One term at
+ * least must be its own, or a title alone would bury the matches under its game's whole list.
  */
+async function markMatches({ words, titles, games }: SearchIndex, terms: readonly string[]): Promise<Uint8Array> {
+  const blank = (): Uint8Array => new Uint8Array(Math.ceil(words.rowCount / 4) * 4);
+  const [hasAll, hasOwn, marks] = [blank().fill(1), blank(), blank()];
+  for (const term of terms) {
+    await giveWay();
+    words.mark(term, marks.fill(0));
+    combine(hasOwn, marks, "or");
+    if (titles.includes(term)) markGames(games, term, marks);
+    combine(hasAll, marks, "and");
+  }
+  combine(hasAll, hasOwn, "and");
+  return hasAll;
+}
+
+function countMarks(marks: Uint8Array): number {
+  let total = 0;
+  for (let row = 0; row < marks.length; row++) total += marks[row]!;
+  return total;
+}
+
 export async function findHits(
-  { dictionary, games }: SearchIndex,
+  index: SearchIndex,
   terms: readonly string[],
   after: string,
   limit: number,
 ): Promise<{ hits: Hit[]; total: number }> {
-  const wanted: { term: string; flags: Uint8Array }[] = [];
-  // The longest comes first, as the likeliest to be lacking.
-  for (const term of [...terms].sort((a, b) => b.length - a.length)) {
-    await giveWay();
-    const flags = dictionary.holders(term);
-    if (!flags) return { hits: [], total: 0 };
-    wanted.push({ term, flags });
-  }
-  const all = wanted.map(({ flags }) => flags);
+  const marks = await markMatches(index, terms);
   const hits: Hit[] = [];
-  let total = 0;
-  for (const indexed of games) {
-    const { game, title, ids, place } = indexed;
-    const needed = wanted.filter(({ term }) => !title.includes(term)).map(({ flags }) => flags);
-    for (let row = 0; row < ids.length; row++) {
-      if (!matches(indexed, row, needed, all)) continue;
-      total++;
-      if (hits.length < limit && place + ids[row] > after) {
-        hits.push({ game, id: ids[row]!, place: place + ids[row] });
-      }
+  let [row, first] = [marks.indexOf(1), 0];
+  for (const { game, ids, place } of index.games) {
+    const end = first + ids.length;
+    for (; row >= 0 && row < end && hits.length < limit; row = marks.indexOf(1, row + 1)) {
+      const id = ids[row - first]!;
+      if (place + id > after) hits.push({ game, id, place: place + id });
     }
+    first = end;
   }
-  return { hits, total };
-}
-
-function matches(rows: IndexedRows, row: number, needed: Uint8Array[], all: Uint8Array[]): boolean {
-  if (needed.length === 0) return all.some((flags) => hasWord(rows, row, flags));
-  for (const flags of needed) if (!hasWord(rows, row, flags)) return false;
-  return true;
+  return { hits, total: countMarks(marks) };
 }

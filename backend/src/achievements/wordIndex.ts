@@ -1,56 +1,92 @@
 import { nearSpelling, type Vocabulary } from "@ggr/domain/text/spelling";
+import { giveWay } from "../giveWay";
 
-/** Some rows' words, as places in a `Dictionary`. Row `n` has those from `starts[n]` on. */
-export interface IndexedRows {
-  words: Uint32Array;
+/** Lists of numbers, end to end. List `n` runs from `starts[n]` to `starts[n + 1]`. */
+export interface Lists {
+  values: Uint32Array;
   starts: Uint32Array;
 }
 
-/**
- * Every word of many rows, once. A search term holds no space, so it lies within a word: the
- * dictionary is searched as text, and the rows, which are far more, only as numbers.
- */
+/** Gives each word a number, for good, so that rows which have not changed keep theirs. */
 export class Dictionary {
-  private readonly all: string[] = [];
-  private readonly vocabulary: Vocabulary = { keys: this.all, words: new Map() };
+  readonly words: string[] = [];
+  private readonly vocabulary: Vocabulary = { keys: this.words, words: new Map() };
 
-  index(rows: readonly (readonly string[])[]): IndexedRows {
+  /** For each row, its words' numbers. */
+  number(rows: readonly (readonly string[])[]): Lists {
     const starts = new Uint32Array(rows.length + 1);
-    const places: number[] = [];
+    const values: number[] = [];
     rows.forEach((words, row) => {
-      for (const word of words) places.push(this.placeOf(word));
-      starts[row + 1] = places.length;
+      for (const word of words) values.push(this.numberOf(word));
+      starts[row + 1] = values.length;
     });
-    return { words: Uint32Array.from(places), starts };
-  }
-
-  /** 1 at the place of each word that holds the term. Null when none does. */
-  holders(term: string): Uint8Array | null {
-    const { all } = this;
-    let flags: Uint8Array | null = null;
-    for (let place = 0; place < all.length; place++) {
-      if (all[place]!.includes(term)) (flags ??= new Uint8Array(all.length))[place] = 1;
-    }
-    return flags;
+    return { values: Uint32Array.from(values), starts };
   }
 
   nearest(term: string): string | undefined {
     return nearSpelling([term], this.vocabulary);
   }
 
-  private placeOf(word: string): number {
+  private numberOf(word: string): number {
     const known = this.vocabulary.words.get(word);
     if (known) return known[0]!;
     // A copy, as a slice would keep the whole text that it came from in memory.
     const own = Buffer.from(word).toString();
-    this.vocabulary.words.set(own, [this.all.length]);
-    return this.all.push(own) - 1;
+    this.vocabulary.words.set(own, [this.words.length]);
+    return this.words.push(own) - 1;
   }
 }
 
-export function hasWord({ words, starts }: IndexedRows, row: number, flags: Uint8Array): boolean {
-  for (let at = starts[row]!, end = starts[row + 1]!; at < end; at++) {
-    if (flags[words[at]!] === 1) return true;
+/**
+ * Finds the rows that hold a term. A term has no space, so it lies within a word: only the
+ * dictionary is searched as text, and each word found leads straight to its rows.
+ */
+export class WordIndex {
+  private readonly text: string;
+  /** Where each word ends in `text`. */
+  private readonly ends: Uint32Array;
+
+  private constructor(
+    words: readonly string[],
+    private readonly rowsOfWord: Lists,
+    readonly rowCount: number,
+  ) {
+    this.text = words.join("\n");
+    let end = -1;
+    this.ends = Uint32Array.from(words, ({ length }) => (end += length + 1));
   }
-  return false;
+
+  /** Rows are numbered through all the groups, in their order. */
+  static async of({ words }: Dictionary, groups: readonly Lists[]): Promise<WordIndex> {
+    const starts = new Uint32Array(words.length + 1);
+    for (const { values } of groups) {
+      await giveWay();
+      for (let at = 0; at < values.length; at++) starts[values[at]! + 1]!++;
+    }
+    for (let word = 0; word < words.length; word++) starts[word + 1]! += starts[word]!;
+    const values = new Uint32Array(starts[words.length]!);
+    const next = starts.slice();
+    let rowCount = 0;
+    for (const group of groups) {
+      await giveWay();
+      for (let row = 0, at = 0; row + 1 < group.starts.length; row++, rowCount++) {
+        for (; at < group.starts[row + 1]!; at++) values[next[group.values[at]!]!++] = rowCount;
+      }
+    }
+    return new WordIndex(words, { values, starts }, rowCount);
+  }
+
+  has(term: string): boolean {
+    return this.text.includes(term);
+  }
+
+  /** Sets `marks` to 1 at each row that holds the term. */
+  mark(term: string, marks: Uint8Array): void {
+    const { text, ends } = this;
+    const { values, starts } = this.rowsOfWord;
+    for (let word = 0, at = text.indexOf(term); at >= 0; at = text.indexOf(term, ends[word]! + 1)) {
+      while (ends[word]! < at) word++;
+      for (let n = starts[word]!, end = starts[word + 1]!; n < end; n++) marks[values[n]!] = 1;
+    }
+  }
 }

@@ -104,8 +104,9 @@ export async function encodeJson(value: unknown): Promise<Encoded> {
   return { etag: etag(), plain, gzipped };
 }
 
+/** A small buffer is a view of a larger one, all of which it keeps in memory. */
 export function encodedBytes({ plain, gzipped }: Encoded): number {
-  return (plain?.length ?? 0) + (gzipped?.length ?? 0);
+  return (plain?.buffer.byteLength ?? 0) + (gzipped?.buffer.byteLength ?? 0);
 }
 
 /** Answers 304 to a caller who has these bytes, and compresses for one who accepts it. */
