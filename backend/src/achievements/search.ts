@@ -67,7 +67,7 @@ async function search(
 ): Promise<Found<AchievementRow>> {
   const [listing, index] = await Promise.all([gameListing(db), searchIndex(db)]);
   await giveWay();
-  const games = listing.find(query, after, limit);
+  const games = listing.find(query, after, limit, false);
   const terms = searchTerms(query);
   const room = limit - games.items.length;
   const { hits, total } = await findHits(index, terms, after, room + 1);
@@ -79,7 +79,9 @@ async function search(
     items: [...games.items, ...(await rowsOf(db, shown))],
     total: games.total + total,
     nextAfter: games.nextAfter ?? (hits.length > room ? lastPlace : undefined),
-    suggestion: isEmpty ? (games.suggestion ?? (await suggest(index, terms))) : undefined,
+    suggestion: isEmpty
+      ? ((await suggest(index, terms)) ?? listing.find(query).suggestion)
+      : undefined,
   };
 }
 

@@ -85,7 +85,10 @@ export const searchIndex = perCatalogue<SearchIndex>(async (db, previous) => {
     );
   }
   games.sort((a, b) => compareKeys(a.place, b.place));
-  const words = await WordIndex.of(dictionary, games.map((indexed) => indexed.words));
+  const words = await WordIndex.of(
+    dictionary,
+    games.map((indexed) => indexed.words),
+  );
   return { dictionary, words, games, titles: games.map(({ title }) => title).join("\n") };
 });
 
@@ -108,7 +111,10 @@ function markGames(games: IndexedGame[], term: string, marks: Uint8Array): void 
  * 1 for each achievement that has every term, in its own text or its game's title. One term at
  * least must be its own, or a title alone would bury the matches under its game's whole list.
  */
-async function markMatches({ words, titles, games }: SearchIndex, terms: readonly string[]): Promise<Uint8Array> {
+async function markMatches(
+  { words, titles, games }: SearchIndex,
+  terms: readonly string[],
+): Promise<Uint8Array> {
   const blank = (): Uint8Array => new Uint8Array(Math.ceil(words.rowCount / 4) * 4);
   const [hasAll, hasOwn, marks] = [blank().fill(1), blank(), blank()];
   for (const term of terms) {

@@ -1,3 +1,4 @@
+import { Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
 import { splitIntoParts } from "@ggr/domain/downloads/parts";
 import pLimit from "p-limit";
@@ -11,7 +12,7 @@ import { Refusal } from "../http/refusal";
 import { type Edition, type EditionFile, pageFile } from "./editions";
 
 const READS_AT_ONCE = 16;
-const PAGE_COMPRESSION = 3;
+const PAGE_COMPRESSION = { compressionLevel: 3 };
 
 /** A part is whole in memory while it is made, so the other askers wait their turn. */
 const fewAtOnce = pLimit(4);
@@ -47,10 +48,12 @@ async function zipOf({ db, media }: Context, files: EditionFile[]): Promise<Buff
     const bytes = contents[place];
     if (!bytes) continue;
     await giveWay();
-    // Pictures are compressed already.
-    zip.addBuffer(bytes, file.name, {
-      compressionLevel: "mediaKey" in file ? 0 : PAGE_COMPRESSION,
-    });
+    // Pictures are compressed already. Pages are added lazily, so one is compressed at a time.
+    if ("mediaKey" in file) zip.addBuffer(bytes, file.name, { compress: false });
+    else
+      zip.addReadStreamLazy(file.name, PAGE_COMPRESSION, (give) =>
+        give(null, Readable.from(bytes)),
+      );
   }
   zip.end();
   return buffer(zip.outputStream);

@@ -6,6 +6,7 @@ import { currentRevisions } from "../db/catalogueRevision";
 import type { Db } from "../db/database";
 import { fromJson } from "../db/json";
 import { perCatalogue } from "../cache/contentCache";
+import { mapInTurns } from "../giveWay";
 import { pageOf } from "../listing/paging";
 
 // Rows are searched in memory, by the code that the app runs offline, so the two cannot disagree.
@@ -15,7 +16,7 @@ export const listedGames = perCatalogue(async (db) => {
     .select(["record", "searchKey", "titleKey", "publisherKey"])
     .where("listed", "=", 1)
     .execute();
-  return rows.map(({ record, ...keys }) => ({ guide: fromJson(record), keys }));
+  return mapInTurns(rows, ({ record, ...keys }) => ({ guide: fromJson(record), keys }));
 });
 
 const listings = new Map(
@@ -23,7 +24,9 @@ const listings = new Map(
     sort,
     perCatalogue(async (db) => {
       const games = await listedGames(db);
-      return new Listing(games.map(({ guide, keys }) => guideEntry(guide, sort, keys)));
+      return new Listing(
+        await mapInTurns(games, ({ guide, keys }) => guideEntry(guide, sort, keys)),
+      );
     }),
   ]),
 );

@@ -41,7 +41,7 @@ export class Listing<Row> {
   }
 
   /** A page starts after a place, not at a number, so a publish in between shifts no row. */
-  find(query: string, after = "", limit = Infinity): Found<Row> {
+  find(query: string, after = "", limit = Infinity, suggests = true): Found<Row> {
     const terms = searchTerms(query);
     // Keys hold no punctuation, so a query of nothing else, such as "%", is sought in the text.
     const symbols = terms.length === 1 && !/[\p{L}\p{N}]/u.test(query) ? terms[0] : undefined;
@@ -54,7 +54,7 @@ export class Listing<Row> {
       items: page.map(({ row }) => row),
       total: matching.length,
       nextAfter: page.at(-1) === matching.at(-1) ? undefined : page.at(-1)?.place,
-      suggestion: matching.length === 0 && !symbols ? this.suggest(terms) : undefined,
+      suggestion: suggests && matching.length === 0 && !symbols ? this.suggest(terms) : undefined,
     };
   }
 

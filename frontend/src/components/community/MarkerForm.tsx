@@ -40,11 +40,10 @@ export function MarkerForm({ map, spot, onSubmitted }: Props): ReactElement {
   const { control } = form;
   const { field, fieldState } = useController({ control, name: "categoryId" });
   const floor = map.floors.length > 1 && map.floors.find(({ id }) => id === spot.floorId);
-  const options = map.categories.map(({ id, name, isExtra }) => ({
-    value: id,
-    label: name,
-    locked: !getsExtras && (isExtra || map.isExtra),
-  }));
+  const options = map.categories.map(({ id, name, isExtra }) => {
+    const locked = !getsExtras && (isExtra || map.isExtra);
+    return { value: id, label: name, locked, detail: locked ? t("extra") : undefined };
+  });
   const isLocked = options.some(({ value, locked }) => locked && value === field.value);
   return (
     <>

@@ -9,8 +9,8 @@ import { Touch } from "./Touch";
 export interface ChoiceProps<Value> {
   /** What is being chosen. */
   label: string;
-  /** Only a picker's menu shows `detail`. */
-  options: readonly { value: Value; label: string; detail?: string }[];
+  /** Only a picker's menu shows `detail`, and a lock. */
+  options: readonly { value: Value; label: string; detail?: string; locked?: boolean }[];
   value: Value;
   onChange: (value: Value) => void;
 }

@@ -20,7 +20,7 @@ function Option({
   item,
   index,
   onLayout,
-}: CellRendererProps<{ label: string; detail?: string }>): ReactElement {
+}: CellRendererProps<Omit<ChoiceProps<unknown>["options"][number], "value">>): ReactElement {
   const palette = usePalette();
   const { chosen, choose } = use(Choice);
   const checked = index === chosen;
@@ -47,6 +47,7 @@ function Option({
           {item.detail}
         </Text>
       )}
+      {item.locked && <Icon name="lock" size={18} color="muted" />}
       {checked && <Icon name="check" size={20} color="cyanText" />}
     </Touch>
   );
@@ -65,7 +66,10 @@ export function PickerMenu<Value>({
   const anchor = useRef<View>(null);
   const dropdown = useRef<IDropdownRef>(null);
   const [pill, setPill] = useState({ x: 0, y: 0, width: 0, height: 0 });
-  const data = useMemo(() => options.map(({ label, detail }) => ({ label, detail })), [options]);
+  const data = useMemo(
+    () => options.map(({ label, detail, locked }) => ({ label, detail, locked })),
+    [options],
+  );
   useEffect(() => {
     anchor.current?.measureInWindow((x, y, width, height) => setPill({ x, y, width, height }));
     dropdown.current?.open();
