@@ -11,7 +11,12 @@ export interface GroupTally extends Tally {
   group: GoalGroup;
 }
 
-type OwnerIndex = { groups: GoalGroup[]; byName?: Map<string, GoalGroup> };
+interface OwnerIndex {
+  groups: GoalGroup[];
+  /** Built at the owner's first tick. */
+  byName?: Map<string, GoalGroup>;
+  counted?: { stamp: object; done: Map<GoalGroup | undefined, number> };
+}
 
 const indexes = new WeakMap<Goals, Map<string, OwnerIndex>>();
 
@@ -27,29 +32,43 @@ function ownersOf(goals: Goals): Map<string, OwnerIndex> {
   return owners;
 }
 
-/** Built at an owner's first tick, and then kept. */
 function namesOf(owner: OwnerIndex): Map<string, GoalGroup> {
   if (owner.byName) return owner.byName;
   const byName = new Map<string, GoalGroup>();
-  for (const group of owner.groups)
+  for (const group of owner.groups) {
     for (const name of group.names.split(" ")) byName.set(name, group);
+  }
   return (owner.byName = byName);
 }
 
-/** The groups that count. It walks the player's ticks, not the game's markers, so it stays cheap. */
-export function tallyGroups(goals: Goals, off: OffTags, ticksOf: TicksOf): GroupTally[] {
-  const tallies = new Map<GoalGroup | undefined, GroupTally>();
-  for (const group of goals.groups) {
-    if (isOn(group.tags, off)) tallies.set(group, { group, done: 0, total: group.count });
-  }
-  for (const [ownerId, owner] of ownersOf(goals)) {
+/**
+ * The groups that count. It walks the player's ticks, not the game's markers, and only those of
+ * owners whose stamp is another object than last time.
+ */
+export function tallyGroups(
+  goals: Goals,
+  off: OffTags,
+  ticksOf: TicksOf,
+  stampOf: (ownerId: string) => object = () => ({}),
+): GroupTally[] {
+  const owners = ownersOf(goals);
+  for (const [ownerId, owner] of owners) {
+    const stamp = stampOf(ownerId);
+    if (owner.counted?.stamp === stamp) continue;
+    const done = new Map<GoalGroup | undefined, number>();
     const start = childId(ownerId, "").length;
     for (const id of ticksOf(ownerId).keys()) {
-      const tally = tallies.get(namesOf(owner).get(id.slice(start)));
-      if (tally) tally.done++;
+      const group = namesOf(owner).get(id.slice(start));
+      done.set(group, (done.get(group) ?? 0) + 1);
     }
+    owner.counted = { stamp, done };
   }
-  return [...tallies.values()];
+  return goals.groups
+    .filter(({ tags }) => isOn(tags, off))
+    .map((group) => {
+      const done = owners.get(group.ownerId)?.counted?.done.get(group) ?? 0;
+      return { group, done, total: group.count };
+    });
 }
 
 export function sumOf(tallies: readonly Tally[]): Tally {

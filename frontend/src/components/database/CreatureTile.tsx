@@ -17,11 +17,11 @@ export const CreatureTile = memo(function CreatureTile({ row }: { row: EntryRow 
   const number = numberLabel(row);
   const types = groupsOf(row);
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { backgroundColor: palette.card }]}>
       <Touch
         aria-label={[row.name, number, ...types].filter(Boolean).join(", ")}
         onPress={() => navigation.navigate("Creature", { id: row.id })}
-        style={[styles.tile, { backgroundColor: palette.card }]}
+        style={styles.tile}
       >
         <Artwork entry={row} size={80} />
         <Text type="label" color="cyanText" style={styles.number}>
@@ -35,21 +35,20 @@ export const CreatureTile = memo(function CreatureTile({ row }: { row: EntryRow 
         </Text>
       </Touch>
       <View style={styles.tick}>
-        <EntryTick entry={row} kind="creature" inList />
+        <EntryTick entry={row} kind="creature" place="tile" />
       </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1 },
-  tick: { position: "absolute", top: 0, right: 0 },
+  frame: { flexGrow: 1, borderRadius: RADIUS.tile },
+  tick: { alignItems: "center", paddingRight: 10, paddingBottom: 4 },
   tile: {
     flexGrow: 1,
     alignItems: "center",
     paddingHorizontal: 4,
-    paddingVertical: 12,
-    borderRadius: RADIUS.tile,
+    paddingTop: 12,
   },
   number: { paddingTop: 6 },
   words: { alignSelf: "stretch" },

@@ -23,7 +23,7 @@ const ItemLine = memo(function ItemLine({ row }: { row: EntryRow }): ReactElemen
   const navigation = useNavigation();
   return (
     <Row marginLeft={-10}>
-      <EntryTick entry={row} kind="item" inList />
+      <EntryTick entry={row} kind="item" place="line" />
       <Column flex={1}>
         <ListRow
           title={row.name}

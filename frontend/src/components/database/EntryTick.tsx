@@ -8,23 +8,23 @@ import { Tick } from "../shared/Tick";
 interface Props {
   entry: { id: string; name: string };
   kind: "item" | "creature";
-  /** In a list the box stands alone, and is named with the entry. */
-  inList?: boolean;
+  /** Among other entries it is named with its own. On a line there is room only for the box. */
+  place?: "line" | "tile";
 }
 
 /** Whether the player owns an item or has caught a creature. */
-export function EntryTick({ entry: { id, name }, kind, inList }: Props): ReactElement {
+export function EntryTick({ entry: { id, name }, kind, place }: Props): ReactElement {
   const { t } = useTranslation("database");
   const tickId = useTickId(id);
   const state = t(`ticked.${kind}`);
   return (
     <Tick
-      label={inList ? t("tickedEntry", { name, state }) : state}
+      label={place ? t("tickedEntry", { name, state }) : state}
       subject={id}
       checked={useFound(tickId)}
       onChange={(ticked) => setFound(tickId, ticked, name)}
     >
-      {!inList && <Text type="strong">{state}</Text>}
+      {place !== "line" && <Text type={place ? "caption" : "strong"}>{state}</Text>}
     </Tick>
   );
 }

@@ -48,7 +48,7 @@ const FACTS_THAT_OUTGROW_COVER = 6;
 /** This few are drawn large, so that they fill the room beside the cover. */
 const FEW_FACTS = 2;
 
-/** A footnote that needs two lines breaks at its dot, where the part after that is short. */
+/** Text that needs two lines breaks at its dot, where the part after that is short. */
 function keepLastClauseWhole(text: string): string {
   return text.replace(
     / · ([^·]{1,26})$/,
@@ -75,7 +75,7 @@ export function BrowseRow(props: Props): ReactElement {
   const bar = progress && (
     <View style={styles.progress}>
       <Text type="label" color={progress.share > 0 ? "cyanText" : "muted"}>
-        {progress.text}
+        {keepLastClauseWhole(progress.text)}
       </Text>
       <ProgressBar share={progress.share} />
     </View>

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useGameTally } from "../../data/playthrough/goals";
+import { usePlaythroughAhead } from "../../data/playthrough/steps";
 import { RADIUS } from "../../theme/metrics";
 import { Icon } from "../shared/Icon";
 import { ProgressBar } from "../shared/ProgressBar";
@@ -15,6 +16,7 @@ export function ProgressLink({ gameId }: { gameId: string }): ReactElement | nul
   const { t } = useTranslation("playthrough");
   const { navigate } = useNavigation();
   const tally = useGameTally(gameId);
+  usePlaythroughAhead(gameId);
   if (!tally) return null;
   const percent = t("percent", { percent: percentOf(tally) });
   const count = t("doneOf", { ...tally });

@@ -1,7 +1,9 @@
 import type { Tally } from "@ggr/domain/playthrough/tally";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { isOffline } from "../../data/api/client";
 import type { Outlook } from "../../data/playthrough/outlook";
+import { usePlaythrough } from "../../data/playthrough/steps";
 import { RunPicker } from "../runs/RunPicker";
 import { Column, Row } from "../shared/Stack";
 import { Text } from "../shared/Text";
@@ -17,6 +19,7 @@ interface Props {
 /** The top of the Progress screen: how far the player is, and what they are about to lose. */
 export function ProgressSummary({ gameId, tally, outlook }: Props): ReactElement {
   const { t } = useTranslation("playthrough");
+  const { data, error } = usePlaythrough(gameId);
   const { order, pages } = outlook;
   return (
     <Column paddingTop="gutter" gap={12}>
@@ -32,6 +35,7 @@ export function ProgressSummary({ gameId, tally, outlook }: Props): ReactElement
           )}
         </Column>
       </Row>
+      {!data && isOffline(error) && <Text color="muted">{t("offline")}</Text>}
       <MissablesCard gameId={gameId} outlook={outlook} />
     </Column>
   );

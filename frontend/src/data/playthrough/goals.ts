@@ -3,7 +3,7 @@ import { gameOf } from "@ggr/domain/ids";
 import { type GroupTally, sumOf, tallyGroups } from "@ggr/domain/playthrough/goals";
 import type { Tally } from "@ggr/domain/playthrough/tally";
 import { skipToken, useQuery } from "@tanstack/react-query";
-import { useEffect, useMemo } from "react";
+import { useEffect } from "react";
 import { isGone } from "../api/client";
 import { usePersonalQuery } from "../api/queries";
 import { queryKeyOf } from "../api/queryKey";
@@ -11,7 +11,7 @@ import { useDownload } from "../downloads/records";
 import { foundWithin, useHasTicks } from "../progress/ticks";
 import { carryOver } from "./carryOver";
 import { useOffTags } from "./stepSettings";
-import { useIsTicked } from "./useIsTicked";
+import { stampOf, useIsTicked } from "./useIsTicked";
 
 /** With `onceTicked`, nothing is asked of the server for a game in which nothing is ticked. */
 type When = "always" | "onceTicked";
@@ -40,9 +40,8 @@ export function useGoals(gameId: string, when: When = "always"): GoalsQuery {
 
 export function useGroupTallies(gameId: string, goals: Goals | undefined): GroupTally[] {
   const off = useOffTags(gameId, goals?.tags);
-  const isTicked = useIsTicked();
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- `isTicked` stands for the ticks
-  return useMemo(() => (goals ? tallyGroups(goals, off, foundWithin) : []), [goals, off, isTicked]);
+  useIsTicked();
+  return goals ? tallyGroups(goals, off, foundWithin, stampOf) : [];
 }
 
 /** The game's one figure. Undefined until it is known, and when the game has nothing to tick. */

@@ -6,7 +6,8 @@ import { openBefore, type Standing } from "@ggr/domain/playthrough/errands";
 import { NO_PLAYTHROUGH, type PageTallies, stepTallies } from "@ggr/domain/playthrough/steps";
 import type { OffTags } from "@ggr/domain/playthrough/tags";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
+import { queryClient } from "../api/queryClient";
 import { useBenefit } from "../membership/entitlements";
 import { useContents } from "../reader/contents";
 import { usePageSource } from "../reader/usePageSource";
@@ -19,6 +20,15 @@ export function usePlaythrough(gameId: string): UseQueryResult<Playthrough> {
   // Loading them hands older ticks on to the steps that they now belong to.
   useGoals(gameId, "onceTicked");
   return useQuery(usePageSource(gameId).playthrough);
+}
+
+/** Has the steps and contents on the device before the Progress screen or the reader asks. */
+export function usePlaythroughAhead(gameId: string): void {
+  const { playthrough, contents } = usePageSource(gameId);
+  useEffect(() => {
+    void queryClient.prefetchQuery(playthrough);
+    void queryClient.prefetchQuery(contents);
+  }, [playthrough, contents]);
 }
 
 export interface StepFilter {
