@@ -5,7 +5,15 @@ import { SCREENS } from "./routes";
 /** Long enough for the first rows and their covers to be on screen. */
 const AFTER_FIRST_SCREEN_MS = 600;
 /** The screens a player is likely to open next, likeliest first. */
-const LIKELY = ["GuideOverview", "Reader", "Progress", "Maps", "Achievements", "Updates", "MyGames"] as const;
+const LIKELY = [
+  "GuideOverview",
+  "Reader",
+  "Progress",
+  "Maps",
+  "Achievements",
+  "Updates",
+  "MyGames",
+] as const;
 
 /** Loads, once the first screen has settled, the code that the next taps will need. */
 export function useWarmUp(): void {
