@@ -1,9 +1,7 @@
-import { Readable } from "node:stream";
-import { buffer } from "node:stream/consumers";
 import { splitIntoParts } from "@ggr/domain/downloads/parts";
+import { Zip, ZipDeflate, ZipPassThrough } from "fflate";
 import pLimit from "p-limit";
 import pMap from "p-map";
-import { ZipFile } from "yazl";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { BATCH } from "../db/inBatches";
@@ -12,7 +10,7 @@ import { Refusal } from "../http/refusal";
 import { type Edition, type EditionFile, pageFile } from "./editions";
 
 const READS_AT_ONCE = 16;
-const PAGE_COMPRESSION = { compressionLevel: 3 };
+const PAGE_COMPRESSION = { level: 3 } as const;
 
 /** A part is whole in memory while it is made, so the other askers wait their turn. */
 const fewAtOnce = pLimit(4);
@@ -43,20 +41,25 @@ async function zipOf({ db, media }: Context, files: EditionFile[]): Promise<Buff
       "mediaKey" in file ? media.get(file.mediaKey) : (pages.get(file.name) ?? republished()),
     { concurrency: READS_AT_ONCE },
   );
-  const zip = new ZipFile();
+  const chunks: Uint8Array[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
   for (const [place, file] of files.entries()) {
     const bytes = contents[place];
     if (!bytes) continue;
     await giveWay();
-    // Pictures are compressed already. Pages are added lazily, so one is compressed at a time.
-    if ("mediaKey" in file) zip.addBuffer(bytes, file.name, { compress: false });
-    else
-      zip.addReadStreamLazy(file.name, PAGE_COMPRESSION, (give) =>
-        give(null, Readable.from(bytes)),
-      );
+    // Pictures are compressed already.
+    const entry =
+      "mediaKey" in file
+        ? new ZipPassThrough(file.name)
+        : new ZipDeflate(file.name, PAGE_COMPRESSION);
+    zip.add(entry);
+    entry.push(bytes, true);
   }
   zip.end();
-  return buffer(zip.outputStream);
+  return Buffer.concat(chunks);
 }
 
 /** A picture that the store has lost is left out, so that the rest of the part still counts. */
