@@ -1,4 +1,4 @@
-# Throwaway PostgreSQL and MinIO servers for the tests. Sourced by .ci/run.
+# A browser, and throwaway PostgreSQL and MinIO servers, for the tests. Sourced by .ci/run.
 
 MINIO_PREFIX="${XDG_CACHE_HOME:-$HOME/.cache}/game-guide-reader/minio"
 
@@ -7,9 +7,10 @@ as_postgres() { (cd / && runuser -u postgres -- "$(postgres_bin)/$1" "${@:2}"); 
 free_port() { node -e 'const s = net.createServer().listen(0, "127.0.0.1", () => { process.stdout.write(String(s.address().port)); s.close(); })'; }
 
 install_services() {
-  if [ -z "$(postgres_bin)" ] || ! command -v openssl >/dev/null; then
+  local packages=(postgresql openssl chromium-headless-shell fonts-noto-cjk)
+  if ! dpkg -s "${packages[@]}" >/dev/null 2>&1; then
     apt-get update -qq
-    DEBIAN_FRONTEND=noninteractive apt-get install -y -qq --no-install-recommends postgresql openssl
+    DEBIAN_FRONTEND=noninteractive apt-get install -y -qq --no-install-recommends "${packages[@]}"
   fi
   if [ "$(uname -m)" != x86_64 ]; then
     echo "MinIO is installed on x86-64 only, so the S3 tests are skipped."

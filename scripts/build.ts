@@ -1,5 +1,8 @@
 import { whenStale } from "./whenStale";
 
+// Set by install.js, whose `npm ci` runs this as `prepare`.
+if (process.env.BUILD_LATER) process.exit();
+
 // `npm run build -- server` builds only that part.
 const wanted = (name: string): boolean => process.argv.length < 3 || process.argv.includes(name);
 
@@ -21,6 +24,7 @@ if (wanted("website")) {
     "app.config.ts",
     "babel.config.js",
     "bundling",
+    "plugins",
     "metro.config.js",
   ];
   const sources = [

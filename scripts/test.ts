@@ -1,6 +1,38 @@
+import { join } from "node:path";
 import { FIRST_BUNDLE_BUDGET, firstBundleBytes } from "./firstBundle";
 import { installBrowser } from "./installBrowser";
-import { run } from "./run";
+import { run, type RunOptions } from "./run";
+
+type Check = (options: RunOptions) => Promise<void>;
+
+// Compilers and tests make much short-lived garbage, and Node's nursery is a quarter of this.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ""}`;
+
+const outcomes: string[] = [];
+
+async function attempt(name: string, check: Check, options: RunOptions = {}): Promise<void> {
+  const start = Date.now();
+  let outcome = "ok";
+  await check(options).catch((error: Error) => {
+    console.error(error.message);
+    outcome = "FAILED";
+    process.exitCode = 1;
+  });
+  outcomes.push(`${outcome.padEnd(8)}${name} (${Math.round((Date.now() - start) / 1000)} s)`);
+}
+
+/** Tests have deadlines, so one kind runs at a time, on every core. */
+function inFront(name: string, check: Check): Promise<void> {
+  console.log(`\n== ${name}`);
+  return attempt(name, check);
+}
+
+/** The rest takes what the tests leave. Its output is held back, so that nothing interleaves. */
+async function behind(name: string, check: Check): Promise<string> {
+  let output = `\n== ${name}\n`;
+  await attempt(name, check, { behind: (text) => (output += text.toString()) });
+  return output;
+}
 
 async function checkFirstBundle(): Promise<void> {
   const bytes = firstBundleBytes();
@@ -9,47 +41,41 @@ async function checkFirstBundle(): Promise<void> {
 }
 
 /** Catches imports that only the web accepts. Hermes's compiler is not published for Arm Linux. */
-function exportPhoneBundles(): Promise<void> {
+const exportPhoneBundles: Check = (options) => {
   const bytecode =
     process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
-  const args = [
-    "export",
-    "--platform",
-    "ios",
-    "--platform",
-    "android",
-    "--output-dir",
-    "../dist/phones",
-  ];
-  return run("expo", [...args, ...bytecode], { cwd: "frontend" });
-}
-
-const ON_SQLITE = { env: { TEST_DATABASE_URL: "" } };
-
-const CHECKS: Record<string, (() => Promise<void>) | undefined> = {
-  Build: () => run("npm", ["run", "build"]),
-  "ESLint and Prettier": () => run("npm", ["run", "lint"]),
-  Types: () => run("npm", ["run", "typecheck"]),
-  "First bundle": checkFirstBundle,
-  "Domain and backend": () => run("vitest", ["run", "--coverage"], ON_SQLITE),
-  "Backend on PostgreSQL": process.env.TEST_DATABASE_URL
-    ? () => run("vitest", ["run", "backend"])
-    : undefined,
-  "App as iOS and Android": () => run("npm", ["run", "test:app"], ON_SQLITE),
-  "Phone bundles": exportPhoneBundles,
-  Browser: () => installBrowser().then(() => run("npm", ["run", "test:browser"])),
+  const args = "export --platform ios --platform android --no-minify --max-workers 1".split(" ");
+  return run("expo", [...args, "--output-dir", join("..", "dist", "phones"), ...bytecode], {
+    ...options,
+    cwd: "frontend",
+    env: { BOTH_PHONES: "1" },
+  });
 };
 
-const outcomes: string[] = [];
-for (const [name, check] of Object.entries(CHECKS)) {
-  console.log(`\n== ${name}`);
-  const start = Date.now();
-  let outcome = check ? "ok" : "skipped";
-  await check?.().catch((error: Error) => {
-    console.error(error.message);
-    outcome = "FAILED";
-    process.exitCode = 1;
-  });
-  outcomes.push(`${outcome.padEnd(8)}${name} (${Math.round((Date.now() - start) / 1000)} s)`);
+function npm(script: string, ...args: string[]): Check {
+  return (options) => run("npm", ["run", script, "--", ...args], options);
 }
-console.log(`\n${outcomes.join("\n")}`);
+
+function onSqlite(check: Check): Check {
+  return (options) => check({ ...options, env: { TEST_DATABASE_URL: "" } });
+}
+
+const build = behind("Build", npm("build"));
+const others = [
+  behind("Phone bundles", exportPhoneBundles),
+  behind("ESLint, import circles and Prettier", npm("lint")),
+  behind("Types", npm("typecheck")),
+];
+
+await inFront("Domain, backend and tools", onSqlite(npm("test:server", "--coverage")));
+if (process.env.TEST_DATABASE_URL)
+  await inFront("Backend on PostgreSQL", npm("test:server", "backend"));
+else outcomes.push("skipped Backend on PostgreSQL");
+await inFront("App as iOS and Android", onSqlite(npm("test:app", "--coverage")));
+console.log(await build);
+await inFront("First bundle", checkFirstBundle);
+await inFront("Browser", () =>
+  installBrowser().then(() => run("playwright", ["test", "-c", "e2e"])),
+);
+
+console.log([...(await Promise.all(others)), "", ...outcomes].join("\n"));

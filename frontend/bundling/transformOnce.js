@@ -1,6 +1,6 @@
 // Metro's worker, for exporting both phones in one process. A file that does not ask which
 // platform it is on compiles to the same code for both, so it is compiled once.
-const worker = require(require("@expo/metro-config").unstable_transformerPath);
+const worker = require(require("expo/metro-config").unstable_transformerPath);
 
 const ASKS_PLATFORM = /Platform|EXPO_OS/;
 const results = new Map();

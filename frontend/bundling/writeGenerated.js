@@ -1,4 +1,4 @@
-const { existsSync, mkdirSync, readFileSync, writeFileSync } = require("node:fs");
+const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = require("node:fs");
 const { dirname, join } = require("node:path");
 
 /** Writes JSON into frontend/generated/, only when it differs, and returns the file's path. */
@@ -7,7 +7,9 @@ module.exports = function writeGenerated(name, value) {
   const json = JSON.stringify(value);
   if (!existsSync(path) || readFileSync(path, "utf8") !== json) {
     mkdirSync(dirname(path), { recursive: true });
-    writeFileSync(path, json);
+    // Metro and Jest may start together, and neither may read half a file.
+    writeFileSync(`${path}.${process.pid}`, json);
+    renameSync(`${path}.${process.pid}`, path);
   }
   return path;
 };
