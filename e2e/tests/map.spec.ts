@@ -1,6 +1,7 @@
 import { MAPPED_COLORS, MAPPED_GUIDE } from "@ggr/backend/testing/mappedGuide";
-import type { Page } from "@playwright/test";
+import type { Page, Route } from "@playwright/test";
 import { expectAccessible } from "../support/accessible";
+import { SMALL_PHONE } from "../support/devices";
 import { Fingers, pinsOf, Shot } from "../support/map";
 import { expect, test, withSite } from "../support/test";
 
@@ -152,4 +153,41 @@ test("the list view of a crowded map draws only the rows in sight, and reaches t
     await page.mouse.wheel(0, 20_000);
     await expect(page.getByText("Seed 450")).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0], timeout: 30_000 });
+});
+
+test("on a small phone, a tapped pin comes out from under its sheet", async ({ page }) => {
+  await page.setViewportSize(SMALL_PHONE.viewport);
+  await page.goto("/maps/ember~vale");
+  const fingers = await Fingers.on(page);
+  await fingers.tap((await shards(page, 5))[3]!);
+  const sheet = page.getByRole("dialog", { name: "Shard 4" });
+  await sheet.getByRole("button", { name: "Checklist" }).waitFor();
+  await expect(async () => {
+    const { y: top } = (await sheet.boundingBox())!;
+    const whole = (await Shot.of(page))
+      .blobs(SHARD)
+      .filter(({ at, width, height }) => at[1] < top && Math.min(width, height) > 30);
+    expect(whole).toHaveLength(1);
+  }).toPass();
+});
+
+test.describe(() => {
+  test.use({ serviceWorkers: "block" });
+
+  test("until the graphics arrive, the floor's picture and the list stand in", async ({ page }) => {
+    const asked = new Promise<Route>((resolve) => void page.route("**/*.wasm", resolve));
+    await page.goto("/maps/ember~vale");
+    const picture = page.getByTestId("floor-preview").locator("img").first();
+    await expect(picture).toHaveJSProperty("naturalWidth", 256);
+    await expect(page.getByRole("progressbar", { name: /interactive map/ })).toBeVisible();
+    await expectAccessible(page);
+    await press(page, "Show the markers as a list");
+    await page.getByRole("checkbox", { name: "Found: Shard 2" }).click();
+    await closeSheet(page);
+
+    await (await asked).abort();
+    await page.unrouteAll();
+    await press(page, "Try again");
+    await shards(page, 4);
+  });
 });

@@ -23,13 +23,11 @@ const CELL_POINTS = 20;
  */
 export class Cells {
   readonly count: number;
-  /** The mean of the cell's markers. */
-  readonly x: Float64Array;
-  readonly y: Float64Array;
+  /** The cell's first marker, whose place stands for the cell's. */
+  readonly marker: Uint32Array;
   readonly total: Uint32Array;
-  /** The markers in the grid, and the cell of each. */
-  readonly members: Uint32Array;
-  readonly ofMember: Uint32Array;
+  /** The cell of each of the selection's markers. */
+  readonly ofMarker: Uint32Array;
   readonly at: (x: number, y: number) => number;
 
   constructor({ table, markers }: Selection, view: View, margin: number) {
@@ -42,43 +40,30 @@ export class Cells {
     const columns = Math.ceil(bounds.right * perX) - left;
     const rows = Math.ceil(bounds.bottom * perY) - top;
     const grid = new Uint32Array(columns * rows);
-    this.at = (x, y) => {
-      const column = Math.floor(x * perX - left);
-      const row = Math.floor(y * perY - top);
+    this.at = (atX, atY) => {
+      const column = Math.floor(atX * perX - left);
+      const row = Math.floor(atY * perY - top);
       return column >= 0 && column < columns ? (grid[row * columns + column] ?? 0) : 0;
     };
 
     const room = Math.min(grid.length, markers.length) + 1;
-    const sumX = (this.x = new Float64Array(room));
-    const sumY = (this.y = new Float64Array(room));
+    const first = (this.marker = new Uint32Array(room));
     const total = (this.total = new Uint32Array(room));
-    const members = new Uint32Array(markers.length);
-    const ofMember = new Uint32Array(markers.length);
-    const { x: xs, y: ys } = table;
+    const ofMarker = (this.ofMarker = new Uint32Array(markers.length));
+    const { x, y } = table;
     let count = 0;
-    let held = 0;
     // Without calls or property reads, which an engine with no JIT pays for at every marker.
     for (let place = 0, end = markers.length; place < end; place++) {
       const marker = markers[place]!;
-      const x = xs[marker]!;
-      const column = x * perX - left;
+      const column = x[marker]! * perX - left;
       if (column < 0 || column >= columns) continue;
-      const y = ys[marker]!;
-      const row = y * perY - top;
+      const row = y[marker]! * perY - top;
       if (row < 0 || row >= rows) continue;
-      const cell = (grid[(row | 0) * columns + (column | 0)] ||= ++count);
-      sumX[cell]! += x;
-      sumY[cell]! += y;
-      total[cell]!++;
-      members[held] = marker;
-      ofMember[held++] = cell;
-    }
-    for (let cell = 1; cell <= count; cell++) {
-      sumX[cell]! /= total[cell]!;
-      sumY[cell]! /= total[cell]!;
+      const square = (row | 0) * columns + (column | 0);
+      let cell = grid[square]!;
+      if (cell === 0) first[(cell = grid[square] = ++count)] = marker;
+      total[(ofMarker[place] = cell)]!++;
     }
     this.count = count;
-    this.members = members.subarray(0, held);
-    this.ofMember = ofMember.subarray(0, held);
   }
 }

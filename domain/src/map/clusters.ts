@@ -1,5 +1,6 @@
 import { matrixOf, type View } from "./camera";
 import { Cells, type Selection } from "./cells";
+import type { MarkerTable } from "./markerTable";
 
 /** A marker on its own when `total` is 1, and otherwise a cluster. */
 export interface Pin {
@@ -9,7 +10,9 @@ export interface Pin {
   found: number;
   /** Its collectibles that are not found. */
   left: number;
-  /** One of its markers, from the category that it has most of left to find. */
+  /** The one that it has most of: left to find, or else not found, or else found. */
+  category: number;
+  /** One of its markers. */
   marker: number;
 }
 
@@ -20,8 +23,8 @@ const REACH = 42;
 /** Large clusters keep further apart, so that a crowded map can still be seen between them. */
 const WIDE_REACH = 76;
 const WIDE_FROM = 10;
-/** A marker's say in what its cluster looks like. Any number of one rank weigh less than the next. */
-const SAY = { found: 1, notCollectible: 2 ** 19, left: 2 ** 38 };
+/** More than a map has markers, so that any number of one rank weigh less than one of the next. */
+const RANK = 2 ** 19;
 
 /**
  * The pins for one view. Markers drop into the cells of a grid, and cells that then touch on the
@@ -35,14 +38,22 @@ export class Clusters {
   private readonly pinOfCell: Uint32Array;
 
   /** Clusters stay where `previous` had them if they can, so that they hold still under a pan. */
-  constructor(selection: Selection, view: View, margin: number, previous: readonly Pin[] = []) {
+  constructor(
+    private readonly selection: Selection,
+    view: View,
+    margin: number,
+    previous: readonly Pin[] = [],
+  ) {
     const cells = (this.cells = new Cells(selection, view, margin));
     const pinOfCell = (this.pinOfCell = new Uint32Array(cells.count + 1));
     const { pins } = this;
-    const { largestFirst, freeNear } = onScreen(cells, view, margin, pinOfCell);
+    const { table } = selection;
+    const { largestFirst, freeNear } = onScreen(table, cells, view, margin, pinOfCell);
     const addPin = (cell: number): Pin => {
-      const [x, y, total] = [cells.x[cell]!, cells.y[cell]!, cells.total[cell]!];
-      const pin = { x, y, total, found: 0, left: 0, marker: 0 };
+      const marker = cells.marker[cell]!;
+      const [x, y] = table.point(marker);
+      const category = table.category[marker]!;
+      const pin = { x, y, total: cells.total[cell]!, found: 0, left: 0, category, marker };
       pinOfCell[cell] = pins.push(pin);
       return pin;
     };
@@ -64,45 +75,51 @@ export class Clusters {
     }
     for (const cell of largestFirst) if (pinOfCell[cell] === 0) lead(cell);
     for (const cell of largestFirst) if (pinOfCell[cell] === 0) addPin(cell);
-    this.sumUp(selection);
+    this.sumUp();
   }
 
   /** The markers of the pin that holds this one; none when no pin does. */
   markersWith(marker: number): number[] {
-    const { members, ofMember } = this.cells;
-    const wanted = this.pinOfCell[ofMember[members.indexOf(marker)] ?? 0];
+    const { markers } = this.selection;
+    const { ofMarker } = this.cells;
+    const wanted = this.pinOfCell[ofMarker[markers.indexOf(marker)] ?? 0];
     if (!wanted) return [];
-    return [...members.filter((_, place) => this.pinOfCell[ofMember[place]!] === wanted)];
+    return [...markers.filter((_, place) => this.pinOfCell[ofMarker[place]!] === wanted)];
   }
 
   /** Gives each pin its ticks and its main category. */
-  private sumUp({ table, found: ticks, collectible }: Selection): void {
-    const { members, ofMember } = this.cells;
+  private sumUp(): void {
+    const { table, markers, found: ticks, collectible } = this.selection;
     const { pins, pinOfCell } = this;
+    const { ofMarker } = this.cells;
     const categories = table.category;
-    const width = collectible.length;
-    const say = Float64Array.from(collectible, (is) => (is ? SAY.left : SAY.notCollectible));
-    const votes = new Float64Array((pins.length + 1) * width);
-    const most = new Float64Array(pins.length + 1);
-    const found = new Uint32Array(most.length);
-    const left = new Uint32Array(most.length);
-    const main = new Uint32Array(most.length);
-    for (let place = 0, end = members.length; place < end; place++) {
-      const pin = pinOfCell[ofMember[place]!]!;
-      const marker = members[place]!;
-      const category = categories[marker]!;
-      const isFound = ticks[marker] === 1;
-      if (isFound) found[pin]!++;
-      else left[pin]! += collectible[category]!;
-      const vote = (votes[pin * width + category]! += isFound ? SAY.found : say[category]!);
-      if (vote <= most[pin]!) continue;
-      most[pin] = vote;
-      main[pin] = marker;
+    // A row for each pin, which counts each category's open markers and then its found ones.
+    const width = 2 * collectible.length;
+    const counts = new Uint32Array((pins.length + 1) * width);
+    for (let place = 0, end = markers.length; place < end; place++) {
+      const pin = pinOfCell[ofMarker[place]!]!;
+      if (pin === 0) continue;
+      const marker = markers[place]!;
+      counts[pin * width + 2 * categories[marker]! + ticks[marker]!]!++;
     }
+
     pins.forEach((pin, place) => {
-      pin.found = found[place + 1]!;
-      pin.left = left[place + 1]!;
-      pin.marker = main[place + 1]!;
+      const row = (place + 1) * width;
+      const from = pin.total === 1 ? pin.category : 0;
+      const to = pin.total === 1 ? from + 1 : collectible.length;
+      let most = 0;
+      for (let category = from; category < to; category++) {
+        const open = counts[row + 2 * category]!;
+        const found = counts[row + 2 * category + 1]!;
+        if (open + found === 0) continue;
+        const left = open * collectible[category]!;
+        pin.found += found;
+        pin.left += left;
+        const say = left * RANK * RANK || open * RANK || found;
+        if (say <= most) continue;
+        most = say;
+        pin.category = category;
+      }
     });
   }
 }
@@ -115,7 +132,13 @@ interface Seen {
 }
 
 /** Sorts the cells into squares of the screen. An index takes longer to build than it saves. */
-function onScreen(cells: Cells, view: View, margin: number, pinOfCell: Uint32Array): Seen {
+function onScreen(
+  table: MarkerTable,
+  cells: Cells,
+  view: View,
+  margin: number,
+  pinOfCell: Uint32Array,
+): Seen {
   const [acrossX, acrossY, across, downX, downY, down, depthX, depthY, depth] = matrixOf(
     view.camera,
     view.stage,
@@ -124,7 +147,8 @@ function onScreen(cells: Cells, view: View, margin: number, pinOfCell: Uint32Arr
   const height = view.stage.height + 2 * margin;
   const columns = Math.floor(width / REACH) + 1;
   const rows = Math.floor(height / REACH) + 1;
-  const { count, x: floorX, y: floorY, total } = cells;
+  const { count, marker, total } = cells;
+  const { x: floorX, y: floorY } = table;
   const xs = new Float64Array(count + 1);
   const ys = new Float64Array(count + 1);
   // Each square's cells are a chain that ends at 0.
@@ -133,8 +157,8 @@ function onScreen(cells: Cells, view: View, margin: number, pinOfCell: Uint32Arr
   const ranks = new Float64Array(count);
   let seen = 0;
   for (let cell = 1; cell <= count; cell++) {
-    const u = floorX[cell]!;
-    const v = floorY[cell]!;
+    const u = floorX[marker[cell]!]!;
+    const v = floorY[marker[cell]!]!;
     const far = depthX * u + depthY * v + depth;
     const x = (xs[cell] = (acrossX * u + acrossY * v + across) / far + margin);
     const y = (ys[cell] = (downX * u + downY * v + down) / far + margin);

@@ -5,6 +5,8 @@ import type { MarkerTable } from "./markerTable";
 
 /** The camera's zoom at which a floor is one tile long, which editors call 0. */
 const FIRST_LEVEL = 8;
+/** Bits, so that `none` outweighs the others. */
+const LAYER = { ordinary: 0, landmarks: 1, none: 2 };
 
 /** What the editor says of each of a table's categories, by its place there. */
 export interface CategoryTraits {
@@ -54,22 +56,23 @@ export function layered(
   detail: number,
   lifted: readonly number[],
 ): Record<"ordinary" | "landmarks", Uint32Array> {
-  const drawn = fromZoom.map((level) => level <= detail);
-  if (lifted.length === 0 && !landmark.includes(1) && !drawn.includes(false)) {
+  const layerOf = Uint8Array.from(fromZoom, (level, category) =>
+    level > detail ? LAYER.none : landmark[category] ? LAYER.landmarks : LAYER.ordinary,
+  );
+  if (lifted.length === 0 && layerOf.every((layer) => layer === LAYER.ordinary)) {
     return { ordinary: markers, landmarks: new Uint32Array() };
   }
   const apart = new Uint8Array(table.count);
-  for (const marker of lifted) apart[marker] = 1;
+  for (const marker of lifted) apart[marker] = LAYER.none;
   const categories = table.category;
   const ordinary = new Uint32Array(markers.length);
   const landmarks: number[] = [];
   let length = 0;
   for (let place = 0, end = markers.length; place < end; place++) {
     const marker = markers[place]!;
-    const category = categories[marker]!;
-    if (!drawn[category] || apart[marker] === 1) continue;
-    if (landmark[category] === 1) landmarks.push(marker);
-    else ordinary[length++] = marker;
+    const layer = layerOf[categories[marker]!]! | apart[marker]!;
+    if (!layer) ordinary[length++] = marker;
+    else if (layer === LAYER.landmarks) landmarks.push(marker);
   }
   return { ordinary: ordinary.subarray(0, length), landmarks: Uint32Array.from(landmarks) };
 }

@@ -1,3 +1,4 @@
+import type { Work } from "../chunks";
 import type { MarkerTable } from "../map/markerTable";
 import type { LiveCounts } from "./liveCounts";
 import { type MarkerFilter, type VisibilityRule, visibilityRule } from "./visibility";
@@ -30,6 +31,14 @@ export class LiveMarkers {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);
   };
+
+  /** Counts the markers and the ticks, and works out what is shown. Run it once, before use. */
+  *open(tickIds: readonly string[], isFound: (id: string) => boolean): Work {
+    yield* this.counts.count(tickIds, isFound);
+    this.visible = null;
+    this.shown();
+    yield;
+  }
 
   setFilter(filter: MarkerFilter): void {
     if (isSame(filter, this.current)) return;

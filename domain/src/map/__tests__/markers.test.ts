@@ -69,7 +69,7 @@ describe("clusters", () => {
           const votes = [0, 1, 2].map(
             (category) => voters.filter((n) => n % 3 === category).length,
           );
-          expect(votes[pin.marker % 3]).toBe(Math.max(...votes));
+          expect(votes[pin.category]).toBe(Math.max(...votes));
         });
       }),
     );
@@ -123,7 +123,7 @@ describe("clusters", () => {
   });
 
   it("step off an arrow, where a single marker stays", () => {
-    const pin = { y: 0.5, found: 0, left: 1, marker: 0 };
+    const pin = { y: 0.5, found: 0, left: 1, category: 0, marker: 0 };
     const pins = [
       { ...pin, x: 0.5, total: 9 },
       { ...pin, x: 0.55, total: 1 },

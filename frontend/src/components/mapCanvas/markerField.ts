@@ -80,9 +80,9 @@ export class MarkerField {
     return { pins: pinsOf("ordinary"), landmarks: pinsOf("landmarks"), onPath, selected };
   }
 
-  markersOf({ total, marker }: Pin): number[] {
+  markersOf({ total, category, marker }: Pin): number[] {
     if (total === 1) return [marker];
-    const isLandmark = this.traits.value?.landmark[this.table.category[marker]!];
+    const isLandmark = this.traits.value?.landmark[category];
     return this.clusters[isLandmark ? "landmarks" : "ordinary"].value?.markersWith(marker) ?? [];
   }
 
@@ -107,8 +107,9 @@ export class MarkerField {
         .map((marker) => {
           const [x, y] = table.point(marker);
           const found = markers.counts.ticked[marker]!;
-          const left = found ? 0 : collectible[table.category[marker]!]!;
-          return { x, y, total: 1, found, left, marker, step: numbers.get(marker) };
+          const category = table.category[marker]!;
+          const left = found ? 0 : collectible[category]!;
+          return { x, y, total: 1, found, left, category, marker, step: numbers.get(marker) };
         });
     const hindranceOf = markers.rule();
     return {

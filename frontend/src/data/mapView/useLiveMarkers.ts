@@ -36,7 +36,7 @@ export function useLiveMarkers(
 }
 
 function* counted(live: LiveMarkers | undefined): Work<LiveMarkers | undefined> {
-  if (live) yield* live.counts.count([...foundWithin(live.table.mapId).keys()], isFound);
+  if (live) yield* live.open([...foundWithin(live.table.mapId).keys()], isFound);
   return live;
 }
 

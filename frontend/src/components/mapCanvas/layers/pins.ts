@@ -69,7 +69,7 @@ export function pinBatches(
       ? faded
       : solid;
   for (const pin of pins) {
-    const sprite = sheet.categories.get(table.categoryId(pin.marker));
+    const sprite = sheet.categories.get(table.categoryIds[pin.category]!);
     addSprite(batchOf(pin), pin, sprite ?? sheet.unknown);
   }
   // After all the pins, so that a neighbour covers no number.
