@@ -41,7 +41,8 @@ export function PictureViewer({ source, alt, onClose }: Props): ReactElement {
   const [aspect, setAspect] = useState(width / height);
   const zoom = useSharedValue<Zoom>(FITTED);
   const stage = useMemo(() => ({ width, height, aspect }), [width, height, aspect]);
-  useEffect(() => zoom.set(FITTED), [zoom, stage]);
+  // The picture may load, and give its shape, after the player has begun to zoom.
+  useEffect(() => zoom.set(panned(zoom.get(), 0, 0, stage)), [zoom, stage]);
 
   const gesture = useMemo(
     () =>
