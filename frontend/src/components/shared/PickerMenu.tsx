@@ -1,5 +1,11 @@
 import { createContext, type ReactElement, use, useEffect, useMemo, useRef, useState } from "react";
-import { type CellRendererProps, StyleSheet, useWindowDimensions, View } from "react-native";
+import {
+  type CellRendererProps,
+  StatusBar,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { Dropdown, type IDropdownRef } from "react-native-element-dropdown";
 import { GUTTER, RADIUS } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
@@ -89,6 +95,8 @@ export function PickerMenu<Value>({
   const frame = {
     width,
     left: Math.max(0, Math.min(pill.x, screen.width - GUTTER - width)),
+    // The library adds Android's status bar, which an edge-to-edge window has already counted.
+    top: -(StatusBar.currentHeight ?? 0),
     backgroundColor: palette.surface,
     borderColor: palette.border,
     boxShadow: `0 8px 24px ${palette.scrim}`,
