@@ -1,6 +1,7 @@
 import type { Db } from "../db/database";
 import { contentHash } from "../media/mediaStore";
 import { RECIPE } from "./sourceStamp";
+import { batches } from "./store/batches";
 
 /**
  * What a game's last publish worked out from its files, under the hash of all that it was worked
@@ -32,13 +33,33 @@ export class ParsedFiles {
     return this.get<Value>(key) ?? this.set(key, await workOut());
   }
 
-  changes(): { goneKeys: string[]; fresh: { key: string; value: string }[] } {
-    return {
-      goneKeys: [...this.stored.keys()].filter((key) => !this.used.has(key)),
-      fresh: [...this.used]
-        .filter(([key, value]) => this.stored.get(key) !== value)
-        .map(([key, value]) => ({ key, value })),
-    };
+  /** Like `keep`, for a long text that is stored elsewhere: only its hash is kept here. */
+  reuse(key: string, stored: string | undefined, workOut: () => string): string {
+    const hash = this.get<string>(key);
+    if (hash && stored !== undefined && contentHash(stored) === hash) return stored;
+    const text = workOut();
+    this.set(key, contentHash(text));
+    return text;
+  }
+
+  async save(db: Db, gameId: string): Promise<void> {
+    const stale = [...this.stored].filter(([key, value]) => this.used.get(key) !== value);
+    for (const batch of batches(stale)) {
+      const keys = batch.map(([key]) => key);
+      await db
+        .deleteFrom("parsedFiles")
+        .where("gameId", "=", gameId)
+        .where("key", "in", keys)
+        .execute();
+    }
+    const fresh = [...this.used].filter(([key, value]) => this.stored.get(key) !== value);
+    for (const batch of batches(fresh)) {
+      await db
+        .insertInto("parsedFiles")
+        .values(batch.map(([key, value]) => ({ gameId, key, value })))
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    }
   }
 }
 

@@ -60,7 +60,7 @@ export class Problems {
 
   /** `place` may be a function when the line is costly to find. */
   warn(place: Place | (() => Place), message: string, kind: WarningKind = OTHER): void {
-    if (kind === BROKEN_LINK && this.failed) return;
+    if (kind.heading === BROKEN_LINK.heading && this.failed) return;
     this.add(`/${kind.heading}`, place, { severity: "warning", message, kind });
   }
 
@@ -81,6 +81,16 @@ export class Problems {
       }
     }
     return outputs;
+  }
+
+  /** Takes over what another collection has listed. */
+  adopt(list: Problem[]): void {
+    for (const { severity, message, kind, unlisted = 0, ...place } of list) {
+      for (let count = 0; count <= unlisted; count++) {
+        if (severity === "error") this.error(place, message);
+        else this.warn(place, message, kind);
+      }
+    }
   }
 
   /** Like `each`, for one thing. Undefined when it failed. */

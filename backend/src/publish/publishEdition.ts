@@ -10,6 +10,7 @@ import { Ledger } from "./identity/ledger";
 import type { BuiltMap } from "./maps/readMaps";
 import type { Hold } from "./media/hold";
 import { Pictures } from "./media/pictures";
+import { loadParsedFiles } from "./parsedFiles";
 import { Abandoned, Fault, type Problems } from "./problems";
 import { type Content, readContent } from "./readContent";
 import { stampOf } from "./sourceStamp";
@@ -30,7 +31,7 @@ export async function publishEdition(
   { db, media, now }: Context,
   folder: GuideFolder,
   problems: Problems,
-  { dryRun, isPreview, takenIds, onProgress = () => {} }: PublishOptions,
+  { dryRun, force, isPreview, takenIds, onProgress = () => {} }: PublishOptions,
   confirmMedia?: Hold["confirm"],
 ): Promise<PublishReport | undefined> {
   onProgress("reading");
@@ -45,9 +46,11 @@ export async function publishEdition(
   }
   const previous = await loadPrevious(db, gameId);
   const ledger = new Ledger(previous?.ledger);
-  const pictures = new Pictures(folder, problems);
+  const parsed = await loadParsedFiles(db, gameId, !force);
+  const publishedHtml = new Map(previous?.rows.pages.map(({ id, html }) => [id, html]));
+  const pictures = new Pictures({ folder, parsed }, problems);
   const columnNames = new ColumnNames(settings.value.columns);
-  const build = { gameId, folder, problems, columnNames, ledger, pictures };
+  const build = { gameId, folder, problems, columnNames, ledger, pictures, parsed, publishedHtml };
   const content = await problems.attempt(() => readContent(build, settings));
   columnNames.warnOfUnused(problems, settings.at);
   if (dryRun || problems.failed) await pictures.verify(media);
@@ -84,7 +87,11 @@ export async function publishEdition(
     };
     const moves = floorMoves(previous?.rows.maps ?? [], content.maps);
     const edition = { game: gameRowOf(content, guide, today), publication, rows, changes, moves };
-    if (!(await saveEdition(db, edition, previous, confirmMedia))) return undefined;
+    const isSaved = await saveEdition(db, edition, previous, async (transaction) => {
+      await confirmMedia?.(transaction);
+      await parsed.save(transaction, gameId);
+    });
+    if (!isSaved) return undefined;
   }
   const outcome = !previous ? "new" : changes.length > 0 ? "updated" : "refreshed";
   return { outcome, guide, totals, changes, problems: problems.list };

@@ -1,6 +1,7 @@
-import { readdirSync, readFileSync, realpathSync, statSync } from "node:fs";
+import { readdirSync, readFileSync, realpathSync, type Stats, statSync } from "node:fs";
 import { basename, join, posix, resolve, sep } from "node:path";
 import { compareKeys } from "@ggr/domain/text/sortKey";
+import { LRUCache } from "lru-cache";
 import { contentHash } from "../../media/mediaStore";
 import { Budget } from "../budget";
 import { countInWords, LIMITS, sizeInWords } from "../limits";
@@ -9,6 +10,13 @@ import { Fault, type Place, quote } from "../problems";
 /** What operating systems, editors and tools leave beside a guide's own files. */
 const LITTER = /^(\.|~\$|__MACOSX$|node_modules$|Thumbs\.db$|desktop\.ini$)/i;
 const NATURAL_ORDER = new Intl.Collator("en", { numeric: true });
+/** So that one process, such as a preview, hashes a large picture once. */
+const KNOWN_HASHES = new LRUCache<string, string>({
+  maxSize: LIMITS.files,
+  sizeCalculation: () => 1,
+});
+/** A file changed more lately than this may change again within the same tick of its clock. */
+const SETTLED_MS = 2000;
 
 /**
  * The only door to the editor's files. It lists the folder once and reads nothing that is not in
@@ -67,23 +75,25 @@ export class GuideFolder {
   }
 
   bytes(file: string, limit: number): Buffer {
-    const location = this.files.get(file);
-    if (!location) throw new Fault({ file }, "There is no such file.");
-    const { size } = onDisk(file, () => statSync(location));
-    if (size > limit) {
-      throw new Fault({ file }, `It is ${sizeInWords(size)}; the limit is ${sizeInWords(limit)}.`);
-    }
+    const { location, stats } = this.locate(file, limit);
     const bytes = onDisk(file, () => readFileSync(location));
     const hash = contentHash(bytes);
     if ((this.hashes.get(file) ?? hash) !== hash) {
       throw new Fault({ file }, "It changed while it was being read. Publish again.");
     }
     this.hashes.set(file, hash);
+    if (Date.now() - stats.ctimeMs > SETTLED_MS) KNOWN_HASHES.set(versionOf(location, stats), hash);
     return bytes;
   }
 
   hashOf(file: string, limit: number = LIMITS.mapPictureBytes): string {
-    return this.hashes.get(file) ?? contentHash(this.bytes(file, limit));
+    if (!this.hashes.has(file)) {
+      const { location, stats } = this.locate(file, limit);
+      const known = KNOWN_HASHES.get(versionOf(location, stats));
+      if (known) this.hashes.set(file, known);
+      else this.bytes(file, limit);
+    }
+    return this.hashes.get(file) as string;
   }
 
   filesRead(): string[] {
@@ -94,6 +104,17 @@ export class GuideFolder {
   fingerprint(sources: string[]): string {
     const hashes = sources.map((file) => this.files.has(file) && this.hashOf(file));
     return contentHash(JSON.stringify([[...this.files.keys()].sort(), hashes]));
+  }
+
+  private locate(file: string, limit: number): { location: string; stats: Stats } {
+    const location = this.files.get(file);
+    if (!location) throw new Fault({ file }, "There is no such file.");
+    const stats = onDisk(file, () => statSync(location));
+    if (stats.size <= limit) return { location, stats };
+    throw new Fault(
+      { file },
+      `It is ${sizeInWords(stats.size)}; the limit is ${sizeInWords(limit)}.`,
+    );
   }
 
   private list(location: string, prefix: string, depth: number): void {
@@ -123,6 +144,10 @@ export class GuideFolder {
     if (target.startsWith(this.root + sep) && statSync(target).isFile()) return target;
     throw new Fault({ file }, "A symbolic link must lead to a file inside the guide folder.");
   }
+}
+
+function versionOf(location: string, { ino, size, mtimeMs, ctimeMs }: Stats): string {
+  return [location, ino, size, mtimeMs, ctimeMs].join();
 }
 
 export function isLitter(name: string): boolean {

@@ -3,6 +3,7 @@ import { contentHash } from "../../media/mediaStore";
 import { isNoRoom } from "../../noRoom";
 import type { GuideFolder } from "../folder/guideFolder";
 import { countInWords, LIMITS } from "../limits";
+import { keyOf, type ParsedFiles } from "../parsedFiles";
 import { Fault } from "../problems";
 
 export interface PictureLimits {
@@ -35,12 +36,35 @@ const LOOKALIKES: [start: RegExp, cause: string][] = [
   [/^(.PNG|\xff\xd8\xff|GIF8|RIFF.{4}WEBP)/s, "The picture is damaged. Export it again."],
 ];
 
-/** The decoder gets bytes and never a path, so an SVG has nothing to resolve other files from. */
+/** Where pictures are read from, and where their headers are kept. */
+export interface PictureFiles {
+  folder: GuideFolder;
+  parsed: ParsedFiles;
+}
+
+type Header = Pick<Source, "hash" | "format" | "width" | "height"> & { frames: number };
+
 export async function inspect(
-  folder: GuideFolder,
+  { folder, parsed }: PictureFiles,
   file: string,
   limits: PictureLimits,
 ): Promise<Source> {
+  const key = keyOf("picture", folder.hashOf(file, limits.bytes));
+  const { frames, ...header } = await parsed.keep(key, () => readHeader(folder, file, limits));
+  const { width, height } = header;
+  if (width * height * frames > limits.pixels) {
+    const size = `${width} x ${height} pixels${frames > 1 ? ` in ${frames} frames` : ""}`;
+    throw new Fault({ file }, `It has ${size}; the limit is ${countInWords(limits.pixels)}.`);
+  }
+  return { file, ...header, isAnimated: frames > 1, open: reopener(folder, file, limits) };
+}
+
+/** The decoder gets bytes and never a path, so an SVG has nothing to resolve other files from. */
+async function readHeader(
+  folder: GuideFolder,
+  file: string,
+  limits: PictureLimits,
+): Promise<Header> {
   const bytes = folder.bytes(file, limits.bytes);
   const header = await Promise.resolve()
     .then(() => sharp(bytes, { limitInputPixels: false }).metadata())
@@ -50,24 +74,15 @@ export async function inspect(
   }
   // The decoder reads the header of a HEIC photo, but has no codec for its pixels.
   if (header.compression === "hevc") throw new NotAPicture({ file }, HEIC);
-  const { width, height } = header.autoOrient;
-  const frames = header.delay ? (header.pages ?? 1) : 1;
-  if (width * height * frames > limits.pixels) {
-    const size = `${width} x ${height} pixels${frames > 1 ? ` in ${frames} frames` : ""}`;
-    throw new Fault({ file }, `It has ${size}; the limit is ${countInWords(limits.pixels)}.`);
-  }
   return {
-    file,
     // An SVG is text, and other line ends do not make it another picture.
     hash:
       header.format === "svg"
         ? contentHash(bytes.toString("latin1").replaceAll("\r\n", "\n"))
         : folder.hashOf(file),
     format: header.format,
-    width,
-    height,
-    isAnimated: frames > 1,
-    open: reopener(folder, file, limits),
+    ...header.autoOrient,
+    frames: header.delay ? (header.pages ?? 1) : 1,
   };
 }
 

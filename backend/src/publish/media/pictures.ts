@@ -1,11 +1,10 @@
 import { availableParallelism } from "node:os";
 import pMap from "p-map";
 import { contentHash, type MediaStore, publicKey, publicUrl } from "../../media/mediaStore";
-import type { GuideFolder } from "../folder/guideFolder";
 import { LIMITS } from "../limits";
 import { Fault, type Place, type Problems } from "../problems";
 import { LOST_PICTURE } from "../warningKinds";
-import { decoding, inspect, NotAPicture, type Source } from "./decode";
+import { decoding, inspect, NotAPicture, type PictureFiles, type Source } from "./decode";
 
 export interface Picture {
   url: string;
@@ -36,7 +35,7 @@ export class Pictures {
   private readonly jobs = new Map<string, MediaJob>();
 
   constructor(
-    private readonly folder: GuideFolder,
+    private readonly files: PictureFiles,
     private readonly problems: Problems,
   ) {}
 
@@ -47,17 +46,17 @@ export class Pictures {
     place: Place | (() => Place),
     widest = WIDEST.other,
   ): Promise<Picture | null> {
-    const file = this.folder.resolve(reference, bases);
+    const file = this.files.folder.resolve(reference, bases);
     if (!file) {
       this.problems.warn(
         place,
-        `The picture ${this.folder.whyMissing(reference, bases)}`,
+        `The picture ${this.files.folder.whyMissing(reference, bases)}`,
         LOST_PICTURE,
       );
       return null;
     }
     const isNew = !this.sources.has(file);
-    const source = this.sources.get(file) ?? inspect(this.folder, file, PICTURE_LIMITS);
+    const source = this.sources.get(file) ?? inspect(this.files, file, PICTURE_LIMITS);
     this.sources.set(file, source);
     try {
       return this.plan(await source, widest);

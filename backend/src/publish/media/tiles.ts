@@ -27,15 +27,12 @@ const MAP_LIMITS = { bytes: LIMITS.mapPictureBytes, pixels: LIMITS.mapPicturePix
 const WRITES_AT_ONCE = 16;
 
 /** Plans the cutting of one picture into every level of tiles. */
-export async function tilesFromPicture(
-  { folder, pictures }: Build,
-  file: string,
-): Promise<TileSet> {
-  const source = await inspect(folder, file, MAP_LIMITS);
+export async function tilesFromPicture(build: Build, file: string): Promise<TileSet> {
+  const source = await inspect(build, file, MAP_LIMITS);
   const { width, height, hash } = source;
   const maxZoom = levelsFor(width, height, TILE_SIZE);
   const tiles = { set: hash, width, height, tileSize: TILE_SIZE, maxZoom };
-  pictures.add({
+  build.pictures.add({
     key: tileKey(hash, 0, 0, 0),
     sources: [source],
     run: (media) => cut(source, tiles, media),

@@ -1,10 +1,10 @@
 import { posix } from "node:path";
-import { type GuideFolder, joinPath } from "../../folder/guideFolder";
+import { joinPath } from "../../folder/guideFolder";
+import { LIMITS } from "../../limits";
 import { withoutExtension } from "../../names";
 import { Fault, type Place, quote } from "../../problems";
-import { inspect, type Source } from "../decode";
+import { inspect, type PictureFiles, type Source } from "../decode";
 import { inParallel } from "../pictures";
-import { LIMITS } from "../../limits";
 
 /** A tile file, with the numbers in its path. */
 export interface NamedTile {
@@ -41,7 +41,7 @@ const USUAL_PATHS = [
 
 /** `reference` is a folder, or a template such as `tiles/{z}/{x}_{y}.png`. */
 export async function listTiles(
-  folder: GuideFolder,
+  from: PictureFiles,
   reference: string,
   bases: string[],
   place: Place,
@@ -52,12 +52,12 @@ export async function listTiles(
   const patterns = isTemplate ? [patternOf(path.slice(start), place)] : USUAL_PATHS;
   for (const root of bases.map((base) => joinPath(base, path.slice(0, start)))) {
     for (const pattern of patterns) {
-      const files = folder.under(root, pattern);
+      const files = from.folder.under(root, pattern);
       if (files.length === 0) continue;
       const tiles = await inParallel(files, async (file) => {
         const name = root === "." ? file : file.slice(root.length + 1);
         const { z, x, y } = pattern.exec(name)?.groups ?? {};
-        const source = await inspect(folder, file, TILE_LIMITS);
+        const source = await inspect(from, file, TILE_LIMITS);
         return { z: Number(z), x: Number(x), y: Number(y), source };
       });
       return { root, tiles, isOrderKnown: isTemplate, isFromBottom: path.includes("{-y}") };

@@ -2,6 +2,7 @@ import { contentHash, tileKey } from "../../../media/mediaStore";
 import type { Build } from "../../build";
 import { readText } from "../../folder/text";
 import { LIMITS } from "../../limits";
+import { keyOf } from "../../parsedFiles";
 import { Fault, type Place } from "../../problems";
 import { advice } from "../../warningKinds";
 import { levelsFor, type TileSet } from "../tiles";
@@ -30,19 +31,22 @@ const GUESSED = advice("Tiles that could be read in two ways");
 
 /** Plans the storing of a folder of tiles, so that the floor is exactly the picture that they hold. */
 export async function tilesFromFolder(
-  { folder, pictures, problems }: Build,
+  { folder, parsed, pictures, problems }: Build,
   settings: TileSettings,
   bases: string[],
   place: Place,
 ): Promise<TileSet> {
-  const listing = await listTiles(folder, settings.tiles, bases, place);
+  const listing = await listTiles({ folder, parsed }, settings.tiles, bases, place);
   const files = contentHash(
     JSON.stringify(listing.tiles.map(({ z, x, y, source }) => [[z, x, y], source.hash])),
   );
   const tiles = withoutTwins(listing.tiles);
   const xmlFile = folder.resolve("tilemapresource.xml", [listing.root]);
   const xml = xmlFile && readText(folder, xmlFile, LIMITS.yamlBytes);
-  const { orientation, isRowOrderCertain, frame } = await survey(tiles, listing, settings, xml);
+  const { orientation, isRowOrderCertain, frame } = await parsed.keep(
+    keyOf("tiles", files, settings, xml),
+    () => survey(tiles, listing, settings, xml),
+  );
 
   const pyramid = pyramidOf(tiles, orientation);
   const { tileSize, square, levels, deepest } = pyramid;
