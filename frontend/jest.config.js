@@ -2,7 +2,7 @@ require("./bundling/buildBridge")();
 require("./bundling/stampBuild")();
 
 const ES_MODULES =
-  "react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|tamagui|@tamagui|@shopify|@gorhom|uuid|open-dyslexic|earcut|kdbush|flatbush|flatqueue";
+  "react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|tamagui|@tamagui|@shopify|@gorhom|uuid|open-dyslexic|earcut|flatbush|flatqueue";
 
 function phone(platform, testMatch) {
   const { watchPlugins: _watch, ...preset } = require(`jest-expo/${platform}/jest-preset`);

@@ -22,7 +22,8 @@ const SCENES: ((page: Page) => Promise<unknown>)[] = [
   },
   async (page) => {
     await page.goto("/maps/galewright~orrow");
-    await press(page, "Zoom in");
+    await page.locator("canvas").waitFor();
+    await page.getByTestId("map-canvas").press("+");
     await page.waitForTimeout(SETTLE_MS);
     await press(page, /^Tilt/);
   },

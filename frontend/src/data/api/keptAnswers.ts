@@ -96,7 +96,7 @@ queryClient.getQueryCache().subscribe((change) => {
   const { action, query } = change;
   if (action.type !== "success" && !(action.type === "error" && isGone(action.error))) return;
   // After the frame that shows the answer.
-  setTimeout(() => keep(query as Query).catch(ignore));
+  requestAnimationFrame(() => setTimeout(() => keep(query as Query).catch(ignore)));
 });
 
 session$.onChange(({ getPrevious }) => {
