@@ -55,7 +55,7 @@ async function suggest(index: SearchIndex, terms: string[]): Promise<string | un
   }
   if (misspelt === 0) return undefined;
   const query = mended.join(" ");
-  return (await findHits(index, searchTerms(query), "", 0)).total > 0 ? query : undefined;
+  return findHits(index, searchTerms(query), "", 0).total > 0 ? query : undefined;
 }
 
 /** Matching games come first, and then achievements. */
@@ -70,7 +70,7 @@ async function search(
   const games = listing.find(query, after, limit, false);
   const terms = searchTerms(query);
   const room = limit - games.items.length;
-  const { hits, total } = await findHits(index, terms, after, room + 1);
+  const { hits, total } = findHits(index, terms, after, room + 1);
   const shown = hits.slice(0, room);
   const lastGame = games.items.at(-1);
   const lastPlace = shown.at(-1)?.place ?? (lastGame && achievementEntry(lastGame).place);

@@ -7,7 +7,6 @@ import { currentRevisions } from "../db/catalogueRevision";
 import type { Db } from "../db/database";
 import { readInTurns } from "../db/inBatches";
 import { fromJson } from "../db/json";
-import { giveWay } from "../giveWay";
 import { listedGames } from "../guides/browse";
 import { Dictionary, type Lists, WordIndex } from "./wordIndex";
 
@@ -31,6 +30,8 @@ export interface SearchIndex {
   words: WordIndex;
   /** All the games' titles, to tell at once that a term is in none. */
   titles: string;
+  /** A byte for each achievement, used again by every search. */
+  scratch: Record<"hasAll" | "hasOwn" | "marks", Uint8Array>;
   /** In the order of their places. */
   games: IndexedGame[];
 }
@@ -89,7 +90,9 @@ export const searchIndex = perCatalogue<SearchIndex>(async (db, previous) => {
     dictionary,
     games.map((indexed) => indexed.words),
   );
-  return { dictionary, words, games, titles: games.map(({ title }) => title).join("\n") };
+  const blank = (): Uint8Array => new Uint8Array(Math.ceil(words.rowCount / 4) * 4);
+  const scratch = { hasAll: blank(), hasOwn: blank(), marks: blank() };
+  return { dictionary, words, games, scratch, titles: games.map(({ title }) => title).join("\n") };
 });
 
 /** Four rows at a time, which is why the marks' length is a multiple of four. */
@@ -111,36 +114,40 @@ function markGames(games: IndexedGame[], term: string, marks: Uint8Array): void 
  * 1 for each achievement that has every term, in its own text or its game's title. One term at
  * least must be its own, or a title alone would bury the matches under its game's whole list.
  */
-async function markMatches(
-  { words, titles, games }: SearchIndex,
+function markMatches(
+  { words, titles, games, scratch }: SearchIndex,
   terms: readonly string[],
-): Promise<Uint8Array> {
-  const blank = (): Uint8Array => new Uint8Array(Math.ceil(words.rowCount / 4) * 4);
-  const [hasAll, hasOwn, marks] = [blank().fill(1), blank(), blank()];
-  for (const term of terms) {
-    await giveWay();
+): Uint8Array {
+  const { hasAll, hasOwn, marks } = scratch;
+  hasAll.fill(1);
+  hasOwn.fill(0);
+  // The longest come first, as the likeliest to end the search.
+  for (const term of [...terms].sort((a, b) => b.length - a.length)) {
     words.mark(term, marks.fill(0));
     combine(hasOwn, marks, "or");
     if (titles.includes(term)) markGames(games, term, marks);
     combine(hasAll, marks, "and");
+    if (countMarks(hasAll) === 0) break;
   }
   combine(hasAll, hasOwn, "and");
   return hasAll;
 }
 
 function countMarks(marks: Uint8Array): number {
+  const fours = new Uint32Array(marks.buffer);
   let total = 0;
-  for (let row = 0; row < marks.length; row++) total += marks[row]!;
+  // The multiplication adds the four bytes up into the highest.
+  for (let at = 0; at < fours.length; at++) total += Math.imul(fours[at]!, 0x01010101) >>> 24;
   return total;
 }
 
-export async function findHits(
+export function findHits(
   index: SearchIndex,
   terms: readonly string[],
   after: string,
   limit: number,
-): Promise<{ hits: Hit[]; total: number }> {
-  const marks = await markMatches(index, terms);
+): { hits: Hit[]; total: number } {
+  const marks = markMatches(index, terms);
   const hits: Hit[] = [];
   let [row, first] = [marks.indexOf(1), 0];
   for (const { game, ids, place } of index.games) {

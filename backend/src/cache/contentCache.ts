@@ -4,7 +4,7 @@ import type { Db } from "../db/database";
 import { giveWay } from "../giveWay";
 
 /** For replies and games' values together. The least recently used go first. */
-const BUDGET_BYTES = 64 * 1024 * 1024;
+const BUDGET_BYTES = 48 * 1024 * 1024;
 const ENTRY_BYTES = 512;
 
 export interface Cacheable<Value> {

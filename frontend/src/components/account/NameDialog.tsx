@@ -5,6 +5,7 @@ import { changeAccount } from "../../data/account/account";
 import { useDraftForm } from "../../data/forms/useDraftForm";
 import { Dialog } from "../shared/Dialog";
 import { FormField } from "../forms/FormField";
+import { RestoreButton } from "../forms/RestoreButton";
 import { SubmitButton } from "../forms/SubmitButton";
 
 export function NameDialog({
@@ -22,6 +23,7 @@ export function NameDialog({
   });
   return (
     <Dialog title={t("security.changeName")} onClose={onClose}>
+      <RestoreButton form={form} />
       <FormField
         control={form.control}
         name="displayName"

@@ -9,6 +9,7 @@ import { Dialog } from "../shared/Dialog";
 import { FormField } from "../forms/FormField";
 import { Section } from "../shared/Section";
 import { Toggle } from "../shared/Toggle";
+import { RestoreButton } from "../forms/RestoreButton";
 import { SubmitButton } from "../forms/SubmitButton";
 
 interface Props {
@@ -37,6 +38,7 @@ export function ProfileDialog({
   }).field;
   return (
     <Dialog title={t("profile.edit")} onClose={onClose}>
+      <RestoreButton form={form} />
       <FormField
         control={form.control}
         name="displayName"

@@ -10,6 +10,7 @@ import { refresh } from "../../data/api/queries";
 import { deleteNote, saveNote, useNotes } from "../../data/community/notes";
 import { showNotice } from "../../data/notices";
 import { useUserId } from "../../data/session/session";
+import { RestoreButton } from "../forms/RestoreButton";
 import { SubmitButton } from "../forms/SubmitButton";
 import type { MapSession } from "../map/session";
 import { Button } from "../shared/Button";
@@ -52,6 +53,7 @@ function NoteForm({ note: opened, onClose }: Props): ReactElement {
   });
   return (
     <Dialog title={t("note.title")} onClose={onClose}>
+      <RestoreButton form={form} />
       <FormField
         control={form.control}
         name="text"

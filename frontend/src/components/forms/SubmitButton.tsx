@@ -15,9 +15,6 @@ export function SubmitButton({ form, label, look = "primary" }: Props): ReactEle
   const { t } = useTranslation("account");
   return (
     <>
-      {form.restore && (
-        <Button look="quiet" icon="history" label={t("restoreDraft")} onPress={form.restore} />
-      )}
       {form.submit.disabled ? (
         <Text type="caption" color="muted" aria-live="polite">
           {t("draftKept")}

@@ -105,6 +105,7 @@ export function ImportDialog({ steamId, canUndo, onClose }: Props): ReactElement
         )}
         <Button
           look="primary"
+          subject="profile"
           label={t("action")}
           busy={preview.isPending}
           disabled={disabled}

@@ -13,7 +13,7 @@ import { Verdict } from "../../components/community/Verdict";
 import { Button } from "../../components/shared/Button";
 import { Choices } from "../../components/shared/Choices";
 import { Screen } from "../../components/shared/Screen";
-import { Column } from "../../components/shared/Stack";
+import { Column, Row } from "../../components/shared/Stack";
 import { Empty } from "../../components/shared/States";
 import { Text } from "../../components/shared/Text";
 import { judgeComment, useReportedComments } from "../../data/community/comments";
@@ -51,16 +51,18 @@ function ReportedComments(): ReactElement {
       empty={<Empty icon="task-alt" title={t("none.comments")} />}
     >
       {(comment) => (
-        <Column gap={6}>
-          <Text type="caption" color="muted">
-            {t("reports", { count: comment.reportCount, page: comment.pageTitle })}
-          </Text>
-          <CommentCard comment={comment}>
+        <Column>
+          <Row justifyContent="space-between">
+            <Text type="caption" color="muted" style={{ flex: 1 }}>
+              {t("reports", { count: comment.reportCount, page: comment.pageTitle })}
+            </Text>
             <Button
               look="quiet"
               label={t("thread")}
               onPress={() => navigate("Comments", { pageId: comment.pageId })}
             />
+          </Row>
+          <CommentCard comment={comment}>
             <ActionButton
               look="quiet"
               label={t("keep")}
