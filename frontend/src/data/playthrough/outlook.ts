@@ -34,7 +34,7 @@ export function useOutlook(gameId: string): Outlook {
   return useMemo(() => {
     const { pages, playthrough } = standing;
     const open = openErrands(standing);
-    const wasRead = (id: string): boolean => pagesRead > 0 && !!progress().get("read", id);
+    const read = progress().within("read", gameId);
     const passed = ({ tickId, lostByPageId }: Missable): [string, PageEntry][] => {
       const page = pages.get(lostByPageId ?? "");
       return page && page.order < order ? [[tickId, page]] : [];
@@ -43,9 +43,9 @@ export function useOutlook(gameId: string): Outlook {
       pages,
       order,
       ahead: missablesAhead(order, standing),
-      behind: leftBehind(open, wasRead, pageId),
+      behind: pagesRead > 0 ? leftBehind(open, (id) => read.has(id), pageId) : [],
       upcoming: fromPage(order, open, standing),
       lostBy: new Map(playthrough.missables.flatMap(passed)),
     };
-  }, [standing, pageId, order, pagesRead]);
+  }, [gameId, standing, pageId, order, pagesRead]);
 }

@@ -1,13 +1,24 @@
 import { ownerOf } from "@ggr/domain/ids";
 import type { IsTicked } from "@ggr/domain/playthrough/tally";
 import { useSyncExternalStore } from "react";
-import { isFound, onTicks } from "../progress/ticks";
+import { foundWithin, onTicks } from "../progress/ticks";
 
-let current: IsTicked = isFound;
+/** Good until the next change. It finds each owner's ticks once, as callers ask about thousands. */
+function tickReader(): IsTicked {
+  const byOwner = new Map<string, ReadonlyMap<string, true>>();
+  return (id) => {
+    const ownerId = ownerOf(id);
+    let ticks = byOwner.get(ownerId);
+    if (!ticks) byOwner.set(ownerId, (ticks = foundWithin(ownerId)));
+    return ticks.has(id);
+  };
+}
+
+let current = tickReader();
 const stamps = new Map<string, object>();
 
 onTicks((changes) => {
-  current = (id) => isFound(id);
+  current = tickReader();
   if (changes === "all") stamps.clear();
   else for (const { id } of changes) stamps.delete(ownerOf(id));
 });
