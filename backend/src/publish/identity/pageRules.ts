@@ -22,7 +22,8 @@ export interface PageTraits {
 }
 
 const SKETCH_SIZE = 48;
-const WORD = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]|[\p{L}\p{N}]+/gu;
+/** A letter is a word in scripts that are written without spaces. */
+export const WORD = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]|[\p{L}\p{N}]+/gu;
 /** A phrase on more pages than this is boilerplate, and says nothing about which page it is. */
 const MOST_SHARERS = 2;
 /** Reached by that share of the text alone, or by an unchanged path. */

@@ -1,10 +1,9 @@
 import { foldLetters } from "@ggr/domain/text/fold";
 import { distance as editDistance } from "fastest-levenshtein";
+import { WORD } from "./pageRules";
 
 // How alike two short instructions are. The word lists only sharpen this for English; in any
 // language, numbers, names and shared words decide.
-
-const WORD = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]|[\p{L}\p{N}]+/gu;
 
 const FILLER = new Set(
   `a an the another some this that these those it its he she him her his they them their you your
