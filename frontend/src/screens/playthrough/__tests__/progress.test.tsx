@@ -87,3 +87,48 @@ test("a downloaded guide has its totals and missables with no server and no cach
   await relaunch("/guides/copy/progress");
   await shows("0 of 13 done");
 });
+
+test("runs are started, renamed, switched and deleted with Undo, each with its own note", async () => {
+  await backend.publish("twice", PLAYED_GUIDE);
+  const type = async (label, text) =>
+    fireEvent.changeText(await screen.findByLabelText(label), text);
+  await launch("/guides/twice");
+  await act(async () => {
+    setFound("twice~isle~kite-1", true);
+    await progress().set("position", "twice", {
+      pageId: "twice~2-cliff",
+      title: "",
+      order: 2,
+      anchor: "",
+      neighbourIds: [],
+    });
+  });
+  expect(screen.queryByRole("button", { name: /^Run:/ })).toBeNull();
+  await press("Note where you stopped");
+  await type("Only you see this", "Out of rope");
+  await press("Save");
+  await shows("Out of rope");
+
+  await press(/^Progress/);
+  await press("Run: First run");
+  await press("Start a new run");
+  await type("Name", " ");
+  await press("Start");
+  await shows("Give the run a name.");
+  await type("Name", "Hard");
+  await press("Start");
+  await shows("0 of 13 done");
+  await press("Run: Hard");
+  await press("Rename First run");
+  await type("Name", "Easy");
+  await press("Save");
+  await press("Easy", "radio");
+  await shows("1 of 13 done");
+
+  await press("Run: Easy");
+  await press("Delete Easy");
+  await shows("0 of 13 done");
+  await press("Undo");
+  await relaunch("/guides");
+  await screen.findByRole("button", { name: /^Continue reading.*Easy, Out of rope$/ });
+});
