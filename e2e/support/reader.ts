@@ -2,6 +2,7 @@ import type { GuideFiles } from "@ggr/backend/testing/guideFolder";
 import type { PageEntry } from "@ggr/domain/content/page";
 import { expect, type FrameLocator, type Locator, type Page } from "@playwright/test";
 import type { Site } from "./site";
+import { storedProgress } from "./storedProgress";
 
 export function paragraphs(name: string, count: number): string {
   const rest =
@@ -42,7 +43,7 @@ export function topParagraph(page: Page): Promise<string | undefined> {
   });
 }
 
-export async function scrollToParagraph(page: Page, words: string): Promise<void> {
+async function scrollToParagraph(page: Page, words: string): Promise<void> {
   // The app sends the typeface after the page, and it moves every line.
   const hasTypeface = (): boolean =>
     [...document.fonts].some(({ status, weight }) => status === "loaded" && weight === "400");
@@ -54,6 +55,21 @@ export async function scrollToParagraph(page: Page, words: string): Promise<void
       await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
       paragraph.closest(".leaf")?.scrollBy(0, paragraph.getBoundingClientRect().top + 20);
     });
+}
+
+export function savedPlaces(page: Page): Promise<[string, string][]> {
+  return storedProgress(page, "/position/");
+}
+
+/** Scrolls as a player does, and waits until the place is stored with a paragraph. */
+export async function readTo(page: Page, words: string): Promise<void> {
+  const anchors = async (): Promise<string> =>
+    String(await savedPlaces(page))
+      .match(/"anchor":"1 [^"]*"/g)
+      ?.join() ?? "";
+  const before = await anchors();
+  await scrollToParagraph(page, words);
+  await expect.poll(async () => ["", before].includes(await anchors())).toBe(false);
 }
 
 /** A real touch, which the browser may turn into a scroll as it would on a phone. */

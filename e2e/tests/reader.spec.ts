@@ -5,11 +5,11 @@ import {
   openLeaf,
   pageAddresses,
   paragraphs,
-  scrollToParagraph,
+  readTo,
+  savedPlaces,
   swipe,
   topParagraph,
 } from "../support/reader";
-import { storedProgress } from "../support/storedProgress";
 import { expect, test, withSite } from "../support/test";
 
 const site = withSite();
@@ -21,14 +21,6 @@ test.beforeAll(async () => {
 
 const button = (page, name) => page.getByRole("button", { name, exact: true });
 const title = (page) => page.getByTestId("reader-title");
-const savedPlaces = (page) => storedProgress(page, "/position/");
-
-async function readTo(page, words) {
-  await expect.poll(() => savedPlaces(page)).not.toEqual([]);
-  const before = await savedPlaces(page);
-  await scrollToParagraph(page, words);
-  await expect.poll(() => savedPlaces(page)).not.toEqual(before);
-}
 
 /** Turns to a page, and says whether it slid or faded at any moment. */
 async function turnIsAnimated(page, to) {
@@ -178,7 +170,7 @@ test.describe("on a tablet", () => {
     page,
   }) => {
     await page.clock.setFixedTime(0);
-    await page.goto(addresses[0]);
+    await page.goto("/guides/vale/read");
     await button(page, "Contents").tap();
     await page.getByRole("switch", { name: "Keep open" }).tap();
     const contents = page.getByRole("navigation", { name: "Contents" });

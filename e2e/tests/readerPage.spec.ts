@@ -1,10 +1,12 @@
 import { plainPicture } from "@ggr/backend/testing/guideFolder";
 import { expectAccessible } from "../support/accessible";
+import { signInAsPremium } from "../support/downloads";
 import { openLeaf, pageAddresses, paragraphs, swipe } from "../support/reader";
 import { expect, test, withSite } from "../support/test";
 
 const site = withSite();
-const row = (cell) => `|${`${cell}|`.repeat(12)}`;
+const table = (cell, columns) =>
+  [cell, "---", cell].map((text) => `|${`${text}|`.repeat(columns)}`).join("\n");
 let addresses;
 
 test.beforeAll(async () => {
@@ -15,7 +17,7 @@ test.beforeAll(async () => {
     "checklists/shards.csv": "marker\nshard",
     "pages/1.md": [
       "# Gate",
-      [row("Resistance"), row("---"), row("240")].join("\n"),
+      table("Resistance", 12),
       'The warden is <span class="spoiler">your brother</span>.',
       "![The gate](gate.png)",
       "שלום לכל השחקנים, Warden.",
@@ -26,6 +28,15 @@ test.beforeAll(async () => {
     "pages/gate.png": await plainPicture(1200, 600),
     "pages/2.md": "# Yard\n\nQuiet.",
     "pages/3.md": "# Crypt\n\nDark.",
+    "pages/4.md": `---\ndir: rtl\n---\n# שער\n\nWarden of the Bells שומר.\n\n${table("עמודה", 12)}`,
+    "pages/5.md": [
+      "# Fits",
+      "|Key|Meaning|\n|-|-|\n|`common.items.weapons.sword.starter_weapon`|The sword that every new player is given at the gate|",
+      table("攻撃力が上がる", 4),
+      `\`\`\`\n${`+${"-".repeat(78)}+\n`.repeat(4)}\`\`\``,
+      "![The gate](gate.png)",
+    ].join("\n\n"),
+    "pages/6.md": `# Errands\n\n${["Buy", "Sell", "Rest"].map((verb) => `- [ ] ${verb} here`).join("\n")}`,
   });
   addresses = await pageAddresses(site, "kiln");
 });
@@ -55,6 +66,75 @@ test("tables, spoilers, pictures and right-to-left text behave", async ({ page }
   await expect(page.getByTestId("zoomed-picture")).toHaveCSS("transform", /^matrix\(1\.6,/);
   await page.getByRole("button", { name: "Close" }).tap();
   await expect(page.getByTestId("reader-title")).toHaveText("Gate");
+});
+
+test("a right-to-left page runs so throughout, and its table opens at the first column", async ({
+  page,
+}) => {
+  await page.goto(addresses[3]);
+  await expect(openLeaf(page).getByText("Warden of")).toHaveCSS("direction", "rtl");
+  await expect(openLeaf(page).getByText("Warden of")).toHaveCSS("unicode-bidi", "isolate");
+  await expect(openLeaf(page).getByRole("columnheader").first()).toBeInViewport({ ratio: 0.9 });
+});
+
+test("at 320 px, tables can be read, 80 columns fit, and a failed picture is tried again", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 900 });
+  await page.route("**/media/**", (route) => route.abort());
+  await page.goto(addresses[4]);
+  const leaf = openLeaf(page);
+  const widthOf = async (locator) => (await locator.boundingBox()).width;
+  await expect(leaf.getByRole("cell", { name: "The sword" })).toBeInViewport({ ratio: 0.95 });
+  expect(await widthOf(leaf.getByRole("cell", { name: "攻撃力" }).first())).toBeGreaterThan(90);
+  expect(await widthOf(page.getByTestId("reader-title"))).toBeGreaterThan(280);
+
+  const lines = leaf.locator("pre");
+  expect(await widthOf(lines)).toBeLessThan(283);
+  await lines.click();
+  expect(await widthOf(lines)).toBeGreaterThan(600);
+  await leaf.getByRole("button", { name: "Fit to screen" }).click();
+  expect(await widthOf(lines)).toBeLessThan(283);
+
+  const retry = leaf.getByRole("button", { name: /didn't load/ });
+  await retry.waitFor();
+  await page.unrouteAll();
+  await retry.click();
+  await expect(leaf.locator("img")).toHaveJSProperty("naturalWidth", 1200);
+
+  await page.getByText("5 / 6").click({ force: true });
+  await expect(page.getByTestId("reader-title")).toHaveText("Fits");
+});
+
+test("a step is a large checkbox that never turns the page, and works from a download", async ({
+  page,
+  context,
+}) => {
+  await signInAsPremium(site, "steps@example.com", page);
+  await page.goto("/preferences");
+  await page.getByRole("radio", { name: "Tap" }).tap();
+  await page.goto("/guides/kiln");
+  await page.getByRole("button", { name: /^Download/ }).tap();
+  await expect(page.getByText(/^Downloaded/).first()).toBeVisible();
+  await page.getByRole("button", { name: "Read", exact: true }).tap();
+  await openLeaf(page).waitFor();
+  await context.setOffline(true);
+  await page.getByRole("slider").press("End");
+
+  const leaf = openLeaf(page);
+  const box = (name) => leaf.getByRole("checkbox", { name });
+  expect(await box("Buy here").boundingBox()).toMatchObject({ width: 44, height: 44 });
+  await leaf.getByRole("button", { name: "Steps" }).click();
+  await page.getByRole("radio", { name: "Hide" }).tap();
+  await page.getByRole("button", { name: "Close" }).tap();
+  // The second half lands on the step that slid under the finger.
+  await box("Buy here").dblclick({ delay: 40 });
+  await expect(leaf.getByText("1 of 3 done")).toBeVisible();
+  await expect(leaf.getByRole("checkbox")).toHaveCount(2);
+  await box("Rest here").press("Space");
+  await expect(leaf.getByText("2 of 3 done")).toBeVisible();
+  await expect(page.getByTestId("reader-title")).toHaveText("Errands");
+  await expectAccessible(page);
 });
 
 test("links open over the reader, and Back returns to the same sentence", async ({ page }) => {
@@ -89,6 +169,7 @@ test("offline, a page that is not here says so, and opens on reconnecting", asyn
   context,
 }) => {
   await page.goto(addresses[0]);
+  await page.getByRole("button", { name: "Read from here" }).tap();
   await page.getByRole("button", { name: "Bookmark this page" }).tap();
   await page.getByRole("button", { name: "Contents" }).tap();
   await expect(page.getByRole("button", { name: "1 Gate, Read, Bookmarked" })).toBeVisible();

@@ -29,7 +29,12 @@ const table = (it) => ({
   "GET /api/guides/:id/changes": [EVERYONE, game],
   "GET /api/guides/:id/pages": [EVERYONE, game],
   "GET /api/guides/:id/search": [EVERYONE, { ...game, query: { q: "shard" } }],
+  "GET /api/guides/:id/place": [EVERYONE, { ...game, query: { pageId: SCENE.page } }],
   "GET /api/pages/:id": [EVERYONE, id(SCENE.page)],
+  "GET /api/pages/:id/wording": [
+    everyoneGets(404),
+    id(SCENE.page, { query: { revision: "none" } }),
+  ],
   "GET /api/maps": [EVERYONE],
   "GET /api/maps/:id": [EVERYONE, map],
   "GET /api/maps/:id/picture": [EVERYONE, map],

@@ -7,6 +7,10 @@ export interface ReadingPosition {
   anchor: string;
   /** The pages around it, nearest first, for when it is gone. */
   neighbourIds: string[];
+  /** The revision of the page in which the anchor was taken. */
+  revision?: string;
+  /** A random name of the device that it was read on. */
+  device?: string;
   /** Added from the guest's progress, and not yet compared with the account's own place. */
   joined?: true;
 }

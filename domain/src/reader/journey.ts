@@ -1,101 +1,115 @@
+import type { ReadingPosition } from "../progress/record";
+import { sceneOf } from "./anchor";
 import type { PageTarget } from "./frameMessages";
 
-/** One showing of a page. */
-export interface Visit {
-  serial: number;
+/** Where a showing of a page starts. */
+export interface Arrival {
   /** Undefined stands for the first page, before the contents have said which that is. */
   pageId: string | undefined;
   target: PageTarget;
-  /**
-   * - `reading` moves Continue reading.
-   * - `peeking` does not.
-   * - `waiting` does once the player scrolls: the app chose this page, they did not.
-   */
-  mode: "reading" | "peeking" | "waiting";
-  /** Which way the page was turned to get here; 0 after a jump. */
-  turn: -1 | 0 | 1;
+  /** While looking something up, the place is kept where it was. */
+  lookingUp: boolean;
 }
 
-/** A place that was left, and may be returned to. */
-export interface Place {
-  pageId: string;
-  anchor: string;
-  mode: Visit["mode"];
+/** One showing of a page. */
+export interface Visit extends Arrival {
+  serial: number;
+  /** Which way the page was turned to get here; 0 after a jump. */
+  turn: -1 | 0 | 1;
 }
 
 /** A sitting with one guide. */
 export interface Journey {
   visit: Visit;
   /** Where each jump started, latest last. */
-  origins: Place[];
+  origins: ReadingPosition[];
   turnsSinceJump: number;
-  /** Turning straight back undoes a slip of the thumb, down to the paragraph. */
-  turnedFrom: Place | null;
 }
 
 export type Move =
-  | { type: "turn"; pageId: string; by: 1 | -1 }
-  | { type: "jump"; pageId: string; target: PageTarget; mode: Visit["mode"] }
-  /** A jump that leaves no way back of its own, as from one search result to the next. */
-  | { type: "replace"; pageId: string; target: PageTarget; mode: Visit["mode"] }
-  | { type: "back" }
-  /** Reads on from here, and gives up the way back. */
-  | { type: "stay" }
-  /** Reads on from here, and keeps it. */
-  | { type: "settle" };
+  | { type: "turn"; pageId: string; target: PageTarget; by: 1 | -1 }
+  /** By the contents, the scrubber or a link of the guide. */
+  | { type: "jump"; pageId: string; target: PageTarget }
+  | { type: "lookUp"; pageId: string; target: PageTarget }
+  /** To where the last jump started, or from a look-up to the place that was kept. */
+  | { type: "back"; pageId: string; target: PageTarget }
+  /** Reads on from here. */
+  | { type: "settle" }
+  /** Gives up the way back. */
+  | { type: "forget" }
+  /** The app's own doing, as when the paragraph has gone to another page. */
+  | ({ type: "follow" } & Arrival);
 
 const MAX_ORIGINS = 20;
-/** After this many turns the player has moved on, and the way back is put away. */
-const TURNS_TO_FORGET = 3;
+/** After this many turns the player has moved on, and ways to other places are put away. */
+export const TURNS_TO_FORGET = 3;
 
-export type Arrival = Pick<Visit, "pageId" | "target" | "mode">;
+/** How the reader was asked for. */
+export interface Opening {
+  pageId?: string;
+  /** A look-up even on the saved page. */
+  peek?: boolean;
+  /** The id of a step to look up on that page. */
+  step?: string;
+}
 
-/** Opening a guide anywhere but at its saved place is a jump from there, with a way back. */
-export function startJourney(first: Arrival, saved?: Pick<Place, "pageId" | "anchor">): Journey {
-  const away =
-    saved && (saved.pageId !== first.pageId || saved.anchor !== (first.target.anchor ?? ""));
+/** Any page but the saved one is a look-up, so that no link and no reload can move the place. */
+export function arrivalAt({ pageId, peek, step }: Opening, saved?: ReadingPosition): Arrival {
+  if (pageId && step) return { pageId, target: { step }, lookingUp: true };
+  const resumes = !pageId || pageId === saved?.pageId;
   return {
-    visit: { ...first, serial: 0, turn: 0 },
-    origins: away ? [{ pageId: saved.pageId, anchor: saved.anchor, mode: "reading" }] : [],
-    turnsSinceJump: 0,
-    turnedFrom: null,
+    pageId: pageId ?? saved?.pageId,
+    target: resumes && saved ? { anchor: saved.anchor } : {},
+    lookingUp: !resumes || !!peek,
   };
 }
 
-/** `here` is the place on screen, or null while there is none. */
-export function travel(journey: Journey, move: Move, here: Place | null): Journey {
-  const { visit, origins, turnedFrom } = journey;
-  const arrive = ({ pageId, target, mode }: Arrival, kept: Place[]): Journey => ({
-    visit: { serial: visit.serial + 1, pageId, target, mode, turn: 0 },
-    origins: kept,
-    turnsSinceJump: 0,
-    turnedFrom: null,
-  });
+export function startJourney(first: Arrival, serial = 0): Journey {
+  return { visit: { ...first, serial, turn: 0 }, origins: [], turnsSinceJump: 0 };
+}
 
+/** Whether the move is the player's own reading, which is all that moves the place. */
+export function movesThePlace({ type }: Move): boolean {
+  return type === "turn" || type === "jump" || type === "back" || type === "settle";
+}
+
+/**
+ * Where a page opens, given the spot at which it was left. One that was read to its end starts over,
+ * unless the player is going back to it or has only just left it.
+ */
+export function reopenAt(spot: string | undefined, returning: boolean): PageTarget {
+  return spot && (returning || !sceneOf(spot).atEnd) ? { anchor: spot } : {};
+}
+
+/** `left` is the place that the move leads away from, if there is one. */
+export function travel(journey: Journey, move: Move, left?: ReadingPosition): Journey {
+  const { visit, origins } = journey;
+  const wayBack = left ? [...origins, left].slice(-MAX_ORIGINS) : origins;
+  if (move.type === "forget") return { ...journey, origins: [] };
+  if (move.type === "settle") {
+    const settled = { ...visit, lookingUp: false };
+    return visit.lookingUp ? { visit: settled, origins: wayBack, turnsSinceJump: 0 } : journey;
+  }
+
+  const { pageId, target } = move;
+  const next: Visit = { serial: visit.serial + 1, pageId, target, lookingUp: false, turn: 0 };
   switch (move.type) {
     case "turn": {
-      const { pageId, by } = move;
-      const turnsSinceJump = journey.turnsSinceJump + 1;
-      const target = turnedFrom?.pageId === pageId ? { anchor: turnedFrom.anchor } : {};
-      return {
-        visit: { serial: visit.serial + 1, pageId, target, mode: "reading", turn: by },
-        origins: turnsSinceJump < TURNS_TO_FORGET ? origins : [],
-        turnsSinceJump,
-        turnedFrom: here,
-      };
+      const turnsSinceJump = visit.lookingUp ? 1 : journey.turnsSinceJump + 1;
+      const kept = visit.lookingUp ? wayBack : turnsSinceJump < TURNS_TO_FORGET ? origins : [];
+      return { visit: { ...next, turn: move.by }, origins: kept, turnsSinceJump };
     }
     case "jump":
-      return arrive(move, here ? [...origins, here].slice(-MAX_ORIGINS) : origins);
-    case "replace":
-      return arrive(move, origins);
-    case "back": {
-      const origin = origins.at(-1);
-      if (!origin) return journey;
-      return arrive({ ...origin, target: { anchor: origin.anchor } }, origins.slice(0, -1));
-    }
-    case "stay":
-      return { ...journey, visit: { ...visit, mode: "reading" }, origins: [] };
-    case "settle":
-      return { ...journey, visit: { ...visit, mode: "reading" } };
+      return { visit: next, origins: wayBack, turnsSinceJump: 0 };
+    case "lookUp":
+      return { ...journey, visit: { ...next, lookingUp: true } };
+    case "back":
+      return {
+        visit: next,
+        origins: visit.lookingUp ? origins : origins.slice(0, -1),
+        turnsSinceJump: 0,
+      };
+    case "follow":
+      return { ...journey, visit: { ...next, lookingUp: move.lookingUp } };
   }
 }

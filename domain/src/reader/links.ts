@@ -1,3 +1,13 @@
+const ITEM_OR_LINK = /<(?:li|a) [^<>]*>/g;
+const TICK_ID = / (?:data-step="|data-tick="|href="marker:)([^"]+)"/g;
+
+/** The ids of all that a published page draws as ticked or not: its steps and linked markers. */
+export function tickIdsIn(html: string): string[] {
+  return (html.match(ITEM_OR_LINK) ?? []).flatMap((tag) =>
+    Array.from(tag.matchAll(TICK_ID), ([, id]) => id ?? ""),
+  );
+}
+
 export type PageLink =
   /** `pageId` is null for a link within the page. */
   | { kind: "page"; pageId: string | null; fragment: string }

@@ -1,9 +1,11 @@
 import { decode } from "html-entities";
 import type { TextRange } from "../text/search";
+import { ParagraphReader } from "./paragraphs";
 import { breakAt } from "./textBreaks";
 
 /** Publishing escapes every `<` and `>` that is not part of a tag, so no parser is needed. */
 const TAG_OR_TEXT = /<(\/?)([a-z0-9]+)([^<>]*)>|[^<]+/g;
+const VOID = new Set(["br", "hr", "img"]);
 
 export interface PageText {
   /** One line for each block. */
@@ -46,4 +48,16 @@ export function pageText(html: string): PageText {
     gap = spaced.endsWith(" ") ? " " : "";
   }
   return { text: parts.join(""), spoilers };
+}
+
+/** The text of each paragraph of a published page. */
+export function paragraphsOf(html: string): string[] {
+  const reader = new ParagraphReader<null>();
+  for (const [token, closing, tag, attributes = ""] of html.matchAll(TAG_OR_TEXT)) {
+    if (!tag) reader.text(decode(token));
+    else if (closing) reader.close();
+    else if (!VOID.has(tag)) reader.open(tag, null);
+    else if (tag === "img") reader.picture(/ src="([^"]*)"/.exec(attributes)?.[1] ?? "");
+  }
+  return reader.paragraphs().map(({ text }) => text);
 }

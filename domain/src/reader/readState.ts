@@ -1,5 +1,4 @@
 import type { PageEntry } from "../content/page";
-import type { Visit } from "./journey";
 
 export type ReadState = "unread" | "read" | "changed";
 
@@ -20,10 +19,4 @@ export function changedSinceRead<Entry extends Revised>(
   read: RevisionsRead,
 ): Entry[] {
   return contents.filter((page) => readState(page, read) === "changed");
-}
-
-/** Whether a visit marks its page read. A look at a whole changed page has seen what changed. */
-export function countsAsRead({ mode, target }: Visit, state: ReadState): boolean {
-  if (state === "read") return false;
-  return mode === "reading" || (state === "changed" && !target.find && !target.fragment);
 }

@@ -2,7 +2,10 @@
 const FINE_FROM = 24;
 /** While slowed, a page is at least this wide. */
 const FINE_STEP = 10;
-const THUMB_REACH = 12;
+/** A touch this close to the thumb's middle is on it. */
+const THUMB_REACH = 22;
+/** A finger that rests on the thumb wobbles by less than this. */
+const WOBBLE = 6;
 
 export interface Track {
   width: number;
@@ -15,6 +18,10 @@ export interface Scrub {
   x: number;
   /** Once slowed, the thumb no longer sits under the finger and moves by distance alone. */
   detached: boolean;
+  /** How far from its middle the thumb was taken. */
+  grip: number;
+  /** The finger has not yet moved from where it took the thumb. */
+  resting: boolean;
 }
 
 const within = (share: number): number => Math.min(1, Math.max(0, share));
@@ -31,21 +38,24 @@ export function needsFineSteps({ width, count }: Track): boolean {
   return width / count < FINE_STEP / 2;
 }
 
-function under(x: number, { width }: Track): Scrub {
-  return { share: width > 0 ? within(x / width) : 0, x, detached: false };
+function under(x: number, grip: number, { width }: Track): Scrub {
+  const share = width > 0 ? within((x - grip) / width) : 0;
+  return { share, x, grip, detached: false, resting: false };
 }
 
 /** A touch on the thumb holds the open page, at `thumb`, until it moves; any other goes there. */
 export function startScrub(x: number, track: Track, thumb: number): Scrub {
-  const onThumb = needsFineSteps(track) && Math.abs(x - thumb * track.width) <= THUMB_REACH;
-  return onThumb ? { share: thumb, x, detached: false } : under(x, track);
+  const grip = x - thumb * track.width;
+  if (Math.abs(grip) > THUMB_REACH) return under(x, 0, track);
+  return { share: thumb, x, grip, detached: false, resting: true };
 }
 
 /** `lift` is how far the finger is above the track. */
 export function moveScrub(scrub: Scrub, x: number, lift: number, track: Track): Scrub {
-  if (x === scrub.x) return scrub;
+  if (x === scrub.x || (scrub.resting && Math.abs(x - scrub.x) < WOBBLE)) return scrub;
   const fine = lift >= FINE_FROM && needsFineSteps(track);
-  if (!fine && !scrub.detached) return under(x, track);
+  if (!fine && !scrub.detached) return under(x, scrub.grip, track);
   const length = fine ? FINE_STEP * (track.count - 1) : track.width;
-  return { share: within(scrub.share + (x - scrub.x) / length), x, detached: true };
+  const share = within(scrub.share + (x - scrub.x) / length);
+  return { ...scrub, share, x, detached: true, resting: false };
 }

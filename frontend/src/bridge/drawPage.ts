@@ -1,12 +1,11 @@
+import { directionOf } from "@ggr/domain/reader/direction";
 import type { FramePage } from "@ggr/domain/reader/frameMessages";
+import { PageBlocks } from "./blocks";
+import { control, make } from "./elements";
+import { placePictures } from "./pictures";
 import { settings } from "./settings";
+import { holdWide } from "./wide";
 
-/** Pictures no larger than this are icons in a line of text. */
-const ICON_SIZE = 64;
-/** The pictures that load before they are scrolled to, so that a turned-to page is whole. */
-const EAGER_PICTURES = 4;
-/** A cell with more characters than this is given room, or it would be one word wide. */
-const WORDY_CELL = 50;
 /** Han characters are drawn differently in each of these, so the page must say which it is. */
 const LANGUAGES: [tag: string, script: RegExp][] = [
   ["ja", /[\u3041-\u30fa]{2}/],
@@ -14,77 +13,32 @@ const LANGUAGES: [tag: string, script: RegExp][] = [
   ["zh", /[\u4e00-\u9fff]{2}/],
 ];
 
-function describe(element: Element, role: string, label: string): void {
-  element.setAttribute("role", role);
-  element.setAttribute("aria-label", label);
-}
-
-function placePictures(content: ParentNode, images: FramePage["images"]): string[] {
-  const objectUrls: string[] = [];
-  content.querySelectorAll("img").forEach((picture, index) => {
-    const url = picture.getAttribute("src") ?? "";
-    const image = images[url];
-    picture.dataset.url = url;
-    picture.setAttribute("loading", index < EAGER_PICTURES ? "eager" : "lazy");
-    picture.setAttribute("decoding", "async");
-    if (image instanceof Blob) objectUrls.push((picture.src = URL.createObjectURL(image)));
-    else if (typeof image === "string") picture.src = image;
-    else picture.removeAttribute("src");
-
-    const [width, height] = ["width", "height"].map((side) => Number(picture.getAttribute(side)));
-    // Stated outright, it also holds for a picture that fails to load.
-    if (width && height) picture.style.aspectRatio = `${width} / ${height}`;
-    picture.alt ||= "";
-    if (Math.max(width || Infinity, height || Infinity) <= ICON_SIZE) return;
-    picture.classList.add("large");
-    if (picture.closest("a[href]")) return;
-    picture.alt ||= settings.words.picture;
-    picture.setAttribute("role", "button");
-    picture.tabIndex = 0;
-  });
-  return objectUrls;
-}
-
-export function retryPictures(): void {
-  for (const picture of document.querySelectorAll<HTMLImageElement>("img[src]")) {
-    if (picture.complete && picture.naturalWidth === 0) picture.setAttribute("src", picture.src);
-  }
+export interface DrawnPage {
+  article: HTMLElement;
+  blocks: PageBlocks;
+  /** Under the title, for what is the reader's and not the guide's. */
+  head: HTMLElement;
+  /** To call when the elements are no longer needed. */
+  release(): void;
 }
 
 function shutSpoilers(content: ParentNode): void {
   for (const spoiler of content.querySelectorAll<HTMLElement>(".spoiler")) {
-    const secret = document.createElement("span");
-    secret.append(...spoiler.childNodes);
-    spoiler.append(secret);
+    spoiler.append(make("span", "", ...spoiler.childNodes));
     spoiler.classList.add("shut");
-    spoiler.tabIndex = 0;
-    describe(spoiler, "button", settings.words.spoiler);
+    spoiler.classList.toggle("with-picture", !!spoiler.querySelector("img"));
+    control(spoiler, "button", settings.words.spoiler);
   }
   for (const details of content.querySelectorAll("details")) {
     details.open = false;
     if (details.querySelector(":scope > summary")) continue;
-    const summary = document.createElement("summary");
-    summary.textContent = settings.words.spoiler;
-    details.prepend(summary);
+    details.prepend(make("summary", "", settings.words.spoiler));
   }
 }
 
 export function revealSpoiler(spoiler: Element): void {
   spoiler.classList.remove("shut");
   for (const name of ["role", "aria-label", "tabindex"]) spoiler.removeAttribute(name);
-}
-
-function letWideScroll(content: ParentNode): void {
-  for (const element of content.querySelectorAll("table,pre")) {
-    if (element.parentElement?.closest(".wide")) continue;
-    const holder = document.createElement("div");
-    holder.className = element.localName === "pre" ? "wide code" : "wide";
-    element.replaceWith(holder);
-    holder.append(element);
-  }
-  for (const cell of content.querySelectorAll("td")) {
-    if ((cell.textContent?.length ?? 0) > WORDY_CELL) cell.className = "wordy";
-  }
 }
 
 /** Colour alone would not tell everyone a warning from a tip. */
@@ -96,52 +50,63 @@ function nameCallouts(content: ParentNode): void {
   }
 }
 
-function drawTasks(content: ParentNode): void {
-  for (const task of content.querySelectorAll(".task")) {
-    const box = document.createElement("span");
-    box.className = "box";
-    const { done, notDone } = settings.words;
-    describe(box, "img", task.classList.contains("task-done") ? done : notDone);
-    task.prepend(box);
+/** A task that is no step, as in an article, is a plain item. The editor's tick is only a mark. */
+function markTasks(content: ParentNode): void {
+  for (const task of content.querySelectorAll(".task-done:not([data-step])")) {
+    const mark = make("span", "ticked");
+    mark.setAttribute("role", "img");
+    mark.setAttribute("aria-label", settings.words.done);
+    task.prepend(mark);
   }
 }
 
-/** Builds a page's elements. Call `release` when they are no longer needed. */
-export function drawPage(page: FramePage): { article: HTMLElement; release: () => void } {
-  // Nothing in a template loads, so pictures can be pointed at their sources first.
-  const template = document.createElement("template");
-  template.innerHTML = page.html;
-  const { content } = template;
-  const objectUrls = placePictures(content, page.images);
-  shutSpoilers(content);
-  letWideScroll(content);
-  nameCallouts(content);
-  drawTasks(content);
-
-  const article = document.createElement("article");
-  if (page.title) {
-    const title = article.appendChild(document.createElement("h1"));
-    title.className = "title";
-    title.textContent = page.title;
-  }
-  article.append(content);
-  // Each block runs the way its own text does. Code and maps always run left to right.
+/** The editor's word decides. Without it, each block runs the way that its own text does. */
+function setDirections(article: HTMLElement, texts: readonly string[]): void {
+  const opening = texts
+    .slice(0, 20)
+    .map((text) => text.slice(0, 100))
+    .join(" ");
+  const stated = [...article.children].filter((block) => block.hasAttribute("dir"));
+  const statedForAll = stated.length >= article.children.length - 1;
+  article.dir = (statedForAll && stated[0]?.getAttribute("dir")) || (directionOf(opening) ?? "ltr");
   for (const block of article.children) {
-    if (!block.hasAttribute("dir")) block.setAttribute("dir", "auto");
+    if (statedForAll || block.hasAttribute("dir")) continue;
+    const own = directionOf(block.textContent ?? "");
+    if (own && own !== article.dir) block.setAttribute("dir", own);
   }
-  const opening = article.textContent?.slice(0, 300) ?? "";
   const language = LANGUAGES.find(([, script]) => script.test(opening));
   if (language) article.lang = language[0];
-  return { article, release: () => objectUrls.forEach((url) => URL.revokeObjectURL(url)) };
 }
 
-/** A table that fits has nothing to scroll, so a swipe across it may turn the page. */
-export function markWhatFits(article: Element): void {
-  const holders = [...article.querySelectorAll(".wide")];
-  const fitting = holders.map((holder) => holder.scrollWidth <= holder.clientWidth + 1);
-  holders.forEach((holder, index) => {
-    holder.classList.toggle("fits", fitting[index]);
-    if (fitting[index]) holder.removeAttribute("tabindex");
-    else holder.setAttribute("tabindex", "0");
-  });
+function layoutSwitch(original: boolean): HTMLElement {
+  const button = control(make("span", "chip layout"), "switch", settings.words.originalLayout);
+  button.setAttribute("aria-checked", String(original));
+  return button;
+}
+
+export function drawPage(page: FramePage): DrawnPage {
+  // Nothing in a template loads, so pictures can be pointed at their sources first.
+  const template = document.createElement("template");
+  const original = page.layout === "original";
+  const body = original ? `<div class="original">${page.html}</div>` : page.html;
+  template.innerHTML = `<article>${body}</article>`;
+  const article = template.content.firstElementChild as HTMLElement;
+  const title = make("h1", "title", page.title);
+  article.prepend(title);
+  const blocks = new PageBlocks(article);
+  setDirections(article, blocks.texts);
+
+  const head = make("div", "head");
+  head.dir = "ltr";
+  if (page.layout) head.append(layoutSwitch(original));
+  title.after(head);
+  if (!page.title) title.remove();
+
+  const objectUrls = placePictures(article, page.images);
+  shutSpoilers(article);
+  holdWide(article);
+  nameCallouts(article);
+  markTasks(article);
+  const release = (): void => objectUrls.forEach((url) => URL.revokeObjectURL(url));
+  return { article, blocks, head, release };
 }

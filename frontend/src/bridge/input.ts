@@ -1,8 +1,12 @@
+import { doubleTapGuard } from "@ggr/domain/input/doubleTap";
 import { turnOfKey } from "@ggr/domain/reader/turnKeys";
 import { tell } from "./channel";
 import { revealSpoiler } from "./drawPage";
 import type { Leaves } from "./leaves";
+import { retryPicture } from "./pictures";
 import { settings } from "./settings";
+import { found } from "./steps";
+import { resizableAt } from "./wide";
 
 /** A touch is a swipe once it has gone this far sideways, and further than up or down. */
 const SWIPE_FROM = 12;
@@ -10,6 +14,12 @@ const SWIPE_FROM = 12;
 const PULL = { long: 70, short: 30, quickMs: 250 };
 /** The share of the width at each side where a tap turns the page. */
 const TAP_ZONE = 0.35;
+const CONTROLS = "[role=button],[role=checkbox],[role=switch]";
+
+interface Action {
+  subject?: string;
+  run(): void;
+}
 
 function scrollsSideways(target: EventTarget | null): boolean {
   return target instanceof Element && !!target.closest(".wide:not(.fits)");
@@ -25,28 +35,53 @@ export function watchInput(leaves: Leaves): void {
     tell({ type: "turn", by });
   }
 
-  /** False when there is nothing to act on at the target. */
-  function activate(target: Element): boolean {
+  const counts = doubleTapGuard();
+
+  function tick(id: string, box: Element): void {
+    const done = !found.delete(id);
+    if (done) found.add(id);
+    leaves.relayout(() => leaves.open?.steps.paint());
+    tell({ type: "tick", id, found: done, words: box.getAttribute("aria-label") ?? "" });
+  }
+
+  /** What a tap there would do. A tick has the id of its step as its subject. */
+  function actionAt(target: Element, x: number, y: number): Action | undefined {
+    const leaf = leaves.open;
     const spoiler = target.closest(".shut");
-    const details = target.closest("summary")?.closest("details");
+    if (spoiler) return { run: () => revealSpoiler(spoiler) };
+    const failed = target.closest(".failed");
+    if (failed) return { run: () => retryPicture(failed) };
     const href = target.closest("a[href]")?.getAttribute("href");
-    leaves.open?.flush();
-    if (spoiler) revealSpoiler(spoiler);
-    else if (href) tell({ type: "link", href });
-    else if (details) {
-      details.open = !details.open;
-      leaves.open?.adoptPlace();
-    } else if (target instanceof HTMLImageElement && target.matches("[role=button]")) {
-      tell({ type: "picture", url: target.dataset.url ?? "", alt: target.alt });
-    } else return false;
-    return true;
+    if (href?.startsWith("/media/")) {
+      const alt = target.getAttribute("alt") ?? target.textContent ?? "";
+      return { run: () => tell({ type: "picture", url: href, alt }) };
+    }
+    if (href) return { run: () => tell({ type: "link", href }) };
+    const details = target.closest("summary")?.closest("details");
+    if (details) return { run: () => leaf?.toggleSpoiler(details) };
+    if (target instanceof HTMLImageElement && target.matches("[role=button]")) {
+      const { dataset, alt } = target;
+      return { run: () => tell({ type: "picture", url: dataset.url ?? "", alt }) };
+    }
+    if (target.closest(".chip.filter")) return { run: () => tell({ type: "filterSteps" }) };
+    if (target.closest(".chip.layout")) return { run: () => tell({ type: "layout" }) };
+    if (isSelecting() && !target.matches("[role]")) return undefined;
+    const holder = resizableAt(target);
+    if (holder) return { run: () => leaf?.resizeWide(holder, x, y) };
+    const step = leaf?.steps.stepAt(target);
+    return step && { subject: step.tickId, run: () => tick(step.tickId, step.box) };
   }
 
   // The frame itself never goes anywhere: the app decides what each link does.
   document.addEventListener("auxclick", (event) => event.preventDefault());
   document.addEventListener("click", (event) => {
     event.preventDefault();
-    if (event.target instanceof Element && activate(event.target)) return;
+    const { target, clientX: x, clientY: y, timeStamp: at, detail } = event;
+    const action = target instanceof Element ? actionAt(target, x, y) : undefined;
+    // A screen reader's click has no place, and no thumb to slip.
+    if (detail > 0 && !counts({ x, y, at, subject: action?.subject })) return;
+    leaves.open?.flush();
+    if (action) return action.run();
     if (settings.turnBy !== "tap" || isSelecting() || scrollsSideways(event.target)) return;
     const share = event.clientX / innerWidth;
     if (share < TAP_ZONE) turn(-1);
@@ -58,9 +93,10 @@ export function watchInput(leaves: Leaves): void {
     const by = turnOfKey(event);
     if (by && settings.turnBy !== "none" && !scrollsSideways(target)) turn(by);
     const pressed = key === "Enter" || key === " ";
-    if (pressed && target instanceof Element && target.matches("[role=button]")) {
+    if (pressed && target instanceof Element && target.matches(CONTROLS)) {
       event.preventDefault();
-      activate(target);
+      const { left, top } = target.getBoundingClientRect();
+      if (!event.repeat) actionAt(target, left, top)?.run();
     }
   });
 

@@ -1,25 +1,35 @@
-import { anchorOf, type Spot, spotOf } from "@ggr/domain/reader/anchor";
-import type { FramePage, PageTarget } from "@ggr/domain/reader/frameMessages";
-import { PageBlocks } from "./blocks";
+import type { Spot } from "@ggr/domain/reader/anchor";
+import type { FramePage, FrameSteps, PageTarget } from "@ggr/domain/reader/frameMessages";
+import type { PageBlocks } from "./blocks";
+import { NewParagraphs } from "./changes";
 import { tell } from "./channel";
-import { drawPage, markWhatFits } from "./drawPage";
-import { markMatches, removeMarks, visiblePartOf } from "./marks";
+import { drawPage } from "./drawPage";
+import { visiblePartOf } from "./elements";
+import { markMatches, removeMarks } from "./marks";
+import { PageSteps } from "./steps";
+import { fitWide, resize } from "./wide";
 
 const REPORT_EVERY_MS = 100;
 /** A match is shown this far down the window, so that what leads up to it can be read. */
 const MATCH_AT = 0.3;
 const HEADING_GAP = 12;
+/** With no more than this left to scroll, the last line is in the window. */
+const END_MARGIN = 72;
 
 /** One page, in a scroller of its own, which holds its place through any change of layout. */
 export class Leaf {
+  readonly steps: PageSteps;
+  readonly changes: NewParagraphs;
   private readonly scroller = document.createElement("div");
   private readonly article: HTMLElement;
   private readonly blocks: PageBlocks;
   private readonly release: () => void;
   private readonly resizes = new ResizeObserver(() => {
-    markWhatFits(this.article);
+    this.fit();
     this.returnToPlace();
   });
+  /** The width, and the size and face of type, for which wide blocks were last fitted. */
+  private fitted = "";
   private visit: number | null = null;
   /** Null at the top. Only the player moves it, never a layout, so it cannot drift. */
   private spot: Spot | null = null;
@@ -29,8 +39,10 @@ export class Leaf {
   private marks: HTMLElement[][] = [];
 
   constructor(page: FramePage) {
-    ({ article: this.article, release: this.release } = drawPage(page));
-    this.blocks = new PageBlocks(this.article);
+    const { article, blocks, head, release } = drawPage(page);
+    [this.article, this.blocks, this.release] = [article, blocks, release];
+    this.steps = new PageSteps(article, head);
+    this.changes = new NewParagraphs(blocks);
     this.scroller.className = "leaf";
     this.scroller.tabIndex = 0;
     this.scroller.append(this.article);
@@ -41,16 +53,25 @@ export class Leaf {
     this.resizes.observe(this.scroller);
   }
 
-  show({ anchor, fragment, find }: PageTarget, visit: number): void {
+  show({ anchor, fragment, step, find }: PageTarget, visit: number, steps?: FrameSteps): void {
     this.stopReporting();
     this.visit = visit;
     this.scroller.classList.add("open");
     this.unmark();
-    this.spot = anchor ? spotOf(this.blocks, anchor) : null;
+    const sought = this.steps.seek(step);
+    if (steps) this.steps.setLook(steps);
+    else this.steps.paint();
+    this.spot = anchor ? this.blocks.reopen(anchor) : null;
+    this.fit();
+    // Whatever the offset is now, it is from another visit.
+    this.settled = { top: 0, layout: "" };
     this.returnToPlace();
 
-    const named = anchor === undefined && fragment ? this.elementNamed(fragment) : undefined;
-    if (named) this.bringIntoView(named, HEADING_GAP);
+    if (anchor === undefined) {
+      const named = fragment ? this.elementNamed(fragment) : undefined;
+      if (named) this.bringIntoView(named, HEADING_GAP);
+      if (sought) this.bringIntoView(visiblePartOf(sought), this.scroller.clientHeight * MATCH_AT);
+    }
     if (!find) return;
     const { marks, best } = markMatches(this.article, find.query);
     this.marks = marks;
@@ -88,6 +109,24 @@ export class Leaf {
     tell({ type: "matches", visit: this.visit, index, count: this.marks.length });
   }
 
+  goToChange(): void {
+    const element = this.changes.next();
+    if (element) this.bringIntoView(element, this.scroller.clientHeight * MATCH_AT);
+  }
+
+  /** Opens or shuts a spoiler block, which is as much reading as a scroll is. */
+  toggleSpoiler(details: HTMLDetailsElement): void {
+    details.open = !details.open;
+    fitWide(this.article);
+    this.adoptPlace();
+    this.report(true);
+  }
+
+  resizeWide(holder: HTMLElement, x: number, y: number): void {
+    resize(holder, this.scroller, x, y);
+    this.adoptPlace();
+  }
+
   unmark(): void {
     removeMarks(this.article, this.marks);
     this.marks = [];
@@ -104,7 +143,7 @@ export class Leaf {
   }
 
   /** Takes what is on screen as the place, as after a spoiler has opened under the finger. */
-  adoptPlace(): void {
+  private adoptPlace(): void {
     const { scrollTop } = this.scroller;
     this.spot =
       scrollTop > 0 ? this.blocks.spotAt(this.scroller.getBoundingClientRect().top) : null;
@@ -129,13 +168,22 @@ export class Leaf {
   private report(byHand: boolean): void {
     this.stopReporting();
     if (this.visit === null) return;
-    const anchor = this.spot ? anchorOf(this.blocks, this.spot) : "";
+    const { scrollTop, clientHeight, scrollHeight } = this.scroller;
+    const atEnd = scrollTop > 0 && scrollTop + clientHeight >= scrollHeight - END_MARGIN;
+    const anchor = this.blocks.anchorOf(this.spot, atEnd);
     tell({ type: "place", visit: this.visit, anchor, byHand });
   }
 
   private stopReporting(): void {
     clearTimeout(this.reporting);
     this.reporting = undefined;
+  }
+
+  private fit(): void {
+    const { fontSize, fontFamily } = getComputedStyle(this.article);
+    const fitted = `${this.article.clientWidth} ${fontSize} ${fontFamily} ${document.fonts.size}`;
+    if (fitted !== this.fitted) fitWide(this.article);
+    this.fitted = fitted;
   }
 
   private layout(): string {
@@ -151,7 +199,8 @@ export class Leaf {
   private bringIntoView(element: Element, gap: number): void {
     const { top, left, right } = element.getBoundingClientRect();
     const wide = element.closest(".wide");
-    if (wide && (left < 0 || right > innerWidth)) wide.scrollLeft += left - innerWidth / 3;
+    if (wide?.matches(":not(.fits)") && (left < 0 || right > innerWidth))
+      wide.scrollLeft += left - innerWidth / 3;
     this.scrollTo(top - gap);
     this.adoptPlace();
     this.report(false);

@@ -1,8 +1,10 @@
-import type { FramePage, PageTarget } from "@ggr/domain/reader/frameMessages";
+import type { FrameCommand, FramePage } from "@ggr/domain/reader/frameMessages";
 import { Leaf } from "./leaf";
 
 /** Neighbours are laid out once the page that was turned to has been painted. */
 const PREPARE_AFTER_MS = 60;
+/** Laying out a page of more characters than this would hold up the one being read. */
+const LONGEST_PREPARED = 200_000;
 
 /** The page on show, and its neighbours, laid out unseen so that a turn only has to paint. */
 export class Leaves {
@@ -10,13 +12,13 @@ export class Leaves {
   private readonly byKey = new Map<string, Leaf>();
   private preparing: ReturnType<typeof setTimeout> | undefined;
 
-  show(page: FramePage, target: PageTarget, visit: number): void {
+  show({ page, target, visit, steps }: Extract<FrameCommand, { type: "show" }>): void {
     clearTimeout(this.preparing);
     const hadFocus = document.hasFocus();
     const leaf = this.leafOf(page);
     if (leaf !== this.open) this.open?.hide();
     this.open = leaf;
-    leaf.show(target, visit);
+    leaf.show(target, visit, steps);
     if (hadFocus) leaf.focus();
   }
 
@@ -28,7 +30,7 @@ export class Leaves {
         leaf.remove();
         this.byKey.delete(key);
       }
-      for (const page of pages) this.leafOf(page);
+      for (const page of pages) if (page.html.length <= LONGEST_PREPARED) this.leafOf(page);
     }, PREPARE_AFTER_MS);
   }
 

@@ -3,11 +3,12 @@
  * web. `buildBridge.js` turns it into the string that the page's document holds.
  */
 import type { FrameCommand } from "@ggr/domain/reader/frameMessages";
-import { connect } from "./channel";
-import { retryPictures } from "./drawPage";
+import { connect, tell } from "./channel";
 import { watchInput } from "./input";
 import { Leaves } from "./leaves";
+import { retryPictures } from "./pictures";
 import { settings } from "./settings";
+import { found } from "./steps";
 
 const leaves = new Leaves();
 
@@ -27,7 +28,18 @@ function obey(command: FrameCommand): void {
       );
     }
     case "show":
-      return leaves.show(command.page, command.target, command.visit);
+      found.clear();
+      for (const id of command.found) found.add(id);
+      return leaves.show(command);
+    case "steps":
+      return leaves.relayout(() => leaves.open?.steps.setLook(command.steps));
+    case "ticks":
+      for (const change of command.changes) found[change.found ? "add" : "delete"](change.id);
+      return leaves.relayout(() => leaves.open?.steps.paint());
+    case "changes":
+      return tell({ type: "changes", count: leaves.open?.changes.mark(command.former) ?? 0 });
+    case "nextChange":
+      return leaves.open?.goToChange();
     case "prepare":
       return leaves.prepare(command.pages);
     case "clear":

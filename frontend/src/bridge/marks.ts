@@ -1,5 +1,6 @@
 import { pageMatches } from "@ggr/domain/reader/pageMatches";
 import { breakAt } from "@ggr/domain/reader/textBreaks";
+import { make } from "./elements";
 
 interface Piece {
   node: Text;
@@ -16,7 +17,7 @@ function readText(article: Element): { text: string; pieces: Piece[] } {
       if (node instanceof Text) {
         pieces.push({ node, start: text.length });
         text += node.data.replace(/[^\S ]/g, " ");
-      } else if (node instanceof Element && !node.classList.contains("title")) {
+      } else if (node instanceof Element && !node.matches(".title,.head")) {
         const gap = breakAt(node.localName) ?? "";
         text += gap;
         read(node);
@@ -45,8 +46,7 @@ export function markMatches(
       if (start + node.length <= from) break;
       if (to < start + node.length) node.splitText(to - start);
       const matched = node.splitText(Math.max(0, from - start));
-      const mark = document.createElement("mark");
-      mark.className = "match";
+      const mark = make("mark", "match");
       matched.replaceWith(mark);
       mark.append(matched);
       parts.unshift(mark);
@@ -61,15 +61,4 @@ export function removeMarks(article: Element, marks: HTMLElement[][]): void {
   for (const mark of marks.flat()) mark.replaceWith(...mark.childNodes);
   for (const cover of article.querySelectorAll(".current")) cover.classList.remove("current");
   article.normalize();
-}
-
-/** The element, or the shut spoiler that covers it: nothing but a tap opens one. */
-export function visiblePartOf(element: Element): Element {
-  let visible = element;
-  for (let inner = element; inner.parentElement; inner = inner.parentElement) {
-    const outer = inner.parentElement;
-    const folded = outer.matches("details:not([open])") && inner.localName !== "summary";
-    if (folded || outer.matches(".shut")) visible = outer;
-  }
-  return visible;
 }

@@ -1,9 +1,6 @@
-import type { FrameCommand } from "@ggr/domain/reader/frameMessages";
+import type { FrameCommand, FrameWords } from "@ggr/domain/reader/frameMessages";
 
 type Settings = Pick<Extract<FrameCommand, { type: "look" }>, "turnBy" | "words">;
 
 /** What the app last asked for. It says so before it sends a page. */
-export const settings: Settings = {
-  turnBy: "none",
-  words: { spoiler: "", picture: "", done: "", notDone: "", note: "", tip: "", warning: "" },
-};
+export const settings: Settings = { turnBy: "none", words: {} as FrameWords };

@@ -1,25 +1,17 @@
-import { GUTTER, RADIUS } from "./metrics";
+import { GUTTER, RADIUS, TARGET } from "./metrics";
+import { CRATE, icon, PIN, picture, RETRY, TICK, TICK_IN_DISC, ZOOM } from "./pageIcons";
 import type { Paper } from "./papers";
 import type { Typeface } from "./typefaces";
 
 /** The values of the custom properties that `PAGE_CSS` uses. */
 export function pageVariables(paper: Paper, face: Typeface, size: number): Record<string, string> {
   const { body, headings, lineHeight } = face;
-  const values = { ...paper, body, headings, lineHeight, size: `${size}px` };
+  const tick = picture(TICK, paper.onTicked);
+  const values = { ...paper, body, headings, lineHeight, size: `${size}px`, tick };
   return Object.fromEntries(
     Object.entries(values).map(([name, value]) => [`--${name}`, String(value)]),
   );
 }
-
-function icon(path: string): string {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24"><path fill-rule="evenodd" d="${path}"/></svg>`;
-  const image = `url("data:image/svg+xml,${encodeURIComponent(svg)}") center / contain no-repeat`;
-  return `-webkit-mask: ${image}; mask: ${image};`;
-}
-
-const PIN = "M12 22 6.3 13A7 7 0 1 1 17.7 13ZM12 6.5a2.5 2.5 0 1 0 .01 0Z";
-const CRATE = "M3 4h18v4H3ZM4 9.5h16V21H4ZM9 12v2h6v-2Z";
-const TICK = "m3 12.5 2.2-2.2 4.3 4.3 9.3-9.3L21 7.5 9.5 19Z";
 
 export const PAGE_CSS = `
 * { box-sizing: border-box; }
@@ -55,7 +47,6 @@ h3 { font-size: 1.1rem; }
 h1.title { margin-top: 0.25em; font-size: min(1.6rem, max(1.2rem, 8.5vw)); line-height: 1.2; }
 h1.title + :is(h1, h2, h3, h4) { margin-top: 0.8em; }
 p, ul, ol, dl, blockquote, figure, details, aside, .wide { margin: 0 0 0.9em; }
-p, li, dd, td, th { unicode-bidi: plaintext; }
 ul, ol { padding-inline-start: 1.4em; }
 ol { padding-inline-start: 1.8em; }
 li { margin: 0.35em 0; }
@@ -80,10 +71,20 @@ a:is([href^="marker:"], [href^="item:"], [href^="checklist:"])::before {
 }
 a[href^="item:"]::before { ${icon(CRATE)} }
 a[href^="checklist:"]::before { ${icon(TICK)} }
+a.found[href]::before { background: var(--found); ${icon(TICK_IN_DISC)} }
 
 img { display: inline-block; max-width: 100%; height: auto; vertical-align: middle; }
 img.large { margin: 0.2em 0; border-radius: ${RADIUS.small - 4}px; background: var(--tint); }
-img[role="button"] { cursor: zoom-in; }
+img[role="button"], a[href^="/media/"] { cursor: zoom-in; }
+.failed {
+  display: inline-flex; flex-direction: column; align-items: center; justify-content: center; gap: 6px;
+  max-width: 100%; border: 1px dashed var(--outline); border-radius: ${RADIUS.small - 4}px;
+  color: var(--muted); vertical-align: middle; cursor: pointer;
+}
+.failed img { display: none; }
+.failed::before { content: ""; width: 24px; max-width: 100%; aspect-ratio: 1; background: currentColor; ${icon(RETRY)} }
+.failed.large { max-height: 14em; min-width: min(100%, 9em); min-height: ${TARGET}px; margin: 0.2em 0; padding: 8px; background: var(--tint); }
+.failed.large::after { content: attr(data-words); font-size: max(12px, 0.75em); line-height: 1.3; text-align: center; }
 
 /* The shadows show at whichever side has more to scroll to. */
 .wide {
@@ -98,12 +99,26 @@ img[role="button"] { cursor: zoom-in; }
 }
 .wide.fits { touch-action: pan-y pinch-zoom; }
 .wide.code { --cover: var(--tint); border-radius: ${RADIUS.small}px; }
+.lines > * { transform-origin: 0 0; }
+.lines.shrunk { overflow: hidden; background: var(--cover); cursor: zoom-in; }
+.lines.enlarged { cursor: zoom-out; }
+.lines.wrapped > pre { width: auto; white-space: pre-wrap; overflow-wrap: anywhere; }
+.enlarge { display: none; }
+.enlarge.offered {
+  display: flex; align-items: center; gap: 4px; width: fit-content; min-height: ${TARGET}px;
+  margin-top: -0.6em; margin-inline-start: auto; color: var(--link); font-size: max(12px, 0.72em); font-weight: 700; cursor: pointer;
+}
+.enlarge::before { content: ""; width: 1.3em; height: 1.3em; background: currentColor; ${icon(ZOOM)} }
+.enlarge::after { content: attr(aria-label); }
 table { min-width: 100%; border-collapse: collapse; font-size: max(12px, 0.85em); line-height: 1.45; }
 th, td { padding: 0.55em 0.6em; border-bottom: 1px solid var(--rule); vertical-align: top; }
 :is(th, td):not([align]) { text-align: start; }
-.wordy { min-width: 13em; }
+.wordy { min-width: min(13em, 46vw); }
+.unspaced { min-width: calc(var(--room) * 1em + 1.2em); }
+.long { overflow-wrap: anywhere; }
+.long:not(.wordy) { min-width: min(11em, 38vw); }
 :is(th, td) img { max-width: min(60vw, 20rem); }
-code, kbd, samp, pre {
+code, kbd, samp, pre, .original {
   font-family: ui-monospace, Menlo, Consolas, "DejaVu Sans Mono", monospace;
   font-size: max(12px, 0.82em);
 }
@@ -111,6 +126,21 @@ code, kbd { padding: 0.1em 0.3em; border-radius: 5px; background: var(--tint); }
 kbd { border: 1px solid var(--rule); border-bottom-width: 2px; }
 pre { width: max-content; margin: 0; padding: 0.9em 1em; direction: ltr; line-height: 1.3; tab-size: 4; }
 pre code { padding: 0; background: none; font-size: 1em; }
+u, ins { text-decoration-thickness: 1px; text-underline-offset: 0.18em; }
+ins { text-decoration-style: double; text-decoration-color: var(--tip); }
+rt { font-size: max(10px, 0.55em); }
+
+/* Plain text holds its lines, and reflows unless it is inside .original. */
+ul.typed, .typed ul { list-style: none; padding-inline-start: 0; }
+.typed li { margin: 0.15em 0; padding-inline-start: 1.2em; text-indent: -1.2em; }
+.typed li > ul { margin: 0; }
+.original { width: max-content; line-height: 1.3; tab-size: 8; }
+.original :is(.typed, .typed li, .typed ul) {
+  width: auto; margin: 0; padding: 0; font: inherit; white-space: pre; text-indent: 0; tab-size: 8;
+}
+.original :is(h1, h2, h3, h4, h5, h6).typed { font-weight: 700; }
+.original [data-raw]::before { content: attr(data-raw); }
+pre.typed { tab-size: 8; }
 
 .callout, details { padding: 0.7em 0.9em; border-radius: ${RADIUS.small}px; background: var(--tint); }
 .callout { --kind: var(--link); border-inline-start: 4px solid var(--kind); }
@@ -129,13 +159,13 @@ details[open] > summary { margin-bottom: 0; }
   cursor: pointer; -webkit-user-select: none; user-select: none;
 }
 .shut > span { visibility: hidden; }
+.spoiler.with-picture { display: inline-block; max-width: 100%; }
 
-.task { list-style: none; position: relative; }
-.box {
-  position: absolute; inset-inline-start: -1.3em; top: calc((var(--lineHeight) - 0.9) * 0.5em);
-  width: 0.9em; height: 0.9em; border: 2px solid var(--muted); border-radius: 4px;
-}
-.task-done > .box { border: 0; background: var(--tip); ${icon(TICK)} }
+/* New since it was read. The bar stands in the margin, so that no line moves. */
+.new { --glow: color-mix(in srgb, var(--tip) 11%, var(--ground)); background: var(--tint); background: var(--glow); }
+.new:not(tr, details) { border-radius: 2px; box-shadow: -6px 0 var(--glow), 6px 0 var(--glow), -9px 0 var(--tip); }
+[dir="rtl"] .new:not(tr, details), .new[dir="rtl"] { box-shadow: -6px 0 var(--glow), 6px 0 var(--glow), 9px 0 var(--tip); }
+tr.new, details.new, pre.new { box-shadow: inset 3px 0 var(--tip); }
 
 mark { border-radius: 3px; background: var(--match); color: var(--ink); }
 mark.current { background: var(--currentMatch); color: var(--onCurrentMatch); }

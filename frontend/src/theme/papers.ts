@@ -15,6 +15,15 @@ const darkPaper = {
   accent: dark.cyanBright,
   tip: dark.limeText,
   warning: dark.error,
+  /** What can be missed, and the ground under it. */
+  missable: "#ffb866",
+  missableTint: "#2b2118",
+  found: dark.success,
+  /** Around an empty tick box and a button. */
+  outline: "#8a8a96",
+  /** A ticked box, and the tick on it. */
+  ticked: dark.cyan,
+  onTicked: dark.onFill,
   match: "#4d5c00",
   currentMatch: dark.lime,
   onCurrentMatch: dark.onFill,
@@ -34,6 +43,12 @@ const whitePaper: Paper = {
   accent: "#008a97",
   tip: light.limeText,
   warning: light.error,
+  missable: "#8a4500",
+  missableTint: "#fff0dc",
+  found: light.success,
+  outline: "#74747f",
+  ticked: light.cyanText,
+  onTicked: "#ffffff",
   match: "#eeffa8",
   currentMatch: "#ffb84d",
 };
@@ -49,6 +64,11 @@ const sepiaPaper: Paper = {
   accent: "#007f8b",
   tip: "#4b5a00",
   warning: "#a3241d",
+  missable: "#7d3c00",
+  missableTint: "#f2d3a0",
+  found: "#145f30",
+  outline: "#7d6b4e",
+  ticked: "#005f68",
   match: "#e2e87c",
 };
 

@@ -53,3 +53,40 @@ test("an unpublished guide has no contents, pages or search", async () => {
   ]);
   expect(replies.map(({ status }) => status)).toEqual([404, 404, 404]);
 });
+
+const wordingAt = (id, revision) =>
+  server.call("GET /api/pages/:id/wording", { params: { id }, query: { revision } });
+const contentsOf = async (id) =>
+  (await server.call("GET /api/guides/:id/pages", { params: { id } })).body.items;
+
+test("every revision's wording is kept, so that what is new can be told from any of them", async () => {
+  const editions = ["One.\n\nTwo words.", "One.\n\nTwo\nwords.\n\nThree.", "One.\n\nTwo words."];
+  const seen = [];
+  for (const text of [...editions, "Four."]) {
+    await publish("kept", { "pages/1.md": `# Gate\n\n${text}` });
+    seen.push((await contentsOf("kept"))[0]);
+  }
+  const [first, second, third, last] = await Promise.all(
+    seen.map(async ({ id, revision }) => (await wordingAt(id, revision)).body.paragraphs),
+  );
+  expect([second.slice(0, 2), second.length, third, last.length]).toEqual([first, 3, first, 1]);
+  expect((await wordingAt(seen[0].id, "never")).status).toBe(404);
+});
+
+test("the top of a chapter that was merged away is found, even without its heading", async () => {
+  const text = (name, count) =>
+    Array.from({ length: count }, (_, n) => `${name} ${n}.`).join("\n\n");
+  const [yard, crypt] = [text("Cross the yard", 30), text("Down the crypt", 5)];
+  await publish("joined", {
+    "pages/a.md": `# Yard\n\n${yard}`,
+    "pages/b.md": `# Crypt\n\n${crypt}`,
+  });
+  const [kept, { id: pageId, title, order }] = await contentsOf("joined");
+  await publish("joined", { "pages/a.md": `# Yard\n\n${yard}\n\n${crypt}` });
+  const query = { pageId, title, order };
+  const { body } = await server.call("GET /api/guides/:id/place", {
+    params: { id: "joined" },
+    query,
+  });
+  expect(body).toEqual({ pageId: kept.id, anchor: expect.stringMatching(/^1 31 /) });
+});

@@ -6,6 +6,7 @@ import { toJson } from "../../db/json";
 import type { Tables } from "../../db/tables";
 import { type FloorMove, followingStatements } from "./floorMoves";
 import type { Previous } from "./load";
+import { endedRevisions } from "./pageHistory";
 import { LISTS, type Rows } from "./rows";
 
 export interface Edition {
@@ -65,6 +66,15 @@ function* statementsFor(
     for (const ids of batches(goneIds))
       yield tables.deleteFrom(table).where("id", "in", ids).compile();
     yield* upserts(tables, table, "id", fresh);
+  }
+  for (const ended of batches(endedRevisions(previous?.rows.pages ?? [], rows.pages, serial))) {
+    yield db
+      .insertInto("pageHistory")
+      .values(ended)
+      .onConflict((conflict) =>
+        conflict.columns(["pageId", "revision"]).doUpdateSet({ endedIn: serial }),
+      )
+      .compile();
   }
   yield db.deleteFrom("pageMentions").where("gameId", "=", gameId).compile();
   for (const mentions of batches(rows.pageMentions)) {

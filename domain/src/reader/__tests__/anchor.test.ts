@@ -1,15 +1,14 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { anchorOf, spotOf } from "../anchor";
+import { anchorOf, fitOf, sceneOf } from "../anchor";
 
-const blocksOf = (texts) => ({ count: texts.length, textAt: (index) => texts[index] });
 const paragraphs = (count, word = "Step") =>
   Array.from(
     { length: count },
     (_, n) => `${word} ${n} begins at the gate and ends by ${word} ${n}.`,
   );
 const refind = (before, index, after, share = 0.5) =>
-  spotOf(blocksOf(after), anchorOf(blocksOf(before), { index, share }));
+  fitOf(after, anchorOf(before, { index, share })).spot;
 
 test("an unchanged page gives back the same spot, even among equal blocks", () => {
   const texts = fc.array(fc.constantFrom("Go left.", "Go right.", ""), { minLength: 1 });
@@ -59,9 +58,16 @@ test("a page with nothing in common opens as far down as it can", () => {
   expect(refind(paragraphs(30), 25, paragraphs(4, "Different")).index).toBe(3);
 });
 
-test.each(["", "2 4 0.5 a b c", "1 x y", "nonsense"])(
+test.each(["", "2 4 0.5 a b c", "1 x y", "nonsense", "+open:abc +end"])(
   "the anchor %j leads to the top",
   (anchor) => {
-    expect(spotOf(blocksOf(paragraphs(5)), anchor)).toBeNull();
+    expect(fitOf(paragraphs(5), anchor)).toBeNull();
   },
 );
+
+test("the scene rides along without changing where an anchor leads", () => {
+  const [page, scene] = [paragraphs(9), { opened: ["a1", "b2"], atEnd: true }];
+  const anchor = anchorOf(page, { index: 4, share: 0.25 }, scene);
+  expect([fitOf(page, anchor).spot, sceneOf(anchor)]).toEqual([{ index: 4, share: 0.25 }, scene]);
+  expect(anchorOf(page, null, { opened: [], atEnd: false })).toBe("");
+});

@@ -1,41 +1,75 @@
+import fc from "fast-check";
 import { expect, test } from "vitest";
-import { startJourney, travel } from "../journey";
-import { parseLink } from "../links";
+import { furthestPage } from "../furthest";
+import { arrivalAt, reopenAt, startJourney, travel } from "../journey";
+import { parseLink, tickIdsIn } from "../links";
 import { nearestPage, positionAt } from "../place";
-import { changedSinceRead, countsAsRead } from "../readState";
+import { changedSinceRead } from "../readState";
 
 const contentsOf = (ids) =>
   [...ids].map((id, index) => ({ id, order: index + 1, title: id, depth: 0, revision: "1" }));
 
-/** Each page is left at an anchor named after it. */
-const after = (...moves) =>
-  moves.reduce(
+/** From page a. A look-up leads away from the last page that was read. */
+function after(...moves) {
+  let kept;
+  return moves.reduce(
     (journey, move) => {
-      const { pageId, mode } = journey.visit;
-      return travel(journey, move, { pageId, mode, anchor: `in ${pageId}` });
+      if (!journey.visit.lookingUp) kept = { pageId: journey.visit.pageId };
+      return travel(journey, move, kept);
     },
-    startJourney({ pageId: "a", target: {}, mode: "reading" }),
+    startJourney({ pageId: "a", target: {}, lookingUp: false }),
   );
-const peek = (pageId, type = "jump") => ({ type, pageId, target: {}, mode: "peeking" });
-const turn = (pageId, by = 1) => ({ type: "turn", pageId, by });
-const back = { type: "back" };
+}
+const to = (type) => (pageId) => ({ type, pageId, target: {}, by: 1 });
+const [turn, jump, lookUp, back] = ["turn", "jump", "lookUp", "back"].map(to);
+const waysBack = (...moves) => after(...moves).origins.map(({ pageId }) => pageId);
 
-test("going back retraces jumps, to the paragraph, and is reading again at the start", () => {
-  expect(after(peek("m"), peek("x"), back).visit).toMatchObject({ pageId: "m", mode: "peeking" });
-  const home = after(peek("m"), peek("n", "replace"), back);
-  expect(home.visit).toMatchObject({ pageId: "a", mode: "reading", target: { anchor: "in a" } });
-  expect(travel(home, back, null)).toBe(home);
+test.each([
+  [{}, "c", false],
+  [{ pageId: "c" }, "c", false],
+  [{ pageId: "c", peek: true }, "c", true],
+  [{ pageId: "c", step: "s" }, "c", true],
+  [{ pageId: "x" }, "x", true],
+])("opening %j with a place on c shows %s, as a look-up: %s", (opening, pageId, lookingUp) => {
+  expect(arrivalAt(opening, { pageId: "c", anchor: "in c" })).toMatchObject({ pageId, lookingUp });
 });
 
-test("turning a page is reading, and after three turns the way back is put away", () => {
-  const twice = [peek("m"), turn("n"), turn("o")];
-  expect(after(...twice)).toMatchObject({ visit: { mode: "reading" }, origins: [{ pageId: "a" }] });
-  expect(after(...twice, turn("p")).origins).toEqual([]);
+test("going back retraces jumps, and look-ups leave none of their own", () => {
+  expect(waysBack(jump("m"), jump("x"))).toEqual(["a", "m"]);
+  expect(waysBack(jump("m"), jump("x"), back("m"))).toEqual(["a"]);
+  expect(waysBack(jump("m"), lookUp("x"), lookUp("y"), back("m"))).toEqual(["a"]);
 });
 
-test("turning straight back returns to the paragraph, and turning on opens the top", () => {
-  expect(after(turn("b"), turn("a", -1)).visit.target).toEqual({ anchor: "in a" });
-  expect(after(turn("b"), turn("c")).visit.target).toEqual({});
+test("a look-up that becomes reading keeps the way back, until three turns have been made", () => {
+  expect(waysBack(lookUp("m"), { type: "settle" })).toEqual(["a"]);
+  expect(waysBack(lookUp("m"), turn("n"), turn("o"))).toEqual(["a"]);
+  expect(after(lookUp("m"), turn("n")).visit.lookingUp).toBe(false);
+  expect(waysBack(lookUp("m"), turn("n"), turn("o"), turn("p"))).toEqual([]);
+});
+
+test("a page reopens where it was left, but one read to its end starts over unless gone back to", () => {
+  expect(reopenAt("1 4 0.5", false)).toEqual({ anchor: "1 4 0.5" });
+  expect(reopenAt("1 9 0.5 +end", false)).toEqual({});
+  expect(reopenAt("1 9 0.5 +end", true)).toEqual({ anchor: "1 9 0.5 +end" });
+});
+
+test("the furthest page is the last one reached, in any order of the contents", () => {
+  const ids = [..."abcdefg"];
+  const some = fc.subarray([...ids, "gone"]);
+  fc.assert(
+    fc.property(fc.shuffledSubarray(ids, { minLength: 7 }), some, some, (order, spots, read) => {
+      const mapOf = (keys) => new Map(keys.map((id) => [id, ""]));
+      const last = Math.max(...[...spots, ...read].map((id) => order.indexOf(id)));
+      const reached = { spots: mapOf(spots), read: mapOf(read) };
+      expect(furthestPage(contentsOf(order), reached)?.id).toBe(order[last]);
+    }),
+    { seed: 1 },
+  );
+});
+
+test("a page shows the ticks of its steps and linked markers, and of nothing in its words", () => {
+  const html = `<li data-step="s" data-tick="m">a <a href="marker:n">b</a> href="marker:x"</li>`;
+  expect(tickIdsIn(html)).toEqual(["s", "m", "n"]);
 });
 
 test.each([
@@ -52,15 +86,6 @@ test.each([
 test("only a page that was read in another revision counts as changed", () => {
   const read = new Map(Object.entries({ a: "1", b: "0", gone: "0" }));
   expect(changedSinceRead(contentsOf("abc"), read).map(({ id }) => id)).toEqual(["b"]);
-});
-
-test("a peek marks no page read, except a changed one that is opened whole", () => {
-  const { visit } = after(peek("m"));
-  const atMatch = { ...visit, target: { find: { query: "bell", at: "best" } } };
-  expect(countsAsRead(after().visit, "unread")).toBe(true);
-  expect(countsAsRead(visit, "unread")).toBe(false);
-  expect(countsAsRead(visit, "changed")).toBe(true);
-  expect(countsAsRead(atMatch, "changed")).toBe(false);
 });
 
 test.each([

@@ -25,7 +25,17 @@ test("among 1,000 pages, a lifted finger moves one page at a time and keeps it w
   expect(pages).toEqual([500, 503, 503]);
 });
 
-test("touching the thumb of a long guide does not leave the page", () => {
-  const thumb = shareOfPage(333, 1000);
-  expect(pageAtShare(startScrub(74, { width: 200, count: 1000 }, thumb).share, 1000)).toBe(333);
+test("the thumb can be taken anywhere on it, and moves only when the finger does", () => {
+  const pages = fc.integer({ min: 2, max: 1000 });
+  const [grips, wobbles] = [20, 4].map((most) => fc.integer({ min: -most, max: most }));
+  fc.assert(
+    fc.property(pages, fc.nat(), grips, wobbles, (count, n, grip, wobble) => {
+      const [track, thumb] = [{ width: 200, count }, shareOfPage(n % count, count)];
+      const x = thumb * 200 + grip;
+      const held = moveScrub(startScrub(x, track, thumb), x + wobble, 0, track);
+      expect(held.share).toBe(thumb);
+      expect(moveScrub(held, x + 20, 0, track).share).toBeCloseTo(Math.min(1, thumb + 0.1));
+    }),
+    { seed: 1 },
+  );
 });

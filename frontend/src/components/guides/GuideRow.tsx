@@ -23,7 +23,7 @@ function PlayedRow(props: RowProps<Guide>): ReactElement {
 function Row({ row: guide, tally, ...place }: RowProps<Guide> & { tally?: Tally }): ReactElement {
   const { t } = useTranslation("guides");
   const navigation = useNavigation();
-  const position = useReadingPosition(guide.id);
+  const position = useReadingPosition(guide.id, guide.contentUpdatedAt);
   const total = guide.pageCount;
   const page = Math.min(position?.order ?? 0, total);
   // Says why a search has found it, when its title does not.

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useReadingPosition } from "../../data/guides/reading";
 import { useContents } from "../../data/reader/contents";
+import { readFrom } from "../../data/reader/placeKeeper";
 import { RunNote } from "../runs/RunNote";
 import { RunPicker } from "../runs/RunPicker";
 import { Button } from "../shared/Button";
@@ -13,11 +14,15 @@ import { Text } from "../shared/Text";
 export function ReadButtons({ guide: { id, pageCount } }: { guide: Guide }): ReactElement {
   const { t } = useTranslation("guides");
   const navigation = useNavigation();
-  const position = useReadingPosition(id);
-  const contents = useContents(id).data;
-  // The page may have been renamed or moved since it was read.
-  const page = contents?.find((entry) => entry.id === position?.pageId) ?? position;
-  const first = contents?.[0];
+  const page = useReadingPosition(id);
+  const contents = useContents(id).data ?? [];
+  const [first] = contents;
+
+  function readFromStart(): void {
+    if (first) readFrom(contents, first, "top");
+    navigation.navigate("Reader", { id });
+  }
+
   return (
     <Column gap={8}>
       <Button
@@ -33,13 +38,7 @@ export function ReadButtons({ guide: { id, pageCount } }: { guide: Guide }): Rea
       </Text>
       {page && <RunNote gameId={id} />}
       <RunPicker gameId={id} onlyAmongSeveral />
-      {page && (
-        <Button
-          label={t("readFromStart")}
-          disabled={!first}
-          onPress={() => navigation.navigate("Reader", { id, pageId: first?.id, top: "1" })}
-        />
-      )}
+      {page && <Button label={t("readFromStart")} disabled={!first} onPress={readFromStart} />}
     </Column>
   );
 }

@@ -1,14 +1,17 @@
 import type { PageEntry } from "@ggr/domain/content/page";
 import type { ObservableReadable } from "@legendapp/state";
 import { useSelector } from "@legendapp/state/react";
+import { Theme } from "@tamagui/core";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStepTallies } from "../../data/playthrough/steps";
 import { prefs, setPrefs } from "../../data/prefs/prefs";
 import { useBookmarkedPages } from "../../data/reader/bookmarks";
 import { TOP_BAR_HEIGHT } from "../../theme/metrics";
 import { useIsTablet } from "../../theme/useIsTablet";
+import { ChosenTheme } from "../../theme/usePalette";
 import { Choices } from "../shared/Choices";
 import { Sheet } from "../shared/Sheet";
 import { Column, Row } from "../shared/Stack";
@@ -16,10 +19,12 @@ import { Empty } from "../shared/States";
 import { Text } from "../shared/Text";
 import { Toggle } from "../shared/Toggle";
 import { ContentsList } from "./ContentsList";
+import { usePaper } from "./usePaper";
 
 const PANEL = { widest: 340, share: 0.4 };
 
 interface Props {
+  guideId: string;
   contents: readonly PageEntry[];
   /** The open page's id. */
   pageId: string | undefined;
@@ -43,21 +48,28 @@ export function ContentsPanel({
   const { t } = useTranslation("reader");
   const { top } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const { scheme, ground, rule } = usePaper();
   const scrubbed = useSelector(() => list.contents[scrubbed$.get() ?? -1]?.id);
   return (
-    <Column
-      role="navigation"
-      aria-label={t("contents.title")}
-      width={Math.min(PANEL.widest, width * PANEL.share)}
-      // The status bar takes its colour from the paper, so paper must lie under all of it.
-      marginTop={top}
-      backgroundColor="surface"
-    >
-      <Column minHeight={TOP_BAR_HEIGHT} justifyContent="center" paddingHorizontal="gutter">
-        <Heading />
-      </Column>
-      <Pages {...list} pageId={scrubbed ?? list.pageId} />
-    </Column>
+    // It lies on the paper, and so takes the theme that suits that.
+    <ChosenTheme value={scheme}>
+      <Theme name={scheme}>
+        <Column
+          role="navigation"
+          aria-label={t("contents.title")}
+          width={Math.min(PANEL.widest, width * PANEL.share)}
+          // The status bar takes its colour from the paper, so paper must lie under all of it.
+          marginTop={top}
+          borderRightWidth={1}
+          style={{ backgroundColor: ground, borderColor: rule }}
+        >
+          <Column minHeight={TOP_BAR_HEIGHT} justifyContent="center" paddingHorizontal="gutter">
+            <Heading />
+          </Column>
+          <Pages {...list} pageId={scrubbed ?? list.pageId} />
+        </Column>
+      </Theme>
+    </ChosenTheme>
   );
 }
 
@@ -83,10 +95,11 @@ function Heading({ onPin }: { onPin?: () => void }): ReactElement {
   );
 }
 
-function Pages({ contents, pageId, onOpen }: Props): ReactElement {
+function Pages({ guideId, contents, pageId, onOpen }: Props): ReactElement {
   const { t } = useTranslation("reader");
   const [onlyBookmarks, setOnlyBookmarks] = useState(false);
   const bookmarked = useBookmarkedPages(contents);
+  const tallies = useStepTallies(guideId);
   const pages = onlyBookmarks ? bookmarked : contents;
   const options = [
     { value: false, label: t("contents.all") },
@@ -106,6 +119,7 @@ function Pages({ contents, pageId, onOpen }: Props): ReactElement {
         <ContentsList
           key={String(onlyBookmarks)}
           pages={pages}
+          tallies={tallies}
           highlightedId={pageId}
           onOpen={onOpen}
         />

@@ -1,4 +1,5 @@
 import type { PageEntry } from "@ggr/domain/content/page";
+import type { PageTallies } from "@ggr/domain/playthrough/steps";
 import type { FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -15,12 +16,14 @@ const OWN_SCROLL_MS = 400;
 
 interface Props {
   pages: readonly PageEntry[];
+  /** Of steps, by page id. Empty in a guide that has none. */
+  tallies: ReadonlyMap<string, PageTallies>;
   /** The list follows this page. */
   highlightedId: string | undefined;
   onOpen: (entry: PageEntry) => void;
 }
 
-export function ContentsList({ pages, highlightedId, onOpen }: Props): ReactElement {
+export function ContentsList({ pages, tallies, highlightedId, onOpen }: Props): ReactElement {
   const list = useRef<FlashListRef<PageEntry>>(null);
   const rowHeight = Math.round(ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale));
   const paddingBottom = useBottomSpace();
@@ -58,6 +61,7 @@ export function ContentsList({ pages, highlightedId, onOpen }: Props): ReactElem
       <RecycledList
         ref={list}
         data={pages}
+        extraData={tallies}
         keyExtractor={({ id }) => id}
         contentContainerStyle={{ paddingBottom }}
         onLoad={() => setDrawn(true)}
@@ -74,6 +78,8 @@ export function ContentsList({ pages, highlightedId, onOpen }: Props): ReactElem
             entry={item}
             highlighted={item.id === highlightedId}
             heads={(pages[index + 1]?.depth ?? 0) > item.depth}
+            {...tallies.get(item.id)?.section}
+            inGuideWithSteps={tallies.size > 0}
             height={rowHeight}
             onOpen={open}
           />

@@ -21,17 +21,24 @@ interface Props {
   highlighted: boolean;
   /** It has pages nested under it. */
   heads: boolean;
+  /** The steps of the page, with those of the pages under it. */
+  done?: number;
+  total?: number;
+  /** There the tick is kept for a page whose steps are done. */
+  inGuideWithSteps: boolean;
   height: number;
   onOpen: (entry: PageEntry) => void;
 }
 
 export const ContentsRow = memo(function ContentsRow(props: Props): ReactElement {
-  const { entry, highlighted, heads, height, onOpen } = props;
+  const { entry, highlighted, heads, done, total, inGuideWithSteps, height, onOpen } = props;
   const { t } = useTranslation("reader");
   const { selected } = usePalette();
   const bookmarked = useIsBookmarked(entry.id);
   const state = useProgress((book) => readState(entry, book.within("read", ownerOf(entry.id))));
+  const finished = inGuideWithSteps ? !!total && done === total : state === "read";
   const marks = [
+    total && t("steps.tally", { done, total }),
     state !== "unread" && t(`contents.${state}`),
     bookmarked && t("contents.bookmarked"),
   ];
@@ -56,12 +63,17 @@ export const ContentsRow = memo(function ContentsRow(props: Props): ReactElement
         {entry.title}
       </Text>
       {bookmarked && <Icon name="bookmark" size={18} color="cyanText" />}
-      {state === "read" && <Icon name="check" size={16} color="muted" />}
       {state === "changed" && (
         <Text type="label" color="limeText">
           {t("contents.changed")}
         </Text>
       )}
+      {!!total && (
+        <Text type="label" color={finished ? "cyanText" : "muted"}>
+          {t("contents.tally", { done, total })}
+        </Text>
+      )}
+      {finished && <Icon name="check" size={16} color={total ? "cyanText" : "muted"} />}
     </Touch>
   );
 });

@@ -1,4 +1,9 @@
-import type { FrameEvent, FramePage, PageTarget } from "@ggr/domain/reader/frameMessages";
+import type {
+  FrameEvent,
+  FramePage,
+  FrameSteps,
+  PageTarget,
+} from "@ggr/domain/reader/frameMessages";
 import {
   type ReactElement,
   type RefObject,
@@ -17,6 +22,7 @@ import type { Paper } from "../../theme/papers";
 import { PictureViewer } from "../shared/PictureViewer";
 import { PAGE_DOCUMENT } from "./pageDocument";
 import { type Send, useFrameLook } from "./useFrameLook";
+import { useFrameTicks } from "./useFrameTicks";
 
 interface Props {
   /** While there is none, the frame is bare paper. */
@@ -29,6 +35,9 @@ interface Props {
   /** Pages to have ready. Only a view that has them can be turned. */
   neighbours?: FramePage[];
   frameRef?: RefObject<PageFrameHandle | null>;
+  steps?: FrameSteps;
+  /** The paragraphs whose wording is not among these are marked as new. */
+  former?: string[];
 }
 
 const NO_PAGES: FramePage[] = [];
@@ -42,6 +51,8 @@ export function PageView({
   onEvent,
   neighbours,
   frameRef,
+  steps,
+  former,
 }: Props): ReactElement {
   const { t } = useTranslation("reader");
   const ownRef = useRef<PageFrameHandle>(null);
@@ -50,10 +61,15 @@ export function PageView({
   const [picture, setPicture] = useState<{ source: string | Blob; alt: string } | null>(null);
   useFrameLook(send, paper, !!neighbours);
 
-  const show = useEffectEvent(() =>
-    send?.(page ? { type: "show", visit, page, target: target() } : { type: "clear" }),
-  );
+  const foundNow = useFrameTicks(send, page, steps);
+
+  const show = useEffectEvent(() => {
+    if (!page) return send?.({ type: "clear" });
+    send?.({ type: "show", visit, page, target: target(), found: foundNow(), steps });
+  });
   useLayoutEffect(() => void show(), [send, page?.key, visit]);
+  useEffect(() => steps && send?.({ type: "steps", steps }), [send, steps]);
+  useEffect(() => send?.({ type: "changes", former: former ?? null }), [send, page?.key, former]);
   useEffect(
     () => send?.({ type: "prepare", pages: neighbours ?? NO_PAGES }),
     [send, neighbours, page?.key, visit],

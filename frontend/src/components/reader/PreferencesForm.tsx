@@ -11,8 +11,8 @@ import { useReducedMotion } from "./useReducedMotion";
 
 const SIZES = [...PREF_CHOICES.textSize].sort((a, b) => a - b);
 
-/** Every change applies at once, and is kept. */
-export function PreferencesForm(): ReactElement {
+/** Every change applies at once, and is kept. A page from `plainText` has one more switch. */
+export function PreferencesForm({ plainText }: { plainText?: boolean }): ReactElement {
   const { t } = useTranslation("reader", { keyPrefix: "preferences" });
   const chosen = prefs.useValue();
   const reducedMotion = useReducedMotion();
@@ -63,6 +63,13 @@ export function PreferencesForm(): ReactElement {
           {sizeButton(1)}
         </Row>
       </Row>
+      {plainText && (
+        <Toggle
+          label={t("originalLayout")}
+          value={chosen.originalLayout}
+          onChange={(originalLayout) => setPrefs({ originalLayout })}
+        />
+      )}
       {choice("paper")}
       {choice("typeface")}
       {choice("navMode", t(`${chosen.navMode}Detail`))}

@@ -2,14 +2,19 @@ import type { PageEntry } from "@ggr/domain/content/page";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { setBookmark, useIsBookmarked } from "../../data/reader/bookmarks";
-import { TOP_BAR_HEIGHT } from "../../theme/metrics";
+import { GUTTER, TARGET, TOP_BAR_HEIGHT } from "../../theme/metrics";
 import { IconButton } from "../shared/IconButton";
 import { Text } from "../shared/Text";
 import { useGoBack } from "../shared/useGoBack";
+import { useIsShort } from "./useIsShort";
 import { usePaper } from "./usePaper";
+
+/** In less room than this, the buttons would leave the title a few letters. */
+const TITLE_BETWEEN_FROM = 375;
+const LARGEST_TEXT = 1.4;
 
 interface Props {
   guideTitle: string | undefined;
@@ -26,62 +31,71 @@ export function ReaderBar({ guideTitle, entry, onSearch, onPreferences }: Props)
   const { top } = useSafeAreaInsets();
   const { ink, muted, link, rule } = usePaper();
   const bookmarked = useIsBookmarked(entry?.id);
-  const line = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
+  const { width, fontScale } = useWindowDimensions();
+  const short = useIsShort();
+  const stacked = !short && width / Math.min(fontScale, LARGEST_TEXT) < TITLE_BETWEEN_FROM;
+  const line = { numberOfLines: 1, maxFontSizeMultiplier: LARGEST_TEXT };
+  const title = entry && (
+    <Text
+      testID="reader-title"
+      type="button"
+      heading={1}
+      {...line}
+      style={[styles.line, stacked && styles.above, { color: ink }]}
+    >
+      {entry.title}
+    </Text>
+  );
 
   return (
-    <View role="banner" style={[styles.bar, { marginTop: top, borderColor: rule }]}>
-      <IconButton icon="arrow-back" tint={ink} label={t("common:back")} onPress={goBack} />
-      <View style={styles.titles}>
-        {!!guideTitle && (
-          <Text type="label" {...line} style={[styles.line, { color: muted }]}>
-            {guideTitle}
-          </Text>
-        )}
-        {entry && (
-          <Text
-            testID="reader-title"
-            type="button"
-            heading={1}
-            {...line}
-            style={[styles.line, { color: ink }]}
-          >
-            {entry.title}
-          </Text>
-        )}
+    <View
+      role="banner"
+      style={[
+        styles.bar,
+        { marginTop: top, minHeight: short ? TARGET : TOP_BAR_HEIGHT, borderColor: rule },
+      ]}
+    >
+      {stacked && title}
+      <View style={styles.row}>
+        <IconButton icon="arrow-back" tint={ink} label={t("common:back")} onPress={goBack} />
+        <View style={styles.titles}>
+          {!!guideTitle && !stacked && !short && (
+            <Text type="label" {...line} style={[styles.line, { color: muted }]}>
+              {guideTitle}
+            </Text>
+          )}
+          {!stacked && title}
+        </View>
+        <IconButton icon="search" tint={ink} label={t("search.title")} onPress={onSearch} />
+        <IconButton
+          icon={bookmarked ? "bookmark" : "bookmark-border"}
+          tint={bookmarked ? link : ink}
+          label={t(bookmarked ? "bookmarks.remove" : "bookmarks.add")}
+          disabled={!entry}
+          onPress={() => entry && setBookmark(entry.id, !bookmarked)}
+        />
+        <IconButton
+          icon="chat-bubble-outline"
+          tint={ink}
+          label={t("comments")}
+          disabled={!entry}
+          onPress={() => entry && navigation.navigate("Comments", { pageId: entry.id })}
+        />
+        <IconButton
+          icon="text-fields"
+          tint={ink}
+          label={t("preferences.title")}
+          onPress={onPreferences}
+        />
       </View>
-      <IconButton icon="search" tint={ink} label={t("search.title")} onPress={onSearch} />
-      <IconButton
-        icon={bookmarked ? "bookmark" : "bookmark-border"}
-        tint={bookmarked ? link : ink}
-        label={t(bookmarked ? "bookmarks.remove" : "bookmarks.add")}
-        disabled={!entry}
-        onPress={() => entry && setBookmark(entry.id, !bookmarked)}
-      />
-      <IconButton
-        icon="chat-bubble-outline"
-        tint={ink}
-        label={t("comments")}
-        disabled={!entry}
-        onPress={() => entry && navigation.navigate("Comments", { pageId: entry.id })}
-      />
-      <IconButton
-        icon="text-fields"
-        tint={ink}
-        label={t("preferences.title")}
-        onPress={onPreferences}
-      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    height: TOP_BAR_HEIGHT,
-    flexDirection: "row",
-    alignItems: "center",
-    paddingHorizontal: 4,
-    borderBottomWidth: 1,
-  },
+  bar: { justifyContent: "flex-end", borderBottomWidth: 1 },
+  row: { flexGrow: 1, flexDirection: "row", alignItems: "center", paddingHorizontal: 4 },
+  above: { marginTop: 4, marginBottom: -4, paddingHorizontal: GUTTER },
   titles: { flex: 1, paddingHorizontal: 2 },
   line: { textAlign: "left" },
 });

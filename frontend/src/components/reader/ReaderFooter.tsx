@@ -1,4 +1,5 @@
 import type { PageEntry } from "@ggr/domain/content/page";
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -8,7 +9,9 @@ import { GUTTER, RADIUS } from "../../theme/metrics";
 import { IconButton } from "../shared/IconButton";
 import { Text } from "../shared/Text";
 import { Touch } from "../shared/Touch";
+import { useNoticeClearance } from "../shared/useNoticeClearance";
 import { type Landing, Scrubber } from "./Scrubber";
+import { useIsShort } from "./useIsShort";
 import { usePaper } from "./usePaper";
 
 interface Props {
@@ -20,18 +23,23 @@ interface Props {
   onScrub: (index: number | null) => void;
   /** Absent while the contents are pinned. */
   onContents?: () => void;
+  /** A search is being stepped through, which in a short window takes the scrubber's room. */
+  finding: boolean;
   /** Strips above the scrubber. */
   children: ReactNode;
 }
 
 export function ReaderFooter(props: Props): ReactElement {
-  const { contents, index, onTurn, onJump, onScrub, onContents, children } = props;
+  const { contents, index, onTurn, onJump, onScrub, onContents, finding, children } = props;
   const { t } = useTranslation("reader");
   const { ink, ground, rule } = usePaper();
   const { bottom } = useSafeAreaInsets();
   const [landing, setLanding] = useState<Landing | null>(null);
   const [hinting, endHint] = useFirstRunHint(contents.length > 1 ? index : -1);
   const [from, to] = [contents[index], landing && contents[landing.index]];
+  const short = useIsShort();
+  const [height, setHeight] = useState(0);
+  useNoticeClearance(useIsFocused() ? height : 0);
   const onInk = { color: ground };
 
   function scrub(next: Landing | null): void {
@@ -43,7 +51,11 @@ export function ReaderFooter(props: Props): ReactElement {
   }
 
   return (
-    <View role="navigation" style={{ paddingBottom: bottom }}>
+    <View
+      role="navigation"
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={{ paddingBottom: bottom }}
+    >
       <View style={styles.above}>
         {to && (
           <View testID="scrubber-bubble" style={[styles.bubble, { backgroundColor: ink }]}>
@@ -63,7 +75,7 @@ export function ReaderFooter(props: Props): ReactElement {
           </View>
         )}
       </View>
-      {hinting && (
+      {hinting && !finding && (
         <View style={[styles.hint, { backgroundColor: ink }]}>
           <Text type="caption" style={[styles.hintText, onInk]}>
             {t("scrubber.hint")}
@@ -75,13 +87,12 @@ export function ReaderFooter(props: Props): ReactElement {
           </Touch>
         </View>
       )}
-      {children}
-      <View style={[styles.bar, { borderColor: rule }]}>
+      <View style={short && styles.sideBySide}>{children}</View>
+      <View style={[styles.bar, { borderColor: rule }, short && finding && styles.away]}>
         {onContents && (
           <IconButton
             icon="format-list-bulleted"
             tint={ink}
-            style={styles.button}
             label={t("contents.title")}
             onPress={onContents}
           />
@@ -89,7 +100,6 @@ export function ReaderFooter(props: Props): ReactElement {
         <IconButton
           icon="chevron-left"
           tint={ink}
-          style={styles.button}
           label={t("previous")}
           disabled={index <= 0}
           onPress={() => onTurn(-1)}
@@ -104,7 +114,6 @@ export function ReaderFooter(props: Props): ReactElement {
         <IconButton
           icon="chevron-right"
           tint={ink}
-          style={styles.button}
           label={t("next")}
           disabled={index < 0 || index >= contents.length - 1}
           onPress={() => onTurn(1)}
@@ -126,8 +135,9 @@ function useFirstRunHint(index: number): [shown: boolean, end: () => void] {
 }
 
 const styles = StyleSheet.create({
-  button: { height: 52 },
-  bar: { flexDirection: "row", paddingHorizontal: 4, borderTopWidth: 1 },
+  bar: { flexDirection: "row", alignItems: "flex-start", paddingHorizontal: 4, borderTopWidth: 1 },
+  sideBySide: { flexDirection: "row" },
+  away: { display: "none" },
   above: { height: 0, zIndex: 1, alignItems: "center", pointerEvents: "none" },
   // High enough to be read above a thumb that has slid up.
   bubble: {

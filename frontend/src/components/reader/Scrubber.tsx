@@ -12,8 +12,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, State } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
-import { RADIUS } from "../../theme/metrics";
+import { RADIUS, TARGET } from "../../theme/metrics";
 import { Text } from "../shared/Text";
+import { useIsShort } from "./useIsShort";
 import { usePaper } from "./usePaper";
 
 const THUMB = 20;
@@ -49,6 +50,7 @@ export function Scrubber(props: Props): ReactElement {
   const { contents, index, onRelease, onTurn } = props;
   const { t } = useTranslation("reader");
   const { accent, rule, muted } = usePaper();
+  const short = useIsShort();
   const [width, setWidth] = useState(0);
   const count = contents.length;
   const entry = contents[index];
@@ -114,45 +116,52 @@ export function Scrubber(props: Props): ReactElement {
   const thumb = useAnimatedStyle(() => ({ transform: [{ translateX: share.get() * width }] }));
   const numbers = { order: index + 1, total: count };
   return (
-    <GestureDetector gesture={drag}>
-      <View
-        accessible
-        // VoiceOver does not take role="slider" for something that it can adjust.
-        accessibilityRole="adjustable"
-        tabIndex={0}
-        aria-label={t("scrubber.label")}
-        aria-disabled={!movable}
-        aria-valuemin={1}
-        aria-valuemax={Math.max(1, count)}
-        aria-valuenow={Math.max(1, index + 1)}
-        aria-valuetext={entry && t("pageOf", { ...numbers, title: entry.title })}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          step(nativeEvent.actionName === "increment" ? 1 : -1)
-        }
-        {...keys}
-        onLayout={({ nativeEvent }) => setWidth(Math.max(0, nativeEvent.layout.width - THUMB))}
-        style={styles.slider}
-      >
-        <View style={[styles.track, { backgroundColor: rule }]}>
-          <Animated.View style={[styles.filled, { backgroundColor: accent }, filled]} />
-          {movable && <Animated.View style={[styles.thumb, { backgroundColor: accent }, thumb]} />}
-        </View>
-        <Text
-          type="label"
-          center
-          maxFontSizeMultiplier={1.2}
-          style={[styles.count, { color: muted }]}
+    <View style={[styles.fill, short && styles.row]}>
+      <GestureDetector gesture={drag}>
+        <View
+          accessible
+          // VoiceOver does not take role="slider" for something that it can adjust.
+          accessibilityRole="adjustable"
+          tabIndex={0}
+          aria-label={t("scrubber.label")}
+          aria-disabled={!movable}
+          aria-valuemin={1}
+          aria-valuemax={Math.max(1, count)}
+          aria-valuenow={Math.max(1, index + 1)}
+          aria-valuetext={entry && t("pageOf", { ...numbers, title: entry.title })}
+          accessibilityActions={ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            step(nativeEvent.actionName === "increment" ? 1 : -1)
+          }
+          {...keys}
+          onLayout={({ nativeEvent }) => setWidth(Math.max(0, nativeEvent.layout.width - THUMB))}
+          style={[styles.slider, short && styles.fill]}
         >
-          {entry && t("scrubber.count", numbers)}
-        </Text>
-      </View>
-    </GestureDetector>
+          <View style={[styles.track, { backgroundColor: rule }]}>
+            <Animated.View style={[styles.filled, { backgroundColor: accent }, filled]} />
+            {movable && (
+              <Animated.View style={[styles.thumb, { backgroundColor: accent }, thumb]} />
+            )}
+          </View>
+        </View>
+      </GestureDetector>
+      <Text
+        aria-hidden
+        type="label"
+        center
+        maxFontSizeMultiplier={1.2}
+        style={[short ? styles.beside : styles.under, { color: muted }]}
+      >
+        {entry && t("scrubber.count", numbers)}
+      </Text>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  slider: { flex: 1, height: 64, paddingTop: 24, userSelect: "none", cursor: "pointer" },
+  fill: { flex: 1 },
+  row: { flexDirection: "row", alignItems: "center" },
+  slider: { height: TARGET, justifyContent: "center", userSelect: "none", cursor: "pointer" },
   track: {
     height: 4,
     marginHorizontal: THUMB / 2,
@@ -168,5 +177,7 @@ const styles = StyleSheet.create({
     height: THUMB,
     borderRadius: RADIUS.pill,
   },
-  count: { position: "absolute", left: 0, right: 0, bottom: 4, pointerEvents: "none" },
+  // Outside the slider, so that a tap on the count moves nothing.
+  under: { height: 20, userSelect: "none" },
+  beside: { minWidth: 72, userSelect: "none" },
 });

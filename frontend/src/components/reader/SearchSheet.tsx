@@ -2,7 +2,7 @@ import type { SearchHit, SearchResults } from "@ggr/domain/reader/guideSearch";
 import { matchRanges, searchTerms } from "@ggr/domain/text/search";
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { usePageSearch } from "../../data/reader/pages";
 import { SheetInput } from "../../platform/SheetInput";
 import { GUTTER } from "../../theme/metrics";
@@ -11,7 +11,6 @@ import { Marked } from "../shared/Marked";
 import { RecycledList } from "../shared/RecycledList";
 import { SearchField } from "../shared/SearchField";
 import { Sheet } from "../shared/Sheet";
-import { Column } from "../shared/Stack";
 import { Empty, Loaded, Loading } from "../shared/States";
 import { Text } from "../shared/Text";
 import { Touch } from "../shared/Touch";
@@ -42,7 +41,7 @@ export function SearchSheet({ guideId, lastQuery, onOpen, onClose }: Props): Rea
 
   return (
     <Sheet tall title={t("search.title")} onClose={onClose}>
-      <Column paddingHorizontal="gutter" paddingVertical={8}>
+      <View style={styles.field}>
         <SearchField
           Input={SheetInput}
           label={t("search.title")}
@@ -51,7 +50,7 @@ export function SearchSheet({ guideId, lastQuery, onOpen, onClose }: Props): Rea
           onChangeText={setTyped}
           onSubmitEditing={() => stale || open(results.data?.items[0])}
         />
-      </Column>
+      </View>
       {query === "" ? (
         <Text color="muted" center style={styles.prompt}>
           {t("search.prompt")}
@@ -113,6 +112,7 @@ function Hits({ results: { items, total }, query, onOpen }: HitsProps): ReactEle
 }
 
 const styles = StyleSheet.create({
+  field: { paddingHorizontal: GUTTER, paddingVertical: 8 },
   prompt: { padding: 2 * GUTTER },
   count: { paddingHorizontal: GUTTER, paddingVertical: 6 },
   hit: { gap: 2, marginHorizontal: GUTTER, paddingVertical: 10, borderBottomWidth: 1 },

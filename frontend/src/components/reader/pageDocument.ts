@@ -1,6 +1,7 @@
 import bridge from "../../../generated/page.bridge.json";
 import { SERVER_ADDRESS } from "../../platform/serverAddress";
 import { PAGE_CSS } from "../../theme/pageCss";
+import { STEP_CSS } from "../../theme/stepCss";
 
 /** The bridge is the only script that may run, and only our own pictures may load. */
 const POLICY = [
@@ -20,7 +21,7 @@ export const PAGE_DOCUMENT = `<!doctype html>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${POLICY}">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<style>${PAGE_CSS}</style>
+<style>${PAGE_CSS}${STEP_CSS}</style>
 </head>
 <body><script>${bridge.code}</script></body>
 </html>`;

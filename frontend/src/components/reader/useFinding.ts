@@ -18,14 +18,14 @@ export interface Finding {
   close(): void;
 }
 
-interface Finder {
+export interface Finder {
   finding: Finding | null;
   start(query: string, pageIds: string[], pageId: string): void;
   noteMatches(matches: Matches): void;
 }
 
 export function useFinding(
-  { visit, move }: Reading,
+  { visit, sitting }: Reading,
   frame: RefObject<PageFrameHandle | null>,
 ): Finder {
   const [pageIds, setPageIds] = useState<string[]>([]);
@@ -35,14 +35,8 @@ export function useFinding(
   const match = matches?.visit === visit.serial ? matches : null;
   const active = query !== undefined && hit >= 0;
 
-  // However many results are looked at, one tap leads back to where the search began.
   const open = (pageId: string, words: string, at: At): void =>
-    move({
-      type: active ? "replace" : "jump",
-      pageId,
-      target: { find: { query: words, at } },
-      mode: "peeking",
-    });
+    sitting.move({ type: "lookUp", pageId, target: { find: { query: words, at } } });
 
   const finding: Finding | null = !active
     ? null

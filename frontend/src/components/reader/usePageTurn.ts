@@ -18,7 +18,7 @@ const TRAVEL = 72;
 const DRAG_SHARE = 0.35;
 const SETTLE = { duration: 220, easing: Easing.out(Easing.cubic) };
 
-interface PageTurn {
+export interface PageTurn {
   style: AnimatedStyle<ViewStyle>;
   /** Follows a swipe. 0 lets the page fall back. */
   drag(distance: number): void;

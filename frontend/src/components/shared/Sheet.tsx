@@ -13,6 +13,7 @@ import { COLUMN_WIDTH, GUTTER, RADIUS } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 import { useCoverScreen } from "./BehindSheets";
 import { IconButton } from "./IconButton";
+import { MoreBelow } from "./MoreBelow";
 import { usePaneSize } from "./Pane";
 import { Text } from "./Text";
 import { useDockWidth } from "./useDockWidth";
@@ -70,6 +71,8 @@ export function Sheet({
   useCoverScreen(!seeThrough);
   const [covered, setCovered] = useState(0);
   useNoticeClearance(covered);
+  const [overflows, setOverflows] = useState(false);
+  const [atEnd, setAtEnd] = useState(false);
 
   const backdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -129,12 +132,18 @@ export function Sheet({
             {children}
           </View>
         ) : (
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) =>
+              setAtEnd(contentOffset.y + layoutMeasurement.height >= contentSize.height - GUTTER)
+            }
+          >
             <View
               {...dialog}
               onLayout={({ nativeEvent }) => {
                 const covers = Math.min(tallest, nativeEvent.layout.height + GRIP_HEIGHT);
                 setCovered(covers);
+                setOverflows(nativeEvent.layout.height + GRIP_HEIGHT - GUTTER > tallest);
                 onHeight?.(covers);
               }}
             >
@@ -146,6 +155,7 @@ export function Sheet({
           </BottomSheetScrollView>
         )}
       </BottomSheet>
+      {overflows && !atEnd && <MoreBelow style={margins} />}
     </View>
   );
 }

@@ -56,6 +56,8 @@ export function useCopySource(guideId: string, server: PageSource): PageSource {
       playthrough: either(server.playthrough, (reader) => reader.readPlaythrough(own)),
       page: (pageId) => either(server.page(pageId), (reader) => reader.readPage(own, pageId)),
       search: (query) => either(server.search(query), (reader) => reader.searchCopy(own, query)),
+      find: (place, revision) =>
+        either(server.find(place, revision), (reader) => reader.findInCopy(own, place)),
     };
   }, [server, id, userId, edition, outdated]);
 }

@@ -4,6 +4,7 @@ import type { Page, PageEntry } from "@ggr/domain/content/page";
 import type { Playthrough } from "@ggr/domain/content/playthrough";
 import { pictureFile } from "@ggr/domain/downloads/parts";
 import { NO_PLAYTHROUGH } from "@ggr/domain/playthrough/steps";
+import { findPlace, type FoundPlace, type SoughtPlace } from "@ggr/domain/reader/findPlace";
 import {
   type IndexedPage,
   indexPage,
@@ -89,6 +90,14 @@ export async function readPage(copy: CopyId, pageId: string): Promise<ReadyPage 
     key: `${pageId} ${entry.file} ${entry.title}`,
     images: Object.fromEntries(images),
   };
+}
+
+export async function findInCopy(copy: CopyId, place: SoughtPlace): Promise<FoundPlace> {
+  const { pages: contents } = await manifestOf(copy);
+  return findPlace(
+    { contents, html: async ({ file }) => (await read<Body>(copy, file)).html },
+    place,
+  );
 }
 
 async function indexCopy(copy: CopyId): Promise<IndexedPage[]> {

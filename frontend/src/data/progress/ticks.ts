@@ -72,18 +72,22 @@ export function onTicks(listener: (changes: TickChange[] | "all") => void): () =
 
 /**
  * Ticks or unticks one thing, or one that has several ids. With its title, a notice names it and
- * offers Undo, which also calls `onUndo`.
+ * offers Undo, which also calls `onUndo`. What is not "found" gives the notice's whole message.
  */
 export function setFound(
   ids: string | readonly string[],
   found: boolean,
-  title?: string,
+  title?: string | { message: string },
   onUndo?: () => void,
 ): void {
   const undo = change(typeof ids === "string" ? [ids] : ids, found);
   feelTick(found);
   if (title === undefined) return;
-  offerUndo(i18next.t(found ? "map:ticked" : "map:unticked", { title }), () => {
+  const message =
+    typeof title === "string"
+      ? i18next.t(found ? "map:ticked" : "map:unticked", { title })
+      : title.message;
+  offerUndo(message, () => {
     undo();
     onUndo?.();
   });

@@ -1,5 +1,7 @@
 import type { Page, PageEntry } from "@ggr/domain/content/page";
 import type { Playthrough } from "@ggr/domain/content/playthrough";
+import { hashText } from "@ggr/domain/hash";
+import type { FoundPlace, SoughtPlace } from "@ggr/domain/reader/findPlace";
 import type { FramePage } from "@ggr/domain/reader/frameMessages";
 import type { SearchResults } from "@ggr/domain/reader/guideSearch";
 import type { UseQueryOptions } from "@tanstack/react-query";
@@ -19,6 +21,8 @@ export interface PageSource {
   playthrough: UseQueryOptions<Playthrough>;
   page(id: string): UseQueryOptions<ReadyPage>;
   search(query: string): UseQueryOptions<SearchResults>;
+  /** Where a place from another edition is. `revision` is its page's today, if it has one. */
+  find(place: SoughtPlace, revision?: string): UseQueryOptions<FoundPlace>;
 }
 
 /** Pictures that the server sends as the page comes to them. */
@@ -35,10 +39,17 @@ export function serverSource(guideId: string): PageSource {
       queryKey: queryKeyOf("page from the server", { id }, null),
       async queryFn({ signal }) {
         const page = await api("GET /api/pages/:id", { params: { id } }, { signal });
-        const key = `${id} ${page.revision} ${page.title}`;
+        const key = `${id} ${hashText(page.html)} ${page.title}`;
         return { ...page, key, images: servedImages(page.imageUrls) };
       },
     }),
     search: (q) => publicQuery("GET /api/guides/:id/search", { params, query: { q } }),
+    find({ pageId, anchor, title, order, neighbourIds }, revision) {
+      const query = { pageId, anchor, title, order, near: neighbourIds.join(" ") };
+      return {
+        queryKey: queryKeyOf("place on the server", { query, revision }, null),
+        queryFn: ({ signal }) => api("GET /api/guides/:id/place", { params, query }, { signal }),
+      };
+    },
   };
 }

@@ -2,7 +2,6 @@ import type { PageEntry } from "@ggr/domain/content/page";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { Button } from "../../components/shared/Button";
 import { IconButton } from "../../components/shared/IconButton";
 import { RecycledList } from "../../components/shared/RecycledList";
@@ -15,6 +14,7 @@ import { useBottomSpace } from "../../components/shared/useBottomSpace";
 import { showNotice } from "../../data/notices";
 import { setBookmark, useBookmarkedPages } from "../../data/reader/bookmarks";
 import { useContents } from "../../data/reader/contents";
+import { readFrom } from "../../data/reader/placeKeeper";
 import type { RouteProps } from "../../navigation/screenTable";
 import { COLUMN_WIDTH, GUTTER } from "../../theme/metrics";
 
@@ -41,7 +41,11 @@ function BookmarkList({
   const navigation = useNavigation();
   const pages = useBookmarkedPages(contents);
   const paddingBottom = useBottomSpace();
-  const read = (pageId?: string): void => navigation.navigate("Reader", { id: guideId, pageId });
+
+  function read(page?: PageEntry): void {
+    if (page) readFrom(contents, page, "spot");
+    navigation.navigate("Reader", { id: guideId });
+  }
 
   function remove(pageId: string): void {
     setBookmark(pageId, false);
@@ -75,7 +79,7 @@ function BookmarkList({
           borderBottomWidth={1}
           borderColor="border"
         >
-          <Touch onPress={() => read(item.id)} style={styles.page}>
+          <Touch onPress={() => read(item)} style={{ flex: 1, paddingVertical: 12 }}>
             <Text type="strong">{item.title}</Text>
             <Text type="caption" color="muted">
               {t("bookmarks.page", item)}
@@ -93,5 +97,3 @@ function BookmarkList({
     />
   );
 }
-
-const styles = StyleSheet.create({ page: { flex: 1, paddingVertical: 12 } });

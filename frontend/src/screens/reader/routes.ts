@@ -2,10 +2,10 @@ import type { ScreenTable } from "../../navigation/screenTable";
 
 export type ReaderParams = {
   /**
-   * Without `pageId` it continues reading. With `peek`, looking does not move the reading place.
-   * With `top`, the page opens at its start even when it is the saved one.
+   * Without `pageId` it continues reading. Any page but the saved one is a look-up, which leaves the
+   * place alone, and with `peek` so is that one. `step` looks up one step on the page.
    */
-  Reader: { id: string; pageId?: string; peek?: "1"; top?: "1" };
+  Reader: { id: string; pageId?: string; peek?: "1"; step?: string };
   Bookmarks: { id: string };
   Preferences: undefined;
 };

@@ -1,7 +1,8 @@
-import { type NavigationProp, useNavigation } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useRef } from "react";
+import type { Opening } from "@ggr/domain/reader/journey";
+import { type NavigationProp, useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useCallback, useEffect, useEffectEvent, useRef } from "react";
 import { afterThePage } from "../../data/reader/afterThePage";
-import { type Reading, useReading, arrivalAt } from "../../data/reader/useReading";
+import { type Reading, useReading } from "../../data/reader/useReading";
 import type { ReaderParams } from "./routes";
 
 type Params = ReaderParams["Reader"];
@@ -9,31 +10,40 @@ type Params = ReaderParams["Reader"];
 /** A sitting whose address follows the open page, and which follows a link to another. */
 export function useAddressedReading(params: Params): Reading {
   const navigation = useNavigation<NavigationProp<ReaderParams, "Reader">>();
-  const opening = { pageId: params.pageId, peek: !!params.peek, top: !!params.top };
+  const opening: Opening = { pageId: params.pageId, peek: !!params.peek, step: params.step };
   const reading = useReading(params.id, opening);
+  const { sitting, visit } = reading;
   const { id: pageId, title } = reading.entry ?? {};
-  const peek = reading.visit.mode === "peeking" ? "1" : undefined;
-  /** Page ids that we have put in the address and not yet seen there, oldest first. */
-  const written = useRef([params.pageId]);
+  const peek = visit.lookingUp ? "1" : undefined;
+  const { step } = visit.target;
+  /** Addresses that we have written and not yet seen, oldest first. */
+  const address = `${params.pageId} ${params.step}`;
+  const written = useRef([address]);
 
   const followAddress = useEffectEvent(() => {
-    const own = written.current.indexOf(params.pageId);
+    const own = written.current.indexOf(address);
     written.current = written.current.slice(own < 0 ? Infinity : own + 1);
-    if (own >= 0) return;
-    const visit = arrivalAt(params.id, opening);
-    if (visit.pageId && visit.pageId !== pageId) {
-      reading.move({ ...visit, type: "jump", pageId: visit.pageId });
-    }
+    if (own < 0) sitting.reopen(opening);
   });
-  useEffect(() => followAddress(), [params.pageId]);
+  useEffect(() => followAddress(), [address]);
 
   const writeAddress = useEffectEvent(() => {
     // On iPhones a swipe from anywhere would leave the reader instead of turning back a page.
     navigation.setOptions({ title, fullScreenGestureEnabled: false });
-    if (!pageId || (params.pageId === pageId && params.peek === peek && !params.top)) return;
-    if (params.pageId !== pageId) written.current.push(pageId);
-    navigation.setParams({ pageId, peek, top: undefined });
+    // Once the player reads on, a reload is no longer a look at the step.
+    const sought = peek && step;
+    const next = `${pageId} ${sought}`;
+    if (!pageId || (next === address && params.peek === peek)) return;
+    if (next !== address) written.current.push(next);
+    navigation.setParams({ pageId, peek, step: sought });
   });
-  useEffect(() => afterThePage(() => writeAddress()), [pageId, peek, title]);
+  useEffect(() => afterThePage(() => writeAddress()), [pageId, peek, step, title, visit.serial]);
+
+  useFocusEffect(
+    useCallback(() => {
+      sitting.comeBack();
+      return () => sitting.flush();
+    }, [sitting]),
+  );
   return reading;
 }

@@ -6,6 +6,7 @@ import { api } from "../../../data/api/client";
 import { queryClient } from "../../../data/api/queryClient";
 import { setPrefs } from "../../../data/prefs/prefs";
 import { progress } from "../../../data/progress/progress";
+import { setFound } from "../../../data/progress/ticks";
 import { navigator } from "../../../navigation/RootNavigator";
 import { launch } from "../../../testing/launch";
 import { withStandIn } from "../../../testing/standIn";
@@ -36,6 +37,22 @@ const PAGES = {
   "pages/2.md": "# Yard\n\nAn em**ber** glows. Another ember fades.",
   "pages/3.md": "# Crypt\n\nDark and cold.\n\n## Altar\n\nThe last ember.",
   "pages/4.md": "# Tower\n\nWind over the battlements.",
+};
+
+const KILN = {
+  "maps/kiln/map.yaml": "name: Kiln\nbounds: { left: 0, top: 0, right: 10, bottom: 10 }",
+  "maps/kiln/shards.csv": "id,title,x,y\nshard,Bell Shard,5,5",
+};
+const STEP_PAGES = {
+  ...KILN,
+  "pages/1.md": [
+    "# Gate\n",
+    '- [x] Buy a rope from <span class="spoiler">your brother</span>',
+    "- [ ] Take [the shard](marker:shard)",
+    "- [ ] Ring the bell {.missable}",
+    "- [ ] Ring it again {.second-run}",
+  ].join("\n"),
+  "pages/2.md": "---\npointOfNoReturn: true\n---\n# Bridge\n\nIt falls behind you.",
 };
 
 async function publish(id, pages = PAGES) {
@@ -97,11 +114,11 @@ test("pages reach the WebView, and turn by swipe, tap, scrubber and screen reade
   fireEvent(scrubber, "accessibilityAction", { nativeEvent: { actionName: "decrement" } });
   await shown("Crypt");
   expect(scrubber).toHaveAccessibilityValue({ text: "Page 3 of 4, Crypt" });
-  expect(placeIn("turns")).toBe("Crypt");
+  await waitFor(() => expect(placeIn("turns")).toBe("Crypt"));
 });
 
-test("the app decides what links do, and peeking leaves the place alone", async () => {
-  await publish("links");
+test("the guide's links move the place, and a link from outside does not", async () => {
+  const ids = await publish("links");
   await launch("/guides/links/read");
   const gate = await shown("Gate");
   link(gate, "the wiki").click();
@@ -120,11 +137,20 @@ test("the app decides what links do, and peeking leaves the place alone", async 
 
   link(gate, "the crypt").click();
   await shown("Crypt");
-  expect(placeIn("links")).toBe("Gate");
-  await press("Back to 1 · Gate");
-  link(await shown("Gate"), "the crypt").click();
-  await press("Read from here");
   await waitFor(() => expect(placeIn("links")).toBe("Crypt"));
+  await press("Back to 1 · Gate");
+  await shown("Gate");
+
+  act(() => void navigator.navigate("Reader", { id: "links", pageId: ids[3] }));
+  await shown("Tower");
+  expect(screen.getByRole("button", { name: "Back to 1 · Gate" })).toHaveTextContent(/is kept/);
+  await press("Read from here");
+  await waitFor(() => expect(placeIn("links")).toBe("Tower"));
+
+  const theirs = { pageId: ids[1], title: "Yard", order: 2, anchor: "", neighbourIds: [] };
+  await act(() => progress().set("position", "links", { ...theirs, device: "tablet" }));
+  await press("Page 2 on another device");
+  await shown("Yard");
 
   act(() => void navigator.navigate("Reader", { id: "links", pageId: "links~nowhere" }));
   expect(await screen.findByText("That page is no longer in this guide.")).toBeOnTheScreen();
@@ -156,6 +182,9 @@ test("matches are marked, and stepped through from page to page", async () => {
   await publish("finds");
   await launch("/guides/finds/read");
   await shown("Gate");
+  await press("Next page");
+  await press("Previous page");
+  await shown("Gate");
   await press("Search this guide");
   fireEvent.changeText(screen.getByRole("searchbox"), "EMBER");
   await press(/^Yard/);
@@ -180,24 +209,90 @@ test("after a new edition, a page that is gone gives way and a changed one is ma
   const ids = await publish("moves");
   await launch(`/guides/moves/read/${ids[1]}`);
   await shown("Yard");
+  await press("Read from here");
   await press("Bookmark this page");
   await press("Next page");
   await shown("Crypt");
 
   const { "pages/3.md": _gone, ...rest } = PAGES;
-  await publish("moves", { ...rest, "pages/2.md": `${PAGES["pages/2.md"]} Smoke rises.` });
+  await publish("moves", { ...rest, "pages/2.md": `${PAGES["pages/2.md"]}\n\nSmoke rises.` });
   await act(() => queryClient.invalidateQueries());
   await shown("Tower");
   expect(screen.getByText(/“Crypt” is no longer in this guide/)).toBeOnTheScreen();
   await press("Contents");
   await press("2 Yard, Changed, Bookmarked");
-  expect((await shown("Yard")).textContent).toContain("Smoke rises.");
+  const yard = await shown("Yard");
+  await press(/^Changed since you read it.*Show the new paragraph/);
+  expect([...yard.querySelectorAll(".new")].map((one) => one.textContent)).toEqual([
+    "Smoke rises.",
+  ]);
+  await press("Mark as read");
+  await waitFor(() => expect(yard.querySelector(".new")).toBeNull());
 
   act(() => void navigator.navigate("Bookmarks", { id: "moves" }));
   await press("Remove bookmark from Yard");
   expect(await screen.findByText("No bookmarks yet")).toBeOnTheScreen();
   await press("Undo");
   expect(await screen.findByText("Page 2")).toBeOnTheScreen();
+});
+
+test("row, card and overview name the place as it is in today's contents", async () => {
+  const ids = await publish("named");
+  const was = { pageId: ids[1], title: "Old name", order: 4, anchor: "", neighbourIds: [] };
+  await progress().set("position", "named", was);
+  await launch("/guides");
+  await screen.findByRole("button", { name: "Continue reading, Yard, named" });
+  expect(await screen.findByText("Page 2 of 4")).toBeOnTheScreen();
+  fireEvent.press(screen.getByTestId("guide-row"));
+  await screen.findByText("Page 2 of 4 · Yard");
+
+  await press("Read from the start");
+  await shown("Gate");
+  expect(placeIn("named")).toBe("Gate");
+  await act(() => progress().set("spot", ids[3], ""));
+  await press("You have read as far as page 4");
+  await shown("Tower");
+});
+
+test("steps are ticked, undone, counted, hidden and filtered, and missables are called", async () => {
+  await publish("plays", STEP_PAGES);
+  await launch("/guides/plays/read");
+  const gate = await shown("Gate");
+  const box = (leaf, name) => leaf.querySelector(`[role=checkbox][aria-label^="${name}"]`);
+  const tally = (words) =>
+    waitFor(() => expect(gate.querySelector(".tally").textContent).toBe(words));
+  const hidden = () =>
+    [...gate.querySelectorAll(".away > .box")].map((one) => one.getAttribute("aria-label"));
+  await tally("0 of 3 done");
+  expect(hidden()).toEqual(["Ring it again"]);
+
+  box(gate, "Buy a rope from Spoiler").click();
+  await tally("1 of 3 done");
+  await screen.findByText("Done: Buy a rope from Spoiler");
+  await press("Undo");
+  await tally("0 of 3 done");
+  expect(box(gate, "Buy").getAttribute("aria-checked")).toBe("false");
+
+  act(() => setFound("plays~kiln~shard", true));
+  await tally("1 of 3 done");
+  expect(link(gate, "the shard").className).toBe("found");
+  gate.querySelector(".filter").click();
+  fireEvent.press(await screen.findByRole("radio", { name: "Hide" }));
+  fireEvent.press(screen.getByRole("switch", { name: "Second run" }));
+  await tally("1 of 4 done");
+  expect(hidden()).toEqual(["Take the shard"]);
+  await press("Close");
+
+  await press("Contents");
+  await screen.findByRole("button", { name: /^1 Gate, 1 of 4 done/ });
+  await press("2 Bridge");
+  const bridge = await shown("Bridge");
+  const call = (words) =>
+    waitFor(() => expect(bridge.querySelector(".last-call h2")?.textContent).toMatch(words));
+  await call("1 missable is still open");
+  box(bridge, "Ring the bell").click();
+  await call("nothing missable is left");
+  expect(box(bridge, "Ring the bell").getAttribute("aria-checked")).toBe("true");
 });
 
 test("offline it says so, and opens the page once the server is back", async () => {
@@ -226,8 +321,7 @@ test.each([
     "pages/1.md":
       "# Gate\n\n[the shard](marker:shard) [the rope](item:rope) [the list](checklist:shards)",
     "items.csv": "id,name\nrope,Rope",
-    "maps/kiln/map.yaml": "name: Kiln\nbounds: { left: 0, top: 0, right: 10, bottom: 10 }",
-    "maps/kiln/shards.csv": "id,title,x,y\nshard,Bell Shard,5,5",
+    ...KILN,
     "checklists/shards.csv": "marker\nshard",
   });
   await launch("/guides/over/read");
