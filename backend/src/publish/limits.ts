@@ -11,6 +11,8 @@ export const LIMITS = {
   /** Pages, tables and settings together. */
   allTextBytes: 96 * MB,
   pages: 10_000,
+  /** Of other files in one page. */
+  includes: 1_000,
   steps: 100_000,
   tags: 100,
   /** Of HTML elements, and of YAML and GeoJSON values. */

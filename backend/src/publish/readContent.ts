@@ -8,6 +8,7 @@ import type { GuideSettings } from "./guideSettings";
 import { type BuiltMap, readMaps } from "./maps/readMaps";
 import { WIDEST } from "./media/pictures";
 import { withoutExtension } from "./names";
+import { refuseIgnoredFiles } from "./nothingRead";
 import { readArticles } from "./pages/readArticles";
 import { type BuiltPage, readPages } from "./pages/readPages";
 import { readSteps } from "./steps/readSteps";
@@ -74,5 +75,7 @@ export async function readContent(build: Build, settings: GuideSettings): Promis
     articles: await readArticles(build, siteMap, targets),
     playthrough: { id: build.gameId, ...steps, sharedTicks, formerTicks: [] },
   };
+  const lists = Object.values(content).filter((value) => Array.isArray(value));
+  if (lists.every((list) => list.length === 0)) refuseIgnoredFiles(build);
   return content;
 }

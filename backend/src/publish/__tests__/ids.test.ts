@@ -22,7 +22,7 @@ describe("pages", () => {
 
   test("keep their ids when moved, retitled and edited at once", async () => {
     const edited = `# The grotto\nNew opening. ${prose("Cave").slice(60)}`;
-    expect(await idsAfter({ cave, town }, { "act/grotto": edited, town })).toEqual([
+    expect(await idsAfter({ cave, town }, { "act-grotto": edited, town })).toEqual([
       "cave",
       "town",
     ]);

@@ -109,7 +109,7 @@ test.each([
   ["title:\u00a0T\nid: t", /yaml:1 .*no-break space/],
   ["title: A\nTitle: B", /yaml:2 "Title" is set twice/],
   ["title: T\nid: a~b", /"id" may have/],
-  ["title: T\npages: missing", /no Markdown or HTML pages/],
+  ["title: T\npages: missing", /no Markdown, HTML or text pages/],
 ])("the settings %j are refused with their cause", async (settings, cause) => {
   expect(await publisher.refusal({ "guide.yaml": settings })).toMatch(cause);
 });

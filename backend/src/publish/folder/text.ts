@@ -13,11 +13,13 @@ export function isHtml(file: string): boolean {
 export function readText(folder: GuideFolder, file: string, limit: number): string {
   const bytes = folder.bytes(file, limit);
   folder.budget.spend("text", bytes.length, { file });
+  const isValid = isUtf8(bytes);
   const text = decodeBuffer(bytes, {
     defaultEncoding: "utf-8",
-    maxBytes: isHtml(file) ? undefined : BYTE_ORDER_MARK_LENGTH,
+    // A page may name its encoding anywhere, and browsers then read it again.
+    maxBytes: !isHtml(file) ? BYTE_ORDER_MARK_LENGTH : isValid ? undefined : bytes.length,
   }).replace(/\r\n?/g, "\n");
-  const damage = text.search(isUtf8(bytes) ? /\0/ : /[\0\ufffd]/);
+  const damage = text.search(isValid ? /\0/ : /[\0\ufffd]/);
   if (damage >= 0) {
     throw new Fault(
       { file, line: lineAt(text, damage) },

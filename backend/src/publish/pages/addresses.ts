@@ -13,7 +13,7 @@ const CONTENT_KINDS = new Map<string, "marker" | "item" | "checklist">([
 ]);
 
 export function parseAddress(written: string): Address {
-  const address = written.trim().replace(/^\/\//, "https://");
+  const address = withoutRedirect(written.trim()).replace(/^\/\//, "https://");
   const [prefix = "", scheme = ""] = /^([a-z][a-z0-9+.-]*):/i.exec(address) ?? [];
   const kind = CONTENT_KINDS.get(scheme.toLowerCase());
   if (kind) return { kind, reference: decoded(address.slice(prefix.length)).trim() };
@@ -27,6 +27,12 @@ export function parseAddress(written: string): Address {
   const id = new URLSearchParams(query).get("id") ?? "";
   if (!path) return { kind: "file", path: id, anchor: decoded(anchor) };
   return { kind: "file", path: decoded(path), anchor: decoded(anchor) || id };
+}
+
+/** Google Docs sends every link through a page of its own. */
+function withoutRedirect(address: string): string {
+  const query = /^https?:\/\/(?:www\.)?google\.com\/url\?(.*)/.exec(address)?.[1];
+  return (query && new URLSearchParams(query).get("q")) || address;
 }
 
 function decoded(text: string): string {

@@ -1,35 +1,65 @@
 import GithubSlugger from "github-slugger";
 import { isHtml } from "../folder/text";
 import { oneLine } from "../names";
-import { lineAt, type Place } from "../problems";
-import { parseMarkdown } from "./markdown";
+import { escapeAngleWords, markAngleWords } from "./html/angleWords";
+import { applyStyles } from "./html/styles";
+import { hideFootnotes } from "./markdown/definitions";
+import { warnOfForeignSyntax } from "./markdown/foreignSyntax";
+import { parseMarkdown } from "./markdown/parseMarkdown";
+import { applyMarks, FORUM_SPOILERS } from "./marks";
+import { parsePlainText } from "./plain/parsePlainText";
+import type { Remark, Warn } from "./remarks";
 import { tidy } from "./tidy";
-import { type Element, elementsIn, headingLevel, parseHtml, textIn } from "./tree";
+import { type Element, element, elementsIn, headingLevel, parseHtml, textIn } from "./tree";
+import { TEXT_FILE } from "./vocabulary";
 
-/** One Markdown or HTML file, parsed and tidied. */
+/** One Markdown, HTML or text file, parsed and tidied. */
 export interface Document {
-  file: string;
   blocks: Element[];
-  /** From an HTML page's `<title>`. */
+  /** From an HTML page's `<title>`, or a text file's banner. */
   headTitle: string;
-  /** Where the file next mentions an address. */
-  locate(address: string): Place;
+  remarks: Remark[];
 }
 
-/** `body` is `source` without its front matter. Every heading gets an id. */
+/**
+ * A pure function of its arguments. `body` has blank lines in place of its front matter. Every
+ * heading gets an id.
+ */
 export function parseDocument(
   file: string,
-  source: string,
   body: string,
   language: { lang?: string; dir?: string } = {},
 ): Document {
-  const root = isHtml(file) ? parseHtml(body, file) : parseMarkdown(body, file);
-  root.attributes = { lang: language.lang ?? "", dir: language.dir ?? "" };
-  const title = isHtml(file) && elementsIn([root]).find(({ tag }) => tag === "title");
-  const headTitle = title ? oneLine(textIn([title])) : "";
-  const blocks = tidy(root);
+  const remarks: Remark[] = [];
+  const warn: Warn = (line, message, kind) => void remarks.push({ line, message, kind });
+  const { blocks, headTitle } = TEXT_FILE.test(file)
+    ? readPlainText(body)
+    : readMarkup(file, body, language, warn);
   nameHeadings(blocks);
-  return { file, blocks, headTitle, locate: locator(file, source) };
+  return { blocks, headTitle, remarks: remarks.sort((a, b) => (a.line ?? 0) - (b.line ?? 0)) };
+}
+
+function readPlainText(body: string): Omit<Document, "remarks"> {
+  const { blocks, banner } = parsePlainText(body);
+  applyMarks(element("div", blocks), FORUM_SPOILERS);
+  return { blocks, headTitle: banner };
+}
+
+function readMarkup(
+  file: string,
+  body: string,
+  { lang = "", dir = "" }: { lang?: string; dir?: string },
+  warn: Warn,
+): Omit<Document, "remarks"> {
+  const root = isHtml(file)
+    ? parseHtml(escapeAngleWords(markAngleWords(body, "html")), file, warn)
+    : parseMarkdown(body, file, warn);
+  root.attributes = { lang, dir };
+  const title = isHtml(file) && elementsIn([root]).find(({ tag }) => tag === "title");
+  warnOfForeignSyntax(root, !isHtml(file), warn);
+  applyStyles(root, warn);
+  if (!isHtml(file)) hideFootnotes(root);
+  return { blocks: tidy(root, warn), headTitle: title ? oneLine(textIn([title])) : "" };
 }
 
 /** A heading answers to its own anchors, to those inside it, and to its slug as on GitHub. */
@@ -44,19 +74,4 @@ function nameHeadings(blocks: Element[]): void {
     if (!written.has(id)) heading.anchors.push(id);
     heading.attributes.id = heading.anchors.includes(id) ? id : (heading.anchors[0] ?? `${id}-0`);
   }
-}
-
-function locator(file: string, source: string): Document["locate"] {
-  const lastSeen = new Map<string, number>();
-  return (address) => {
-    for (const from of [(lastSeen.get(address) ?? -1) + 1, 0]) {
-      const offsets = ["(", '"', "'", "<", "=", ": "]
-        .map((opener) => source.indexOf(opener + address, from))
-        .filter((offset) => offset >= 0);
-      if (offsets.length === 0) continue;
-      lastSeen.set(address, Math.min(...offsets));
-      return { file, line: lineAt(source, Math.min(...offsets)) };
-    }
-    return { file };
-  };
 }

@@ -1,18 +1,18 @@
 import { Article } from "@ggr/domain/content/article";
 import type { Build } from "../build";
 import * as field from "../folder/fields";
-import { readText, storable } from "../folder/text";
-import { readFrontMatter } from "../folder/yaml";
+import { storable } from "../folder/text";
 import { FILE_RULES, namedTraits } from "../identity/namedRules";
-import { LIMITS } from "../limits";
 import { oneLine, readable, slug, stemOf } from "../names";
 import { Fault } from "../problems";
-import { parseDocument } from "./document";
 import { Linker, type Targets } from "./links";
+import { openFile } from "./openFile";
 import { plainText, safeHtml } from "./render";
-import { PAGE_FILE, type SiteMap } from "./siteMap";
-import { openingPart, titleOf, underTitle } from "./split";
+import { readSource } from "./site/includes";
+import type { SiteMap } from "./siteMap";
+import { openingPart, titleOf, underTitle, withoutTitle } from "./split";
 import { type Element, elementsIn } from "./tree";
+import { MARKUP_FILE } from "./vocabulary";
 
 const SUMMARY_LENGTH = 200;
 
@@ -25,6 +25,8 @@ const FrontMatter = field.group(
       .refine((score) => score >= 0 && score <= 10, "must be from 0 to 10.")
       .optional(),
     url: field.webAddress.optional(),
+    lang: field.text.optional(),
+    dir: field.text.optional(),
   },
   true,
 );
@@ -36,19 +38,18 @@ export async function readArticles(
 ): Promise<Article[]> {
   const { folder, problems, gameId } = build;
   const linker = new Linker(build, siteMap, targets);
-  const claimants = await problems.each(folder.under("updates", PAGE_FILE), async (file) => {
+  const claimants = await problems.each(folder.under("updates", MARKUP_FILE), async (file) => {
     folder.budget.spend("pages", 1, { file });
-    const source = readText(folder, file, LIMITS.pageBytes);
-    const { value, at, body } = readFrontMatter(source, file, FrontMatter, problems);
+    const { front, document } = openFile(build, readSource(build, file, "updates"), FrontMatter);
+    const { value, at } = front;
     const date = value.date ?? field.date.safeParse(stemOf(file).slice(0, 10)).data;
     if (!date) throw new Fault(at(), 'An update needs a "date", such as 2024-03-09.');
     if (value.kind === "video" && !value.url) throw new Fault(at(), 'A video needs a "url".');
 
-    const document = parseDocument(file, source, body);
     const opening = openingPart(document.blocks);
     const title = value.title || titleOf(opening.heading) || readable(stemOf(file));
     const blocks = underTitle(
-      titleOf(opening.heading) === title ? opening.blocks : document.blocks,
+      titleOf(opening.heading) === title ? withoutTitle(opening, title) : document.blocks,
     );
     siteMap.add(file, "", [], blocks);
     await linker.link(document, "", blocks);
@@ -72,12 +73,14 @@ export async function readArticles(
     .map(([id, { article }]) => ({ id, gameId, ...article }));
 }
 
-/** The opening paragraphs, cut at a word. A list shows it, so it gives away no spoiler. */
+/** The opening paragraphs, cut at a word. A list shows it, so it has nothing hidden or struck out. */
 function summaryOf(blocks: Element[]): string {
   const open = blocks.filter(
     (block) =>
       block.tag === "p" &&
-      !elementsIn([block]).some(({ attributes }) => attributes.class === "spoiler"),
+      !elementsIn([block]).some(
+        ({ tag, attributes }) => tag === "del" || attributes.class === "spoiler",
+      ),
   );
   const text = oneLine(plainText(open));
   if (text.length <= SUMMARY_LENGTH) return text;

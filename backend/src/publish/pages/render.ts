@@ -1,6 +1,6 @@
 import sanitizeHtml from "sanitize-html";
-import { shortHash } from "../names";
-import { type Element, elementsIn, isElement, type Node, textIn } from "./tree";
+import { oneLine, shortHash } from "../names";
+import { type Element, elementsIn, isElement, isTyped, type Node, textIn } from "./tree";
 import { ATTRIBUTES, BLOCKS, INLINES, UNSPACED, VOID } from "./vocabulary";
 
 const CONTRACT: sanitizeHtml.IOptions = {
@@ -8,12 +8,15 @@ const CONTRACT: sanitizeHtml.IOptions = {
   allowedAttributes: {
     ...ATTRIBUTES,
     li: ["data-step", "data-tick", "data-tags"],
+    a: ["href", "title", "data-width", "data-height"],
+    span: ["data-raw"],
     "*": ["id", "dir", "lang"],
   },
   allowedClasses: {
     span: ["spoiler"],
     aside: ["callout", "callout-note", "callout-tip", "callout-warning"],
     li: ["task", "task-done"],
+    "*": ["typed"],
   },
   allowedSchemes: ["http", "https", "mailto", "page", "marker", "item", "checklist"],
   allowedSchemesByTag: { img: [] },
@@ -72,11 +75,21 @@ export function plainText(nodes: Node[]): string {
 
 /** Follows the title, words, links and pictures, and not how they are marked up or spaced. */
 export function revisionOf(title: string, nodes: Node[]): string {
-  const text = plainText(nodes)
+  const text = (nodes.some(isTyped) ? typedText(nodes) : plainText(nodes))
     .replace(/(?<![ \t])[ \t]+$/gm, "")
     .replaceAll("\u00a0", " ")
     .replace(SPACE_BESIDE_UNSPACED, "");
   return shortHash(JSON.stringify([title, text, elementsIn(nodes).flatMap(meaningOf)]), 10);
+}
+
+/** Where a text file's lines end matters only in its drawings. */
+function typedText(blocks: Node[]): string {
+  return blocks
+    .map((block) =>
+      isElement(block, "pre") ? plainText([block]).trimEnd() : oneLine(plainText([block])),
+    )
+    .filter(Boolean)
+    .join(" ");
 }
 
 /** What an element tells a player that its words do not. */

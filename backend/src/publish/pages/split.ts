@@ -1,6 +1,16 @@
-import { oneLine } from "../names";
+import { looseName, oneLine } from "../names";
+import { raw } from "./plain/typesetter";
 import { toHtml } from "./render";
-import { type Element, elementsIn, headingLevel, textIn } from "./tree";
+import {
+  type Element,
+  element,
+  elementsIn,
+  headingLevel,
+  isElement,
+  isTyped,
+  type Node,
+  textIn,
+} from "./tree";
 
 /** A stretch of a document that becomes one page. */
 export interface Part {
@@ -12,6 +22,8 @@ export interface Part {
 }
 
 const LONGEST_PAGE = 200 * 1024;
+/** The author of a text file had no pages to make, so its chapters are split sooner. */
+const LONGEST_TYPED_PAGE = 16 * 1024;
 
 /** Takes the heading off the start of a part, where there is one. */
 export function openingPart(blocks: Element[]): Part {
@@ -21,21 +33,47 @@ export function openingPart(blocks: Element[]): Part {
 }
 
 /** A whole guide in one file. Its chapters are the highest headings that occur twice or more. */
-export function splitIntoChapters(blocks: Element[]): Part[] {
+export function splitIntoChapters(blocks: Element[], depth: number): Part[] {
   const level = chapterLevel(blocks);
   if (!level) return splitIfLong(openingPart(blocks));
-  const [before, ...chapters] = cut({ blocks, depth: 0 }, level, 0);
+  const [before, ...chapters] = cut({ blocks, depth: 0 }, level, depth);
   return [openingPart(before?.blocks ?? []), ...chapters].flatMap(splitIfLong);
 }
 
 export function splitIfLong(part: Part): Part[] {
-  if (!part.blocks.some(headingLevel) || toHtml(part.blocks).length <= LONGEST_PAGE) return [part];
+  const longest = isTyped(part.blocks[0]) ? LONGEST_TYPED_PAGE : LONGEST_PAGE;
+  if (!part.blocks.some(headingLevel) || toHtml(part.blocks).length <= longest) return [part];
   const level = part.blocks.reduce((top, block) => Math.min(top, headingLevel(block) || top), 6);
   return cut(part, level, part.depth + 1).flatMap(splitIfLong);
 }
 
+/** A title is shown in lists, where nothing can be hidden, raised or struck out. */
 export function titleOf(heading: Element | undefined): string {
-  return oneLine(textIn(heading?.children ?? []));
+  const read = (node: Node): string => {
+    if (!isElement(node)) return node;
+    if (node.attributes.class === "spoiler") return "…";
+    if (node.tag === "del" || node.tag === "rt" || node.tag === "rp") return "";
+    if (node.tag === "small" && isTyped(heading)) return "";
+    const words = node.tag === "br" ? " " : node.children.map(read).join("");
+    return node.tag === "sup" && /^\d+$/.test(words) ? `^${words}` : words;
+  };
+  return oneLine(heading?.children.map(read).join("") ?? "");
+}
+
+/** A part's blocks under its title. Its heading stays as a subtitle if it has a word that the title lacks. */
+export function withoutTitle({ heading, blocks }: Part, title: string): Element[] {
+  if (!heading) return blocks;
+  if (isTyped(heading) && titleOf(heading) === title) {
+    // The original layout still shows it.
+    const rest = heading.children.map((node) => (isElement(node) ? node : raw(node)));
+    return [element("p", rest, { class: "typed" }), ...blocks];
+  }
+  const wordsOf = (text: string): string[] => looseName(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+  const said = new Set(wordsOf(title));
+  const saysMore =
+    wordsOf(textIn([heading])).some((word) => !said.has(word)) ||
+    elementsIn([heading]).some(({ tag }) => tag === "img");
+  return saysMore ? [element("p", [element("strong", heading.children)]), ...blocks] : blocks;
 }
 
 function chapterLevel(blocks: Element[]): number | undefined {

@@ -1,5 +1,8 @@
+import { oneLine } from "../names";
 import { stepMarkOf } from "../steps/stepMarks";
 import { arrange } from "./flow";
+import { isFurniture, linkToMedia, warnOfLosses } from "./html/furniture";
+import type { Warn } from "./remarks";
 import {
   addNode,
   anchorMark,
@@ -10,12 +13,12 @@ import {
   headingLevel,
   isElement,
   type Node,
+  WIKI_ATTRIBUTE,
 } from "./tree";
 import {
   ATTRIBUTES,
   BLOCKS,
   CALLOUT_KINDS,
-  DROPPED,
   FRAMES,
   INLINES,
   MEDIA,
@@ -25,8 +28,14 @@ import {
 } from "./vocabulary";
 
 /** Reduces any HTML to a flat list of blocks in the reader's vocabulary. Links are not resolved. */
-export function tidy(root: Element): Element[] {
-  return arrange(tidyNode(root, false), "section").filter((node) => isElement(node));
+export function tidy(root: Element, warn: Warn): Element[] {
+  warnOfLosses(root, warn);
+  const blocks = arrange(tidyNode(root, false), "section").filter((node) => isElement(node));
+  // Search takes any summary to be in view, which only the one that opens a shut block is.
+  const elements = elementsIn(blocks);
+  const labels = new Set(elements.map(({ tag, children }) => tag === "details" && children[0]));
+  for (const node of elements) if (node.tag === "summary" && !labels.has(node)) node.tag = "p";
+  return blocks;
 }
 
 function tidyChildren(parent: Element, verbatim: boolean): Node[] {
@@ -43,8 +52,9 @@ function tidyNode(node: Element, verbatim: boolean): Node[] {
   if (isFurniture(node)) return [];
   if (MEDIA.has(node.tag)) return linkToMedia(node);
   const kept = keptForm(node);
-  const children = tidyChildren(node, verbatim || node.tag === "pre");
+  const children = tidyChildren(node, verbatim || kept?.tag === "pre");
   const anchors = anchorsOf(node);
+  if (kept) kept.line = node.line;
 
   // An inline element cannot hold blocks, and unclosed ones often do.
   if (!kept || (INLINES.has(kept.tag) && children.some(isBlock))) {
@@ -72,7 +82,12 @@ function isBlock(node: Node): boolean {
 }
 
 function asInline(node: Node): Node[] {
-  return isElement(node) && isBlock(node) ? [...node.children.flatMap(asInline), " "] : [node];
+  if (!isElement(node) || !isBlock(node)) return [node];
+  const content = node.children.flatMap(asInline);
+  return [
+    ...(node.tag === "details" ? [element("span", content, { class: "spoiler" })] : content),
+    " ",
+  ];
 }
 
 /** Applies a link or a strike-out to the text of each block that it was wrapped around. */
@@ -80,20 +95,18 @@ function spread(inline: Element, nodes: Node[]): Node[] {
   // Emphasis around whole blocks is nearly always a tag that was left open.
   if (inline.tag !== "a" && inline.tag !== "del") return nodes;
   return arrange(nodes, "section").map((node) => {
-    if (!isElement(node) || !(node.tag === "p" || headingLevel(node))) return node;
+    if (!isElement(node)) return node;
+    if (node.children.some(isBlock) && inline.tag === "del")
+      return { ...node, children: spread(inline, node.children) };
+    if (!(node.tag === "p" || headingLevel(node) || inline.tag === "del")) return node;
     if (isElement(node.children[0], "a") || isElement(node.children[0], "del")) return node;
-    return { ...node, children: [element(inline.tag, node.children, { ...inline.attributes })] };
+    return {
+      ...node,
+      children: [
+        { ...inline, attributes: { ...inline.attributes }, anchors: [], children: node.children },
+      ],
+    };
   });
-}
-
-/** Scripts, and the controls and menus of the site that a page was saved from. */
-function isFurniture(node: Element): boolean {
-  const { role, href = "#" } = node.attributes;
-  if (DROPPED.has(node.tag) || role === "dialog" || role === "navigation") return true;
-  const classes = classesOf(node);
-  if (classes.includes("modal") || classes.includes("headerlink")) return true;
-  const looksLikeButton = role === "button" || classes.includes("btn");
-  return looksLikeButton && (node.tag !== "a" || href.startsWith("#"));
 }
 
 /** The element as the reader knows it, or undefined when only its content is kept. */
@@ -108,19 +121,16 @@ function keptForm(node: Element): Element | undefined {
   if (tag === "aside" || (isBox && callout)) {
     return element("aside", [], { ...attributes, class: `callout callout-${callout ?? "note"}` });
   }
-  if (tag === "spoiler" || classes.includes("spoiler")) {
-    if (isBox || tag === "p") return element("details", [], attributes);
-    if (tag !== "img" && tag !== "a" && !BLOCKS.has(tag)) {
-      return element("span", [], { ...attributes, class: "spoiler" });
-    }
+  if (tag === "span" && node.attributes.class === "spoiler") {
+    return element("span", [], { ...attributes, class: "spoiler" });
   }
   if (!BLOCKS.has(tag) && !INLINES.has(tag)) return undefined;
-  if (tag === "a" && !node.attributes.href?.trim()) return undefined;
+  if (tag === "a" && node.attributes.href === undefined) return undefined;
   if (tag === "span" && Object.keys(attributes).length === 0) return undefined;
 
-  for (const name of ATTRIBUTES[tag] ?? []) {
+  for (const name of [...(ATTRIBUTES[tag] ?? []), WIKI_ATTRIBUTE]) {
     const value = name === "align" ? alignmentOf(node) : node.attributes[name];
-    if (value !== undefined) attributes[name] = value;
+    if (value !== undefined) attributes[name] = oneLine(value);
   }
   if (tag !== "li") return element(tag, [], attributes);
   const task = taskClass(node, classes);
@@ -185,19 +195,4 @@ function trimmedPre(pre: Element): Element {
   const last = children.at(-1);
   if (typeof last === "string") children[children.length - 1] = last.trimEnd();
   return pre;
-}
-
-function linkToMedia(node: Element): Node[] {
-  const address = elementsIn([node])
-    .map(({ attributes }) => attributes.src ?? attributes.data)
-    .find(Boolean);
-  if (!address) return [];
-  const href = address
-    .replace(
-      /^(https?:)?\/\/(www\.)?youtube(-nocookie)?\.com\/embed\/([\w-]+)\??/,
-      (...parts) => `https://www.youtube.com/watch?v=${parts[4]}&`,
-    )
-    .replace(/&$/, "");
-  const label = node.attributes.title || (node.tag === "audio" ? "Listen" : "Watch the video");
-  return [element("a", [label], { href })];
 }

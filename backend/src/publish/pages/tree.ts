@@ -1,6 +1,8 @@
 import { Parser } from "htmlparser2";
 import { LIMITS } from "../limits";
 import { Fault } from "../problems";
+import { LOST_TEXT } from "../warningKinds";
+import type { Warn } from "./remarks";
 
 export interface Element {
   tag: string;
@@ -8,6 +10,10 @@ export interface Element {
   children: Node[];
   /** The names by which the editor's links may point here. */
   anchors: string[];
+  /** Where it starts in the source, from 1. */
+  line?: number;
+  /** On a link that stands for a video or a sound, whose words are not the editor's. */
+  isMedia?: boolean;
   /** On a list item that is a step. It is no attribute, so that it moves no split and no revision. */
   step?: StepMark;
 }
@@ -23,6 +29,14 @@ export interface StepMark {
 
 export type Node = Element | string;
 
+/** On a wiki link or picture, whose address is a name. It holds the part after the bar. */
+export const WIKI_ATTRIBUTE = "data-wiki";
+/** In HTML made from Markdown, these tell the source's line. The element is not kept. */
+export const LINE_ATTRIBUTE = "data-source-line";
+export const LINE_MARK = "wbr";
+/** Without its closing tag, each of these takes the rest of the file. */
+const GREEDY = new Set(["script", "style", "title", "textarea", "template", "noscript"]);
+
 export function element(
   tag: string,
   children: Node[] = [],
@@ -36,28 +50,53 @@ export function anchorMark(anchors: string[]): Element {
   return { ...element("span"), anchors };
 }
 
-export function parseHtml(html: string, file: string): Element {
+export function parseHtml(html: string, file: string, warn: Warn): Element {
   const root = element("div");
   const open = [root];
-  const parser = new Parser(
+  let line = 1;
+  let counted = 0;
+  const lineHere = (): number => {
+    line += lineBreaksIn(html, counted, parser.startIndex);
+    counted = Math.max(counted, parser.startIndex);
+    return line;
+  };
+  const unclosed = (at: number | undefined, opening: string): void =>
+    warn(at, `This ${opening} is never closed, so what follows it is left out.`, LOST_TEXT);
+  const parser: Parser = new Parser(
     {
       onopentag(tag, attributes) {
-        const child = element(tag, [], attributes);
-        open.at(-1)?.children.push(child);
+        lineHere();
+        line = Number(attributes[LINE_ATTRIBUTE]) || line;
+        const child: Element = { tag, attributes, children: [], anchors: [], line };
+        if (tag !== LINE_MARK) open.at(-1)?.children.push(child);
         if (open.push(child) > LIMITS.nesting) {
           throw new Fault(
-            { file },
+            { file, line },
             `Elements may nest ${LIMITS.nesting} deep. Look for a <${tag}> that is never closed.`,
           );
         }
       },
-      onclosetag: () => void (open.length > 1 && open.pop()),
+      onclosetag(tag, isImplied) {
+        const closed = open.length > 1 ? open.pop() : undefined;
+        if (isImplied && GREEDY.has(tag) && closed?.children.length)
+          unclosed(closed.line, `<${tag}>`);
+      },
+      oncomment() {
+        const isLast = parser.endIndex >= html.length - 1;
+        if (isLast && !html.endsWith("-->")) unclosed(lineHere(), "comment");
+      },
       ontext: (text) => addNode((open.at(-1) ?? root).children, text),
     },
     { recognizeSelfClosing: true },
   );
   parser.end(html);
   return root;
+}
+
+export function lineBreaksIn(text: string, from: number, to: number): number {
+  let count = 0;
+  for (let at = from; at < to; at++) if (text.charCodeAt(at) === 10) count++;
+  return count;
 }
 
 /** Appends a node, joining neighbouring text. */
@@ -95,4 +134,9 @@ export function classesOf({ attributes }: Element): string[] {
 /** From 1 to 6 for a heading, and 0 for anything else. */
 export function headingLevel(node: Node | undefined): number {
   return isElement(node) && /^h[1-6]$/.test(node.tag) ? Number(node.tag[1]) : 0;
+}
+
+/** True for a block made from plain text. */
+export function isTyped(node: Node | undefined): boolean {
+  return isElement(node) && node.attributes.class === "typed";
 }

@@ -2,6 +2,12 @@ function words(list: string): ReadonlySet<string> {
   return new Set(list.trim().split(/\s+/));
 }
 
+export const MARKUP_FILE = /\.(md|markdown|x?html?)$/i;
+export const TEXT_FILE = /\.txt$/i;
+export const PAGE_FILE = /\.(md|markdown|x?html?|txt)$/i;
+export const INDEX_FILE = /(^|\/)(readme|_?index)\.[a-z]+$/i;
+export const PICTURE_FILE = /\.(png|jpe?g|webp|gif|avif|tiff?|svg)$/i;
+
 export const BLOCKS = words(`p h1 h2 h3 h4 h5 h6 ul ol li dl dt dd blockquote aside pre hr details
   summary figure figcaption table caption thead tbody tfoot tr th td`);
 
@@ -24,8 +30,8 @@ export const MEDIA = words("iframe video audio embed object");
 
 /** Removed with everything inside. */
 export const DROPPED = words(`head title script style noscript template link meta base nav dialog
-  button input select textarea option datalist legend svg canvas map area colgroup col source track
-  param applet frame frameset noframes noembed xmp annotation`);
+  button input select textarea option datalist svg canvas map area colgroup col source track
+  param applet frame frameset noframes noembed annotation`);
 
 /** Elements that mean the same as another. */
 export const SYNONYMS = new Map(
@@ -40,10 +46,15 @@ export const SYNONYMS = new Map(
     tt: "code",
     samp: "code",
     menu: "ul",
+    xmp: "pre",
+    legend: "p",
+    acronym: "abbr",
   }),
 );
 
-const UNWRAPPED = words("font big label picture time wbr nobr data math spoiler");
+const UNWRAPPED = words(
+  "font big label picture time wbr nobr data math spoiler tg-spoiler rb blink marquee",
+);
 
 export function isHtmlTag(tag: string): boolean {
   const sets = [BLOCKS, INLINES, WRAPPERS, MEDIA, DROPPED, SYNONYMS, UNWRAPPED];
@@ -65,8 +76,8 @@ export const CALLOUT_KINDS = new Map(
 
 /** The attributes that survive besides `id`, `dir`, `lang` and our own classes. */
 export const ATTRIBUTES: Record<string, string[]> = {
-  a: ["href"],
-  img: ["src", "alt", "width", "height"],
+  a: ["href", "title"],
+  img: ["src", "alt", "title", "width", "height"],
   abbr: ["title"],
   ol: ["start", "reversed", "type"],
   th: ["colspan", "rowspan", "scope", "align"],

@@ -11,7 +11,7 @@ import type { GuideSettings } from "../guideSettings";
 import { STEP_RULES, stepClaimants } from "../identity/stepRules";
 import type { BuiltMarker } from "../maps/markers";
 import type { BuiltMap } from "../maps/readMaps";
-import type { Document } from "../pages/document";
+import type { OpenFile } from "../pages/openFile";
 import type { SiteMap } from "../pages/siteMap";
 import type { Element } from "../pages/tree";
 import { type Place, quote } from "../problems";
@@ -23,7 +23,7 @@ import { TagBook } from "./tagBook";
 /** A page whose links are resolved, and which is not yet written out. */
 export interface OpenPage {
   id: string;
-  document: Pick<Document, "file" | "locate">;
+  document: Pick<OpenFile, "file" | "locate">;
   blocks: Element[];
   mentions: string[];
   isPointOfNoReturn: boolean;
@@ -53,8 +53,8 @@ export function readSteps(around: Surroundings, pages: OpenPage[], siteMap: Site
 
   const orders = new Map<string | null, number>(pages.map(({ id }, order) => [id, order]));
 
-  function untilPage({ mark: { until }, page: { id, document } }: Written): string | null {
-    const place = (): Place => document.locate(until);
+  function untilPage({ item, mark: { until }, page: { id, document } }: Written): string | null {
+    const place = (): Place => document.locate(item);
     const pageId = pageAt(build, siteMap, until, place, document.file);
     if (!pageId || (orders.get(pageId) ?? 0) >= (orders.get(id) ?? 0)) return pageId;
     build.problems.warn(
@@ -101,9 +101,9 @@ function identify(around: Surroundings, pages: OpenPage[]): [string, { written: 
     folder.budget.spend("steps", steps.length, page.document);
     return { id: page.id, steps };
   });
-  const claimants = stepClaimants(homes, ({ editorId, page: { document } }) => {
+  const claimants = stepClaimants(homes, ({ editorId, item, page: { document } }) => {
     const message = `Several steps have the id ${quote(editorId)}, so their words tell them apart.`;
-    problems.warn(() => document.locate(editorId), message, IGNORED);
+    problems.warn(() => document.locate(item), message, IGNORED);
   });
   return ledger.assign(stepsOf(gameId), "steps", claimants, STEP_RULES);
 }
@@ -111,7 +111,7 @@ function identify(around: Surroundings, pages: OpenPage[]): [string, { written: 
 /** The id of the marker whose tick a step shares, or empty. */
 function sharedMarker(
   { build, markers, collectibleIds }: Surroundings,
-  { mark, links }: FoundStep,
+  { mark, links, item }: FoundStep,
   { document }: OpenPage,
 ): string {
   if (OWN_TICK.test(mark.marker)) return "";
@@ -119,7 +119,7 @@ function sharedMarker(
     const found = markers.find(mark.marker);
     if (!("cause" in found)) return found.value.id;
     const message = `The step has a tick of its own. ${found.cause}`;
-    build.problems.warn(() => document.locate(mark.marker), message, BROKEN_LINK);
+    build.problems.warn(() => document.locate(item), message, BROKEN_LINK);
     return "";
   }
   const [only = "", other] = links.filter((id) => collectibleIds.has(id));

@@ -1,0 +1,111 @@
+import MarkdownIt from "markdown-it";
+import { addNode, type Element, element, type Node } from "../tree";
+import { UNSPACED } from "../vocabulary";
+import { ANY_CODE, type Label, SPACED_OUT } from "./labels";
+
+/** Line ends that are no gap between words: in a split word, and in scripts without spaces. */
+const TIGHT_BREAK = new RegExp(
+  String.raw`(?<=(\p{L}{1,30}))-\n *(?=(\p{L}{1,30}))|(?<=${UNSPACED})\n *(?=${UNSPACED})`,
+  "gu",
+);
+
+const ADDRESSES = new MarkdownIt().linkify.set({ fuzzyLink: false });
+
+/** What only the original layout shows. */
+export function raw(text: string): Element {
+  return element("span", [], { "data-raw": text });
+}
+
+/** Turns source text into inline nodes that read well reflowed, and still spell the source. */
+export class Typesetter {
+  private vocabulary: Set<string> | undefined;
+
+  constructor(
+    private readonly source: string,
+    /** The anchor of the heading that has each code. */
+    private readonly anchors: Map<string, string>,
+  ) {}
+
+  prose(text: string): Node[] {
+    return replaced(
+      text,
+      TIGHT_BREAK,
+      (part) => this.linked(part),
+      ([gap, before, after]) =>
+        // The hyphen goes only where the file has the word without it.
+        before && !this.has(`${before}${after}`) ? ["-", raw(gap.slice(1))] : [raw(gap)],
+    );
+  }
+
+  /** Web addresses, and mentions of a heading's code, become links. */
+  linked(text: string): Node[] {
+    const withCodes = (part: string): Node[] =>
+      replaced(
+        part,
+        ANY_CODE,
+        (rest) => [rest],
+        ([code]) => {
+          const anchor = this.anchors.get(code);
+          return [anchor ? element("a", [code], { href: `#${anchor}` }) : code];
+        },
+      );
+    const nodes: Node[][] = [];
+    let done = 0;
+    for (const { index, lastIndex, url } of ADDRESSES.match(text) ?? []) {
+      const link = element("a", [text.slice(index, lastIndex)], { href: url });
+      nodes.push(withCodes(text.slice(done, index)), [link]);
+      done = lastIndex;
+    }
+    return [...nodes.flat(), ...withCodes(text.slice(done))];
+  }
+
+  title(line: string, { start, end }: Label): Node[] {
+    const written = line.slice(start, end);
+    if (!SPACED_OUT.test(written)) return [written];
+    return replaced(
+      written,
+      /(?<=\b\w) (?=\w\b)/g,
+      (part) => [part],
+      () => [raw(" ")],
+    );
+  }
+
+  /** A line of the contents. Its dots and its code give way to a link. */
+  entry(line: string, label: Label, anchor: string | undefined): Node[] {
+    const title = this.title(line, label);
+    const [, after = "", pageNumber = ""] =
+      /^(.*?)((?<![\d#\w])\d+)?$/.exec(line.slice(label.end)) ?? [];
+    return [
+      raw(line.slice(0, label.start)),
+      ...(anchor ? [element("a", title, { href: `#${anchor}` })] : title),
+      ...(pageNumber && after.endsWith(" ")
+        ? [raw(after.slice(0, -1)), " "]
+        : pageNumber
+          ? [after]
+          : [raw(after)]),
+      `${pageNumber}\n`,
+    ];
+  }
+
+  private has(word: string): boolean {
+    this.vocabulary ??= new Set(this.source.toLowerCase().match(/\p{L}+/gu));
+    return this.vocabulary.has(word.toLowerCase());
+  }
+}
+
+function replaced(
+  text: string,
+  pattern: RegExp,
+  between: (text: string) => Node[],
+  matched: (match: RegExpExecArray) => Node[],
+): Node[] {
+  const nodes: Node[] = [];
+  let done = 0;
+  for (const match of text.matchAll(pattern)) {
+    for (const node of [...between(text.slice(done, match.index)), ...matched(match)])
+      addNode(nodes, node);
+    done = match.index + match[0].length;
+  }
+  for (const node of between(text.slice(done))) addNode(nodes, node);
+  return nodes;
+}
