@@ -25,7 +25,7 @@ function projectRule(name, files, ignores = []) {
   return {
     files,
     ignores: [...ignores, ...TESTS],
-    rules: { [`project/${name}`]: name.startsWith("one-way") ? "warn" : "error" },
+    rules: { [`project/${name}`]: "error" },
   };
 }
 
@@ -69,6 +69,7 @@ export default tseslint.config(
     rules: { "no-restricted-globals": ["error", "window", "document", "localStorage"] },
   },
   projectRule("hermes", [APP, "domain/src/**"], ["**/*.web.*"]),
+  projectRule("plain-conditions", ["**/*.{ts,tsx}"]),
   projectRule("one-way-to-style", [APP]),
   projectRule("ticks-door", [APP], ["frontend/src/data/progress/**"]),
   projectRule("one-way-to-announce", [APP], ["frontend/src/platform/announce.*"]),
@@ -87,7 +88,7 @@ export default tseslint.config(
     ],
   ),
   {
-    files: ["frontend/{,bundling/}*.js", "**/*.cjs", ...TESTS],
+    files: ["frontend/{,bundling/,plugins/}*.js", "**/*.cjs", ...TESTS],
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
 );

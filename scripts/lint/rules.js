@@ -35,6 +35,10 @@ export const rules = {
     "CallExpression:not([callee.name='t'], [callee.property.name='t']) > Literal[value='found']",
     "BinaryExpression:has(Identifier[name='kind']) > Literal[value='found']",
   ),
+  "plain-conditions": forbid(
+    "Write it with `if`.",
+    "UnaryExpression[operator='void'] > LogicalExpression",
+  ),
   "one-way-to-announce": forbid(
     "Put aria-live on a Text, or call announce() from platform/announce.",
     "JSXOpeningElement[name.name!='Text'] > JSXAttribute[name.name='aria-live']",

@@ -61,6 +61,7 @@ test.each([
   [`${STYLE_SHEET} import { Row } from "../shared/Stack";`, "one-way-to-style"],
   [`progress().get("found", id)`, "ticks-door"],
   [`record.kind === "found"`, "ticks-door"],
+  ["void (busy || send())", "plain-conditions"],
   [`<View aria-live="polite" />`, "one-way-to-announce"],
   ["AccessibilityInfo.announceForAccessibility(words)", "one-way-to-announce"],
   [

@@ -46,7 +46,7 @@ export function EmailCodeForm({ onCode }: Props): ReactElement {
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="send"
-          onSubmitEditing={() => void (request.isPending || send())}
+          onSubmitEditing={request.isPending ? undefined : () => void send()}
         />
         <ErrorText error={request.error} />
         <Button look="primary" label={t("send")} busy={request.isPending} onPress={send} />

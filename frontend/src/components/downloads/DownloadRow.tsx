@@ -7,7 +7,6 @@ import { Cover } from "../listing/Cover";
 import { ProgressBar } from "../shared/ProgressBar";
 import { Button } from "../shared/Button";
 import { Icon } from "../shared/Icon";
-import { Column, Row } from "../shared/Stack";
 import { Text } from "../shared/Text";
 import { Touch } from "../shared/Touch";
 import { useDownloadState } from "./useDownloadState";
@@ -27,21 +26,21 @@ export function DownloadRow({ download, onPress }: Props): ReactElement {
   const Frame = onPress ? Touch : View;
   return (
     <View style={[styles.row, { borderColor: usePalette().border }]}>
-      <Row flexWrap="wrap" justifyContent="flex-end" columnGap={8}>
+      <View style={styles.line}>
         <Frame onPress={onPress} style={styles.about}>
           {onPress ? (
             <Cover game={guide} width={COVER_WIDTH} />
           ) : (
             <Icon name={download.copy ? "offline-pin" : "download"} color="cyanText" />
           )}
-          <Column flex={1}>
+          <View style={styles.words}>
             <Text type="strong" aria-live="polite">
               {onPress ? guide.title : headline}
             </Text>
             <Text type="caption" color={color}>
               {onPress ? `${headline} · ${detail}` : detail}
             </Text>
-          </Column>
+          </View>
           {onPress && !action && <Icon name="delete-outline" color="muted" />}
         </Frame>
         {action && (
@@ -52,7 +51,7 @@ export function DownloadRow({ download, onPress }: Props): ReactElement {
             onPress={action.run}
           />
         )}
-      </Row>
+      </View>
       {share !== undefined && <ProgressBar share={share} />}
     </View>
   );
@@ -60,6 +59,14 @@ export function DownloadRow({ download, onPress }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { gap: 8, paddingVertical: 8, borderBottomWidth: 1 },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: 8,
+  },
+  words: { flex: 1 },
   about: {
     flexGrow: 1,
     flexShrink: 1,

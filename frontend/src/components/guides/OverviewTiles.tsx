@@ -68,7 +68,6 @@ function ChecklistTile({ guide: { id, checklistCount } }: { guide: Guide }): Rea
 
 /** A way into each thing that the guide holds, with how much of it there is. */
 export function OverviewTiles({ guide }: { guide: Guide }): ReactElement | null {
-  const { t } = useTranslation("guides");
   const navigation = useNavigation();
   const { id } = guide;
   const { hasMaps, hasDatabase, achievementCount, checklistCount } = guide;

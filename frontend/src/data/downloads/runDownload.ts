@@ -63,7 +63,9 @@ export async function runDownload(id: string): Promise<void> {
     const download = wanted();
     if (!download) return;
     const controller = new AbortController();
-    const check = (): void => void (wanted() || controller.abort());
+    const check = (): void => {
+      if (!wanted()) controller.abort();
+    };
     const subscriptions = [downloads.onChange(check), session$.onChange(check)];
     try {
       await complete(download, controller.signal);

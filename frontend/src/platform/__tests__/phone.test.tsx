@@ -79,8 +79,8 @@ onAndroid(
       return !!node.props["aria-hidden"];
     };
     await openMap("back");
-    await press("button", /^Filters, /);
-    const sheet = await find("checkbox", /^Gems/);
+    await press("button", /^Search/);
+    const sheet = await screen.findByRole("searchbox");
     expect(hiddenFromTalkBack()).toBe(true);
 
     pressBack();

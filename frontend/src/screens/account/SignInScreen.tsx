@@ -14,7 +14,9 @@ export default function SignInScreen(): ReactElement {
   const methods = useSignInMethods();
   const userId = useUserId();
   const leave = useEffectEvent(useGoBack());
-  useEffect(() => void (userId && leave()), [userId]);
+  useEffect(() => {
+    if (userId) leave();
+  }, [userId]);
 
   return (
     <Screen title={t("signIn.title")} scroll>
