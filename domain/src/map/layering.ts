@@ -5,11 +5,13 @@ import type { MarkerTable } from "./markerTable";
 
 /** The camera's zoom at which a floor is one tile long, which editors call 0. */
 const FIRST_LEVEL = 8;
+const FEW = 0.1;
 /** Bits, so that `none` outweighs the others. */
 const LAYER = { ordinary: 0, landmarks: 1, none: 2 };
 
 /** What the editor says of each of a table's categories, by its place there. */
 export interface CategoryTraits {
+  /** 1 where a cluster counts its markers as things left to find. */
   collectible: Uint8Array;
   landmark: Uint8Array;
   /** The camera's zoom from which it is drawn; 0 for always. */
@@ -20,8 +22,14 @@ export function traitsOf(table: MarkerTable, categories: readonly Category[]): C
   const byId = new Map(categories.map((category) => [category.id, category]));
   // A table can arrive ahead of the map that names its new category.
   const known = table.categoryIds.map((id) => byId.get(id));
+  // On a map of places, the few that their names pass off as collectibles must not speak for all.
+  const countOf = (some: readonly Category[]): number =>
+    some.reduce((sum, each) => sum + each.markerCount, 0);
+  const ofPlaces = countOf(categories.filter(isCollectible)) < FEW * countOf(categories);
+  const leads = (each: Category): boolean =>
+    ofPlaces ? !!each.isCollectible : isCollectible(each);
   return {
-    collectible: Uint8Array.from(known, (each) => Number(!each || isCollectible(each))),
+    collectible: Uint8Array.from(known, (each) => Number(!each || leads(each))),
     landmark: Uint8Array.from(known, (each) => Number(!!each?.isLandmark)),
     fromZoom: known.map((each) => (each?.fromZoom ? FIRST_LEVEL + each.fromZoom : 0)),
   };

@@ -32,11 +32,17 @@ export function useHeldFocus(): RefObject<View | null> {
     sheet.tabIndex = -1;
     sheet.style.outline = "none";
     if (!sheet.contains(document.activeElement)) sheet.focus({ preventScroll: true });
-    // A field that took the focus before the sheet slid in has scrolled its frames to show itself.
+    // A field that is focused or typed in while the sheet slides in scrolls its frames to show itself.
+    const unscroll = ({ target: frame }: Event): void => {
+      const holdsSheet = frame instanceof Element && frame.contains(sheet);
+      if (holdsSheet && getComputedStyle(frame).overflowY === "hidden") frame.scrollTop = 0;
+    };
     for (let frame = sheet.parentElement; frame; frame = frame.parentElement) frame.scrollTop = 0;
+    document.addEventListener("scroll", unscroll, true);
 
     sheet.onkeydown = (event) => wrapTab(sheet, event);
     return () => {
+      document.removeEventListener("scroll", unscroll, true);
       if (sheet.contains(document.activeElement)) opener?.focus({ preventScroll: true });
     };
   }, [focused]);

@@ -156,3 +156,13 @@ it("draws landmarks apart, and a category from its zoom unless it is all there i
   ]);
   expect(drawn(9, 2, 5)).toEqual([[], [2, 5]]);
 });
+
+it("lets a few collectibles lead the clusters of a map of places only on the editor's word", () => {
+  const categories = [
+    { id: "0", name: "Transports", markerCount: 5000 },
+    { id: "1", name: "Fairy rings", markerCount: 100 },
+    { id: "2", name: "Clues", markerCount: 10, isCollectible: true },
+  ] as Category[];
+  expect([...traitsOf(tableOf([]), categories).collectible]).toEqual([0, 0, 1]);
+  expect([...traitsOf(tableOf([]), categories.slice(1)).collectible]).toEqual([1, 1, 1]);
+});
