@@ -115,8 +115,8 @@ export class PageSteps {
     }
     for (const link of this.links) {
       const isFound = found.has(link.getAttribute("href")?.slice(MARKER_LINK.length) ?? "");
-      if (isFound === link.classList.contains("found")) continue;
-      link.classList.toggle("found", isFound);
+      if (isFound === link.classList.contains("is-found")) continue;
+      link.classList.toggle("is-found", isFound);
       if (isFound) link.title = settings.words.found;
       else link.removeAttribute("title");
     }

@@ -71,7 +71,7 @@ a:is([href^="marker:"], [href^="item:"], [href^="checklist:"])::before {
 }
 a[href^="item:"]::before { ${icon(CRATE)} }
 a[href^="checklist:"]::before { ${icon(TICK)} }
-a.found[href]::before { background: var(--found); ${icon(TICK_IN_DISC)} }
+a.is-found[href]::before { background: var(--found); ${icon(TICK_IN_DISC)} }
 
 img { display: inline-block; max-width: 100%; height: auto; vertical-align: middle; }
 img.large { margin: 0.2em 0; border-radius: ${RADIUS.small - 4}px; background: var(--tint); }

@@ -275,7 +275,7 @@ test("steps are ticked, undone, counted, hidden and filtered, and missables are 
 
   act(() => setFound("plays~kiln~shard", true));
   await tally("1 of 3 done");
-  expect(link(gate, "the shard").className).toBe("found");
+  expect(link(gate, "the shard").className).toBe("is-found");
   gate.querySelector(".filter").click();
   fireEvent.press(await screen.findByRole("radio", { name: "Hide" }));
   fireEvent.press(screen.getByRole("switch", { name: "Second run" }));
