@@ -209,7 +209,9 @@ test("far down a list that changes order, Back returns to the same row", async (
 
   await expectHeld(() => riser("Second."));
   await expectHeld(async () => {
+    await page.getByText("What changed").waitFor();
     await context.setOffline(true);
+    await page.getByText("Offline", { exact: true }).filter({ visible: true }).waitFor();
     await site.command("unpublish", "riser");
     const readAgain = page.waitForResponse(/cursor=/);
     await context.setOffline(false);

@@ -10,7 +10,8 @@ const FILES = {
   "items.csv": "name,buy_price\nRope,3\n",
   "pages/1-gate.md": "# Gate\n\nDo not knock <!-- hint --> at the [belfry](2-belfry.md).\n",
   "pages/2-belfry.md": "# Belfry\n\nRing it 10<sup>3</sup> times.\n\nThen wait.\n\nThen run.\n",
-  "pages/3-yard.md": "# Yard\n\nDig here[^1] at dawn.\n\n[^1]: By the oak.\n",
+  "pages/3-yard.md":
+    "---\ntitle: Yard\n---\n# Dig the yard\n\nDig here[^1] at dawn.\n\n[^1]: By the oak.\n",
 };
 
 /** How a release with a poorer parser drew those pages. */
@@ -64,7 +65,7 @@ test("an unchanged folder is drawn anew, and keeps its date and revisions from t
 test.each([
   ["a comment", swap("maps/m/map.yaml", /$/, "\n# mine"), []],
   ["a word replaced", swap("pages/2-belfry.md", "wait", "hide"), ["page changed Belfry"]],
-  ["a word added", swap("pages/3-yard.md", "Dig", "Dig deep"), ["page changed Yard"]],
+  ["a word added", swap("pages/3-yard.md", "here", "deep here"), ["page changed Yard"]],
   ["a word deleted", swap("pages/1-gate.md", "not ", ""), ["page changed Gate"]],
   ["a title", swap("pages/1-gate.md", "# Gate", "# Door"), ["page changed Door"]],
   ["a link", swap("pages/1-gate.md", "2-belfry", "3-yard"), ["page changed Gate"]],

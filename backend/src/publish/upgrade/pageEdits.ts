@@ -17,6 +17,8 @@ const LONGEST_MARKUP = 80;
 /** No release draws this many of a page's words differently. */
 const MOST_DIFFERENCES = 3000;
 
+const TOP_HEADING = /^# (.*)|^(.+)\n=+$|<h1[^>]*>(.{0,500}?)<\/h1>/im;
+
 function wordsOf(text: string): string[] {
   return wordsIn(foldLetters(text));
 }
@@ -24,6 +26,7 @@ function wordsOf(text: string): string[] {
 /** A page's file as it is written now, markup and all. */
 export class PageSource {
   private readonly words: string[];
+  private readonly heading: string[];
   private readonly places = new Map<string, number[]>();
 
   constructor(
@@ -32,6 +35,8 @@ export class PageSource {
   ) {
     // Entities are read, and tags left as they are.
     this.words = wordsOf(pageText(text.replace(/[<>]/g, " ")).text);
+    const [, ...forms] = TOP_HEADING.exec(text) ?? [];
+    this.heading = wordsOf(pageText(forms.join("")).text);
     this.words.forEach((word, place) => append(this.places, word, place));
   }
 
@@ -56,6 +61,15 @@ export class PageSource {
       ...drawn.slice(start, end),
       ...written(drawn.slice(end, end + CONTEXT)),
     ]);
+  }
+
+  /** A release may show the file's top heading on the page, or leave it to the title. */
+  belowHeading({ html }: Drawing): string[] {
+    const words = wordsOf(pageText(html).text);
+    const { heading } = this;
+    return heading.every((word, place) => words[place] === word)
+      ? words.slice(heading.length)
+      : words;
   }
 
   /** Whether the page has words, and its opening ones are from here. */
@@ -113,8 +127,8 @@ export function wasEdited(
   wasWarnedOf: boolean,
 ): boolean {
   const title = wordsOf(was.title);
-  const [before, after] = [wordsOf(pageText(was.html).text), wordsOf(pageText(now.html).text)];
-  if (wasRetitled(title, wordsOf(now.title), before, source)) return true;
+  const [before, after] = [source.belowHeading(was), source.belowHeading(now)];
+  if (wasRetitled(title, wordsOf(now.title), wordsOf(pageText(was.html).text), source)) return true;
   const found = differences(before, after);
   if (!found) return true;
   const lost = found.lost.map((stretch) => before.slice(...stretch));

@@ -1,6 +1,7 @@
 import { computed, observable } from "@legendapp/state";
 import { useSelector } from "@legendapp/state/react";
 import NetInfo from "@react-native-community/netinfo";
+import { onlineManager } from "@tanstack/react-query";
 
 const PROBE_EVERY_MS = 2000;
 
@@ -25,12 +26,17 @@ export function watchConnection(probe: () => Promise<unknown>): () => void {
     probe().then(done, done);
   };
   const timer = setInterval(check, PROBE_EVERY_MS);
-  const stopListening = NetInfo.addEventListener(({ isConnected }) => {
-    hasNetwork$.set(isConnected !== false);
+  const follow = (connected: boolean): void => {
+    hasNetwork$.set(connected);
     check();
-  });
+  };
+  const stops = [
+    NetInfo.addEventListener(({ isConnected }) => follow(isConnected !== false)),
+    // In Chromium, NetInfo does not hear the browser go offline and online. This does.
+    onlineManager.subscribe(follow),
+  ];
   return () => {
     clearInterval(timer);
-    stopListening();
+    for (const stop of stops) stop();
   };
 }
