@@ -1,5 +1,6 @@
+import { deflateRawSync } from "node:zlib";
 import { splitIntoParts } from "@ggr/domain/downloads/parts";
-import { Zip, ZipDeflate, ZipPassThrough } from "fflate";
+import { Zip, ZipPassThrough } from "fflate";
 import pLimit from "p-limit";
 import pMap from "p-map";
 import type { Context } from "../context";
@@ -10,10 +11,19 @@ import { Refusal } from "../http/refusal";
 import { type Edition, type EditionFile, pageFile } from "./editions";
 
 const READS_AT_ONCE = 16;
-const PAGE_COMPRESSION = { level: 3 } as const;
 
 /** A part is whole in memory while it is made, so the other askers wait their turn. */
 const fewAtOnce = pLimit(4);
+
+/** Compressed by Node's own zlib, which is many times faster than the zip library's. */
+class DeflatedEntry extends ZipPassThrough {
+  /** The zip format's number for DEFLATE. */
+  override compression = 8;
+
+  protected override process(bytes: Uint8Array, final: boolean): void {
+    this.ondata(null, deflateRawSync(bytes, { level: 3 }), final);
+  }
+}
 
 function republished(): never {
   throw new Refusal(409, "edition_changed", "The guide has changed. Ask for its manifest again.");
@@ -51,10 +61,7 @@ async function zipOf({ db, media }: Context, files: EditionFile[]): Promise<Buff
     if (!bytes) continue;
     await giveWay();
     // Pictures are compressed already.
-    const entry =
-      "mediaKey" in file
-        ? new ZipPassThrough(file.name)
-        : new ZipDeflate(file.name, PAGE_COMPRESSION);
+    const entry = "mediaKey" in file ? new ZipPassThrough(file.name) : new DeflatedEntry(file.name);
     zip.add(entry);
     entry.push(bytes, true);
   }
