@@ -135,6 +135,10 @@ describe("text", () => {
     ],
   ])("%s", (_, source, shape) => expect(shapeOf(source)).toEqual(shape));
 
+  test("a drawing is shown without its indent", () => {
+    expect(textIn(blocksOf("      +--+\n\n    --+  |"))).toBe("  +--+\n\n--+  |\n");
+  });
+
   test("a forum's spoiler hides, and other markup is only text", () => {
     const { inView, html } = drawn("It is [spoiler]the cook[/spoiler], <b>**so** ||go||", "a.txt");
     expect(inView).toBe("It is , <b>**so** ||go||");

@@ -61,12 +61,13 @@ export function parsePlainText(source: string): { blocks: Element[]; banner: str
     }
     at = to;
   }
-  return { blocks: page.blocks, banner: isBanner ? (first?.title ?? "") : "" };
+  return { blocks: page.finish(), banner: isBanner ? (first?.title ?? "") : "" };
 }
 
 /** Collects blocks in the file's order. */
 class Blocks {
-  readonly blocks: Element[] = [];
+  private readonly blocks: Element[] = [];
+  private readonly drawings = new Map<Element, string>();
   /** The lists that are open, from the outermost. */
   private lists: { indent: number; list: Element }[] = [];
   /** The block or item that was added to last. */
@@ -77,6 +78,12 @@ class Blocks {
     private readonly lines: string[],
     private readonly type: Typesetter,
   ) {}
+
+  finish(): Element[] {
+    for (const [pre, text] of this.drawings)
+      pre.children = [...this.type.drawing(text), ...pre.children];
+    return this.blocks;
+  }
 
   addBlankLine(): void {
     this.blankLines++;
@@ -122,12 +129,11 @@ class Blocks {
 
   /** The parts of a drawing must shrink together, so a blank line does not divide it. */
   private addDrawing(line: number, text: string): void {
-    const { last } = this;
-    if (last?.tag !== "pre" || this.blankLines > 1 || isRule(this.lines[line])) {
-      return void this.open("pre", line, this.type.linked(text));
+    const { last, blankLines } = this;
+    if (last?.tag !== "pre" || blankLines > 1 || isRule(this.lines[line])) {
+      return void this.drawings.set(this.open("pre", line, []), text);
     }
-    for (const node of this.type.linked("\n".repeat(this.blankLines) + text))
-      last.children.push(node);
+    this.drawings.set(last, this.drawings.get(last) + "\n".repeat(blankLines) + text);
     this.blankLines = 0;
   }
 

@@ -48,7 +48,9 @@ export function passagesIn(lines: string[], from: number, to: number, width: num
     const [first = "", second] = lines.slice(passage.from, Math.min(passage.to, passage.from + 2));
     if (passage.kind === "drawing")
       return !second && isRule(first) ? { ...passage, kind: "rule" } : passage;
-    isAmongItems ||= ITEM_MARK.test(first);
+    const isUnderTerm =
+      passage.from === from + 1 && !drawn[0] && indentOf(first) > indentOf(chunk[0] ?? "");
+    isAmongItems ||= isUnderTerm || ITEM_MARK.test(first);
     const isAlone = passages.length === 1;
     const isParagraph = second
       ? indentOf(second) <= indentOf(first) && (isAlone || !CAPTION.test(first))

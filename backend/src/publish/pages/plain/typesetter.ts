@@ -2,10 +2,11 @@ import MarkdownIt from "markdown-it";
 import { addNode, type Element, element, type Node } from "../tree";
 import { UNSPACED } from "../vocabulary";
 import { ANY_CODE, type Label, SPACED_OUT } from "./labels";
+import { indentOf } from "./lines";
 
 /** Line ends that are no gap between words: in a split word, and in scripts without spaces. */
 const TIGHT_BREAK = new RegExp(
-  String.raw`(?<=(\p{L}{1,30}))-\n *(?=(\p{L}{1,30}))|(?<=${UNSPACED})\n *(?=${UNSPACED})`,
+  String.raw`(?=-\n)(?<=(\p{L}{1,30}))-\n *(?=(\p{L}{1,30}))|(?<=${UNSPACED})\n *(?=${UNSPACED})`,
   "gu",
 );
 
@@ -19,6 +20,8 @@ export function raw(text: string): Element {
 /** Turns source text into inline nodes that read well reflowed, and still spell the source. */
 export class Typesetter {
   private vocabulary: Set<string> | undefined;
+  /** True for a file that a program has set, splitting words to fill its lines. */
+  private isHyphenated: boolean | undefined;
 
   constructor(
     private readonly source: string,
@@ -32,8 +35,7 @@ export class Typesetter {
       TIGHT_BREAK,
       (part) => this.linked(part),
       ([gap, before, after]) =>
-        // The hyphen goes only where the file has the word without it.
-        before && !this.has(`${before}${after}`) ? ["-", raw(gap.slice(1))] : [raw(gap)],
+        before && !this.splitsWord(before, after) ? ["-", raw(gap.slice(1))] : [raw(gap)],
     );
   }
 
@@ -87,9 +89,32 @@ export class Typesetter {
     ];
   }
 
-  private has(word: string): boolean {
-    this.vocabulary ??= new Set(this.source.toLowerCase().match(/\p{L}+/gu));
-    return this.vocabulary.has(word.toLowerCase());
+  /** A drawing without its indent, so that it needs less shrinking to fit. */
+  drawing(text: string): Node[] {
+    const indent = text
+      .split("\n")
+      .reduce((least, line) => (line ? Math.min(least, indentOf(line)) : least), Infinity);
+    if (indent === 0) return this.linked(text);
+    return replaced(
+      text,
+      new RegExp(`^ {${indent}}`, "gm"),
+      (part) => this.linked(part),
+      ([spaces]) => [raw(spaces)],
+    );
+  }
+
+  /** Whether a hyphen at a line's end is only there to split a word. */
+  private splitsWord(before: string, after = ""): boolean {
+    const words = (this.vocabulary ??= new Set(
+      this.source.toLowerCase().match(/\p{L}+(?:-\p{L}+)?/gu),
+    ));
+    const has = (...parts: string[]): boolean => words.has(parts.join("").toLowerCase());
+    if (this.isHyphenated === undefined) {
+      const splits = [...this.source.matchAll(TIGHT_BREAK)].filter((match) => match[1]);
+      const known = splits.filter(([, start = "", end = ""]) => has(start, end));
+      this.isHyphenated = known.length >= 5 && known.length > splits.length / 2;
+    }
+    return has(before, after) || (this.isHyphenated && !has(before, "-", after));
   }
 }
 
