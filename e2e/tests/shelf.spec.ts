@@ -22,7 +22,11 @@ const site = withSite(async () => {
 });
 
 test.beforeAll(() =>
-  site.publish("moss", { "guide.yaml": "title: Moss\nsteamAppId: 1", "pages/a.md": "# Arrival" }),
+  site.publish("moss", {
+    "guide.yaml": "title: Moss\nsteamAppId: 1",
+    "pages/a.md": "# Arrival",
+    "pages/b.md": "# Leaving",
+  }),
 );
 test.afterAll(() => steam.close());
 
@@ -60,11 +64,12 @@ test("a guest sees the guides they are reading, and is offered sign-in", async (
   await page.goto("/guides/moss");
   await page.getByRole("button", { name: "Read", exact: true }).click();
   await expect(page.getByTestId("reader-title")).toHaveText("Arrival");
+  await page.getByRole("button", { name: "Next page" }).click();
   // The reading place is stored once the page's body has been drawn, which is after its title.
   await expect.poll(() => storedProgress(page, "/position/")).not.toEqual([]);
 
   await page.goto("/my-games");
-  await expect(page.getByRole("button", { name: /^Moss.*Page 1 of 1/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Moss.*Page 2 of 2/ })).toBeVisible();
   await expectAccessible(page);
   await page.getByRole("button", { name: "Sign in" }).click();
   await expect(page).toHaveURL("/sign-in");
