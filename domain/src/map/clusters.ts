@@ -48,10 +48,11 @@ export class Clusters {
     const pinOfCell = (this.pinOfCell = new Uint32Array(cells.count + 1));
     const { pins } = this;
     const { table } = selection;
-    const { largestFirst, freeNear } = onScreen(table, cells, view, margin, pinOfCell);
+    const { largestFirst, gather } = onScreen(table, cells, view, margin, pinOfCell);
     const addPin = (cell: number): Pin => {
       const marker = cells.marker[cell]!;
-      const [x, y] = table.point(marker);
+      const x = table.x[marker]!;
+      const y = table.y[marker]!;
       const category = table.category[marker]!;
       const pin = { x, y, total: cells.total[cell]!, found: 0, left: 0, category, marker };
       pinOfCell[cell] = pins.push(pin);
@@ -59,22 +60,22 @@ export class Clusters {
     };
 
     const lead = (cell: number): void => {
-      if (cells.total[cell] === 1 && freeNear(cell, PIN_SPACING).length < 2) return;
+      const total = cells.total[cell]!;
+      if (total === 1 && gather(cell, PIN_SPACING, 0) <= 1) return;
       const pin = addPin(cell);
-      for (const reach of [REACH, WIDE_REACH]) {
-        for (const other of freeNear(cell, reach)) {
-          pinOfCell[other] = pins.length;
-          pin.total += cells.total[other]!;
-        }
-        if (pin.total < WIDE_FROM) break;
-      }
+      if (total < WIDE_FROM) pin.total += gather(cell, REACH, pins.length);
+      if (pin.total >= WIDE_FROM) pin.total += gather(cell, WIDE_REACH, pins.length);
     };
     for (const { x, y, total } of previous) {
       const cell = total > 1 ? cells.at(x, y) : 0;
       if (cell !== 0 && pinOfCell[cell] === 0) lead(cell);
     }
-    for (const cell of largestFirst) if (pinOfCell[cell] === 0) lead(cell);
-    for (const cell of largestFirst) if (pinOfCell[cell] === 0) addPin(cell);
+    for (const place of [lead, addPin]) {
+      for (let rank = 0, end = largestFirst.length; rank < end; rank++) {
+        const cell = largestFirst[rank]!;
+        if (pinOfCell[cell] === 0) place(cell);
+      }
+    }
     this.sumUp();
   }
 
@@ -127,8 +128,11 @@ export class Clusters {
 interface Seen {
   /** The cells within the margin. */
   largestFirst: Uint32Array;
-  /** Those of them that are in no pin yet and within `reach` points of a cell. */
-  freeNear(cell: number, reach: number): number[];
+  /**
+   * Counts the markers within `reach` points of a cell that are in no pin yet, and puts them in
+   * `pin`, unless that is 0.
+   */
+  gather(cell: number, reach: number, pin: number): number;
 }
 
 /** Sorts the cells into squares of the screen. An index takes longer to build than it saves. */
@@ -170,31 +174,36 @@ function onScreen(
     ranks[seen++] = cell - total[cell]! * 2 ** 32;
   }
 
-  const squareAt = (at: number, squares: number): number =>
-    Math.min(squares - 1, Math.max(0, Math.floor(at / REACH)));
   return {
     largestFirst: new Uint32Array(ranks.subarray(0, seen).sort()),
-    freeNear(cell, reach) {
+    gather(cell, reach, pin) {
       const x = xs[cell]!;
       const y = ys[cell]!;
-      const from = squareAt(x - reach, columns);
-      const to = squareAt(x + reach, columns);
-      const near: number[] = [];
-      for (
-        let row = squareAt(y - reach, rows), last = squareAt(y + reach, rows);
-        row <= last;
-        row++
-      ) {
-        for (let square = row * columns + from; square <= row * columns + to; square++) {
-          for (let other = first[square]!; other !== 0; other = next[other]!) {
+      const from = x > reach ? ((x - reach) / REACH) | 0 : 0;
+      const to = x + reach < width ? ((x + reach) / REACH) | 0 : columns - 1;
+      const bottom = y + reach < height ? ((y + reach) / REACH) | 0 : rows - 1;
+      const furthest = reach * reach;
+      let markers = 0;
+      for (let row = y > reach ? ((y - reach) / REACH) | 0 : 0; row <= bottom; row++) {
+        for (let square = row * columns + from, end = row * columns + to; square <= end; square++) {
+          // Cells that are in a pin leave the chain, so that no later search reads them.
+          let kept = 0;
+          for (let other = first[square]!, after; other !== 0; other = after) {
+            after = next[other]!;
             if (pinOfCell[other] !== 0) continue;
             const right = xs[other]! - x;
             const below = ys[other]! - y;
-            if (right * right + below * below <= reach * reach) near.push(other);
+            if (right * right + below * below <= furthest) {
+              markers += total[other]!;
+              if ((pinOfCell[other] = pin) !== 0) continue;
+            }
+            next[other] = kept;
+            kept = other;
           }
+          first[square] = kept;
         }
       }
-      return near;
+      return markers;
     },
   };
 }
