@@ -1,12 +1,13 @@
 import type { Build } from "../build";
 import type { GuideSettings } from "../guideSettings";
-import { PAGE_RULES, pageTraits } from "../identity/pageRules";
+import { PAGE_RULES } from "../identity/pageRules";
 import { slug } from "../names";
-import { Fault, quote } from "../problems";
+import { quote } from "../problems";
 import type { OpenPage } from "../steps/readSteps";
-import { type Draft, draftPages, hasContent } from "./drafts";
+import { type Draft, hasContent } from "./drafts";
 import { type Linked, Linker, type Targets } from "./links";
-import { plainText, revisionOf, safeHtml } from "./render";
+import { outlinePages } from "./outlines";
+import { revisionOf, safeHtml } from "./render";
 import { readChapters } from "./site/contents";
 import { siteOf } from "./site/site";
 import { SiteMap } from "./siteMap";
@@ -20,7 +21,7 @@ export interface BuiltPage extends Linked {
   html: string;
 }
 
-/** `readSteps` sees every page once links are resolved, and may add to its elements' attributes. */
+/** `readSteps` sees every page's outline once links are resolved, and may add to its elements' attributes. */
 export async function readPages<Steps>(
   build: Build,
   settings: GuideSettings,
@@ -31,20 +32,20 @@ export async function readPages<Steps>(
   const siteMap = new SiteMap(build.folder, site);
   const chapters = await readChapters(build, site, siteMap);
   if (site.namedAt && chapters.length === 0 && !build.problems.failed) {
-    throw new Fault(
+    build.problems.error(
       site.namedAt,
       `There are no Markdown, HTML or text pages at ${quote(site.root)}.`,
     );
   }
   const files = await build.problems.each(chapters, (chapter) => {
-    const drafts = draftPages(build, site, chapter, chapters.length === 1);
+    const drafts = outlinePages(build, site, chapter, chapters.length === 1);
     const { file = site.root } = chapter;
     build.folder.budget.spend("pages", drafts.length - Number(!!chapter.file), { file });
     return drafts;
   });
   const claimants = files.flat().map((draft) => ({
     draft,
-    traits: pageTraits(draft.path, draft.title, plainText(draft.blocks)),
+    traits: draft.traits,
     wanted: () => slug(draft.wantedName),
   }));
   const assigned = build.ledger.assign(build.gameId, "pages", claimants, PAGE_RULES);
@@ -58,20 +59,22 @@ export async function readPages<Steps>(
     id,
     draft,
     links: await linker.link(draft.document, id, draft.blocks),
-    revision: revisionOf(draft.title, draft.blocks),
+    revision: await build.parsed.keep(draft.keyFor("revision"), () =>
+      revisionOf(draft.title, draft.whole()),
+    ),
   }));
   const steps = readSteps(
     linked.map(({ id, draft, links }) => ({ id, ...draft, ...links })),
     siteMap,
   );
-  const pages = linked.map(({ id, draft: { title, depth, blocks }, links, revision }, index) => ({
-    id,
-    title,
-    depth,
-    revision,
-    html: safeHtml(hasContent(blocks) ? blocks : [...blocks, ...listOfHeld(linked, index)]),
-    ...links,
-  }));
+  const pages = linked.map(({ id, draft, links, revision }, index) => {
+    const held = listOfHeld(linked, index);
+    const html = build.parsed.reuse(draft.keyFor("html", held), build.publishedHtml.get(id), () => {
+      const blocks = draft.whole();
+      return safeHtml(hasContent(blocks) ? blocks : [...blocks, ...held]);
+    });
+    return { id, title: draft.title, depth: draft.depth, revision, html, ...links };
+  });
   return { pages, siteMap, steps };
 }
 

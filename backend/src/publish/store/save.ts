@@ -4,6 +4,7 @@ import { raiseCatalogueRevision } from "../../db/catalogueRevision";
 import type { Db } from "../../db/database";
 import { toJson } from "../../db/json";
 import type { Tables } from "../../db/tables";
+import { batches } from "./batches";
 import { type FloorMove, followingStatements } from "./floorMoves";
 import type { Previous } from "./load";
 import { endedRevisions } from "./pageHistory";
@@ -20,9 +21,6 @@ export interface Edition {
 type AnyRow = Record<string, unknown>;
 /** The statements below are the same for every table. */
 type AnyDb = Kysely<Record<string, AnyRow>>;
-
-/** Keeps a statement under both databases' limits on parameters. */
-const ROWS_AT_ONCE = 500;
 
 /**
  * Replaces a game's content in one transaction, writing only the rows that differ. Returns false,
@@ -114,11 +112,5 @@ function* upserts(db: AnyDb, table: string, key: string, rows: AnyRow[]): Genera
           ),
       )
       .compile();
-  }
-}
-
-function* batches<Value>(values: Value[]): Generator<Value[]> {
-  for (let start = 0; start < values.length; start += ROWS_AT_ONCE) {
-    yield values.slice(start, start + ROWS_AT_ONCE);
   }
 }
