@@ -1,7 +1,7 @@
-import { searchTerms } from "../text/search";
+import { matches, searchTerms } from "../text/search";
 import { compareKeys } from "../text/sortKey";
 import { nearSpelling, type Vocabulary, vocabularyOf } from "../text/spelling";
-import { isSequelNumber, isSmallWord, typedAs, wordKeys } from "../text/typedNames";
+import { isSequelNumber, isSmallWord, TypedNames } from "../text/typedNames";
 
 /** A row of a browse list, with what finds it and what orders it. */
 export interface Entry<Row> {
@@ -30,7 +30,7 @@ export interface Found<Row> {
 export class Listing<Row> {
   private readonly entries: Entry<Row>[];
   private readonly keys: string[];
-  private words?: string[];
+  private names?: TypedNames;
   private vocabulary?: Vocabulary;
 
   constructor(entries: readonly Entry<Row>[]) {
@@ -72,29 +72,32 @@ export class Listing<Row> {
   private withAll(terms: string[], optional: string[]): Entry<Row>[] {
     const { entries, keys } = this;
     if (terms.length === 0) return entries;
-    const tests = [...terms]
-      .sort((a, b) => b.length - a.length)
-      .map((term) => ({ term, pattern: typedAs(term) }));
-    return entries.filter(({ areNames }, index) => {
-      const key = keys[index]!;
-      for (const { term, pattern } of tests) {
-        if (!key.includes(term) && !(areNames && pattern?.test(this.wordsAt(index)))) return false;
+    const names = (this.names ??= new TypedNames(
+      entries.map(({ texts, areNames }) => (areNames ? texts : [])),
+    ));
+    // The longest word is likely the rarest, and leaves the others the fewest rows to look at.
+    const weight = (term: string): number => (isSequelNumber(term) ? 0 : term.length);
+    let left: number[] | undefined;
+    for (const term of [...terms].sort((a, b) => weight(b) - weight(a))) {
+      if (left?.length === 0) break;
+      const isTypedAs = names.finder(term);
+      const found: number[] = [];
+      for (let place = 0; place < (left ?? keys).length; place++) {
+        const index = left?.[place] ?? place;
+        if (keys[index]!.includes(term) || isTypedAs(index)) found.push(index);
       }
-      return areNames || optional.every((term) => key.includes(term));
-    });
-  }
-
-  private wordsAt(index: number): string {
-    this.words ??= wordKeys(this.entries.map(({ texts, areNames }) => (areNames ? texts : [])));
-    return this.words[index]!;
+      left = found;
+    }
+    const rows = (left ?? []).map((index) => entries[index]!);
+    if (optional.length === 0) return rows;
+    return rows.filter(({ areNames, searchKey }) => areNames || matches(searchKey, optional));
   }
 
   private suggest(terms: string[]): string | undefined {
     const vocabulary = (this.vocabulary ??= vocabularyOf(this.keys));
     const words = terms.filter((term) => !isSmallWord(term) && !isSequelNumber(term));
-    const asTyped = nearSpelling(terms, vocabulary);
-    const near = asTyped || words.length === terms.length ? "" : nearSpelling(words, vocabulary);
-    if (!near) return asTyped;
+    const near = nearSpelling(words, vocabulary);
+    if (!near || !terms.some(isSequelNumber)) return near;
     const numbered = [near, ...terms.filter(isSequelNumber)].join(" ");
     return this.matching(searchTerms(numbered)).length > 0 ? numbered : near;
   }

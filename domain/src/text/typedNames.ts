@@ -8,6 +8,7 @@ const NUMBER_WORDS = "zero one two three four five six seven eight nine ten".spl
 const HIGHEST_NUMBER = 39;
 const MOST_INITIALS = 8;
 const LONGEST_RUN = 60;
+const SPACE = 32;
 
 /** Each spelling of a sequel's number, and a pattern for all of that number's spellings. */
 const NUMBERS = new Map(
@@ -27,10 +28,10 @@ export function isSequelNumber(term: string): boolean {
 }
 
 /**
- * For each row's names, the words that `typedAs` looks in, with a line for each name and subtitle.
+ * For each row's names, their words, with a line for each name and subtitle.
  * All are folded as one text, which is many times faster than one by one.
  */
-export function wordKeys(rows: readonly (readonly string[])[]): string[] {
+function wordKeys(rows: readonly (readonly string[])[]): string[] {
   const text = rows
     .map((names) => names.join("\n").replaceAll("\0", ""))
     .join("\0")
@@ -56,24 +57,73 @@ function readings(term: string): string[][] {
   return found;
 }
 
-function patternsOf(pieces: string[]): string[] {
-  const numberOf = (piece: string): string | undefined =>
-    /^[#\d]/.test(piece) ? NUMBERS.get(piece.replace("#", "")) : undefined;
-  const runTogether = `(?:^|\\s)${pieces.map((piece) => numberOf(piece) ?? piece).join("\\s?")}`;
-  if (pieces.length < 2 || pieces.length > MOST_INITIALS) return [runTogether];
-  const skipped = `(?:(?:${SMALL_WORDS.join("|")}) ){0,2}`;
-  const initials = pieces.map((piece) => skipped + (numberOf(piece) ?? `${piece}\\S*`));
-  return [runTogether, `(?:^|\\n)${initials.join("\\s")}`];
+function numberIn(piece: string): string | undefined {
+  return /^[#\d]/.test(piece) ? NUMBERS.get(piece.replace("#", "")) : undefined;
 }
 
-/**
- * Finds a search term in `wordKeys` where it is not written as typed: as another spelling of a
- * number, as words run together, or as the initials of a title or subtitle.
- */
-export function typedAs(term: string): RegExp | undefined {
-  const number = NUMBERS.get(term);
-  if (number) return new RegExp(`(?:^|\\s)${number}`);
-  if (term.length < 2 || term.length > LONGEST_RUN) return undefined;
-  const forms = /^the.{4}/.test(term) ? [term, term.slice("the".length)] : [term];
-  return new RegExp(forms.flatMap(readings).flatMap(patternsOf).join("|"));
+function asRunTogether(pieces: string[]): string {
+  return `(?:^|\\s)${pieces.map((piece) => numberIn(piece) ?? piece).join("\\s?")}`;
+}
+
+function asInitials(pieces: string[]): string {
+  const skipped = `(?:(?:${SMALL_WORDS.join("|")}) ){0,2}`;
+  return `(?:^|\\n)${pieces.map((piece) => skipped + (numberIn(piece) ?? `${piece}\\S*`)).join("\\s")}`;
+}
+
+/** One of 32 bits. The letters from a to z each have their own. */
+function bitAt(text: string, index: number): number {
+  return 1 << (text.charCodeAt(index) & 31);
+}
+
+function lettersOf(text: string): number {
+  let bits = 0;
+  for (let index = 0; index < text.length; index++) bits |= bitAt(text, index);
+  return bits;
+}
+
+function initialsOf(words: string): number {
+  let bits = bitAt(words, 0);
+  for (let index = 1; index < words.length; index++) {
+    if (words.charCodeAt(index - 1) <= SPACE) bits |= bitAt(words, index);
+  }
+  return bits;
+}
+
+/** Rows' names, for finding a search term where it is not written as typed. */
+export class TypedNames {
+  private readonly words: string[];
+  // Most rows lack a letter that a term needs, which is far quicker to tell than a pattern's miss.
+  private readonly letters: Int32Array;
+  private readonly initials: Int32Array;
+
+  constructor(rows: readonly (readonly string[])[]) {
+    this.words = wordKeys(rows);
+    this.letters = new Int32Array(this.words.map(lettersOf));
+    this.initials = new Int32Array(this.words.map(initialsOf));
+  }
+
+  /**
+   * Tells by a row's index whether it has the term as another spelling of a number, as words run
+   * together, or as the initials of a title or subtitle.
+   */
+  finder(term: string): (index: number) => boolean {
+    const { words, letters, initials } = this;
+    if (NUMBERS.has(term)) {
+      const number = new RegExp(`(?:^|\\s)${NUMBERS.get(term)}`);
+      return (index) => number.test(words[index]!);
+    }
+    if (term.length < 2 || term.length > LONGEST_RUN) return () => false;
+    const bare = /^the.{4}/.test(term) ? term.slice("the".length) : term;
+    const ways = [...new Set([term, bare])].flatMap(readings);
+    const short = ways.filter(({ length }) => length > 1 && length <= MOST_INITIALS);
+    const runTogether = new RegExp(ways.map(asRunTogether).join("|"));
+    const abbreviated = short.length > 0 && new RegExp(short.map(asInitials).join("|"));
+    const needed = lettersOf(bare.replace(/\d|[ivx]+$/g, ""));
+    const opening = /^\d/.test(bare) ? ~0 : bitAt(term, 0) | bitAt(bare, 0);
+    return (index) =>
+      (initials[index]! & opening) !== 0 &&
+      (letters[index]! & needed) === needed &&
+      (runTogether.test(words[index]!) ||
+        (abbreviated && (initials[index]! & needed) === needed && abbreviated.test(words[index]!)));
+  }
 }
