@@ -100,7 +100,7 @@ export function nextGoal(
 export interface TickMove {
   from: string;
   to: string;
-  /** After this time, `from` has nothing to do with `to`. */
+  /** When they parted. Up to then unticks carry too; without it only ticks do. */
   until?: number;
 }
 

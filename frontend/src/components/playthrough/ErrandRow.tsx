@@ -20,28 +20,27 @@ interface Props {
 
 /** The box ticks it, and its words lead to it. */
 export function ErrandRow({ errand, outlook, marksMissable }: Props): ReactElement {
-  const { t } = useTranslation("playthrough");
+  const { t } = useTranslation(["playthrough", "reader"]);
   const open = useOpenErrand();
   const { tickId, stepId, pageId, tags } = errand;
-  const title = errand.text || t("inSpoiler");
+  const title = errand.text || t("reader:steps.inSpoiler");
   const page = outlook.pages.get(pageId ?? "");
   const lostBy = outlook.lostBy.get(tickId);
   const warning = lostBy ? t("lostAt", { page: lostBy.order }) : t("missable");
+  const tick = (done: boolean): void => {
+    const message = t(done ? "reader:steps.ticked" : "reader:steps.unticked", { words: title });
+    setFound(tickId, done, stepId ? { message } : title);
+  };
   return (
     <Row alignItems="flex-start" marginLeft={-10} gap={2}>
-      <Tick
-        label={title}
-        subject={tickId}
-        checked={useFound(tickId)}
-        onChange={(done) => setFound(tickId, done, title)}
-      />
+      <Tick label={title} subject={tickId} checked={useFound(tickId)} onChange={tick} />
       <Column flex={1}>
         <Touch onPress={() => open(errand)}>
           <Row gap={8} paddingTop={10} paddingBottom={6}>
             <Column flex={1}>
               <Text>{title}</Text>
               <Text type="caption" color="muted">
-                {page ? t("pageLine", { page: page.order, title: page.title }) : t("onTheMap")}
+                {page ? t("reader:steps.onPage", page) : t("reader:steps.onMap")}
               </Text>
               {marksMissable && tags.includes(MISSABLE) && (
                 <Text type="label" color="warning">

@@ -7,7 +7,6 @@ export function useOpenErrand(): (errand: Errand) => void {
   const { navigate } = useNavigation();
   return ({ tickId, stepId, pageId }) => {
     if (!stepId || !pageId) return navigate("Map", { id: ownerOf(tickId), marker: tickId });
-    const lookUp = { id: gameOf(pageId), pageId, step: stepId, peek: "1" } as const;
-    navigate("Reader", lookUp);
+    navigate("Reader", { id: gameOf(pageId), pageId, step: stepId, peek: "1" });
   };
 }

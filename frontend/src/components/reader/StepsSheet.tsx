@@ -2,11 +2,11 @@ import { FOUND_MODES } from "@ggr/domain/mapView/view";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useStepFilter } from "../../data/playthrough/steps";
+import { TagSwitches } from "../playthrough/TagSwitches";
 import { Choices } from "../shared/Choices";
 import { Sheet } from "../shared/Sheet";
 import { Column } from "../shared/Stack";
 import { Text } from "../shared/Text";
-import { Toggle } from "../shared/Toggle";
 
 /** What becomes of done steps, and which tags are shown. The page follows behind it. */
 export function StepsSheet({
@@ -17,7 +17,7 @@ export function StepsSheet({
   onClose(): void;
 }): ReactElement {
   const { t } = useTranslation("reader", { keyPrefix: "steps" });
-  const { tags, off, setTag, doneMode, setDoneMode } = useStepFilter(guideId);
+  const { tags, doneMode, setDoneMode } = useStepFilter(guideId);
   return (
     <Sheet seeThrough title={t("title")} onClose={onClose}>
       <Column gap={6}>
@@ -39,9 +39,7 @@ export function StepsSheet({
           <Text type="caption" color="muted">
             {t("tagsDetail")}
           </Text>
-          {tags.map(({ id, name }) => (
-            <Toggle key={id} label={name} value={!off.has(id)} onChange={(on) => setTag(id, on)} />
-          ))}
+          <TagSwitches gameId={guideId} tags={tags} />
         </Column>
       )}
     </Sheet>

@@ -30,11 +30,14 @@ export interface Outlook {
 export function useOutlook(gameId: string): Outlook {
   const standing = useStanding(gameId);
   const { pageId, order = 0 } = useReadingPosition(gameId) ?? {};
-  const pagesRead = useProgress((book) => book.within("read", gameId).size);
+  const readings = useProgress(
+    (book) => book.within("read", gameId).size + book.within("spot", gameId).size,
+  );
   return useMemo(() => {
     const { pages, playthrough } = standing;
     const open = openErrands(standing);
-    const read = progress().within("read", gameId);
+    const [read, spots] = [progress().within("read", gameId), progress().within("spot", gameId)];
+    const wasRead = (id: string): boolean => read.has(id) || spots.has(id);
     const passed = ({ tickId, lostByPageId }: Missable): [string, PageEntry][] => {
       const page = pages.get(lostByPageId ?? "");
       return page && page.order < order ? [[tickId, page]] : [];
@@ -43,9 +46,9 @@ export function useOutlook(gameId: string): Outlook {
       pages,
       order,
       ahead: missablesAhead(order, standing),
-      behind: pagesRead > 0 ? leftBehind(open, (id) => read.has(id), pageId) : [],
+      behind: readings > 0 ? leftBehind(open, wasRead, pageId) : [],
       upcoming: fromPage(order, open, standing),
       lostBy: new Map(playthrough.missables.flatMap(passed)),
     };
-  }, [gameId, standing, pageId, order, pagesRead]);
+  }, [gameId, standing, pageId, order, readings]);
 }

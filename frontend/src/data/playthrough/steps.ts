@@ -12,7 +12,7 @@ import { useBenefit } from "../membership/entitlements";
 import { useContents } from "../reader/contents";
 import { usePageSource } from "../reader/usePageSource";
 import { useGoals } from "./goals";
-import { setDoneMode, setTagOn, stepSettings, useOffTags } from "./stepSettings";
+import { setDoneMode, stepSettings, useOffTags } from "./stepSettings";
 import { useIsTicked } from "./useIsTicked";
 
 /** From the same source as the guide's pages, so that the two agree. */
@@ -35,7 +35,6 @@ export interface StepFilter {
   /** Those that the guide uses. */
   tags: Tag[];
   off: OffTags;
-  setTag(tagId: string, on: boolean): void;
   doneMode: FoundMode;
   setDoneMode(mode: FoundMode): void;
 }
@@ -44,10 +43,7 @@ export function useStepFilter(gameId: string): StepFilter {
   const { tags } = usePlaythrough(gameId).data ?? NO_PLAYTHROUGH;
   const off = useOffTags(gameId, tags);
   const { doneMode } = stepSettings.useValue();
-  return useMemo(
-    () => ({ tags, off, setTag: (id, on) => setTagOn(gameId, id, on), doneMode, setDoneMode }),
-    [gameId, tags, off, doneMode],
-  );
+  return { tags, off, doneMode, setDoneMode };
 }
 
 /** The guide with this player's ticks and filter. It is empty until the guide has loaded. */

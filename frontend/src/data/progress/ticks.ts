@@ -1,3 +1,4 @@
+import type { TickMove } from "@ggr/domain/playthrough/goals";
 import i18next from "i18next";
 import { durableStore } from "../../platform/durableStore";
 import { feelTick } from "../../platform/haptics";
@@ -34,14 +35,6 @@ export function useTicks<Value>(select: () => Value): Value {
 /** Whether anything at all is ticked in a game. */
 export function useHasTicks(gameId: string): boolean {
   return useProgress((book) => book.store.countInGame(book.kindFor("found", gameId), gameId) > 0);
-}
-
-/** Two ids that an editor's change has made, or had made, one thing. */
-export interface TickMove {
-  from: string;
-  to: string;
-  /** When they parted. Up to then unticks carry too; without it only ticks do. */
-  until?: number;
 }
 
 /** Copies ticks to other ids with their own times, so that whatever the player did later stands. */
