@@ -74,8 +74,6 @@ else outcomes.push("skipped Backend on PostgreSQL");
 await inFront("App as iOS and Android", onSqlite(npm("test:app", "--coverage")));
 console.log(await build);
 await inFront("First bundle", checkFirstBundle);
-await inFront("Browser", () =>
-  installBrowser().then(() => run("playwright", ["test", "-c", "e2e"])),
-);
+await inFront("Browser", (options) => installBrowser().then(() => npm("test:browser")(options)));
 
 console.log([...(await Promise.all(others)), "", ...outcomes].join("\n"));
