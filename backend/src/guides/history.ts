@@ -61,14 +61,24 @@ export async function listUpdates(
   return { items: updates, nextCursor };
 }
 
-export async function listRemovedMarkers(db: Db, mapId: string): Promise<string[]> {
+export async function listUncountedMarkers(
+  db: Db,
+  mapId: string,
+): Promise<{ items: string[]; extraIds: string[] }> {
   const row = await db
     .selectFrom("maps")
     .innerJoin("games", "games.id", "maps.gameId")
-    .select("removedMarkerIds")
+    .select(["removedMarkerIds", "maps.record"])
     .where("maps.id", "=", mapId)
     .where("listed", "=", 1)
     .executeTakeFirst();
   if (!row) throw notFound("map");
-  return fromJson(row.removedMarkerIds);
+  const extras = fromJson(row.record).categories.filter(({ isExtra }) => isExtra);
+  const markers = await db
+    .selectFrom("markers")
+    .select("id")
+    .where("mapId", "=", mapId)
+    .where("categoryId", "in", ["", ...extras.map(({ id }) => id)])
+    .execute();
+  return { items: fromJson(row.removedMarkerIds), extraIds: markers.map(({ id }) => id) };
 }

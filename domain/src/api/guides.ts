@@ -36,6 +36,8 @@ export const MapRow = z.object({
   pictureUrl: z.string(),
   isExtra: z.boolean(),
   markerCount: z.int(),
+  /** Those of `markerCount` that are in extra categories. */
+  extraMarkerCount: z.int(),
   categoryCount: z.int(),
   floorCount: z.int(),
   regionCount: z.int(),
@@ -77,9 +79,10 @@ export const guideEndpoints = {
     access: "public",
   },
   "GET /api/maps/:id/removed-markers": {
-    summary: "Ids of markers that were published once and are not now",
+    summary:
+      "Ids of markers that were published once and are not now, and of those in extra categories",
     access: "public",
     catalogue: true,
-    response: listOf(z.string()),
+    response: listOf(z.string()).extend({ extraIds: z.array(z.string()) }),
   },
 } as const satisfies Endpoints;

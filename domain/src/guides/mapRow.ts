@@ -26,6 +26,10 @@ export function toMapRow(map: GameMap, game: Guide): MapRow {
     pictureUrl: `/api/maps/${encodeURIComponent(map.id)}/picture?v=${hashText(drawnFrom)}`,
     isExtra: map.isExtra,
     markerCount: map.markerCount,
+    extraMarkerCount: map.categories.reduce(
+      (sum, { isExtra, markerCount }) => sum + (isExtra ? markerCount : 0),
+      0,
+    ),
     categoryCount: map.categories.length,
     floorCount: map.floors.length,
     regionCount: map.regions.length,
@@ -47,10 +51,10 @@ export function mapEntry(row: MapRow, storedSearchKey?: string): Entry<MapRow> {
   };
 }
 
-/** A player's ticks outlive their markers, and those of markers that have gone do not count. */
+/** A player's ticks outlive their markers, and those of markers that are gone or locked do not count. */
 export function countFound(
   ticks: ReadonlyMap<string, unknown>,
-  removedIds: readonly string[],
+  uncountedIds: readonly string[],
 ): number {
-  return ticks.size - removedIds.filter((id) => ticks.has(id)).length;
+  return ticks.size - uncountedIds.filter((id) => ticks.has(id)).length;
 }

@@ -13,8 +13,7 @@ export const MapListRow = memo(function MapListRow({
 }: RowProps<MapRow>): ReactElement {
   const { t } = useTranslation("guides");
   const navigation = useNavigation();
-  const total = map.markerCount;
-  const found = useFoundOnMap(map.id);
+  const { found, total } = useFoundOnMap(map);
   const facts: (Fact | false)[] = [
     total > 0 && { icon: "place", text: t("count.marker", { count: total }) },
     map.categoryCount > 1 && {

@@ -52,6 +52,11 @@ test("one percentage follows the ticks from Progress to the overview and the row
 
   await relaunch("/achievements/gale~high-flyer");
   await screen.findByRole("button", { name: "Kites, 2 of 3" });
+
+  // The step that links to a locked extra ticks a marker that a guest's map does not count.
+  await act(async () => setFound("gale~isle~echo-1", true));
+  await relaunch("/maps");
+  await screen.findByRole("button", { name: /^Isle.* 4 markers.* 2 of 4 found/ });
 });
 
 test("a tick outlives the editor's linking its step to a marker, and unlinking it", async () => {
