@@ -28,8 +28,6 @@ export class Leaf {
     this.fit();
     this.returnToPlace();
   });
-  /** The width, and the size and face of type, for which wide blocks were last fitted. */
-  private fitted = "";
   private visit: number | null = null;
   /** Null at the top. Only the player moves it, never a layout, so it cannot drift. */
   private spot: Spot | null = null;
@@ -117,7 +115,7 @@ export class Leaf {
   /** Opens or shuts a spoiler block, which is as much reading as a scroll is. */
   toggleSpoiler(details: HTMLDetailsElement): void {
     details.open = !details.open;
-    fitWide(this.article);
+    this.fit();
     this.adoptPlace();
     this.report(true);
   }
@@ -179,11 +177,11 @@ export class Leaf {
     this.reporting = undefined;
   }
 
+  /** Measuring shortens the page for a moment, which must not pass for a scroll. */
   private fit(): void {
-    const { fontSize, fontFamily } = getComputedStyle(this.article);
-    const fitted = `${this.article.clientWidth} ${fontSize} ${fontFamily} ${document.fonts.size}`;
-    if (fitted !== this.fitted) fitWide(this.article);
-    this.fitted = fitted;
+    const { scrollTop } = this.scroller;
+    fitWide(this.article);
+    if (this.scroller.scrollTop !== scrollTop) this.scroller.scrollTop = scrollTop;
   }
 
   private layout(): string {

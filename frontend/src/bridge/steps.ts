@@ -1,6 +1,7 @@
 import type { FrameSteps } from "@ggr/domain/reader/frameMessages";
 import { control, make } from "./elements";
 import { settings } from "./settings";
+import { containLists } from "./stepLists";
 
 const MARKER_LINK = "marker:";
 /** A name longer than this would be read out for minutes. */
@@ -69,6 +70,7 @@ export class PageSteps {
     }
     this.links = [...article.querySelectorAll<HTMLElement>(`a[href^="${MARKER_LINK}"]`)];
     if (this.own.size === 0) return;
+    containLists(this.own.keys());
     const button = control(make("span", "chip filter"), "button", settings.words.steps);
     this.tally.append(make("span", "words"), make("span", "bar", make("span", "")), button);
     head.prepend(this.tally);

@@ -139,6 +139,7 @@ ul.typed, .typed ul { list-style: none; padding-inline-start: 0; }
   width: auto; margin: 0; padding: 0; font: inherit; white-space: pre; text-indent: 0; tab-size: 8;
 }
 .original :is(h1, h2, h3, h4, h5, h6).typed { font-weight: 700; }
+.original small { font-size: inherit; }
 .original [data-raw]::before { content: attr(data-raw); }
 pre.typed { tab-size: 8; }
 

@@ -21,7 +21,8 @@ export const STEP_CSS = `
   border: 1px solid var(--rule); border-radius: ${RADIUS.pill}px; background: var(--tint); color: var(--ink);
   font-size: max(14px, 0.75rem); font-weight: 700; cursor: pointer; -webkit-user-select: none; user-select: none;
 }
-.chip:active, .box:active { opacity: 0.65; }
+.chip:active { opacity: 0.65; }
+.box:active::before { border-color: var(--ticked); }
 .chip::after { content: attr(aria-label); }
 .chip.filter::before { content: ""; width: 1.3em; height: 1.3em; background: currentColor; ${icon(FILTER)} }
 .chip.layout::before {
@@ -32,6 +33,8 @@ export const STEP_CSS = `
   background: radial-gradient(circle at 23px, var(--onTicked) 6px, var(--ticked) 7px);
 }
 
+.steps { contain: layout; }
+.steps.runs-on { margin-bottom: 0; }
 li[data-step] {
   --line: calc(var(--lineHeight) * 1rem); --pad: max(4px, (${TARGET}px - var(--line)) / 2);
   min-height: ${TARGET}px; margin: 0; margin-inline-start: -1.4em; padding: var(--pad) 0;

@@ -1,3 +1,4 @@
+import { StackActions } from "@react-navigation/native";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import { State } from "react-native-gesture-handler";
@@ -152,6 +153,13 @@ test("the guide's links move the place, and a link from outside does not", async
   await press("Page 2 on another device");
   await shown("Yard");
 
+  act(() => navigator.dispatch(StackActions.push("Reader", { id: "links", pageId: ids[2] })));
+  await shown("Crypt");
+  await press("Next page");
+  await waitFor(() => expect(placeIn("links")).toBe("Tower"));
+  await press("Back");
+  await waitFor(() => expect(placeIn("links")).toBe("Yard"));
+
   act(() => void navigator.navigate("Reader", { id: "links", pageId: "links~nowhere" }));
   expect(await screen.findByText("That page is no longer in this guide.")).toBeOnTheScreen();
 });
@@ -293,6 +301,17 @@ test("steps are ticked, undone, counted, hidden and filtered, and missables are 
   box(bridge, "Ring the bell").click();
   await call("nothing missable is left");
   expect(box(bridge, "Ring the bell").getAttribute("aria-checked")).toBe("true");
+});
+
+test("plain text has a switch for its original layout", async () => {
+  await standIn.publish("typed", { "guide.yaml": "title: Typed", "pages/faq.txt": "THE GATE\n========\n\nWalk north and\nring the bell.\n" });
+  await launch("/guides/typed/read");
+  const { document } = await pageWindow();
+  document.querySelector(".open [role=switch]").click();
+  await waitFor(() => expect(document.querySelector(".open .original")).not.toBeNull());
+  await press("Reader preferences");
+  fireEvent.press(screen.getByRole("switch", { name: "Original layout", checked: true }));
+  await waitFor(() => expect(document.querySelector(".open .original")).toBeNull());
 });
 
 test("offline it says so, and opens the page once the server is back", async () => {
