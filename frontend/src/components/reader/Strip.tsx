@@ -42,7 +42,11 @@ export function StripAction({ icon, words, detail, plain, ...press }: ActionProp
   );
   if (!press.onPress) return <View style={[styles.action, styles.grow]}>{inside}</View>;
   return (
-    <Touch aria-label={plain ? undefined : words} {...press} style={[styles.action, styles.grow]}>
+    <Touch
+      {...(!plain && { "aria-label": words, accessibilityHint: detail })}
+      {...press}
+      style={[styles.action, styles.grow]}
+    >
       {inside}
     </Touch>
   );

@@ -230,7 +230,8 @@ test("after a new edition, a page that is gone gives way and a changed one is ma
   await press("Contents");
   await press("2 Yard, Changed, Bookmarked");
   const yard = await shown("Yard");
-  await press(/^Changed since you read it.*Show the new paragraph/);
+  await screen.findByText("Changed since you read it");
+  await press(/Show the new paragraph/);
   expect([...yard.querySelectorAll(".new")].map((one) => one.textContent)).toEqual([
     "Smoke rises.",
   ]);
@@ -304,7 +305,10 @@ test("steps are ticked, undone, counted, hidden and filtered, and missables are 
 });
 
 test("plain text has a switch for its original layout", async () => {
-  await standIn.publish("typed", { "guide.yaml": "title: Typed", "pages/faq.txt": "THE GATE\n========\n\nWalk north and\nring the bell.\n" });
+  await standIn.publish("typed", {
+    "guide.yaml": "title: Typed",
+    "pages/faq.txt": "THE GATE\n========\n\nWalk north and\nring the bell.\n",
+  });
   await launch("/guides/typed/read");
   const { document } = await pageWindow();
   document.querySelector(".open [role=switch]").click();
