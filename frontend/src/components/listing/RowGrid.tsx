@@ -35,17 +35,22 @@ interface Props<Row> extends Pick<
   onRefresh: () => Promise<unknown>;
 }
 
+export function useColumns(leastWidth = LEAST_COLUMN_WIDTH): number {
+  const { width, fontScale } = useWindowDimensions();
+  return Math.max(1, Math.floor(width / (leastWidth * Math.max(1, fontScale))));
+}
+
 /** Cards in as many columns as fit, recycled as they scroll, with pull to refresh. */
 export function RowGrid<Row extends { id: string }>({
   rows,
   renderRow,
   showing,
-  leastColumnWidth = LEAST_COLUMN_WIDTH,
+  leastColumnWidth,
   onRefresh,
   ...rest
 }: Props<Row>): ReactElement {
   const palette = usePalette();
-  const { width, fontScale } = useWindowDimensions();
+  const columns = useColumns(leastColumnWidth);
   const paddingBottom = useBottomSpace();
   const list = useRef<FlashListRef<Row>>(null);
   const [refreshing, setRefreshing] = useState(false);
@@ -66,7 +71,7 @@ export function RowGrid<Row extends { id: string }>({
     <RecycledList
       ref={list}
       data={rows}
-      numColumns={Math.max(1, Math.floor(width / (leastColumnWidth * Math.max(1, fontScale))))}
+      numColumns={columns}
       drawDistance={drawsAhead ? DRAW_AHEAD : 0}
       overrideProps={SCREENFUL_AT_ONCE}
       keyExtractor={(row) => row.id}

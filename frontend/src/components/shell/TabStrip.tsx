@@ -23,6 +23,7 @@ const ICONS = {
 const LABELS_WIDTH = 310;
 const LARGEST_LABELS = 2;
 const WIDEST = 640;
+const ROOMY_FROM = 340;
 
 export function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -59,7 +60,7 @@ export function TabStrip({ state, navigation, insets }: BottomTabBarProps): Reac
               onPress={open}
               style={styles.tab}
             >
-              <View style={styles.pill}>
+              <View style={[styles.pill, width < ROOMY_FROM && styles.narrowPill]}>
                 {active && <AccentFill />}
                 <Icon name={ICONS[name]} color={active ? "onFill" : "muted"} />
               </View>
@@ -122,5 +123,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     overflow: "hidden",
   },
+  narrowPill: { width: 44 },
   label: { maxWidth: "100%", letterSpacing: -0.1 },
 });

@@ -5,6 +5,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { RADIUS } from "../../theme/metrics";
 import { Cover } from "../listing/Cover";
+import { drawLandscape } from "../listing/generatedCover";
+import { useColumns } from "../listing/RowGrid";
 import { Card } from "../shared/Card";
 import { Icon } from "../shared/Icon";
 import { Picture } from "../shared/Picture";
@@ -22,7 +24,10 @@ export const UpdateCard = memo(function UpdateCard({ row, index }: Props): React
   const { t } = useTranslation("updates");
   const navigation = useNavigation();
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
-  const { title, game, summary, pictureUrl } = row;
+  const { title, game, summary } = row;
+  // Cards side by side are equally tall, and one without a picture would stand half empty.
+  const standIn = useColumns() > 1 ? (game.coverUrl ?? drawLandscape(game.id).url) : null;
+  const pictureUrl = row.pictureUrl ?? standIn;
   const facts = articleFacts(t, row);
   const date = articleDate(row);
   const spoken = [

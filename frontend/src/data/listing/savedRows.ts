@@ -43,7 +43,9 @@ export function useRestored(wanted: boolean, route: string, another?: string): b
   useEffect(() => {
     if (!wanted) return;
     let current = true;
-    void restoreRoutes(another ? [route, another] : [route]).then(() => current && setRestored(true));
+    void restoreRoutes(another ? [route, another] : [route]).then(
+      () => current && setRestored(true),
+    );
     return () => {
       current = false;
       setRestored(false);
