@@ -1,6 +1,7 @@
 import type { Goals } from "@ggr/domain/content/goals";
-import type { GameMap, Marker, Region } from "@ggr/domain/content/map";
+import type { GameMap, Marker } from "@ggr/domain/content/map";
 import type { Step } from "@ggr/domain/content/playthrough";
+import { placesOf, regionAt } from "@ggr/domain/mapView/places";
 import { isCollectible } from "@ggr/domain/playthrough/collectibles";
 import { tickOf } from "@ggr/domain/playthrough/steps";
 import { foldLetters } from "@ggr/domain/text/fold";
@@ -121,18 +122,12 @@ async function* pinsOf(db: Db, map: GameMap): AsyncGenerator<Pin[]> {
   yield await submittedMarkers(db, map);
 }
 
-/** A marker is in the first region that holds it. */
-function placesOn(map: GameMap, sheet: GoalSheet): (pin: Pin) => number {
-  const place = (regionName: string | null): number =>
-    sheet.place({ mapId: map.id, mapName: map.name, regionName });
-  const regions = map.regions.map((region) => ({ region, number: place(region.name) }));
-  const elsewhere = place(null);
-  return (pin) => regions.find(({ region }) => holds(region, pin))?.number ?? elsewhere;
-}
-
-function holds({ floorId, bounds }: Region, pin: Pin): boolean {
-  const { left, top, right, bottom } = bounds;
-  return (
-    pin.floorId === floorId && pin.x >= left && pin.x <= right && pin.y >= top && pin.y <= bottom
-  );
+/** A marker's region is the one that its sheet names. */
+function placesOn(map: GameMap, sheet: GoalSheet): (pin: Pin) => number | undefined {
+  const regions = placesOf(map, undefined);
+  const numbers = new Map<string | null, number>();
+  for (const regionName of new Set([...regions.map(({ title }) => title), null])) {
+    numbers.set(regionName, sheet.place({ mapId: map.id, mapName: map.name, regionName }));
+  }
+  return ({ floorId, x, y }) => numbers.get(regionAt(regions, floorId, [x, y]));
 }
