@@ -29,6 +29,7 @@ export class GuideFolder {
   /** Each path, and where it is on disk. */
   private readonly files = new Map<string, string>();
   private readonly byLooseCase = new Map<string, string>();
+  private readonly sizes = new Map<string, number>();
   private readonly hashes = new Map<string, string>();
 
   constructor(location: string) {
@@ -96,6 +97,10 @@ export class GuideFolder {
     return this.hashes.get(file) as string;
   }
 
+  sizeOf(file: string): number {
+    return this.sizes.get(file) ?? this.locate(file, Infinity).stats.size;
+  }
+
   filesRead(): string[] {
     return [...this.hashes.keys()];
   }
@@ -110,6 +115,7 @@ export class GuideFolder {
     const location = this.files.get(file);
     if (!location) throw new Fault({ file }, "There is no such file.");
     const stats = onDisk(file, () => statSync(location));
+    this.sizes.set(file, stats.size);
     if (stats.size <= limit) return { location, stats };
     throw new Fault(
       { file },

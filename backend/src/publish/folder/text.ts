@@ -13,6 +13,11 @@ export function isHtml(file: string): boolean {
 export function readText(folder: GuideFolder, file: string, limit: number): string {
   const bytes = folder.bytes(file, limit);
   folder.budget.spend("text", bytes.length, { file });
+  return textOf(bytes, file);
+}
+
+/** For a file that the budget has already counted. */
+export function textOf(bytes: Buffer, file: string): string {
   const isValid = isUtf8(bytes);
   const text = decodeBuffer(bytes, {
     defaultEncoding: "utf-8",

@@ -1,10 +1,11 @@
-import sharp, { type Sharp } from "sharp";
+import type { Sharp } from "sharp";
 import { contentHash } from "../../media/mediaStore";
 import { isNoRoom } from "../../noRoom";
 import type { GuideFolder } from "../folder/guideFolder";
 import { countInWords, LIMITS } from "../limits";
 import { keyOf, type ParsedFiles } from "../parsedFiles";
 import { Fault } from "../problems";
+import { sharp } from "./sharp";
 
 export interface PictureLimits {
   bytes: number;

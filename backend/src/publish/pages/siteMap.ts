@@ -87,9 +87,10 @@ export class SiteMap {
 
   private resolve(from: string, written: string, isName: boolean): Omit<Reference, "words"> {
     const address = parseAddress(written);
-    const local = parseAddress(this.withinSite(written));
-    const inSite = local.kind === "file" && local.path ? this.fileAt(from, local.path) : undefined;
-    if (inSite) return { address: local, file: inSite };
+    const onSite = this.withinSite(written);
+    const local = onSite ? parseAddress(onSite) : undefined;
+    const inSite = local?.kind === "file" && local.path ? this.fileAt(from, local.path) : undefined;
+    if (local && inSite) return { address: local, file: inSite };
     if (address.kind !== "file" || !address.path) return { address };
     const file = this.fileAt(from, address.path);
     return {
@@ -113,18 +114,13 @@ export class SiteMap {
     const bases = [...this.basesFor(from, path), withoutExtension(from)];
     for (const base of bases) {
       const whole = joinPath(base, path);
+      const exact = this.folder.find(whole);
+      if (exact) return exact;
       const stem = PAGE_FILE.test(whole) ? withoutExtension(whole) : whole;
       const stems = [stem, stem.replace(/(^|\/)index$/, "$1.")];
-      for (const candidate of [
-        whole,
-        ...stems.flatMap((each) => ENDINGS.map((ending) => each + ending)),
-      ]) {
+      for (const candidate of stems.flatMap((each) => ENDINGS.map((ending) => each + ending))) {
         const file = this.folder.find(posix.normalize(candidate));
-        if (
-          file &&
-          (candidate === whole || !/\.\w+$/.test(stem) || !this.folder.resolve(path, bases))
-        )
-          return file;
+        if (file && (!/\.\w+$/.test(stem) || !this.folder.resolve(path, bases))) return file;
       }
     }
     return undefined;

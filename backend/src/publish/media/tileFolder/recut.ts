@@ -1,8 +1,9 @@
-import sharp, { type Sharp } from "sharp";
+import type { Sharp } from "sharp";
 import { type MediaStore, tileKey } from "../../../media/mediaStore";
 import { append } from "../../directory";
 import { pixelsOf } from "../decode";
 import { inParallel } from "../pictures";
+import { sharp } from "../sharp";
 import { TILE_WEBP, type TileSet } from "../tiles";
 import type { Box, Level, PlacedTile, Pyramid } from "./pyramid";
 

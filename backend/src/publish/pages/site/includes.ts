@@ -1,7 +1,8 @@
 import { posix } from "node:path";
 import type { Build } from "../../build";
-import { isHtml, readText } from "../../folder/text";
+import { isHtml, readText, textOf } from "../../folder/text";
 import { LIMITS, sizeInWords } from "../../limits";
+import { keyOf } from "../../parsedFiles";
 import { Fault, type Place } from "../../problems";
 import { LOST_TEXT } from "../../warningKinds";
 import { TEXT_FILE } from "../vocabulary";
@@ -25,13 +26,26 @@ const TAB_TITLE = /(?<!\\)\{\{\s*#title\s[^{}]*\}\}/g;
 const PART_MARK = /ANCHOR(_END)?:\s*([\w-]+)|-8<-+ \[(?:start|(end)):([\w-]+)\]/;
 
 export function readSource(build: Build, file: string, root: string): Source {
-  const text = readText(build.folder, file, LIMITS.pageBytes);
+  const { folder, parsed } = build;
+  let text: string | undefined;
+  const written = (): string => (text ??= textOf(folder.bytes(file, LIMITS.pageBytes), file));
+  const key = keyOf("source", file, folder.hashOf(file, LIMITS.pageBytes));
   const isMarkdown = !isHtml(file) && !TEXT_FILE.test(file);
-  if (!isMarkdown || !/\{\{\s*#|8<-|:include/.test(text)) {
-    return { file, text, included: [], placeOf: (line) => ({ file, line }) };
+  const mayInclude = parsed.get<boolean>(key) ?? parsed.set(key, isMarkdown && /\{\{\s*#|8<-|:include/.test(written()));
+  folder.budget.spend("text", folder.sizeOf(file), { file });
+  if (!mayInclude) {
+    return {
+      file,
+      // Read only if it has to be parsed.
+      get text() {
+        return written();
+      },
+      included: [],
+      placeOf: (line) => ({ file, line }),
+    };
   }
   const includer = new Includer(build, root, file);
-  const lines = includer.expand(linesOf(file, text), [file]);
+  const lines = includer.expand(linesOf(file, written()), [file]);
   return {
     file,
     text: lines.map((line) => line.text).join("\n"),
