@@ -22,6 +22,9 @@ describe.for(["disk", "S3"])("media on %s", (store) => {
       ]);
       expect(await media.get("tiles/a/0/0/0.webp")).toEqual(bytes);
       expect(await media.size("tiles/a/0/0/0.webp")).toBe(4);
+      const listed = [];
+      for await (const file of media.list("tiles/")) listed.push(file);
+      expect(listed).toEqual([{ key: "tiles/a/0/0/0.webp", size: 4 }]);
 
       await media.delete("tiles/a/0/0/0.webp");
       await media.delete("tiles/a/0/0/0.webp");

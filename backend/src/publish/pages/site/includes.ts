@@ -31,7 +31,9 @@ export function readSource(build: Build, file: string, root: string): Source {
   const written = (): string => (text ??= textOf(folder.bytes(file, LIMITS.pageBytes), file));
   const key = keyOf("source", file, folder.hashOf(file, LIMITS.pageBytes));
   const isMarkdown = !isHtml(file) && !TEXT_FILE.test(file);
-  const mayInclude = parsed.get<boolean>(key) ?? parsed.set(key, isMarkdown && /\{\{\s*#|8<-|:include/.test(written()));
+  const mayInclude =
+    parsed.get<boolean>(key) ??
+    parsed.set(key, isMarkdown && /\{\{\s*#|8<-|:include/.test(written()));
   folder.budget.spend("text", folder.sizeOf(file), { file });
   if (!mayInclude) {
     return {
