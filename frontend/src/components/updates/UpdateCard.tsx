@@ -14,6 +14,8 @@ import { Text } from "../shared/Text";
 import { Touch } from "../shared/Touch";
 import { articleDate, articleFacts } from "./articleWords";
 
+const BELOW_LETTERING = { top: "66%", left: "50%" } as const;
+
 interface Props {
   row: ArticleRow;
   index: number;
@@ -48,6 +50,7 @@ export const UpdateCard = memo(function UpdateCard({ row, index }: Props): React
           <Picture
             url={pictureUrl}
             style={styles.picture}
+            contentPosition={row.pictureUrl ? "center" : BELOW_LETTERING}
             onError={() => setFailedUrl(pictureUrl)}
           />
         )}
