@@ -49,6 +49,8 @@ export function draftPages(build: Build, site: Site, chapter: Chapter, isAlone: 
   if (!source) return [draftSection(site, chapter)];
   const { front, document } = openFile(build, source, FrontMatter);
   const { file } = document;
+  if (!source.text.trim())
+    build.problems.warn({ file }, "It is empty, so its page is blank.", LOST_TEXT);
   const path = site.root === "." ? file : file.slice(site.root.length + 1);
   const stem = withoutExtension(path);
   const givenTitle = front.value.title?.replace(/\|\|[^|]+\|\|/g, "…") || chapter.title;

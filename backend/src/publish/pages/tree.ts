@@ -42,7 +42,7 @@ export function element(
   children: Node[] = [],
   attributes: Record<string, string> = {},
 ): Element {
-  return { tag, attributes, children, anchors: [] };
+  return { tag, attributes, children, anchors: [], line: undefined };
 }
 
 /** A place that links may point at, with nothing to show. */
@@ -67,7 +67,8 @@ export function parseHtml(html: string, file: string, warn: Warn): Element {
       onopentag(tag, attributes) {
         lineHere();
         line = Number(attributes[LINE_ATTRIBUTE]) || line;
-        const child: Element = { tag, attributes, children: [], anchors: [], line };
+        const child = element(tag, [], attributes);
+        child.line = line;
         if (tag !== LINE_MARK) open.at(-1)?.children.push(child);
         if (open.push(child) > LIMITS.nesting) {
           throw new Fault(

@@ -57,6 +57,14 @@ describe("headings", () => {
     ).toEqual(titles);
   });
 
+  test("inside a drawing are found by the table of contents", () => {
+    const titles = ["1.0.0  Start", "2.0.1  Harbour", "2.0.2  Old Mill"];
+    const oar = (title) =>
+      `   ____________________________  __\n  <  ${title.padEnd(25)}>==|__>\n   ~~~~~~~~~~~~~~~~~~~~~~~~~~~~  ''`;
+    const source = `${titles.join("\n")}\n${titles.map((title) => `${oar(title)}\n${PROSE}\n`).join("")}`;
+    expect(outlineOf(source)).toEqual(titles.map(oneLine));
+  });
+
   test("nest by their numbers, and by how they are drawn", () => {
     const numbered = [
       "1.0 Basics",
@@ -121,6 +129,11 @@ describe("text", () => {
     [
       "a map keeps its labels and its gaps",
       "    N\n+---+---+\n| S |   |\n\n|     X |\n+---+---+\n  Cellar",
+      ["pre"],
+    ],
+    [
+      "no-break spaces are spaces",
+      "Item\u00a0\u00a0\u00a0Cost\nRope\u00a0\u00a0\u00a0\u00a0 10",
       ["pre"],
     ],
     [

@@ -159,6 +159,12 @@ describe("nothing is ignored in silence", () => {
     ]);
   });
 
+  test("an empty file, as a failed export leaves, is a warning", async () => {
+    expect((await published({ "pages/a.html": "" })).warnings).toEqual([
+      expect.stringMatching(/^pages\/a.html: It is empty/),
+    ]);
+  });
+
   test("a link to a picture opens it, and a video is a warning", async () => {
     const { pages, warnings } = await published({
       "pages/a.md": '[![](small.png)](big.png)\n\nSee <video><source src="jump.webm"></video>',

@@ -17,7 +17,7 @@ export interface Tag {
 }
 
 const TAG =
-  /<(\/?)([a-z][a-z\d-]*(?::[a-z]+(?=[\s>/]))?)(?![\w.+:@-])(?:="[^"<>]*<[^"<]*"|\n(?: *> )+|[^<>])*(>)?/gi;
+  /<(\/?)([a-z][a-z\d-]*(?::[a-z]+(?=[\s>/]))?)(?![\w.+:@-])(?:="[^"<>]*<[^"<]*"|\n(?: *> )+|[^<>\n]|\n(?! *\n))*(>)?/gi;
 const ADDRESS = /<(?=[\w.+-]{1,64}(?:@|:\/\/))/g;
 /** HTML lets these stay open. */
 const SELF_ENDING = /^(?:li|d[td]|t[rdh]|t(?:head|body|foot)|r[tp]|br|hr|wbr)$/;
@@ -60,7 +60,7 @@ export function pairedTags(text: string): Tag[] {
 export function markAngleWords(source: string, language: "markdown" | "html"): string {
   const isWord = ({ name, start, end, isWhole, isClosing, partner }: Tag): boolean => {
     const written = source.slice(start, end);
-    const isElement = !!partner || isClosing || /=|\/>$/.test(written);
+    const isElement = !!partner || isClosing || /\w\s?=|\/>$/.test(written);
     if (language === "html") return !isElement && !isHtmlTag(name) && !name.includes(":");
     if (!isHtmlTag(name) || (!isWhole && !isElement)) return true;
     if (isElement || SELF_ENDING.test(name)) return false;

@@ -13,7 +13,8 @@ const FALSE_OPENING = new RegExp(
 );
 
 export function parseMarkdown(source: string, file: string, warn: Warn): Element {
-  const text = markAngleWords(source, "markdown").replace(FALSE_OPENING, INERT);
+  const marked = markAngleWords(source, "markdown");
+  const text = />!|~[! ]/.test(marked) ? marked.replace(FALSE_OPENING, INERT) : marked;
   const root = parseHtml(
     spanParagraphs(escapeAngleWords(markdown.render(text, { warn }))),
     file,

@@ -13,10 +13,11 @@ const WORD = /^[("'“]?\p{L}[\p{L}\p{M}'’-]*[)"'”.,;:!?]*$/u;
 export const ITEM_MARK =
   /^ *(?:[-*+•·>o]|[-=]>|\(?(?:\d{1,3}|[a-zA-Z]|[ivx]{2,4})[.)]|\[[ xX]\]) +/;
 
-/** The lines as a terminal shows them. */
+/** The lines as a terminal shows them. Text copied from a web page has no-break spaces. */
 export function linesOf(source: string): string[] {
   return source
     .replace(CONTROLS, "")
+    .replaceAll("\u00a0", " ")
     .split("\n")
     .map((line) => withoutTabs(line).trimEnd());
 }
