@@ -3,7 +3,10 @@ import { join } from "node:path";
 import { build } from "esbuild";
 import { ROOT } from "./run";
 
-/** Bundles the backend and the domain. The root package's dependencies stay outside. */
+/** Every command loads it, and its hundreds of files take longer to find than to run. */
+const BUNDLED = ["kysely"];
+
+/** Bundles the backend and the domain. The root package's other dependencies stay outside. */
 export async function buildServer(outdir: string): Promise<void> {
   const { dependencies } = JSON.parse(readFileSync(join(ROOT, "package.json"), "utf8")) as {
     dependencies: object;
@@ -17,6 +20,6 @@ export async function buildServer(outdir: string): Promise<void> {
     format: "esm",
     platform: "node",
     target: "node20",
-    external: Object.keys(dependencies),
+    external: Object.keys(dependencies).filter((name) => !BUNDLED.includes(name)),
   });
 }

@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { writeGuideFolder } from "@ggr/backend/testing/guideFolder";
 import { expectAccessible } from "../support/accessible";
 import { Fingers, pinsOf } from "../support/map";
-import { openLeaf, paragraphs, scrollToParagraph, topParagraph } from "../support/reader";
+import { openLeaf, paragraphs, readTo, topParagraph } from "../support/reader";
 import { expect, test, withSite } from "../support/test";
 
 const PIN = "#e8b84a";
@@ -26,10 +26,10 @@ categories: [{name: Keys, color: "${PIN}"}]`,
 test.afterAll(() => rm(scratch, { recursive: true, force: true, maxRetries: 3 }));
 
 test("a saved page shows in place, and an error shows over the last good one", async ({ page }) => {
-  await page.goto("/guides/vale/read/vale~gate");
+  await page.goto("/guides/vale/read");
   const bar = page.getByRole("region", { name: "Preview" });
   await expect(bar).toContainText("No problems");
-  await scrollToParagraph(page, "Gate step 30");
+  await readTo(page, "Gate step 30");
   const top = await topParagraph(page);
 
   await save({ "pages/gate.md": text("Gate step **31**.") });

@@ -235,7 +235,14 @@ test("what release 0.1.0 left out of a folder is no update", async () => {
     .set({ record: older(record), shapes: older(shapes) })
     .where("id", "=", id)
     .execute();
-  expect((await game.attempt(SHAPED, { force: true })).changes).toEqual([]);
+  const publication = db.selectFrom("publications").select("receipt").where("gameId", "=", game.id);
+  const stamp = JSON.parse((await publication.executeTakeFirstOrThrow()).receipt);
+  await db
+    .updateTable("publications")
+    .set({ receipt: JSON.stringify({ ...stamp, recipe: "earlier" }) })
+    .where("gameId", "=", game.id)
+    .execute();
+  expect((await game.attempt(SHAPED)).changes).toEqual([]);
   expect((await game.markers())[0].details).toContain("Elevation");
 });
 

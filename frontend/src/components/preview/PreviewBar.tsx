@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePreviewState } from "../../data/preview/usePreviewState";
 import words from "../../i18n/en/preview.json";
-import { GUTTER, TARGET } from "../../theme/metrics";
+import { GUTTER, RADIUS, TARGET } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 import { Icon } from "../shared/Icon";
 import { Text } from "../shared/Text";
@@ -111,7 +111,16 @@ const styles = StyleSheet.create({
   summary: { flex: 1, flexDirection: "row", alignItems: "center", gap: 8, paddingLeft: GUTTER },
   counts: { flexShrink: 1 },
   // Over the app, so that the page or map under it keeps its size and place.
-  list: { position: "absolute", top: "100%", left: 0, right: 0, borderBottomWidth: 1 },
+  list: {
+    position: "absolute",
+    top: "100%",
+    left: 0,
+    right: 0,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderBottomLeftRadius: RADIUS.tile,
+    borderBottomRightRadius: RADIUS.tile,
+  },
   groups: { padding: GUTTER, paddingTop: 4, gap: 12 },
   group: { gap: 6 },
 });
