@@ -5,7 +5,7 @@ import { build } from "esbuild";
 import { ROOT } from "./run";
 
 const APP_FILE = /^\/(_expo|assets)\//;
-/** Maps are not part of a download, and their engine is larger than all the rest. */
+/** Larger than all the rest, so it is stored only for a downloaded game that has maps. */
 const MAP_ENGINE = /\/(canvaskit|painterChunk)[.-][^/]*$/;
 
 /** Writes the worker that lets the website start offline, with this release's files in it. */

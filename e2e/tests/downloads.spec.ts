@@ -24,6 +24,7 @@ const button = (page, name) => page.getByRole("button", { name, exact: true });
 async function download(page, address) {
   await page.goto(address);
   await button(page, "Download").click();
+  await page.getByRole("button", { name: /^Download \d/ }).click();
   await expect(page.getByText("Downloaded", { exact: true })).toBeVisible();
 }
 
@@ -100,9 +101,9 @@ test("Downloads shows the size and an update, and deleting frees the files", asy
   await expect(page.getByText(/Update available · \d+ KB/)).toBeVisible();
   await expectAccessible(page);
 
-  const asked = page.waitForRequest("**/download/part");
+  const asked = page.waitForRequest("**/download/part?*");
   await button(page, "Update: Salt").click();
-  expect((await asked).postDataJSON().names).toHaveLength(1);
+  expect(new URL((await asked).url()).searchParams.get("names").split(",")).toHaveLength(1);
   await page.getByRole("button", { name: /Salt.*Downloaded · \d+ KB/ }).click();
   await expectAccessible(page);
   await button(page, "Delete").click();

@@ -134,6 +134,10 @@ const table = (it) => ({
   "GET /api/entitlements": [MEMBERS],
   "GET /api/guides/:id/download": [PAYING, game],
   "GET /api/guides/:id/download/edition": [MEMBERS, game],
+  "GET /api/guides/:id/download/part": [
+    [401, 403, 403, 409],
+    { ...game, query: { names: `${"0".repeat(32)}.json` } },
+  ],
   "POST /api/guides/:id/download/part": [
     [401, 403, 403, 409],
     { ...game, body: { names: [`${"0".repeat(32)}.json`] } },

@@ -1,20 +1,21 @@
+import { basename } from "node:path/posix";
 import type { Manifest } from "@ggr/domain/api/downloads";
-import { type ListedFile, pictureFile } from "@ggr/domain/downloads/parts";
+import type { ListedFile } from "@ggr/domain/downloads/parts";
 import pMap from "p-map";
-import { cached, forget } from "../cache/contentCache";
+import { cached } from "../cache/contentCache";
 import type { Context } from "../context";
 import { BATCH, inBatches } from "../db/inBatches";
 import { fromJson } from "../db/json";
 import type { ContentTables } from "../db/tables/content";
+import { giveWay } from "../giveWay";
 import { getGuide } from "../guides/service";
-import { contentHash, publicKey } from "../media/mediaStore";
-import { storedPlaythrough } from "../playthrough/stored";
+import { contentHash, type MediaStore, publicKey } from "../media/mediaStore";
 
-const CACHE_NAME = "edition";
-const BYTES_PER_ENTRY = 300;
+export const BYTES_PER_ENTRY = 300;
 const SIZES_AT_ONCE = 32;
 
-export type EditionFile = ListedFile & ({ pageId: string } | { mediaKey: string });
+export type EditionFile = ListedFile &
+  ({ pageId: string } | { mediaKey: string } | { gzipped: Buffer });
 
 /** A guide's pages and pictures as one publish left them. */
 export interface Edition {
@@ -47,31 +48,39 @@ async function readEdition({ db, media }: Context, guideId: string): Promise<Edi
       for (const url of fromJson(row.imageUrls)) pictures.add(url);
     }
   }
+  for (const file of await pictureFiles(media, pictures)) files.set(file.name, file);
+  return { id: contentHash(JSON.stringify(pages)), pages, files };
+}
+
+/** From their `/media/…` addresses. One that the store has lost has no bytes. */
+export function pictureFiles(media: MediaStore, urls: Iterable<string>): Promise<EditionFile[]> {
   const measure = async (url: string): Promise<EditionFile> => {
     const mediaKey = publicKey(url);
-    return { name: pictureFile(url), bytes: (await media.size(mediaKey)) ?? 0, mediaKey };
+    return { name: basename(mediaKey), bytes: (await media.size(mediaKey)) ?? 0, mediaKey };
   };
-  for (const file of await pMap(pictures, measure, { concurrency: SIZES_AT_ONCE })) {
-    files.set(file.name, file);
-  }
-  const { tags, pages: played, missables } = await storedPlaythrough(db, guideId);
-  // Without steps it is the pages' hash alone, as the copies that players already hold have it.
-  const parts = [pages, tags, played, missables].filter(
-    (list, index) => index === 0 || list.length > 0,
-  );
-  return { id: contentHash(parts.map((list) => JSON.stringify(list)).join("")), pages, files };
+  return pMap(urls, measure, { concurrency: SIZES_AT_ONCE });
 }
 
 /** A guide's current edition. Refuses with 404 when the game is not published. */
-export async function editionOf(context: Context, gameId: string): Promise<Edition> {
-  const edition = await cached(context.db, {
+export function editionOf(context: Context, gameId: string): Promise<Edition> {
+  return cached(context.db, {
     gameId,
-    name: CACHE_NAME,
+    name: "edition",
     load: () => readEdition(context, gameId),
     bytesOf: ({ files, pages }) => (files.size + pages.length) * BYTES_PER_ENTRY,
   });
-  // A picture that the store has lost is measured again, so that restoring it is enough.
-  const lacksFile = [...edition.files.values()].some(({ bytes }) => bytes === 0);
-  if (lacksFile) forget(context.db, gameId, CACHE_NAME);
-  return edition;
+}
+
+/** A picture that the store had lost is measured again, so that restoring it is enough. */
+export async function listed(media: MediaStore, files: Edition["files"]): Promise<ListedFile[]> {
+  const listedFile = async ({ name, ...file }: EditionFile): Promise<ListedFile> => ({
+    name,
+    bytes: file.bytes || ("mediaKey" in file && (await media.size(file.mediaKey))) || 0,
+  });
+  const list: ListedFile[] = [];
+  for (const file of files.values()) {
+    await giveWay();
+    list.push(await listedFile(file));
+  }
+  return list;
 }

@@ -1,40 +1,67 @@
-import type { Manifest } from "@ggr/domain/api/downloads";
+import type { Layer, Manifest } from "@ggr/domain/api/downloads";
 import { bytesOf, DOWNLOAD_FORMAT } from "@ggr/domain/downloads/parts";
 import { requirePremium } from "../billing/entitlements";
 import type { Context } from "../context";
 import { getGuide } from "../guides/service";
-import type { Router } from "../http/router";
+import type { Call, Router } from "../http/router";
 import { getsExtras } from "../maps/access";
-import { getGoals } from "../playthrough/goals";
-import { getPlaythrough } from "../playthrough/service";
-import { editionOf } from "./editions";
+import { type Edition, editionOf, listed } from "./editions";
+import { type BuiltLayer, type Layers, layersOf } from "./layers";
 import { zipPart } from "./zipPart";
 
+type Asker = Pick<Call<"GET /api/guides/:id/download">, "params" | "viewer" | "reply">;
+
 export function downloadRoutes(router: Router, context: Context): void {
-  router.handle("GET /api/guides/:id/download", async ({ params, viewer, reply }) => {
+  const { db, media } = context;
+
+  /** What this member's download would hold now. */
+  async function offerTo({ params: { id }, viewer }: Asker): Promise<Layers & { pages: Edition }> {
+    const { game, extras } = await layersOf(context, id);
+    const hasExtras = await getsExtras(context, viewer, id);
+    return { pages: await editionOf(context, id), game, extras: hasExtras ? extras : null };
+  }
+
+  async function withSizes(layer: BuiltLayer): Promise<Layer> {
+    return { ...layer, files: await listed(media, layer.files) };
+  }
+
+  async function sendPart(asker: Asker, names: string[]): Promise<void> {
+    const { viewer, reply } = asker;
     await requirePremium(context, viewer, "downloads");
-    const { id, pages, files } = await editionOf(context, params.id);
-    const withExtras = await getsExtras(context, viewer, params.id);
-    const listed = [...files.values()].map(({ name, bytes }) => ({ name, bytes }));
+    const offered = Object.values(await offerTo(asker)).flatMap((part) => part?.files ?? []);
+    const gzipped = !!reply.request.headers["accept-encoding"]?.includes("gzip");
+    const zip = await zipPart(context, offered, names, gzipped);
+    if (gzipped) reply.header("content-encoding", "gzip");
+    await reply.type("application/zip").header("cache-control", "private, no-store").send(zip);
+  }
+
+  router.handle("GET /api/guides/:id/download", async (call) => {
+    await requirePremium(context, call.viewer, "downloads");
+    const offer = await offerTo(call);
+    const files = await listed(media, offer.pages.files);
+    const game = await withSizes(offer.game);
+    const extras = offer.extras && (await withSizes(offer.extras));
     // The size changes without a publish when a lost picture is restored.
-    return router.shared<Manifest>(reply, `${withExtras} ${id} ${bytesOf(listed)}`, async () => ({
+    const size = bytesOf([files, game.files, extras?.files ?? []].flat());
+    const variant = [offer.pages.id, game.edition, extras?.edition, size].join();
+    return router.shared<Manifest>(call.reply, variant, async () => ({
       format: DOWNLOAD_FORMAT,
-      edition: id,
-      guide: await getGuide(context.db, params.id),
-      pages,
-      files: listed,
-      playthrough: await getPlaythrough(context.db, params.id),
-      goals: await getGoals(context.db, params.id, withExtras),
+      edition: offer.pages.id,
+      guide: await getGuide(db, call.params.id),
+      pages: offer.pages.pages,
+      files,
+      game,
+      extras,
     }));
   });
 
-  router.handle("POST /api/guides/:id/download/part", async ({ params, body, viewer, reply }) => {
-    await requirePremium(context, viewer, "downloads");
-    const zip = await zipPart(context, await editionOf(context, params.id), body.names);
-    await reply.type("application/zip").header("cache-control", "private, no-store").send(zip);
-  });
+  router.handle("GET /api/guides/:id/download/part", (call) =>
+    sendPart(call, call.query.names.split(",")),
+  );
+  router.handle("POST /api/guides/:id/download/part", (call) => sendPart(call, call.body.names));
 
-  router.handle("GET /api/guides/:id/download/edition", async ({ params }) => ({
-    edition: (await editionOf(context, params.id)).id,
-  }));
+  router.handle("GET /api/guides/:id/download/edition", async (call) => {
+    const { pages, game, extras } = await offerTo(call);
+    return { edition: pages.id, game: game.edition, extras: extras?.edition ?? null };
+  });
 }

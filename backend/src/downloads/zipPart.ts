@@ -1,4 +1,3 @@
-import { deflateRawSync } from "node:zlib";
 import { splitIntoParts } from "@ggr/domain/downloads/parts";
 import { Zip, ZipPassThrough } from "fflate";
 import pLimit from "p-limit";
@@ -8,22 +7,15 @@ import type { Db } from "../db/database";
 import { BATCH } from "../db/inBatches";
 import { giveWay } from "../giveWay";
 import { Refusal } from "../http/refusal";
+import { deflate, inflate } from "./compression";
 import { type Edition, type EditionFile, pageFile } from "./editions";
 
 const READS_AT_ONCE = 16;
+/** Bytes whose checksum takes about a millisecond. */
+const SUMMED_AT_ONCE = 250_000;
 
 /** A part is whole in memory while it is made, so the other askers wait their turn. */
 const fewAtOnce = pLimit(4);
-
-/** Compressed by Node's own zlib, which is many times faster than the zip library's. */
-class DeflatedEntry extends ZipPassThrough {
-  /** The zip format's number for DEFLATE. */
-  override compression = 8;
-
-  protected override process(bytes: Uint8Array, final: boolean): void {
-    this.ondata(null, deflateRawSync(bytes, { level: 3 }), final);
-  }
-}
 
 function republished(): never {
   throw new Refusal(409, "edition_changed", "The guide has changed. Ask for its manifest again.");
@@ -40,17 +32,20 @@ async function readPages(db: Db, ids: string[]): Promise<Map<string, Buffer>> {
   return files;
 }
 
+/**
+ * Nothing in the zip is compressed. The reply is, as a whole, because a phone undoes that in
+ * native code, where it would inflate a zip's entries in JavaScript.
+ */
 async function zipOf({ db, media }: Context, files: EditionFile[]): Promise<Buffer> {
   const pages = await readPages(
     db,
     files.flatMap((file) => ("pageId" in file ? file.pageId : [])),
   );
-  const contents = await pMap(
-    files,
-    (file) =>
-      "mediaKey" in file ? media.get(file.mediaKey) : (pages.get(file.name) ?? republished()),
-    { concurrency: READS_AT_ONCE },
-  );
+  async function read(file: EditionFile): Promise<Buffer | null> {
+    if ("mediaKey" in file) return media.get(file.mediaKey);
+    return "gzipped" in file ? inflate(file.gzipped) : (pages.get(file.name) ?? republished());
+  }
+  const contents = await pMap(files, read, { concurrency: READS_AT_ONCE });
   const chunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
@@ -59,11 +54,12 @@ async function zipOf({ db, media }: Context, files: EditionFile[]): Promise<Buff
   for (const [place, file] of files.entries()) {
     const bytes = contents[place];
     if (!bytes) continue;
-    await giveWay();
-    // Pictures are compressed already.
-    const entry = "mediaKey" in file ? new ZipPassThrough(file.name) : new DeflatedEntry(file.name);
+    const entry = new ZipPassThrough(file.name);
     zip.add(entry);
-    entry.push(bytes, true);
+    for (let at = 0; at < bytes.length; at += SUMMED_AT_ONCE) {
+      await giveWay();
+      entry.push(bytes.subarray(at, at + SUMMED_AT_ONCE), at + SUMMED_AT_ONCE >= bytes.length);
+    }
   }
   zip.end();
   return Buffer.concat(chunks);
@@ -72,12 +68,18 @@ async function zipOf({ db, media }: Context, files: EditionFile[]): Promise<Buff
 /** A picture that the store has lost is left out, so that the rest of the part still counts. */
 export function zipPart(
   context: Context,
-  edition: Edition,
+  offered: readonly Edition["files"][],
   names: readonly string[],
+  gzipped: boolean,
 ): Promise<Buffer> {
-  const files = [...new Set(names)].map((name) => edition.files.get(name) ?? republished());
+  const files = [...new Set(names)].map(
+    (name) => offered.find((list) => list.has(name))?.get(name) ?? republished(),
+  );
   if (splitIntoParts(files).length > 1) {
     throw new Refusal(413, "too_large", "Ask for fewer files at a time.");
   }
-  return fewAtOnce(() => zipOf(context, files));
+  return fewAtOnce(async () => {
+    const zip = await zipOf(context, files);
+    return gzipped ? deflate(zip) : zip;
+  });
 }

@@ -1,6 +1,7 @@
-import type { DatabaseEntry, DatabaseIndex, EntryLocation } from "@ggr/domain/api/database";
-import type { Creature } from "@ggr/domain/content/database";
-import { evolutionChain } from "@ggr/domain/database/evolution";
+import type { DatabaseEntry, EntryLocation } from "@ggr/domain/api/database";
+import type { Creature, Item } from "@ggr/domain/content/database";
+import type { GameMap, Marker } from "@ggr/domain/content/map";
+import { evolutionChains } from "@ggr/domain/database/evolution";
 import type { Db } from "../db/database";
 import { notFound } from "../http/refusal";
 import { listMaps } from "../maps/service";
@@ -12,7 +13,10 @@ async function creaturesByNumber(db: Db, gameId: string): Promise<Creature[]> {
   return (await listRecords(db, "creatures", gameId)).sort((a, b) => rank(a) - rank(b));
 }
 
-export async function getIndex(db: Db, gameId: string): Promise<DatabaseIndex> {
+export async function getIndex(
+  db: Db,
+  gameId: string,
+): Promise<{ items: Item[]; creatures: Creature[] }> {
   return {
     items: await listRecords(db, "items", gameId),
     creatures: await creaturesByNumber(db, gameId),
@@ -24,12 +28,21 @@ export async function getEntry(db: Db, id: string): Promise<DatabaseEntry> {
   if (item) return { ...item, kind: "item" };
   const creature = await findRecord(db, "creatures", id);
   if (!creature) throw notFound("item or creature");
-  const chain = evolutionChain(await creaturesByNumber(db, creature.gameId), id).map((link) => ({
-    ...link.creature,
-    stage: link.stage,
-    from: link.from.map(({ name }) => name),
-  }));
-  return { ...creature, kind: "creature", chain };
+  return creatureEntries(await creaturesByNumber(db, creature.gameId))(creature);
+}
+
+/** Gives the entry of any of a game's creatures, which come in number order. */
+export function creatureEntries(creatures: Creature[]): (creature: Creature) => DatabaseEntry {
+  const chainOf = evolutionChains(creatures);
+  return (creature) => ({
+    ...creature,
+    kind: "creature",
+    chain: chainOf(creature.id).map((link) => ({
+      ...link.creature,
+      stage: link.stage,
+      from: link.from.map(({ name }) => name),
+    })),
+  });
 }
 
 export async function listLocations(
@@ -49,16 +62,23 @@ export async function listLocations(
     .execute();
   return markers.flatMap((marker) => {
     const map = maps.get(marker.mapId);
-    if (!map) return [];
-    const category = map.categories.find(({ id }) => id === marker.categoryId);
-    const floor = map.floors.find(({ id }) => id === marker.floorId);
-    const locked = !withExtras && (map.isExtra || !!category?.isExtra);
-    return {
-      markerId: marker.id,
-      title: (!locked && marker.title) || (category?.name ?? map.name),
-      mapName: map.name,
-      floorName: !locked && floor && map.floors.length > 1 ? floor.name : null,
-      locked,
-    };
+    return map ? locationOf(marker, map, withExtras) : [];
   });
+}
+
+export function locationOf(
+  marker: Pick<Marker, "id" | "floorId" | "categoryId" | "title">,
+  map: GameMap,
+  withExtras: boolean,
+): EntryLocation {
+  const category = map.categories.find(({ id }) => id === marker.categoryId);
+  const floor = map.floors.find(({ id }) => id === marker.floorId);
+  const locked = !withExtras && (map.isExtra || !!category?.isExtra);
+  return {
+    markerId: marker.id,
+    title: (!locked && marker.title) || (category?.name ?? map.name),
+    mapName: map.name,
+    floorName: !locked && floor && map.floors.length > 1 ? floor.name : null,
+    locked,
+  };
 }

@@ -84,6 +84,14 @@ async function* piecesOf(reply: object): AsyncGenerator<string> {
   yield "}";
 }
 
+/** `JSON.stringify`, giving way within long lists. */
+export async function jsonText(value: unknown): Promise<string> {
+  if (longFields(value).length === 0) return JSON.stringify(value);
+  let text = "";
+  for await (const piece of piecesOf(value as object)) text += piece;
+  return text;
+}
+
 /** A reply with a long list is kept compressed only, at about a tenth of its size. */
 export async function encodeJson(value: unknown): Promise<Encoded> {
   const hash = createHash("sha256");

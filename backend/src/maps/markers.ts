@@ -8,6 +8,7 @@ import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { inBatches } from "../db/inBatches";
 import { fromJson } from "../db/json";
+import type { ContentTables } from "../db/tables/content";
 import { notFound } from "../http/refusal";
 import { contentHash } from "../media/mediaStore";
 import { locked, withheldCategories } from "./access";
@@ -103,13 +104,37 @@ export async function getMarker(
   const marker = row ? { ...row, ...BY_EDITORS } : await findSubmitted(db, viewer, map, id);
   if (!marker) throw notFound("marker");
   if (withheld.includes(marker.categoryId)) throw locked();
-  const pages = await db
+  const [detail] = await withDetails(db, map, [marker]);
+  return detail!;
+}
+
+/** What `getMarker` gives for each approved marker of a map, extras included, in batches. */
+export async function* markerDetails(db: Db, map: GameMap): AsyncGenerator<MarkerDetail[]> {
+  for await (const rows of inBatches(markersOf(db, map.id).select([...WHOLE, "details"]))) {
+    const markers = rows.map((row) => ({ ...row, ...BY_EDITORS }));
+    yield withDetails(db, map, markers);
+  }
+  for (const marker of await submittedMarkers(db, map)) yield withDetails(db, map, [marker]);
+}
+
+async function withDetails(
+  db: Db,
+  { gameId }: GameMap,
+  markers: (Marker & Partial<Pick<ContentTables["markers"], "details">>)[],
+): Promise<MarkerDetail[]> {
+  const pages = new Map<string, MarkerDetail["pages"]>(markers.map(({ id }) => [id, []]));
+  const mentions = await db
     .selectFrom("pageMentions")
     .innerJoin("pages", "pages.id", "pageMentions.pageId")
-    .select(["pages.id", "position as order", "title"])
-    .where("pageMentions.gameId", "=", map.gameId)
-    .where("targetId", "=", id)
+    .select(["targetId", "pages.id", "position as order", "title"])
+    .where("pageMentions.gameId", "=", gameId)
+    .where("targetId", "in", [...pages.keys()])
     .orderBy("position")
     .execute();
-  return { ...marker, details: row?.details ? fromJson(row.details) : [], pages };
+  for (const { targetId, ...page } of mentions) pages.get(targetId)?.push(page);
+  return markers.map((marker) => ({
+    ...marker,
+    details: marker.details ? fromJson(marker.details) : [],
+    pages: pages.get(marker.id) ?? [],
+  }));
 }

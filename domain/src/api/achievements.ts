@@ -38,7 +38,8 @@ export type CommunityRating = z.infer<typeof CommunityRating>;
 
 export const AchievementDetail = Achievement.extend({
   game: Game,
-  community: z.object({ difficulty: CommunityRating, hours: CommunityRating }),
+  /** Absent only in a download. */
+  community: z.object({ difficulty: CommunityRating, hours: CommunityRating }).optional(),
 });
 export type AchievementDetail = z.infer<typeof AchievementDetail>;
 

@@ -6,6 +6,9 @@ export const MEGABYTE = 1_000_000;
 export const PART_BYTES = 2 * MEGABYTE;
 export const PART_FILES = 250;
 
+/** What the app asks for at once: names that fit in an address, and bytes that a phone unpacks fast. */
+export const APP_PART = { files: 40, bytes: MEGABYTE / 2 };
+
 export interface ListedFile {
   name: string;
   bytes: number;
@@ -16,23 +19,29 @@ export function bytesOf(files: readonly { bytes: number }[]): number {
 }
 
 /** Keeps the order. A file larger than a part travels alone. */
-export function splitIntoParts(files: readonly ListedFile[]): ListedFile[][] {
+export function splitIntoParts(
+  files: readonly ListedFile[],
+  most = { files: PART_FILES, bytes: PART_BYTES },
+): ListedFile[][] {
   const parts: ListedFile[][] = [];
   let room = 0;
   for (const file of files) {
     const last = parts.at(-1);
-    if (last && last.length < PART_FILES && file.bytes <= room) {
+    if (last && last.length < most.files && file.bytes <= room) {
       last.push(file);
       room -= file.bytes;
     } else {
       parts.push([file]);
-      room = PART_BYTES - file.bytes;
+      room = most.bytes - file.bytes;
     }
   }
   return parts;
 }
 
-/** The file that holds the picture at a page's `/media/…` address. */
-export function pictureFile(url: string): string {
-  return url.slice(url.lastIndexOf("/") + 1);
+const PICTURE = /^\/media\/(\w+)\.webp$|^\/api\/maps\/[^/]+\/tiles\/(\w+)\/(\d+)\/(\d+)\/(\d+)$/;
+
+/** The file that holds a published picture or a tile. Undefined for any other address. */
+export function pictureFile(url: string): string | undefined {
+  const [found, hash, set, z, x, y] = PICTURE.exec(url) ?? [];
+  return found && `${hash ?? `${set}-${z}-${x}-${y}`}.webp`;
 }

@@ -1,17 +1,24 @@
 /** Half a frame. */
 const SLICE_MS = 8;
 
+/** For a long loop: await what it gives between the steps, and the screen draws between slices. */
+export function pacer(): () => Promise<void> | undefined {
+  let since = Date.now();
+  return () => {
+    if (Date.now() - since < SLICE_MS) return undefined;
+    return new Promise((resume) => setTimeout(resume)).then(() => void (since = Date.now()));
+  };
+}
+
 /** Calls `each` in order, and lets the screen draw and hear taps between slices of the work. */
 export async function inSlices<Item>(
   items: Iterable<Item>,
   each: (item: Item) => void,
 ): Promise<void> {
-  let since = Date.now();
+  const pace = pacer();
   for (const item of items) {
-    if (Date.now() - since >= SLICE_MS) {
-      await new Promise((resume) => setTimeout(resume));
-      since = Date.now();
-    }
+    const pause = pace();
+    if (pause) await pause;
     each(item);
   }
 }

@@ -1,2 +1,2 @@
 /** A phone has the whole app installed. */
-export async function keepAppOffline(): Promise<void> {}
+export async function keepAppOffline(_withMaps: boolean): Promise<void> {}

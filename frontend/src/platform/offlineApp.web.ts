@@ -21,8 +21,8 @@ export function keepShellOffline(): void {
   else addEventListener("load", soon);
 }
 
-/** Resolves once every screen and font that reading needs is on the device. */
-export async function keepAppOffline(): Promise<void> {
+/** Resolves once every screen and font, and if asked the map's engine, is on the device. */
+export async function keepAppOffline(withMaps: boolean): Promise<void> {
   void navigator.storage?.persist?.();
   const registration = await register();
   // The worker of an earlier release would ask for files that the server no longer has.
@@ -33,7 +33,7 @@ export async function keepAppOffline(): Promise<void> {
   await new Promise<void>((resolve, reject) => {
     // Only a worker that has finished installing can start the website offline.
     const follow = (): void => {
-      if (worker.state === "activated") worker.postMessage("keep everything", [port2]);
+      if (worker.state === "activated") worker.postMessage(withMaps ? "all" : "reading", [port2]);
       if (worker.state === "redundant") reject(new Error("The worker did not install."));
     };
     port1.onmessage = ({ data: error }) => (error ? reject(error) : resolve());

@@ -17,6 +17,7 @@ interface WorkerEvent {
   request: Request;
   preloadResponse?: Promise<Response | undefined>;
   respondWith(response: Promise<Response>): void;
+  data: Needed;
   ports: MessagePort[];
 }
 
@@ -28,8 +29,9 @@ declare const self: {
 };
 
 const PAGE = `/stored-page-${RELEASE.id}`;
-/** Stored once a guide is downloaded: from then on, a release installs only as a whole. */
-const WHOLE = "/stored-whole";
+/** Stored once a download needs that list of files: from then on, a release installs all of it. */
+const WHOLE = { reading: "/stored-whole", all: "/stored-whole-with-maps" };
+type Needed = keyof typeof WHOLE;
 const NEVER_STORED = ["/api/", "/media/"];
 /** On a connection this slow, the stored page is used. */
 const PATIENCE_MS = 4000;
@@ -53,7 +55,10 @@ async function install(): Promise<void> {
   if (!RELEASE.shell.every((address) => html.includes(address))) {
     throw new Error("The server has moved on to another release.");
   }
-  await keep((await cache.match(WHOLE)) ? RELEASE.reading : RELEASE.shell);
+  await keep(RELEASE.shell);
+  for (const needed of ["reading", "all"] as const) {
+    if (await cache.match(WHOLE[needed])) await keep(RELEASE[needed]);
+  }
   // What the browser has already fetched costs nothing to keep.
   await Promise.allSettled(
     RELEASE.all.map((address) => keep([address], { cache: "only-if-cached", mode: "same-origin" })),
@@ -65,7 +70,7 @@ async function install(): Promise<void> {
 async function activate(): Promise<void> {
   await Promise.all([self.clients.claim(), self.registration.navigationPreload?.enable()]);
   const cache = await openCache();
-  const current = new Set([...RELEASE.all, PAGE, WHOLE]);
+  const current = new Set([...RELEASE.all, PAGE, ...Object.values(WHOLE)]);
   for (const request of await cache.keys()) {
     if (!current.has(new URL(request.url).pathname)) await cache.delete(request, ANY_ENCODING);
   }
@@ -97,9 +102,9 @@ async function file(event: WorkerEvent, address: string): Promise<Response> {
   return response;
 }
 
-async function keepEverything(): Promise<void> {
-  await keep(RELEASE.reading);
-  await (await openCache()).put(WHOLE, new Response());
+async function keepWhole(needed: Needed): Promise<void> {
+  await keep(RELEASE[needed]);
+  await (await openCache()).put(WHOLE[needed], new Response());
 }
 
 self.addEventListener("install", (event) => {
@@ -124,7 +129,7 @@ self.addEventListener("fetch", (event) => {
 
 self.addEventListener("message", (event) => {
   const reply = (error: unknown): void => event.ports[0]?.postMessage(error);
-  event.waitUntil(keepEverything().then(reply, reply));
+  event.waitUntil(keepWhole(event.data).then(reply, reply));
 });
 
 export {};

@@ -7,7 +7,24 @@ function directory(...path: string[]): Directory {
 }
 
 function namesIn(parent: Directory): string[] {
-  return parent.exists ? parent.list().map(({ name }) => name) : [];
+  // `list()` would parse an address and make a native object for each of thousands of tiles.
+  const entries = parent.exists ? parent.listAsRecords() : [];
+  return entries.map(({ uri }) => {
+    const end = uri.endsWith("/") ? -1 : uri.length;
+    return uri.slice(uri.lastIndexOf("/", uri.length - 2) + 1, end);
+  });
+}
+
+let drafts = 0;
+
+function newDraft(folder: string): File {
+  const parent = directory(folder);
+  if (!parent.exists) parent.create({ intermediates: true });
+  return new File(parent, `${++drafts}.part`);
+}
+
+function keep(draft: File, folder: string, name: string): Promise<void> {
+  return draft.move(new File(directory(folder), name), { overwrite: true });
 }
 
 function existing(folder: string, name: string): File | null {
@@ -19,14 +36,35 @@ export const storedFiles: StoredFiles = {
   folders: async () => namesIn(directory()),
   names: async (folder) => namesIn(directory(folder)),
   async write(folder, files) {
-    const parent = directory(folder);
-    if (!parent.exists) parent.create({ intermediates: true });
     for (const [name, contents] of files) {
-      const draft = new File(parent, `${name}.part`);
+      const draft = newDraft(folder);
       draft.write(contents);
-      await draft.move(new File(parent, name), { overwrite: true });
+      await keep(draft, folder, name);
     }
   },
+  async fetch(folder, { address, headers, signal, onBytes }) {
+    const draft = newDraft(folder);
+    let kept = false;
+    const discard = (): void => {
+      if (!kept && draft.exists) draft.delete();
+    };
+    await File.downloadFileAsync(address, draft, {
+      headers,
+      signal,
+      idempotent: true,
+      onProgress: ({ bytesWritten }) => onBytes(bytesWritten),
+    }).catch((error: unknown) => {
+      discard();
+      throw error;
+    });
+    return {
+      size: draft.size,
+      bytes: () => draft.bytes(),
+      keepAs: (name) => keep(draft, folder, name).then(() => void (kept = true)),
+      discard,
+    };
+  },
+  bytes: async (folder, name) => existing(folder, name)?.bytes() ?? null,
   text: async (folder, name) => existing(folder, name)?.text() ?? null,
   picture: async (folder, name) => existing(folder, name)?.uri ?? null,
   remove: async (folder, names) => names.forEach((name) => existing(folder, name)?.delete()),

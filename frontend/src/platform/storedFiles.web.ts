@@ -29,6 +29,30 @@ export const storedFiles: StoredFiles = {
       files.map(([name, contents]) => [[folder, name], contents]),
       store(),
     ),
+  async fetch(folder, { address, headers, signal, onBytes }) {
+    const response = await fetch(address, { headers, signal, cache: "no-store" });
+    if (!response.ok || !response.body) throw new Error(`The server answered ${response.status}.`);
+    let arrived = 0;
+    const counter = new TransformStream<Uint8Array, Uint8Array>({
+      transform(chunk, next) {
+        onBytes((arrived += chunk.length));
+        next.enqueue(chunk);
+      },
+    });
+    const bytes = new Uint8Array(
+      await new Response(response.body.pipeThrough(counter)).arrayBuffer(),
+    );
+    return {
+      size: bytes.length,
+      bytes: async () => bytes,
+      keepAs: (name) => storedFiles.write(folder, [[name, bytes]]),
+      discard() {},
+    };
+  },
+  async bytes(folder, name) {
+    const contents = await read(folder, name);
+    return typeof contents === "object" ? contents : null;
+  },
   async text(folder, name) {
     const contents = await read(folder, name);
     return typeof contents === "object" ? new TextDecoder().decode(contents) : (contents ?? null);

@@ -54,6 +54,8 @@ jest.mock("expo-crypto", () => {
   return {
     CryptoDigestAlgorithm: { SHA256: "sha256" },
     getRandomValues: randomFillSync,
+    digest: async (algorithm, bytes) =>
+      Uint8Array.from(createHash(algorithm).update(bytes).digest()).buffer,
     digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest("hex"),
   };
 });

@@ -1,8 +1,10 @@
 import type { GuideFiles } from "@ggr/backend/testing/guideFolder";
 import type { Member, TestServer } from "@ggr/backend/testing/testServer";
-import { type AxiosAdapter, AxiosError, type AxiosResponse } from "axios";
+import axios, { type AxiosAdapter, AxiosError, type AxiosResponse } from "axios";
+import { File } from "expo-file-system";
 import { http } from "../data/api/client";
 import { setSession } from "../data/session/session";
+import { SERVER_ADDRESS } from "../platform/serverAddress";
 
 type Backend = typeof import("@ggr/backend/testing/index");
 declare const loadBackend: () => Promise<Backend>;
@@ -55,6 +57,20 @@ function adapterFor(server: TestServer, switches: Switches): AxiosAdapter {
   };
 }
 
+/** A phone fetches files in native code, past axios. Here they take the adapter's way all the same. */
+const downloadFile: typeof File.downloadFileAsync = async (address, to, options = {}) => {
+  const { data } = await axios.get<ArrayBuffer>(address.replace(SERVER_ADDRESS, ""), {
+    adapter: http.defaults.adapter,
+    responseType: "arraybuffer",
+    headers: options.headers,
+    signal: options.signal,
+    onDownloadProgress: ({ loaded }) =>
+      options.onProgress?.({ bytesWritten: loaded, totalBytes: -1 }),
+  });
+  (to as File).write(new Uint8Array(data));
+  return to as File;
+};
+
 /** For each test in the file: the real backend, in memory, behind the app's own axios instance. */
 export function withStandIn(options?: Parameters<Backend["startTestServer"]>[0]): StandIn {
   const standIn = {
@@ -72,6 +88,7 @@ export function withStandIn(options?: Parameters<Backend["startTestServer"]>[0])
     standIn.server = await standIn.tools.startTestServer(options);
     standIn.switches = { delayMs: 0, networkError: false, refuseWith: null };
     const send = adapterFor(standIn.server, standIn.switches);
+    File.downloadFileAsync = downloadFile;
     http.defaults.adapter = (config) => {
       const call = send(config);
       calls.push(call);

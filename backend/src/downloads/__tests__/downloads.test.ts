@@ -1,8 +1,11 @@
 import { randomBytes } from "node:crypto";
+import { filesOf, listingsOf } from "@ggr/domain/downloads/layers";
+import { shardOf, STORED_ROUTES } from "@ggr/domain/downloads/storedRoutes";
 import JSZip from "jszip";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { unpublishGame } from "../../publish/unpublish";
 import { grant, plainPicture, publishFiles, startTestServer } from "../../testing";
+import { MAPPED_GUIDE } from "../../testing/mappedGuide";
 
 let server, member;
 beforeAll(async () => {
@@ -83,4 +86,68 @@ test("a part that is too large, or names a path, is refused", async () => {
   const names = namesIn(await manifestOf("long"));
   expect((await partOf("long", names)).status).toBe(413);
   expect((await partOf("long", ["../uploads/a.webp"])).status).toBe(400);
+});
+
+const WHOLE_GAME = {
+  ...MAPPED_GUIDE,
+  "guide.yaml": "title: Whole\ncover: cover.svg",
+  "cover.svg": MAPPED_GUIDE["checklists/nave.svg"].replace("553377", "112233"),
+  "creatures.csv": "id,name,number,evolvesTo\nmoth,Moth,2,\ngrub,Grub,1,moth",
+  "achievements.csv": "name,platform,requirement\nRinger,pc,Find every shard.",
+  "maps/vault/map.yaml": "name: Vault\nextra: true\nimage: vault.svg",
+  "maps/vault/vault.svg": MAPPED_GUIDE["checklists/nave.svg"].replace("553377", "445566"),
+  "maps/vault/markers.csv": "id,title,category,x,y,item\nhoard,Dragon hoard,Gold,5,5,shard",
+};
+
+/** Every file of a member's download, and its answers as the app would look them up. */
+async function downloaded(id, as) {
+  const manifest = (await manifestOf(id, as)).body;
+  const files = [...filesOf(listingsOf(manifest))];
+  const names = files.filter(({ url }) => !url).map(({ name }) => name);
+  const zip = await JSZip.loadAsync((await partOf(id, names, as)).body);
+  const texts = new Map();
+  for (const name of names) texts.set(name, await zip.file(name).async("text"));
+  const answers = new Map();
+  for (const layer of [manifest.game, manifest.extras ?? []].flat()) {
+    for (const [route, shards] of Object.entries(layer.answers)) {
+      for (const [place, name] of shards.entries()) {
+        for (const [id, value] of Object.entries(JSON.parse(texts.get(name)))) {
+          expect(shardOf(id, shards.length)).toBe(place);
+          answers.set(`${route} ${id}`, { route, id, value });
+        }
+      }
+    }
+  }
+  return { manifest, files, answers: [...answers.values()], text: [...texts.values()].join() };
+}
+
+test("a download answers as the server does, and has extras only for who holds them", async () => {
+  await publishFiles(server, "whole", WHOLE_GAME);
+  const explorer = await server.addMember();
+  for (const kind of ["legend", "mapexplorer"]) await grant(server.context, explorer.id, kind);
+
+  const copies = [];
+  for (const as of [member, explorer]) {
+    const copy = await downloaded("whole", as);
+    copies.push(copy);
+    expect(new Set(copy.answers.map(({ route }) => route))).toEqual(new Set(STORED_ROUTES));
+    for (const { route, id, value } of copy.answers) {
+      const { status, body } = await server.call(route, { params: { id } }, as);
+      expect(value).toEqual(status === 403 ? null : { ...body, community: undefined });
+    }
+    const headers = { authorization: `Bearer ${as.token}` };
+    for (const { url, bytes } of copy.files.filter(({ url }) => url)) {
+      expect((await server.app.inject({ url, headers })).rawPayload).toHaveLength(bytes);
+    }
+  }
+
+  const [plain, full] = copies;
+  expect(plain.files.map(({ url }) => url)).toContain(plain.manifest.guide.coverUrl);
+  for (const secret of ["False wall", "Strike it twice", "Dragon hoard"]) {
+    expect(full.text).toContain(secret);
+    expect(plain.text + JSON.stringify(plain.manifest)).not.toContain(secret);
+  }
+  const [extraFile] = full.manifest.extras.answers["GET /api/markers/:id"];
+  expect((await partOf("whole", [extraFile])).status).toBe(409);
+  expect((await editionOf("whole")).body).toMatchObject({ extras: null });
 });

@@ -1,8 +1,10 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { EntryFinder } from "../entryFinder";
-import { evolutionChain } from "../evolution";
+import { evolutionChains } from "../evolution";
 import { matchupCells } from "../matchupCells";
+
+const evolutionChain = (creatures, id) => evolutionChains(creatures)(id);
 
 const creaturesOf = (table) => Object.entries(table).map(([id, evolvesTo]) => ({ id, evolvesTo }));
 const outline = (table, id) =>

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { usePictureAddress } from "../../data/downloads/pictures";
 import { RADIUS } from "../../theme/metrics";
 import { Picture } from "../shared/Picture";
 import { PictureViewer } from "../shared/PictureViewer";
@@ -10,13 +11,16 @@ import { Touch } from "../shared/Touch";
 export function Screenshot({ url, title }: { url: string; title: string }): ReactElement {
   const { t } = useTranslation("map");
   const alt = t("marker.screenshot", { title });
+  const address = usePictureAddress(url);
   const [enlarged, setEnlarged] = useState(false);
   return (
     <>
       <Touch aria-label={alt} onPress={() => setEnlarged(true)}>
         <Picture url={url} contentFit="contain" style={styles.picture} />
       </Touch>
-      {enlarged && <PictureViewer source={url} alt={alt} onClose={() => setEnlarged(false)} />}
+      {enlarged && address && (
+        <PictureViewer source={address} alt={alt} onClose={() => setEnlarged(false)} />
+      )}
     </>
   );
 }

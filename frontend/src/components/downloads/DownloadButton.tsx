@@ -13,7 +13,12 @@ export function DownloadButton({ guide }: { guide: Guide }): ReactElement {
   const download = useDownload(guide.id);
   const start = useStartDownload();
   if (!download) {
-    return <IconButton icon="download" label={t("download")} onPress={() => start(guide)} />;
+    return (
+      <>
+        <IconButton icon="download" label={t("download")} onPress={() => start.choose(guide)} />
+        {start.dialog}
+      </>
+    );
   }
   return (
     <IconButton

@@ -10,6 +10,7 @@ import { Icon } from "../shared/Icon";
 import { Text } from "../shared/Text";
 import { Touch } from "../shared/Touch";
 import { useDownloadState } from "./useDownloadState";
+import { useStartDownload } from "./useStartDownload";
 
 export const COVER_WIDTH = 44;
 
@@ -22,7 +23,8 @@ interface Props {
 export function DownloadRow({ download, onPress }: Props): ReactElement {
   const { t } = useTranslation("downloads");
   const { guide } = download;
-  const { headline, detail, color, share, action } = useDownloadState(download);
+  const start = useStartDownload();
+  const { headline, detail, color, share, action } = useDownloadState(download, start);
   const Frame = onPress ? Touch : View;
   return (
     <View style={[styles.row, { borderColor: usePalette().border }]}>
@@ -53,6 +55,7 @@ export function DownloadRow({ download, onPress }: Props): ReactElement {
         )}
       </View>
       {share !== undefined && <ProgressBar share={share} />}
+      {start.dialog}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { unlist } from "../../data/downloads/actions";
+import { unlist } from "../../data/downloads/syncedList";
 import { useGuide } from "../../data/guides/guide";
 import { Cover } from "../listing/Cover";
 import { IconButton } from "../shared/IconButton";
@@ -33,9 +33,10 @@ function OfferRow({ userId, guideId }: { userId: string; guideId: string }): Rea
               icon="download"
               color="cyanText"
               label={t("actionOn", { label: t("download"), title })}
-              onPress={() => start(guide)}
+              onPress={() => start.choose(guide)}
             />
           )}
+          {start.dialog}
         </Row>
       }
     />

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { useOnline } from "../../data/api/connection";
 import { cancelDownload } from "../../data/downloads/actions";
-import { useOutdated } from "../../data/downloads/copySource";
 import { useFetched } from "../../data/downloads/progress";
 import { type Download, isPending } from "../../data/downloads/records";
+import { useEditionCheck } from "../../data/downloads/source";
 import type { ColorName } from "../../theme/palettes";
 import { sizeWords } from "./sizeWords";
-import { useStartDownload } from "./useStartDownload";
+import type { DownloadStart } from "./useStartDownload";
 
 export interface DownloadState {
   headline: string;
@@ -18,14 +18,13 @@ export interface DownloadState {
 }
 
 /** Where a download stands, in words, and the one thing to do about it. */
-export function useDownloadState(download: Download): DownloadState {
+export function useDownloadState(download: Download, start: DownloadStart): DownloadState {
   const { t } = useTranslation(["downloads", "common"]);
   const { id, guide, copy, status, failure } = download;
   const online = useOnline();
   const fetched = useFetched(id);
-  const outdated = useOutdated(guide.id, copy);
-  const start = useStartDownload();
-  const run = (): void => start(guide);
+  useEditionCheck(download);
+  const run = (): void => start.again(download);
 
   if (isPending(download)) {
     return {
@@ -46,8 +45,17 @@ export function useDownloadState(download: Download): DownloadState {
       action: { label: t("common:retry"), run },
     };
   }
-  const detail = sizeWords(copy?.bytes ?? 0);
-  return outdated
-    ? { headline: t("outdated"), detail, color: "limeText", action: { label: t("update"), run } }
-    : { headline: t("done"), detail, color: "muted" };
+  const size = sizeWords(copy?.bytes ?? 0);
+  const choose = (): void => start.choose(guide);
+  if (!copy?.game) {
+    const action = { label: t("getTheRest"), run: choose };
+    return { headline: t("pagesOnly"), detail: size, color: "limeText", action };
+  }
+  const detail = copy.withoutLargePictures ? t("sizeWithoutLarge", { size }) : size;
+  if (copy.outdated) {
+    const action = { label: t("update"), run };
+    return { headline: t("outdated"), detail, color: "limeText", action };
+  }
+  const action = copy.withoutLargePictures ? { label: t("getTheRest"), run: choose } : undefined;
+  return { headline: t("done"), detail, color: "muted", action };
 }

@@ -1,6 +1,6 @@
 import { Image, type ImageProps } from "expo-image";
 import type { ReactElement } from "react";
-import { absoluteUrl } from "../../data/api/client";
+import { usePictureAddress } from "../../data/downloads/pictures";
 import { usePalette } from "../../theme/usePalette";
 
 interface Props extends Omit<ImageProps, "source"> {
@@ -12,9 +12,10 @@ interface Props extends Omit<ImageProps, "source"> {
 /** A published picture. Its style must give it a size. */
 export function Picture({ url, alt = "", style, ...rest }: Props): ReactElement {
   const palette = usePalette();
+  const address = usePictureAddress(url);
   return (
     <Image
-      source={absoluteUrl(url)}
+      source={address}
       recyclingKey={url}
       alt={alt}
       accessibilityLabel={alt}

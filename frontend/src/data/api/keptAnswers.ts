@@ -1,4 +1,5 @@
-import type { InfiniteData, Query } from "@tanstack/react-query";
+import { hashKey, type InfiniteData, type Query } from "@tanstack/react-query";
+import { isInCopy } from "../downloads/source";
 import { session$ } from "../session/session";
 import { parseStored } from "../storage/deviceStorage";
 import {
@@ -79,6 +80,14 @@ export async function restoreRoutes(routes: readonly string[]): Promise<void> {
   }
 }
 
+/** Forgets what these routes have said, on the device and in memory, and asks again where shown. */
+export async function forgetRoutes(routes: readonly string[]): Promise<void> {
+  for (const route of routes) {
+    for (const { queryKey } of await readAnswers(route)) await deleteAnswer(hashKey(queryKey));
+  }
+  void queryClient.resetQueries({ predicate: ({ queryKey }) => routes.includes(queryKey[0]) });
+}
+
 function keptPart(data: unknown): unknown {
   const { pages, pageParams } = Object(data) as Partial<InfiniteData<unknown>>;
   if (!pages || !pageParams) return data;
@@ -86,7 +95,7 @@ function keptPart(data: unknown): unknown {
 }
 
 function keep({ queryKey, queryHash, state }: Query): Promise<void> {
-  if (isGone(state.error)) return deleteAnswer(queryHash);
+  if (isGone(state.error) || isInCopy(queryKey)) return deleteAnswer(queryHash);
   const json = JSON.stringify(keptPart(state.data));
   return storeAnswer(queryHash, { queryKey, at: state.dataUpdatedAt, json });
 }

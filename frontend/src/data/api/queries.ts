@@ -5,8 +5,9 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { readRoute } from "../downloads/source";
 import { useUserId } from "../session/session";
-import { api, type InputArgument } from "./client";
+import type { InputArgument } from "./client";
 import { KEPT_ON_DEVICE } from "./keptAnswers";
 import { queryClient } from "./queryClient";
 import { queryKeyOf } from "./queryKey";
@@ -32,8 +33,7 @@ function readQuery<Key extends ReadKey>(
 ): UseQueryOptions<ResponseOf<Key>> {
   return queryOptions<ResponseOf<Key>>({
     queryKey: queryKeyOf(key, input, userId),
-    queryFn: ({ signal }) =>
-      api(key, ...([input, { signal, asUser: userId }] as InputArgument<Key, [object]>)),
+    queryFn: ({ signal }) => readRoute(key, input as InputOf<Key>, { signal, asUser: userId }),
     ...(keep && KEPT_ON_DEVICE),
     ...options,
   });

@@ -1,7 +1,14 @@
-import type { Manifest } from "@ggr/domain/api/downloads";
+import { filesOf, type Listing } from "@ggr/domain/downloads/layers";
 import { storedFiles } from "../../platform/storedFiles";
+import { inSlices, pacer } from "../inSlices";
 import { hasUnsaved$, parseStored } from "../storage/deviceStorage";
 import { type Download, downloads, findDownload, isPending } from "./records";
+import { unlistCopy } from "./syncedList";
+
+/** The member's own achievement progress, as the server last told it. */
+export const EARNED_FILE = "earned.progress";
+/** A phone deletes on the JavaScript thread. */
+const REMOVED_AT_ONCE = 20;
 
 const turns = new Map<string, Promise<void>>();
 
@@ -25,21 +32,40 @@ export async function readJson<Value>(id: string, name: string): Promise<Value |
   return value;
 }
 
-/** Removes files that neither the readable copy nor the edition on its way needs. Call in turn. */
-export async function prune({ id, copy }: Download, coming?: Manifest): Promise<void> {
-  const current = copy && (await readJson<Manifest>(id, manifestFile(copy.edition)));
-  // While the list is unsaved, a relaunch would go back to the earlier copy.
-  if (current === undefined || hasUnsaved$.peek()) return;
-  const needed = new Set(
-    [current, coming].flatMap((manifest) =>
-      manifest ? [manifestFile(manifest.edition), ...manifest.files.map(({ name }) => name)] : [],
-    ),
-  );
-  const unneeded = (await storedFiles.names(id)).filter((name) => !needed.has(name));
-  await storedFiles.remove(id, unneeded);
+async function remove(id: string, names: string[]): Promise<void> {
+  const pace = pacer();
+  for (let at = 0; at < names.length; at += REMOVED_AT_ONCE) {
+    await storedFiles.remove(id, names.slice(at, at + REMOVED_AT_ONCE));
+    await pace();
+  }
 }
 
-/** Frees what a cancelled update had fetched. */
+/** Removes files that neither the readable copy nor the edition on its way needs. Call in turn. */
+export async function prune(download: Download, coming: Listing[] = []): Promise<void> {
+  const { id, copy } = download;
+  const current: Listing[] = [];
+  for (const edition of [copy?.edition, copy?.game, copy?.extras?.edition]) {
+    if (!edition) continue;
+    const listing = await readJson<Listing>(id, manifestFile(edition));
+    if (!listing) return;
+    current.push(listing);
+  }
+  // While the list is unsaved, a relaunch would go back to the earlier copy.
+  if (hasUnsaved$.peek()) return;
+
+  const needed = new Set([EARNED_FILE]);
+  for (const [listings, choice] of [
+    [current, copy],
+    [coming, download],
+  ] as const) {
+    for (const { edition } of listings) needed.add(manifestFile(edition));
+    await inSlices(filesOf(listings, choice?.withoutLargePictures), ({ name }) => needed.add(name));
+  }
+  const unneeded = (await storedFiles.names(id)).filter((name) => !needed.has(name));
+  await remove(id, unneeded);
+}
+
+/** Frees what a cancelled update had fetched, or extras that the member no longer has. */
 export function pruneIdle(id: string): Promise<void> {
   return inTurn(id, async () => {
     const download = findDownload(id);
@@ -52,14 +78,20 @@ export async function sweep(): Promise<void> {
   const strays = (await storedFiles.folders()).filter((id) => !findDownload(id));
   await Promise.all(
     strays.map((id) =>
-      inTurn(id, async () => (findDownload(id) ? undefined : storedFiles.removeFolder(id))),
+      inTurn(id, async () => {
+        if (findDownload(id)) return;
+        await remove(id, await storedFiles.names(id));
+        await storedFiles.removeFolder(id);
+      }),
     ),
   );
 }
 
 /** The list changes first, so that a copy is never listed without its files. */
 export async function dropDownloads(doomed: (download: Download) => boolean): Promise<void> {
-  if (!downloads.get().some(doomed)) return;
-  await downloads.set(downloads.get().filter((download) => !doomed(download)));
+  const dropped = downloads.get().filter(doomed);
+  if (dropped.length === 0) return;
+  await downloads.set(downloads.get().filter((download) => !dropped.includes(download)));
+  for (const download of dropped) await unlistCopy(download);
   await sweep();
 }

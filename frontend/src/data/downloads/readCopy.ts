@@ -1,117 +1,91 @@
-import type { Manifest } from "@ggr/domain/api/downloads";
-import type { Goals } from "@ggr/domain/content/goals";
-import type { Page, PageEntry } from "@ggr/domain/content/page";
-import type { Playthrough } from "@ggr/domain/content/playthrough";
-import { pictureFile } from "@ggr/domain/downloads/parts";
-import { NO_PLAYTHROUGH } from "@ggr/domain/playthrough/steps";
-import { findPlace, type FoundPlace, type SoughtPlace } from "@ggr/domain/reader/findPlace";
-import {
-  type IndexedPage,
-  indexPage,
-  searchPages,
-  type SearchResults,
-} from "@ggr/domain/reader/guideSearch";
+import type { Layer, Manifest } from "@ggr/domain/api/downloads";
+import type { ResponseOf } from "@ggr/domain/api/index";
+import type { Page } from "@ggr/domain/content/page";
+import { shardOf, type StoredRoute } from "@ggr/domain/downloads/storedRoutes";
+import { type IndexedPage, indexPage } from "@ggr/domain/reader/guideSearch";
 import i18next from "i18next";
-import { storedFiles } from "../../platform/storedFiles";
-import { absoluteUrl } from "../api/client";
 import { queryClient } from "../api/queryClient";
 import { queryKeyOf } from "../api/queryKey";
-import type { ReadyPage } from "../reader/pageSource";
+import { pacer } from "../inSlices";
 import { manifestFile, readJson } from "./folders";
-import { changeDownload, findDownload } from "./records";
+import { noteDamage, type Readable } from "./records";
 
-/** Pages read and indexed between two chances for the screen to draw. */
-const BATCH = 25;
+/** Pages that are read from storage side by side. */
+const BATCH = 8;
 const IN_MEMORY_MS = 120_000;
 
-export interface CopyId {
-  id: string;
-  edition: string;
-}
-type Body = Pick<Page, "html" | "imageUrls">;
+type StoredEntry = Manifest["pages"][number];
 
-/** Offers "Try again", which fetches just what is missing. */
-function noteDamage({ id, edition }: CopyId): void {
-  const download = findDownload(id);
-  if (download?.status !== "done" || download.copy?.edition !== edition) return;
-  void changeDownload(id, { status: "failed", failure: i18next.t("downloads:damaged") });
-}
-
-async function read<Value>(copy: CopyId, name: string): Promise<Value> {
-  const value = await readJson<Value>(copy.id, name);
+async function read<Value>(download: Readable, name: string): Promise<Value> {
+  const value = await readJson<Value>(download.id, name);
   if (value) return value;
-  noteDamage(copy);
+  noteDamage(download);
   throw new Error(i18next.t("downloads:damaged"));
 }
 
-function remembered<Value>(name: string, copy: CopyId, load: () => Promise<Value>): Promise<Value> {
+/** Keeps what is worked out from a copy for a while. `name` must name the edition that it is of. */
+export function remembered<Value>(
+  { id, userId }: Readable,
+  name: string,
+  load: () => Promise<Value>,
+): Promise<Value> {
   return queryClient.ensureQueryData({
-    queryKey: queryKeyOf(name, copy, null),
+    queryKey: queryKeyOf("from a download", { id, name }, userId),
     queryFn: load,
     gcTime: IN_MEMORY_MS,
     structuralSharing: false,
   });
 }
 
-function manifestOf(copy: CopyId): Promise<Manifest> {
-  return remembered("stored manifest", copy, () => read(copy, manifestFile(copy.edition)));
+function rememberedFile<Value>(download: Readable, name: string): Promise<Value> {
+  return remembered(download, name, () => read<Value>(download, name));
 }
 
-export async function readContents(copy: CopyId): Promise<{ items: PageEntry[] }> {
-  return { items: (await manifestOf(copy)).pages };
+export async function contentsOf(download: Readable): Promise<StoredEntry[]> {
+  return (await rememberedFile<Manifest>(download, manifestFile(download.copy.edition))).pages;
 }
 
-export async function readPlaythrough(copy: CopyId): Promise<Playthrough> {
-  return (await manifestOf(copy)).playthrough ?? NO_PLAYTHROUGH;
+export function pageBody(
+  download: Readable,
+  { file }: StoredEntry,
+): Promise<Pick<Page, "html" | "imageUrls">> {
+  return read(download, file);
 }
 
-export async function readGoals(copy: CopyId): Promise<Goals | null> {
-  return (await manifestOf(copy)).goals ?? null;
+/** What a route says of an id. Null for a locked extra, and undefined when the copy has no answer. */
+export async function storedAnswer<Route extends StoredRoute>(
+  download: Readable,
+  route: Route,
+  id: string,
+): Promise<ResponseOf<Route> | null | undefined> {
+  const { extras, game } = download.copy;
+  for (const edition of [extras?.edition, game]) {
+    if (!edition) continue;
+    const { answers } = await rememberedFile<Layer>(download, manifestFile(edition));
+    const name = answers[route]?.[shardOf(id, answers[route].length)];
+    if (!name) continue;
+    const shard = await rememberedFile<Record<string, ResponseOf<Route> | null>>(download, name);
+    if (Object.hasOwn(shard, id)) return shard[id];
+  }
+  return undefined;
 }
 
-/** Undefined for a page that this edition does not have. */
-export async function readPage(copy: CopyId, pageId: string): Promise<ReadyPage | undefined> {
-  const { guide, pages } = await manifestOf(copy);
-  const entry = pages.find(({ id }) => id === pageId);
-  if (!entry) return undefined;
-  const body = await read<Body>(copy, entry.file);
-  const images = await Promise.all(
-    body.imageUrls.map(async (url) => {
-      const picture = await storedFiles.picture(copy.id, pictureFile(url));
-      if (!picture) noteDamage(copy);
-      return [url, picture ?? absoluteUrl(url)] as const;
-    }),
-  );
-  return {
-    ...entry,
-    ...body,
-    guideId: guide.id,
-    screenshotGroup: null,
-    key: `${pageId} ${entry.file} ${entry.title}`,
-    images: Object.fromEntries(images),
-  };
-}
-
-export async function findInCopy(copy: CopyId, place: SoughtPlace): Promise<FoundPlace> {
-  const { pages: contents } = await manifestOf(copy);
-  return findPlace(
-    { contents, html: async ({ file }) => (await read<Body>(copy, file)).html },
-    place,
-  );
-}
-
-async function indexCopy(copy: CopyId): Promise<IndexedPage[]> {
-  const { pages } = await manifestOf(copy);
+async function indexCopy(download: Readable): Promise<IndexedPage[]> {
+  const pages = await contentsOf(download);
   const indexed: IndexedPage[] = [];
+  const pace = pacer();
   for (let start = 0; start < pages.length; start += BATCH) {
     const batch = pages
       .slice(start, start + BATCH)
-      .map(async (entry) => indexPage({ ...entry, ...(await read<Body>(copy, entry.file)) }));
-    indexed.push(...(await Promise.all(batch)));
+      .map(async (entry) => ({ ...entry, ...(await pageBody(download, entry)) }));
+    for (const page of await Promise.all(batch)) {
+      await pace();
+      indexed.push(indexPage(page));
+    }
   }
   return indexed;
 }
 
-export async function searchCopy(copy: CopyId, query: string): Promise<SearchResults> {
-  return searchPages(await remembered("stored search", copy, () => indexCopy(copy)), query);
+export function indexedPages(download: Readable): Promise<IndexedPage[]> {
+  return remembered(download, `index of ${download.copy.edition}`, () => indexCopy(download));
 }

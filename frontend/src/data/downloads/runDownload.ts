@@ -1,55 +1,73 @@
 import type { Manifest } from "@ggr/domain/api/downloads";
-import { bytesOf } from "@ggr/domain/downloads/parts";
+import { listingsOf } from "@ggr/domain/downloads/layers";
 import i18next from "i18next";
 import { reportFault } from "../../platform/crashReports";
 import { keepAppOffline } from "../../platform/offlineApp";
 import { storedFiles } from "../../platform/storedFiles";
 import { api } from "../api/client";
 import { refresh } from "../api/queries";
-import { bookOf } from "../progress/progress";
 import { session$ } from "../session/session";
 import { isFinal, isRefusal, noRoom, withRetries } from "./failures";
 import { inTurn, prune, sweep } from "./folders";
 import { fetched$ } from "./progress";
-import { changeDownload, type Download, downloads, isPending, ownDownloads } from "./records";
+import {
+  changeDownload,
+  type Copy,
+  type Download,
+  downloads,
+  isPending,
+  ownDownloads,
+} from "./records";
+import { sizeOf } from "./sizes";
 import { transfer } from "./transfer";
 
 /** How often a guide may be published again under one download before that gives up. */
 const EDITIONS = 4;
 
+const editionsIn = (manifest: Manifest): string =>
+  listingsOf(manifest)
+    .map(({ edition }) => edition)
+    .join();
+
 async function bringEdition(download: Download, signal: AbortSignal): Promise<Manifest> {
   const params = { id: download.guide.id };
+  const ask = (): Promise<Manifest> => api("GET /api/guides/:id/download", { params }, { signal });
+  let manifest = await withRetries(signal, ask);
   for (let edition = 1; ; edition++) {
-    const manifest = await withRetries(signal, () =>
-      api("GET /api/guides/:id/download", { params }, { signal }),
-    );
     try {
-      await prune(download, manifest);
-      await transfer(download.id, manifest, signal);
+      await prune(download, listingsOf(manifest));
+      await transfer(download, manifest, signal);
       return manifest;
     } catch (error) {
-      // A part is refused when the guide or the membership has changed. The manifest says which.
-      if (!isRefusal(error)) throw error;
-      if (edition === EDITIONS) throw new Error("The guide keeps changing.");
+      if (isFinal(error) || signal.aborted || edition === EDITIONS) throw error;
+      // A file is refused when the guide or the membership has changed. The manifest says which.
+      const before = editionsIn(manifest);
+      manifest = await ask();
+      if (editionsIn(manifest) === before) throw error;
     }
   }
 }
 
 /** Until the list names the new edition, the copy that was there is whole and is the one read. */
 async function complete(download: Download, signal: AbortSignal): Promise<void> {
-  const { id, userId } = download;
+  const { id, withoutLargePictures } = download;
+  const at = Date.now();
   await changeDownload(id, { status: "downloading" });
-  const { guide, edition, files } = await bringEdition(download, signal);
+  const manifest = await bringEdition(download, signal);
+  const { guide, edition, game, extras } = manifest;
   await withRetries(signal, () =>
-    keepAppOffline().catch((error: unknown) => {
+    keepAppOffline(guide.hasMaps).catch((error: unknown) => {
       throw storedFiles.isFull(error) ? noRoom(0) : error;
     }),
   );
-  await refresh("GET /api/guides/:id/download/edition");
+  const bytes = await sizeOf(manifest, withoutLargePictures);
+  const copy: Copy = { edition, bytes, game: game.edition, withoutLargePictures };
+  if (extras) {
+    const free = await sizeOf({ ...manifest, extras: null }, withoutLargePictures);
+    copy.extras = { edition: extras.edition, bytes: bytes - free, at };
+  }
   if (signal.aborted) return;
-  const copy = { edition, bytes: bytesOf(files) };
   await changeDownload(id, { guide, copy, status: "done", failure: null });
-  await bookOf(userId).set("download", guide.id, true);
   await prune({ ...download, copy }).catch(reportFault);
 }
 

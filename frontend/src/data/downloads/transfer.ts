@@ -1,78 +1,110 @@
 import type { Manifest } from "@ggr/domain/api/downloads";
-import {
-  bytesOf,
-  DOWNLOAD_FORMAT,
-  type ListedFile,
-  splitIntoParts,
-} from "@ggr/domain/downloads/parts";
+import { requestLine } from "@ggr/domain/api/requestLine";
+import { filesOf, listingsOf, type WantedFile } from "@ggr/domain/downloads/layers";
+import { APP_PART, bytesOf, DOWNLOAD_FORMAT, splitIntoParts } from "@ggr/domain/downloads/parts";
 import i18next from "i18next";
+import debounce from "lodash.debounce";
 import { reportFault } from "../../platform/crashReports";
 import { storedFiles } from "../../platform/storedFiles";
-import { DownloadFailure, hasRoom, noRoom, withRetries } from "./failures";
-import { fetchPart } from "./fetchPart";
+import { inSlices } from "../inSlices";
+import { DownloadFailure, hasRoom, isFinal, noRoom, withRetries } from "./failures";
+import { fetchDraft } from "./fetchDraft";
 import { manifestFile } from "./folders";
 import { fetched$ } from "./progress";
+import type { Download } from "./records";
+import { unpack } from "./unpack";
 
-const PARTS_AT_ONCE = 3;
+const AT_ONCE = 6;
+const REPORT_EVERY_MS = 100;
+
+function partAddress(id: string, files: WantedFile[]): string {
+  const query = { names: files.map(({ name }) => name).join() };
+  return requestLine("GET /api/guides/:id/download/part", { params: { id }, query }).url;
+}
 
 /** Adds to a download's folder whatever it lacks of an edition. It changes no file that is there. */
-export async function transfer(id: string, manifest: Manifest, signal: AbortSignal): Promise<void> {
+export async function transfer(
+  { id, withoutLargePictures }: Download,
+  manifest: Manifest,
+  signal: AbortSignal,
+): Promise<void> {
   if (manifest.format !== DOWNLOAD_FORMAT)
     throw new DownloadFailure(i18next.t("downloads:newerApp"));
+  const listings = listingsOf(manifest);
   const present = new Set(await storedFiles.names(id));
-  const missing = manifest.files.filter(({ name }) => !present.has(name));
-  const total = bytesOf(manifest.files);
-  let left = bytesOf(missing);
+  const texts: WantedFile[] = [];
+  const pictures: WantedFile[][] = [];
+  let [total, left] = [0, 0];
+  await inSlices(filesOf(listings, withoutLargePictures), (file) => {
+    total += file.bytes;
+    if (present.has(file.name)) return;
+    left += file.bytes;
+    if (file.url) pictures.push([file]);
+    else texts.push(file);
+  });
 
-  const onTheWay = new Map<ListedFile[], number>();
-  function report(): void {
-    const arrived = [...onTheWay.values()].reduce((sum, bytes) => sum + bytes, total - left);
-    fetched$.set({ id, bytes: arrived, total });
-  }
+  const onTheWay = new Map<WantedFile[], number>();
+  const report = debounce(
+    () => {
+      const arrived = [...onTheWay.values()].reduce((sum, bytes) => sum + bytes, total - left);
+      fetched$.set({ id, bytes: arrived, total });
+    },
+    REPORT_EVERY_MS,
+    { leading: true, maxWait: REPORT_EVERY_MS },
+  );
 
-  async function store(files: Parameters<typeof storedFiles.write>[1]): Promise<void> {
-    try {
-      await storedFiles.write(id, files);
-    } catch (error) {
+  async function saved(writing: Promise<void>, file?: WantedFile): Promise<void> {
+    await writing.catch(async (error: unknown) => {
       if (storedFiles.isFull(error) || !(await hasRoom(left))) throw noRoom(left);
       reportFault(error);
       throw new DownloadFailure(i18next.t("downloads:cannotSave"));
-    }
+    });
+    if (!file) return;
+    present.add(file.name);
+    left -= file.bytes;
   }
 
-  function bring(part: ListedFile[]): Promise<void> {
-    let wanted = part;
-    return withRetries(signal, async () => {
-      const bytes = bytesOf(wanted);
-      try {
-        const arrived = await fetchPart(manifest.guide.id, wanted, signal, (share) => {
-          onTheWay.set(part, share * bytes);
-          report();
-        });
-        await store(arrived);
-        for (const [name] of arrived) present.add(name);
-        wanted = wanted.filter(({ name }) => !present.has(name));
-        left -= bytes - bytesOf(wanted);
-      } finally {
-        onTheWay.delete(part);
-        report();
-      }
-      if (wanted.length > 0) throw new Error(`${wanted.length} files did not arrive.`);
-    });
+  /** One picture, which goes straight to its file, or a zip of texts. */
+  async function attempt(job: WantedFile[]): Promise<void> {
+    const wanted = job.filter(({ name }) => !present.has(name));
+    const picture = wanted.find(({ url }) => url);
+    const url = picture?.url ?? partAddress(manifest.guide.id, wanted);
+    const draft = await fetchDraft(id, url, signal, (bytes) => {
+      onTheWay.set(job, Math.min(bytes, bytesOf(wanted)));
+      report();
+    }).finally(() => onTheWay.delete(job));
+    try {
+      if (!picture) {
+        await unpack(await draft.bytes(), wanted, (file, contents) =>
+          saved(storedFiles.write(id, [[file.name, contents]]), file),
+        );
+      } else if (draft.size === picture.bytes) await saved(draft.keepAs(picture.name), picture);
+    } finally {
+      draft.discard();
+      report();
+    }
+    if (!wanted.every(({ name }) => present.has(name))) throw new Error("A file did not arrive.");
   }
 
   if (left > 0 && !(await hasRoom(left))) throw noRoom(left);
   report();
-  const parts = splitIntoParts(missing);
+  const jobs = [...splitIntoParts(texts, APP_PART), ...pictures].reverse();
   const errors: unknown[] = [];
   // Every lane ends before this does, so that nothing writes to the folder out of turn.
-  const lanes = Array.from({ length: PARTS_AT_ONCE }, async () => {
-    for (let part; errors.length === 0 && (part = parts.shift());) {
-      await bring(part).catch((error: unknown) => errors.push(error));
+  const lanes = Array.from({ length: AT_ONCE }, async () => {
+    while (errors.length === 0 && jobs.length > 0) {
+      const job = jobs.pop()!;
+      await withRetries(signal, () => attempt(job)).catch((error: unknown) => errors.push(error));
     }
   });
   await Promise.all(lanes);
-  if (errors.length > 0) throw errors[0];
-  const name = manifestFile(manifest.edition);
-  if (!present.has(name)) await store([[name, JSON.stringify(manifest)]]);
+  report.cancel();
+  if (errors.length > 0) {
+    // A phone's own fetch does not say whether the network failed it or the disk.
+    throw errors.find(isFinal) ?? ((await hasRoom(left)) ? errors[0] : noRoom(left));
+  }
+  for (const listing of listings) {
+    const name = manifestFile(listing.edition);
+    if (!present.has(name)) await saved(storedFiles.write(id, [[name, JSON.stringify(listing)]]));
+  }
 }

@@ -6,8 +6,10 @@ import { storedFiles } from "../../platform/storedFiles";
 import { useOnline } from "../api/connection";
 import { useHoldings } from "../membership/entitlements";
 import { useUserId } from "../session/session";
+import { reviewExtras } from "./extras";
 import { reviewLapse } from "./lapse";
-import { changeDownload, downloads, isPending, useOwnDownloads } from "./records";
+import { changeDownload, downloads, isPending, ownDownloads, useOwnDownloads } from "./records";
+import { listCopies } from "./syncedList";
 
 const REVIEW_EVERY_MS = 3_600_000;
 
@@ -55,9 +57,21 @@ function useLapse(): void {
   }, [userId, hasAny, data, at, refetch]);
 }
 
+/** Keeps the synced list, and what is shown of extras, in step with the copies and the membership. */
+function useCopies(): void {
+  const userId = useUserId();
+  const all = downloads.useValue();
+  const { data, dataUpdatedAt: at } = useHoldings();
+  useEffect(() => void listCopies(ownDownloads()).catch(reportFault), [userId, all]);
+  useEffect(() => {
+    if (userId && data) reviewExtras({ userId, held: data.items, at }).catch(reportFault);
+  }, [userId, all, data, at]);
+}
+
 /** Works through the queue of downloads, and follows the membership that they depend on. */
 export function useDownloadWork(): void {
   useEffect(() => void queueLostCopies().catch(reportFault), []);
   useQueue();
   useLapse();
+  useCopies();
 }

@@ -2,6 +2,7 @@ import { useSelector } from "@legendapp/state/react";
 import { useMemo } from "react";
 import { photoPart } from "../../platform/photoFiles";
 import { absoluteUrl, api } from "../api/client";
+import { usePictureAddress } from "../downloads/pictures";
 import { session$ } from "../session/session";
 
 /** A picture takes longer than a list on a slow connection. */
@@ -16,12 +17,15 @@ export async function uploadPhoto(uri: string): Promise<string> {
 }
 
 /** The session goes only to our own server, whose addresses are relative. */
-export function usePrivateSource(url: string): { uri: string; headers?: Record<string, string> } {
+export function usePrivateSource(
+  url: string,
+): { uri: string; headers?: Record<string, string> } | undefined {
   const token = useSelector(() => session$.get()?.token);
+  const uri = usePictureAddress(url);
   return useMemo(() => {
-    const uri = absoluteUrl(url);
-    return token && url.startsWith("/")
+    if (uri === undefined) return undefined;
+    return token && url.startsWith("/") && uri === absoluteUrl(url)
       ? { uri, headers: { Authorization: `Bearer ${token}` } }
       : { uri };
-  }, [token, url]);
+  }, [token, url, uri]);
 }

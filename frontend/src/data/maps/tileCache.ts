@@ -1,6 +1,7 @@
 import { LRUCache } from "lru-cache";
-import { ApiError, http, isOffline } from "../api/client";
+import { ApiError, isOffline } from "../api/client";
 import { online$ } from "../api/connection";
+import { pictureBytes } from "../downloads/pictures";
 
 const AT_ONCE = 6;
 const FIRST_RETRY_MS = 500;
@@ -71,8 +72,7 @@ export class TileCache<Image extends { dispose(): void }> {
     const { signal } = this.closing;
     this.loading.add(url);
     try {
-      const { data } = await http.get<ArrayBuffer>(url, { responseType: "arraybuffer", signal });
-      const image = await this.decode(data);
+      const image = await this.decode(await pictureBytes(url, signal));
       if (signal.aborted) return image.dispose();
       this.images.set(url, image);
       this.failures.delete(url);

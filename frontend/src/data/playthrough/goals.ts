@@ -2,12 +2,9 @@ import type { Goals } from "@ggr/domain/content/goals";
 import { gameOf } from "@ggr/domain/ids";
 import { type GroupTally, sumOf, tallyGroups } from "@ggr/domain/playthrough/goals";
 import type { Tally } from "@ggr/domain/playthrough/tally";
-import { skipToken, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { isGone } from "../api/client";
 import { usePersonalQuery } from "../api/queries";
-import { queryKeyOf } from "../api/queryKey";
-import { useDownload } from "../downloads/records";
 import { foundWithin, useHasTicks } from "../progress/ticks";
 import { carryOver } from "./carryOver";
 import { useOffTags } from "./stepSettings";
@@ -22,20 +19,14 @@ export interface GoalsQuery {
   refetch(): unknown;
 }
 
-/** What counts in a game. When neither the server nor the cache has it, the download does. */
+/** What counts in a game. */
 export function useGoals(gameId: string, when: When = "always"): GoalsQuery {
   const enabled = useHasTicks(gameId) || when === "always";
   const input = { params: { id: gameId } };
-  const served = usePersonalQuery("GET /api/games/:id/goals", input, { keep: true, enabled });
-  const { id, userId = null, copy } = useDownload(gameId) ?? {};
-  const own = id && copy && !served.data && served.error && { id, edition: copy.edition };
-  const stored = useQuery({
-    queryKey: queryKeyOf("stored goals", { id, copy }, userId),
-    queryFn: own ? async () => (await import("../downloads/readCopy")).readGoals(own) : skipToken,
-  });
-  const data = served.data ?? stored.data ?? undefined;
+  const options = { keep: true, enabled };
+  const { data, error, refetch } = usePersonalQuery("GET /api/games/:id/goals", input, options);
   useEffect(() => data && carryOver(gameId, data), [gameId, data]);
-  return { data, error: served.error, refetch: served.refetch };
+  return { data, error, refetch };
 }
 
 export function useGroupTallies(gameId: string, goals: Goals | undefined): GroupTally[] {

@@ -5,15 +5,17 @@ import type { FoundPlace, SoughtPlace } from "@ggr/domain/reader/findPlace";
 import type { FramePage } from "@ggr/domain/reader/frameMessages";
 import type { SearchResults } from "@ggr/domain/reader/guideSearch";
 import type { UseQueryOptions } from "@tanstack/react-query";
-import { absoluteUrl, api } from "../api/client";
+import { absoluteUrl } from "../api/client";
 import { publicQuery } from "../api/queries";
 import { queryKeyOf } from "../api/queryKey";
+import { pagePicture } from "../downloads/pictures";
+import { readRoute } from "../downloads/source";
 
 /** A page with the pictures it needs, ready for the frame. */
 export type ReadyPage = Page & FramePage;
 
 /**
- * Where a guide's pages come from, as options for `useQuery`. A page that the guide does not have
+ * How a guide's pages are read, as options for `useQuery`. A page that the guide does not have
  * fails with an `ApiError` of status 404, and one that is out of reach with the code `offline`.
  */
 export interface PageSource {
@@ -30,25 +32,29 @@ export function servedImages(urls: readonly string[]): FramePage["images"] {
   return Object.fromEntries(urls.map((url) => [url, absoluteUrl(url)]));
 }
 
-export function serverSource(guideId: string): PageSource {
+export function pageSource(guideId: string): PageSource {
   const params = { id: guideId };
   return {
     contents: publicQuery("GET /api/guides/:id/pages", { params }, { keep: true }),
     playthrough: publicQuery("GET /api/games/:id/playthrough", { params }, { keep: true }),
     page: (id) => ({
-      queryKey: queryKeyOf("page from the server", { id }, null),
+      queryKey: queryKeyOf("ready page", { params: { id } }, null),
       async queryFn({ signal }) {
-        const page = await api("GET /api/pages/:id", { params: { id } }, { signal });
+        const page = await readRoute("GET /api/pages/:id", { params: { id } }, { signal });
         const key = `${id} ${hashText(page.html)} ${page.title}`;
-        return { ...page, key, images: servedImages(page.imageUrls) };
+        const images = await Promise.all(
+          page.imageUrls.map(async (url) => [url, await pagePicture(guideId, url)] as const),
+        );
+        return { ...page, key, images: Object.fromEntries(images) };
       },
     }),
     search: (q) => publicQuery("GET /api/guides/:id/search", { params, query: { q } }),
     find({ pageId, anchor, title, order, neighbourIds }, revision) {
       const query = { pageId, anchor, title, order, near: neighbourIds.join(" ") };
       return {
-        queryKey: queryKeyOf("place on the server", { query, revision }, null),
-        queryFn: ({ signal }) => api("GET /api/guides/:id/place", { params, query }, { signal }),
+        queryKey: queryKeyOf("found place", { params, query, revision }, null),
+        queryFn: ({ signal }) =>
+          readRoute("GET /api/guides/:id/place", { params, query }, { signal }),
       };
     },
   };

@@ -1,8 +1,6 @@
 import { useMemo } from "react";
-import { useCopySource } from "../downloads/copySource";
-import { type PageSource, serverSource } from "./pageSource";
+import { pageSource, type PageSource } from "./pageSource";
 
 export function usePageSource(guideId: string): PageSource {
-  const server = useMemo(() => serverSource(guideId), [guideId]);
-  return useCopySource(guideId, server);
+  return useMemo(() => pageSource(guideId), [guideId]);
 }

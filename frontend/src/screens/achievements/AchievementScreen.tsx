@@ -30,15 +30,17 @@ function Details({ achievement }: { achievement: AchievementDetail }): ReactElem
     const value = achievement[name];
     return { key, value: value === null ? unknown : say(value) };
   });
-  const byMembers = measures.map(({ name, key, say }) => {
-    const { count, average } = community[name];
-    const ratings = t("ratings", { count });
-    const value =
-      average === null
-        ? t("tooFew", { count: LEAST_RATINGS - count })
-        : `${say(average)} · ${ratings}`;
-    return { key, value };
-  });
+  const byMembers =
+    community &&
+    measures.map(({ name, key, say }) => {
+      const { count, average } = community[name];
+      const ratings = t("ratings", { count });
+      const value =
+        average === null
+          ? t("tooFew", { count: LEAST_RATINGS - count })
+          : `${say(average)} · ${ratings}`;
+      return { key, value };
+    });
   return (
     <>
       <Card>
@@ -60,9 +62,11 @@ function Details({ achievement }: { achievement: AchievementDetail }): ReactElem
         )}
       </Card>
       <GameLink game={game} detail={t(`platform.${achievement.platform}`)} />
-      <Section title={t("community")}>
-        <StatTable stats={byMembers} />
-      </Section>
+      {byMembers && (
+        <Section title={t("community")}>
+          <StatTable stats={byMembers} />
+        </Section>
+      )}
       <Section title={t("mine")} gap={12}>
         <MyProgress key={achievement.id} achievement={achievement} />
       </Section>

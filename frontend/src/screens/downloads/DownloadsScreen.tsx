@@ -12,13 +12,13 @@ import { Screen } from "../../components/shared/Screen";
 import { Section } from "../../components/shared/Section";
 import { Empty } from "../../components/shared/States";
 import { deleteDownload } from "../../data/downloads/actions";
-import { useDownloadedElsewhere } from "../../data/downloads/elsewhere";
+import { useDownloadedElsewhere } from "../../data/downloads/syncedList";
 import { copyBytes, useOwnDownloads } from "../../data/downloads/records";
 import { useBenefit } from "../../data/membership/entitlements";
 import { useUserId } from "../../data/session/session";
 
 export default function DownloadsScreen(): ReactElement {
-  const { t } = useTranslation(["downloads", "guides"]);
+  const { t } = useTranslation("downloads");
   const navigation = useNavigation();
   const userId = useUserId();
   const allowed = useBenefit("downloads");
@@ -60,10 +60,10 @@ export default function DownloadsScreen(): ReactElement {
           {chosen.copy && (
             <Button
               icon="menu-book"
-              label={t("guides:read")}
+              label={t("open")}
               onPress={() => {
                 choose(null);
-                navigation.navigate("Reader", { id: chosen.guide.id });
+                navigation.navigate("GuideOverview", { id: chosen.guide.id });
               }}
             />
           )}

@@ -1,4 +1,5 @@
 import type { Floor } from "@ggr/domain/content/map";
+import { outlineOf } from "@ggr/domain/downloads/layers";
 import type { View } from "@ggr/domain/map/camera";
 import { type Patch, toPlane } from "@ggr/domain/map/plane";
 import {
@@ -17,6 +18,7 @@ import {
   Skia,
   type SkImage,
 } from "@shopify/react-native-skia";
+import { lacksLargePictures } from "../../../data/downloads/pictures";
 import { TileCache } from "../../../data/maps/tileCache";
 import { decodeImage } from "../../../platform/skiaImages";
 import type { MapInk } from "../../../theme/mapInk";
@@ -47,7 +49,9 @@ export class TileLayer {
       density: Math.min(density, DENSEST),
       most: this.cache.capacity * 0.6,
     });
-    this.cache.want([ROOT_TILE, ...tiles].map((tile) => tileUrl(this.template, tile)));
+    const outline = lacksLargePictures(this.template) ? tiles.map(outlineOf) : [];
+    const urls = [ROOT_TILE, ...outline, ...tiles].map((tile) => tileUrl(this.template, tile));
+    this.cache.want([...new Set(urls)]);
     return tiles;
   }
 

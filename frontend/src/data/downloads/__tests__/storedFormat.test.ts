@@ -14,16 +14,20 @@ test("a guide that the first release downloaded still opens", async () => {
   }
   // It reads the device as it is imported.
   const { downloads, ownDownload } = await import("../records");
-  const { readContents, readPage, searchCopy } = await import("../readCopy");
+  const { readFromCopy } = await import("../copyRoutes");
+  const { pagePicture } = await import("../pictures");
   const { setSession } = await import("../../session/session");
   await Promise.all([downloads.loaded, setSession({ token: "t", userId: "member", role: "user" })]);
 
-  const { id, guide, copy } = ownDownload("ember");
-  const own = { id, edition: copy.edition };
-  expect(guide).toMatchObject({ title: "Ember", pageCount: 2 });
-  expect((await readContents(own)).items.map(({ title }) => title)).toEqual(["Gate", "Kiln"]);
-  const page = await readPage(own, "ember~gate");
+  const download = ownDownload("ember");
+  const read = (route, id, query) => readFromCopy(download, route, { params: { id }, query });
+  expect(download.guide).toMatchObject({ title: "Ember", pageCount: 2 });
+  const contents = await read("GET /api/guides/:id/pages", "ember");
+  expect(contents.items.map(({ title }) => title)).toEqual(["Gate", "Kiln"]);
+  const page = await read("GET /api/pages/:id", "ember~gate");
   expect(page.html).toContain("Rest at the café.");
-  expect(new File(page.images[page.imageUrls[0]]).size).toBeGreaterThan(0);
-  expect((await searchCopy(own, "rope")).items).toMatchObject([{ pageId: "ember~kiln" }]);
+  expect(new File(await pagePicture("ember", page.imageUrls[0])).size).toBeGreaterThan(0);
+  const found = await read("GET /api/guides/:id/search", "ember", { q: "rope" });
+  expect(found.items).toMatchObject([{ pageId: "ember~kiln" }]);
+  expect(await read("GET /api/games/:id/maps", "ember")).toBeUndefined();
 });
