@@ -1,3 +1,5 @@
+import type { Work } from "@ggr/domain/chunks";
+
 /** How long one piece of long work runs before other requests are heard. */
 const SLICE_MS = 5;
 
@@ -19,6 +21,16 @@ export function giveWay(): Promise<void> | undefined {
   return new Promise((resume) => {
     if (waiting.push(resume) === 1) setImmediate(resumeNext);
   });
+}
+
+/** Does work from `domain/`, giving way where it yields. */
+export async function workInTurns<Result>(work: Work<Result>): Promise<Result> {
+  for (;;) {
+    const turn = giveWay();
+    if (turn) await turn;
+    const step = work.next();
+    if (step.done) return step.value;
+  }
 }
 
 /** `values.map(convert)`, giving way as it goes. */

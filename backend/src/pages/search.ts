@@ -5,10 +5,10 @@ import { BATCH, readInTurns } from "../db/inBatches";
 import { getGuide } from "../guides/service";
 
 /** A page's text is held twice, as it reads and folded. */
-const BYTES = { perCharacter: 3, perPage: 500 };
+const BYTES = { perCharacter: 3, perPage: 500, perStep: 300 };
 
 /** A guide's folded text. Refuses with 404 when the game is not published. */
-const indexedPages = perGame(
+export const indexedPages = perGame(
   async (db, guideId) => {
     await getGuide(db, guideId);
     const pages = db
@@ -18,7 +18,11 @@ const indexedPages = perGame(
     return readInTurns(pages, indexPage, BATCH.pages);
   },
   (pages) =>
-    pages.reduce((sum, { body }) => sum + body.text.length * BYTES.perCharacter + BYTES.perPage, 0),
+    pages.reduce(
+      (sum, { body, steps }) =>
+        sum + body.text.length * BYTES.perCharacter + steps.length * BYTES.perStep + BYTES.perPage,
+      0,
+    ),
 );
 
 export async function searchGuide(db: Db, guideId: string, query: string): Promise<SearchResults> {

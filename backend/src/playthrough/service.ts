@@ -52,7 +52,8 @@ export async function getPlaythrough(db: Db, gameId: string): Promise<Playthroug
   return {
     tags: stored.tags,
     pages: [...pages.values()].filter(
-      (page) => page.isPointOfNoReturn || page.steps.length + page.markerIds.length > 0,
+      (page) =>
+        page.isPointOfNoReturn || page.isReference || page.steps.length + page.markerIds.length > 0,
     ),
     missables: stored.missables,
     finds,

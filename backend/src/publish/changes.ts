@@ -58,7 +58,8 @@ export function countBySubject(changes: Change[]): Guide["lastChange"] {
 
 /** An achievement is stored once for each platform, and is one thing to players. */
 function achievementLines(before: Rows, after: Rows): Change[] {
-  const things = ({ achievements }: Rows): Thing[] => achievements.map((row) => recordThing(row));
+  const things = ({ achievements }: Rows): Thing[] =>
+    achievements.map((row) => recordThing(row, ({ isSecret, ...words }) => words));
   const touched = compare(things(before), things(after));
   for (const action of ACTIONS) {
     const byName = new Map<string, Thing[]>();

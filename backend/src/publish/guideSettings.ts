@@ -42,6 +42,7 @@ const GuideFile = field.group({
   roadmap: field.text.optional(),
   tags: field.list(TagSettings),
   pointsOfNoReturn: field.list(field.text),
+  referencePages: field.list(field.text),
   updated: field.date.optional(),
   columns: ColumnSettings,
   sample: field.flag.default(false),

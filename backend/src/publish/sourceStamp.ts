@@ -9,7 +9,7 @@ import type { PublishReport, Totals } from "./report";
  * Raise it when the same folder would now publish differently. Every folder is then drawn again,
  * and upgrade/ tells that from an edit.
  */
-export const RECIPE = `${VERSION}/4`;
+export const RECIPE = `${VERSION}/5`;
 
 const HASH_LENGTH = 10;
 

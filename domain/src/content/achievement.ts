@@ -22,5 +22,7 @@ export const Achievement = z.object({
   hours: z.number().nullable(),
   guidePageId: z.string().nullable(),
   tracks: Tracked.optional(),
+  /** The app veils its words until it is tapped or earned. */
+  isSecret: z.boolean().optional(),
 });
 export type Achievement = z.infer<typeof Achievement>;

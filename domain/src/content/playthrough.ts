@@ -18,6 +18,8 @@ export type Step = z.infer<typeof Step>;
 export const PlayedPage = z.object({
   id: z.string(),
   isPointOfNoReturn: z.boolean(),
+  /** It is no part of the story, and so is never ahead of the player. */
+  isReference: z.boolean().optional(),
   steps: z.array(Step),
   /** Every marker that it links to. */
   markerIds: z.array(z.string()),

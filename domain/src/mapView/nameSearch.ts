@@ -2,6 +2,7 @@ import { inChunks, type Work } from "../chunks";
 import type { Category } from "../content/map";
 import type { MarkerTable } from "../map/markerTable";
 import { fold } from "../text/fold";
+import { CLOSENESS, type Phrase } from "../text/phrase";
 import { matches } from "../text/search";
 import type { LiveMarkers } from "./liveMarkers";
 import type { Place } from "./places";
@@ -10,17 +11,8 @@ import type { Hindrance } from "./visibility";
 /** A marker's index in its table, or a place. */
 export type MapEntry = number | Place;
 
-/** Best first. */
-const MATCH = { name: 0, words: 1, beginning: 2, anywhere: 3, category: 4 };
-
-function closeness(key: string, phrase: string): number {
-  const at = key.indexOf(phrase);
-  if (at < 0) return MATCH.anywhere;
-  if (key.length === phrase.length) return MATCH.name;
-  if (at > 0 && key[at - 1] !== " ") return MATCH.anywhere;
-  const end = at + phrase.length;
-  return end === key.length || key[end] === " " ? MATCH.words : MATCH.beginning;
-}
+/** A marker that is found by its category comes after every name. */
+const BY_CATEGORY = CLOSENESS.anywhere + 1;
 
 /** Among equally good matches: those in sight, those on another floor, and those filtered out. */
 const SIGHT: Record<Hindrance, number> = { floor: 1, found: 2, category: 2 };
@@ -31,19 +23,19 @@ export function* searchNames(
   markers: LiveMarkers,
   categories: readonly Pick<Category, "id" | "name">[],
   places: readonly Place[],
-  terms: readonly string[],
+  phrase: Phrase,
 ): Work<MapEntry[]> {
+  const { terms } = phrase;
   if (terms.length === 0) return [];
   const { table, filter } = markers;
   const keys = yield* foldTitles(table);
-  const phrase = terms.join(" ");
-  const ranks = Array.from({ length: SIGHTS * (MATCH.category + 1) }, (): MapEntry[] => []);
+  const ranks = Array.from({ length: SIGHTS * (BY_CATEGORY + 1) }, (): MapEntry[] => []);
 
   yield* inChunks(places.length, (start, end) => {
     for (const place of places.slice(start, end)) {
-      const key = fold(place.title);
+      const match = phrase.closeness(fold(place.title));
       const sight = place.floorId === filter.floorId ? 0 : SIGHT.floor;
-      if (matches(key, terms)) ranks[SIGHTS * closeness(key, phrase) + sight]!.push(place);
+      if (match >= 0) ranks[SIGHTS * match + sight]!.push(place);
     }
   });
   const names = new Map(categories.map(({ id, name }) => [id, fold(name)]));
@@ -51,10 +43,9 @@ export function* searchNames(
   const hindranceOf = markers.rule();
   yield* inChunks(table.count, (start, end) => {
     for (let marker = start; marker < end; marker++) {
-      const key = keys[marker]!;
-      const byName = matches(key, terms);
-      if (!byName && !named[table.category[marker]!]) continue;
-      const match = byName ? closeness(key, phrase) : MATCH.category;
+      const byName = phrase.closeness(keys[marker]!);
+      if (byName < 0 && !named[table.category[marker]!]) continue;
+      const match = byName < 0 ? BY_CATEGORY : byName;
       const hindrance = hindranceOf(marker);
       ranks[SIGHTS * match + (hindrance ? SIGHT[hindrance] : 0)]!.push(marker);
     }

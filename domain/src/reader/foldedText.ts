@@ -1,8 +1,9 @@
 import { fold } from "../text/fold";
+import { type Phrase, wordFit } from "../text/phrase";
+import type { TextRange } from "../text/search";
 
 /** Short runs that end between whole characters, so that each folds as it would in the text. */
 const RUNS = /[^]{1,200}[\p{M}\uff9e\uff9f\u1160-\u11ff]*/gu;
-const WORD_CHARACTER = /[\p{L}\p{N}]/u;
 /** Terms within this many characters of each other are taken to be about one thing. */
 const NEAR = 80;
 /** No more occurrences than this are weighed, so that a common word costs no more than a rare one. */
@@ -13,8 +14,13 @@ export class FoldedText {
   readonly key: string;
   /** Where each run starts, in the text and in the key. */
   private readonly starts: [inText: number, inKey: number][] = [];
+  /** The stretches of the key between spoilers. */
+  private readonly inView: TextRange[] = [];
 
-  constructor(readonly text: string) {
+  constructor(
+    readonly text: string,
+    spoilers: readonly TextRange[] = [],
+  ) {
     const folded: string[] = [];
     let length = 0;
     for (const run of text.matchAll(RUNS)) {
@@ -24,10 +30,19 @@ export class FoldedText {
       length += piece.length;
     }
     this.key = folded.join("");
+    let run = 0;
+    const edges = spoilers.flat().map((at) => {
+      while ((this.starts[run + 1]?.[0] ?? Infinity) <= at) run++;
+      const [start, startInKey] = this.starts[run] ?? [0, 0];
+      return startInKey + fold(text.slice(start, at)).length;
+    });
+    for (let edge = 0; edge <= edges.length; edge += 2) {
+      this.inView.push([edges[edge - 1] ?? 0, edges[edge] ?? length]);
+    }
   }
 
   /** Where a term starts in the key, from the top, up to `limit` times. */
-  occurrences(term: string, limit = CANDIDATES): number[] {
+  occurrences(term: string, limit: number): number[] {
     const found: number[] = [];
     for (let from = 0; found.length < limit;) {
       const at = this.key.indexOf(term, from);
@@ -38,31 +53,34 @@ export class FoldedText {
     return found;
   }
 
-  /** How much of a word the term is at this place: 0 inside one, 1 its start, 2 all of it. */
-  wordFit(at: number, term: string): number {
-    if (WORD_CHARACTER.test(this.key[at - 1] ?? "")) return 0;
-    return WORD_CHARACTER.test(this.key[at + term.length] ?? "") ? 1 : 2;
+  /**
+   * The offset in the text where it answers the phrase best, or -1 when it has none of its words.
+   * A match in a spoiler is the best only where none is in view.
+   */
+  bestMatch(phrase: Phrase): number {
+    const sought = phrase.soughtIn(this.key);
+    const at = this.bestWithin(this.inView, sought) ?? this.bestWithin([[0, Infinity]], sought);
+    return at === undefined ? -1 : this.offsetInText(at);
   }
 
-  /** The terms as one phrase, if the text has them so, or else each on its own. */
-  phraseOr(terms: readonly string[]): readonly string[] {
-    const phrase = terms.join(" ");
-    return terms.length > 1 && this.key.includes(phrase) ? [phrase] : terms;
-  }
-
-  /** The offset in the text where it answers the terms best, or -1 when it has none of them. */
-  bestMatch(terms: readonly string[]): number {
-    const sought = this.phraseOr(terms);
-    let best = { at: -1, score: -1 };
+  private bestWithin(stretches: TextRange[], sought: readonly string[]): number | undefined {
+    const { key } = this;
+    let best: { at?: number; score: number } = { score: -1 };
     for (const term of sought) {
-      for (const at of this.occurrences(term)) {
-        const around = this.key.slice(Math.max(0, at - NEAR), at + term.length + NEAR);
-        const score =
-          3 * sought.filter((other) => around.includes(other)).length + this.wordFit(at, term);
-        if (score > best.score) best = { at, score };
+      let left = CANDIDATES;
+      for (const [from, to] of stretches) {
+        const stretch = key.slice(from, to);
+        for (let at = 0; left > 0 && (at = stretch.indexOf(term, at)) >= 0; at += term.length) {
+          const around = stretch.slice(Math.max(0, at - NEAR), at + term.length + NEAR);
+          const score =
+            3 * sought.filter((other) => around.includes(other)).length +
+            wordFit(key, from + at, from + at + term.length);
+          if (score > best.score) best = { at: from + at, score };
+          left--;
+        }
       }
     }
-    return best.at < 0 ? -1 : this.offsetInText(best.at);
+    return best.at;
   }
 
   private offsetInText(at: number): number {

@@ -1,7 +1,10 @@
+import { finish, type Work } from "../chunks";
 import type { Page } from "../content/page";
-import { searchTerms, type TextRange } from "../text/search";
+import { fold } from "../text/fold";
+import { CLOSENESS, Phrase, wordFit } from "../text/phrase";
+import type { TextRange } from "../text/search";
 import { FoldedText } from "./foldedText";
-import { pageText } from "./pageText";
+import { type PageText, pageText } from "./pageText";
 
 export interface SearchHit {
   pageId: string;
@@ -18,11 +21,15 @@ export interface SearchResults {
   total: number;
 }
 
+/** Its `key` has none of its spoilers. */
+export type IndexedStep = PageText["steps"][number] & { key: string };
+
 export interface IndexedPage {
   id: string;
   title: FoldedText;
   body: FoldedText;
   spoilers: TextRange[];
+  steps: IndexedStep[];
 }
 
 const MAX_HITS = 50;
@@ -31,55 +38,83 @@ const SNIPPET = { before: 40, after: 110 };
 const COUNTED = 8;
 /** A page of this many characters is neither favoured nor held back for its length. */
 const USUAL_LENGTH = 4000;
-const WEIGHT = { title: 4, wholeTitle: 8, phrase: 3, word: 1.5, repeats: 2 };
+const WEIGHT = { title: 4, wholeTitle: 8, word: 1.5, repeats: 2 };
 
 export function indexPage({ id, title, html }: Pick<Page, "id" | "title" | "html">): IndexedPage {
-  const { text, spoilers } = pageText(html);
-  return { id, title: new FoldedText(title), body: new FoldedText(text), spoilers };
-}
-
-/** The pages that hold every word of the query, best first; equals stay in reading order. */
-export function searchPages(pages: readonly IndexedPage[], query: string): SearchResults {
-  const terms = searchTerms(query);
-  if (terms.length === 0) return { items: [], total: 0 };
-  const longestFirst = [...terms].sort((a, b) => b.length - a.length);
-  const phrase = terms.join(" ");
-  const scored = pages
-    .map((page) => ({ page, score: scoreOf(page, longestFirst, phrase) }))
-    .filter(({ score }) => score > 0)
-    .sort((a, b) => b.score - a.score);
+  const { text, spoilers, steps } = pageText(html);
   return {
-    items: scored.slice(0, MAX_HITS).map(({ page }) => hitOf(page, terms)),
-    total: scored.length,
+    id,
+    title: new FoldedText(title),
+    body: new FoldedText(text, spoilers),
+    spoilers,
+    steps: steps.map((step) => ({ ...step, key: fold(wordsInView(text, spoilers, step.range)) })),
   };
 }
 
-/** 0 for a page that lacks a term. The longest come first, as the likeliest to be lacking. */
-function scoreOf({ title, body }: IndexedPage, longestFirst: string[], phrase: string): number {
-  const bestFit = (text: FoldedText, places: number[], term: string): number =>
-    Math.max(0, ...places.map((at) => text.wordFit(at, term)));
+/** A part of a page's text on one line, with an ellipsis for each spoiler. */
+function wordsInView(text: string, spoilers: TextRange[], [from, to]: TextRange): string {
+  let words = "";
+  let at = from;
+  for (const [start, end] of spoilers) {
+    if (start >= to) break;
+    if (end <= from) continue;
+    words += `${text.slice(at, Math.max(at, start))} … `;
+    at = end;
+  }
+  return (words + text.slice(at, to)).replace(/\s+/g, " ").trim();
+}
+
+export function searchPages(pages: readonly IndexedPage[], query: string): SearchResults {
+  const phrase = new Phrase(query);
+  const ranked = finish(rankPages(pages, phrase));
+  const items = ranked.slice(0, MAX_HITS).map((page) => pageHit(page, phrase));
+  return { items, total: ranked.length };
+}
+
+/**
+ * The pages that hold every word, best first; equals stay in reading order. Those with the exact
+ * phrase come before all others.
+ */
+export function* rankPages(pages: readonly IndexedPage[], phrase: Phrase): Work<IndexedPage[]> {
+  const found: { page: IndexedPage; fit: number; score: number }[] = [];
+  for (const page of pages) {
+    const score = scoreOf(page, phrase);
+    if (score > 0) {
+      const fit = Math.max(phrase.fitIn(page.title.key), phrase.fitIn(page.body.key));
+      found.push({ page, fit, score });
+    }
+    yield;
+  }
+  return found.sort((a, b) => b.fit - a.fit || b.score - a.score).map(({ page }) => page);
+}
+
+/** 0 for a page that lacks a term. */
+function scoreOf({ title, body }: IndexedPage, phrase: Phrase): number {
+  const bestFit = ({ key }: FoldedText, places: number[], term: string): number =>
+    Math.max(0, ...places.map((at) => wordFit(key, at, at + term.length)));
   let score = 0;
-  let hasPhrase = longestFirst.length > 1 ? undefined : false;
-  for (const term of longestFirst) {
-    const inTitle = title.occurrences(term);
+  for (const term of phrase.terms) {
+    const inTitle = title.occurrences(term, COUNTED);
     const inBody = body.occurrences(term, COUNTED);
     if (inTitle.length + inBody.length === 0) return 0;
     if (inTitle.length > 0) score += 1 + WEIGHT.title * bestFit(title, inTitle, term);
     score += WEIGHT.word * bestFit(body, inBody, term);
     const damping = 0.5 + body.key.length / USUAL_LENGTH;
     score += (WEIGHT.repeats * inBody.length) / (inBody.length + damping);
-    // The phrase can only be where a term is, so a rare term saves reading the page again.
-    if (inBody.length < COUNTED) {
-      hasPhrase ??= inBody.some((at) => body.key.startsWith(phrase, at - phrase.indexOf(term)));
-    }
   }
-  if (title.key.trim() === phrase) score += WEIGHT.wholeTitle;
-  if (hasPhrase ?? body.key.includes(phrase)) score += WEIGHT.phrase * longestFirst.length;
-  return score;
+  const isTitle = phrase.closeness(title.key.trim()) === CLOSENESS.name;
+  return isTitle ? score + WEIGHT.wholeTitle : score;
 }
 
-function hitOf({ id, title, body, spoilers }: IndexedPage, terms: readonly string[]): SearchHit {
-  const best = body.bestMatch(terms);
+/** A short step whole, and of a long one the words around the match. */
+export function stepSnippet(page: IndexedPage, { range }: IndexedStep, phrase: Phrase): string {
+  const words = wordsInView(page.body.text, page.spoilers, range);
+  if (words.length <= SNIPPET.before + SNIPPET.after) return words;
+  return excerpt(words, Math.max(0, new FoldedText(words).bestMatch(phrase)), [0, words.length]);
+}
+
+export function pageHit({ id, title, body, spoilers }: IndexedPage, phrase: Phrase): SearchHit {
+  const best = body.bestMatch(phrase);
   const at = Math.max(0, best);
   const hidden = spoilers.some(([start, end]) => start <= at && at < end);
   // The longest stretch around the match that gives nothing away.

@@ -12,6 +12,8 @@ export interface PageText {
   text: string;
   /** What is hidden until it is tapped, in order. */
   spoilers: TextRange[];
+  /** A step's words end where a list inside it begins. */
+  steps: { id: string; tickId: string; range: TextRange }[];
 }
 
 /** What a player reads on a published page. */
@@ -20,12 +22,20 @@ export function pageText(html: string): PageText {
   const spoilers: TextRange[] = [];
   /** For each open `span`, `details` and `summary`: whether what is directly in it is hidden. */
   const open: boolean[] = [];
+  const steps: PageText["steps"] = [];
+  let stepRange: TextRange | undefined;
   let length = 0;
   let gap = "";
 
   for (const [token, closing, tag, attributes = ""] of html.matchAll(TAG_OR_TEXT)) {
     if (tag) {
       if (gap !== "\n") gap = breakAt(tag) ?? gap;
+      if (tag === "li") {
+        const id = / data-step="([^"]*)"/.exec(attributes)?.[1];
+        const tickId = / data-tick="([^"]*)"/.exec(attributes)?.[1];
+        stepRange = id ? [length, length] : undefined;
+        if (id && stepRange) steps.push({ id, tickId: tickId ?? id, range: stepRange });
+      }
       if (tag !== "span" && tag !== "details" && tag !== "summary") continue;
       if (closing) open.pop();
       else if (tag === "summary") open.push(open.at(-2) ?? false);
@@ -45,9 +55,10 @@ export function pageText(html: string): PageText {
     }
     parts.push(lead, words);
     length = end;
+    if (stepRange) stepRange[1] = end;
     gap = spaced.endsWith(" ") ? " " : "";
   }
-  return { text: parts.join(""), spoilers };
+  return { text: parts.join(""), spoilers, steps };
 }
 
 /** The text of each paragraph of a published page. */

@@ -14,13 +14,18 @@ export function searchKey(...fields: string[]): string {
   return fields.map(fold).join("\n");
 }
 
+/** A query's folded words, in order. */
+export function wordsOf(query: string): string[] {
+  return foldLetters(query).replace(INSIDE_A_WORD, "").match(WORDS) ?? [];
+}
+
 /**
  * The words a query asks for; none for a blank query. Bare punctuation is kept as one term that
  * no key contains, so that it finds nothing instead of everything.
  */
 export function searchTerms(query: string): string[] {
-  const words = foldLetters(query).replace(INSIDE_A_WORD, "").match(WORDS);
-  if (words) return [...new Set(words)];
+  const words = wordsOf(query);
+  if (words.length > 0) return [...new Set(words)];
   return query.trim() ? [query.trim()] : [];
 }
 

@@ -1,7 +1,6 @@
 import { doubleTapGuard } from "@ggr/domain/input/doubleTap";
 import { turnOfKey } from "@ggr/domain/reader/turnKeys";
 import { tell } from "./channel";
-import { revealSpoiler } from "./drawPage";
 import type { Leaves } from "./leaves";
 import { retryPicture } from "./pictures";
 import { settings } from "./settings";
@@ -48,7 +47,7 @@ export function watchInput(leaves: Leaves): void {
   function actionAt(target: Element, x: number, y: number): Action | undefined {
     const leaf = leaves.open;
     const spoiler = target.closest(".shut");
-    if (spoiler) return { run: () => revealSpoiler(spoiler) };
+    if (spoiler) return { run: () => leaf?.reveal(spoiler) };
     const failed = target.closest(".failed");
     if (failed) return { run: () => retryPicture(failed) };
     const href = target.closest("a[href]")?.getAttribute("href");

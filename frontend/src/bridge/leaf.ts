@@ -3,7 +3,7 @@ import type { FramePage, FrameSteps, PageTarget } from "@ggr/domain/reader/frame
 import type { PageBlocks } from "./blocks";
 import { NewParagraphs } from "./changes";
 import { tell } from "./channel";
-import { drawPage } from "./drawPage";
+import { drawPage, revealSpoiler } from "./drawPage";
 import { visiblePartOf } from "./elements";
 import { markMatches, removeMarks } from "./marks";
 import { PageSteps } from "./steps";
@@ -35,6 +35,7 @@ export class Leaf {
   private settled = { top: 0, layout: "" };
   private reporting: ReturnType<typeof setTimeout> | undefined;
   private marks: HTMLElement[][] = [];
+  private match = 0;
 
   constructor(page: FramePage) {
     const { article, blocks, head, release } = drawPage(page);
@@ -100,6 +101,7 @@ export class Leaf {
 
   goToMatch(index: number, scroll = true): void {
     if (this.visit === null) return;
+    this.match = index;
     for (const mark of this.article.querySelectorAll(".current")) mark.classList.remove("current");
     const shown = (this.marks[index] ?? []).map(visiblePartOf);
     for (const mark of shown) mark.classList.add("current");
@@ -118,6 +120,20 @@ export class Leaf {
     this.fit();
     this.adoptPlace();
     this.report(true);
+    this.followMatchInto(details);
+  }
+
+  reveal(spoiler: Element): void {
+    revealSpoiler(spoiler);
+    this.followMatchInto(spoiler);
+  }
+
+  /** While a spoiler is shut it stands in for the match that it holds. */
+  private followMatchInto(spoiler: Element): void {
+    const [mark] = this.marks[this.match] ?? [];
+    if (!mark || !spoiler.contains(mark)) return;
+    const { top, bottom } = visiblePartOf(mark).getBoundingClientRect();
+    this.goToMatch(this.match, top < 0 || bottom > this.scroller.clientHeight);
   }
 
   resizeWide(holder: HTMLElement, x: number, y: number): void {

@@ -1,5 +1,6 @@
 import { pageMatches } from "@ggr/domain/reader/pageMatches";
 import { breakAt } from "@ggr/domain/reader/textBreaks";
+import type { TextRange } from "@ggr/domain/text/search";
 import { make } from "./elements";
 
 interface Piece {
@@ -9,24 +10,28 @@ interface Piece {
 }
 
 /** The page's text below its title, character for character as its nodes hold it. */
-function readText(article: Element): { text: string; pieces: Piece[] } {
+function readText(article: Element): { text: string; pieces: Piece[]; spoilers: TextRange[] } {
+  const spoilers: TextRange[] = [];
   const pieces: Piece[] = [];
   let text = "";
-  const read = (parent: Node): void => {
+  const read = (parent: Element, covered: boolean): void => {
+    const folded = parent.matches("details:not([open])");
     for (let node = parent.firstChild; node; node = node.nextSibling) {
+      const hidden = covered || (folded && node.nodeName !== "SUMMARY");
       if (node instanceof Text) {
         pieces.push({ node, start: text.length });
+        if (hidden) spoilers.push([text.length, text.length + node.length]);
         text += node.data.replace(/[^\S ]/g, " ");
       } else if (node instanceof Element && !node.matches(".title,.head")) {
         const gap = breakAt(node.localName) ?? "";
         text += gap;
-        read(node);
+        read(node, hidden || node.matches(".shut"));
         text += gap;
       }
     }
   };
-  read(article);
-  return { text, pieces };
+  read(article, false);
+  return { text, pieces, spoilers };
 }
 
 /** Marks what the query finds. A match is several marks when it runs across elements. */
@@ -34,8 +39,8 @@ export function markMatches(
   article: Element,
   query: string,
 ): { marks: HTMLElement[][]; best: number } {
-  const { text, pieces } = readText(article);
-  const { ranges, best } = pageMatches(text, query);
+  const { text, pieces, spoilers } = readText(article);
+  const { ranges, best } = pageMatches(text, query, spoilers);
   let last = pieces.length - 1;
   // From the end, so that splitting a node leaves the offsets before it true.
   const marks = ranges.reverse().map(([from, to]) => {

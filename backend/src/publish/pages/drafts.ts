@@ -31,6 +31,7 @@ export interface Draft {
   blocks: Element[];
   topAnchors: string[];
   isPointOfNoReturn: boolean;
+  isReference: boolean;
 }
 
 const FrontMatter = field.group(
@@ -39,6 +40,7 @@ const FrontMatter = field.group(
     lang: field.text.optional(),
     dir: field.text.optional(),
     pointOfNoReturn: field.flag.default(false),
+    referencePage: field.flag.default(false),
   },
   true,
 );
@@ -101,6 +103,7 @@ export function draftPages(build: Build, site: Site, chapter: Chapter, isAlone: 
       blocks: withoutTitle({ ...part, blocks: underTitle(part.blocks) }, title),
       topAnchors: elementsIn(above.flat()).flatMap(({ anchors }) => anchors),
       isPointOfNoReturn: !!front.value.pointOfNoReturn && drafts.length === 0,
+      isReference: !!front.value.referencePage,
     });
     above = [];
   });
@@ -117,6 +120,7 @@ function draftSection({ root }: Site, { title = "", depth }: Chapter): Draft {
     blocks: [],
     topAnchors: [],
     isPointOfNoReturn: false,
+    isReference: false,
   };
 }
 

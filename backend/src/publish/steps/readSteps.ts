@@ -26,7 +26,9 @@ export interface OpenPage {
   document: Pick<OpenFile, "file" | "locate">;
   blocks: Element[];
   mentions: string[];
+  depth: number;
   isPointOfNoReturn: boolean;
+  isReference: boolean;
 }
 
 export interface Surroundings {
@@ -47,8 +49,12 @@ export function readSteps(around: Surroundings, pages: OpenPage[], siteMap: Site
   const tagBook = new TagBook(settings.value.tags);
   const points = pointsOfNoReturn(around, pages, siteMap);
   const missables = markerMissables(around, pages, siteMap);
+  const references = referencePages(around, pages, siteMap);
   const played = new Map(
-    pages.map(({ id }) => [id, { id, isPointOfNoReturn: points.has(id), steps: [] as Step[] }]),
+    pages.map(({ id }): [string, Walkthrough["pages"][number]] => {
+      const isReference = references.has(id) || undefined;
+      return [id, { id, isPointOfNoReturn: points.has(id), isReference, steps: [] }];
+    }),
   );
 
   const orders = new Map<string | null, number>(pages.map(({ id }, order) => [id, order]));
@@ -85,7 +91,9 @@ export function readSteps(around: Surroundings, pages: OpenPage[], siteMap: Site
 
   return {
     tags: tagBook.inUse(),
-    pages: [...played.values()].filter((page) => page.isPointOfNoReturn || page.steps.length > 0),
+    pages: [...played.values()].filter(
+      (page) => page.isPointOfNoReturn || page.isReference || page.steps.length > 0,
+    ),
     missables: withDeadlines([...missables.values()], pages, points),
   };
 }
@@ -146,6 +154,24 @@ function pointsOfNoReturn(
     ...listed,
     ...pages.filter((page) => page.isPointOfNoReturn).map(({ id }) => id),
   ]);
+}
+
+/** Those that are marked, and the pages nested under them. */
+function referencePages(
+  { build, settings }: Surroundings,
+  pages: OpenPage[],
+  siteMap: SiteMap,
+): Set<string> {
+  const listed = settings.value.referencePages.map((path, index) =>
+    pageAt(build, siteMap, path, settings.at("referencePages", index)),
+  );
+  const references = new Set<string>();
+  let under = Infinity;
+  for (const { id, depth, isReference } of pages) {
+    if (depth <= under) under = isReference || listed.includes(id) ? depth : Infinity;
+    if (under <= depth) references.add(id);
+  }
+  return references;
 }
 
 /** By marker id. A marker's `missable` cell holds yes, no, or the page by which it is lost. */

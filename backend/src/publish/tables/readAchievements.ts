@@ -1,6 +1,7 @@
 import type { Achievement, Platform, Tracked } from "@ggr/domain/content/achievement";
 import type { Build } from "../build";
 import type { Directory } from "../directory";
+import * as field from "../folder/fields";
 import type { Row } from "../folder/row";
 import { rowIds } from "../identity/editorIds";
 import { namedTraits, ROW_RULES } from "../identity/namedRules";
@@ -8,11 +9,19 @@ import { slug } from "../names";
 import { parseAddress } from "../pages/addresses";
 import type { SiteMap } from "../pages/siteMap";
 import { Fault, type Place, quote } from "../problems";
-import { BROKEN_LINK } from "../warningKinds";
+import { BROKEN_LINK, IGNORED } from "../warningKinds";
 import { proseIn, readRows, tableFiles } from "./common";
 
 type Column =
-  "name" | "id" | "platform" | "requirement" | "difficulty" | "hours" | "page" | "tracks";
+  | "name"
+  | "id"
+  | "platform"
+  | "requirement"
+  | "difficulty"
+  | "hours"
+  | "page"
+  | "tracks"
+  | "secret";
 
 const PLATFORMS: [Platform, RegExp][] = [
   ["ps", /^(ps|psn|playstation) ?\d?$/i],
@@ -28,9 +37,9 @@ export async function readAchievements(
   const { gameId, problems } = build;
   const rows = await readRows<Column>(build, tableFiles(build, "achievements"), {
     required: ["name"],
-    optional: ["id", "platform", "requirement", "difficulty", "hours", "page", "tracks"],
+    optional: ["id", "platform", "requirement", "difficulty", "hours", "page", "tracks", "secret"],
     numeric: ["difficulty", "hours"],
-    aliases: { title: "name", description: "requirement" },
+    aliases: { title: "name", description: "requirement", hidden: "secret" },
   });
   // Each platform has its own set, so an id may be used once in each.
   const idOf = rowIds(rows, (row) => platformOf(row) ?? "");
@@ -53,6 +62,7 @@ export async function readAchievements(
         ...effortIn(row),
         guidePageId: pageAt(build, siteMap, row.text("page"), row),
         tracks: tracked?.value,
+        isSecret: isSecret(build, row) || undefined,
       },
     };
   });
@@ -77,6 +87,15 @@ export function pageAt(
   if (found && found.pageId) return found.pageId;
   problems.warn(place, `Broken link. There is no page ${quote(written)}.`, BROKEN_LINK);
   return null;
+}
+
+function isSecret({ problems }: Build, row: Row<Column>): boolean {
+  const written = row.text("secret");
+  const flag = written ? field.flag.safeParse(written).data : false;
+  if (flag === undefined) {
+    problems.warn(row, `"secret" must be yes or no, not ${quote(written)}.`, IGNORED);
+  }
+  return !!flag;
 }
 
 function platformOf(row: Row<Column>): Platform | undefined {

@@ -3,7 +3,7 @@ import { describe, expect, test } from "vitest";
 import { finish } from "../../chunks";
 import type { Category, GameMap, MapShapes } from "../../content/map";
 import { MarkerTable, packMarkers } from "../../map/markerTable";
-import { searchTerms } from "../../text/search";
+import { Phrase } from "../../text/phrase";
 import { groupsOf, matchingGroups, unfoldedAtFirst } from "../categoryGroups";
 import { gameCoordinates } from "../coordinates";
 import { liveCount, LiveCounts } from "../liveCounts";
@@ -110,7 +110,7 @@ describe("search by name", () => {
   } as MapShapes;
   const places = placesOf({ regions: [] }, shapes);
   const find = (query: string, live = liveOf(table)) =>
-    finish(searchNames(live, [{ id: "key", name: "Clés" }], places, searchTerms(query)));
+    finish(searchNames(live, [{ id: "key", name: "Clés" }], places, new Phrase(query)));
 
   test("puts whole names first, then whole words, then beginnings, and this floor before others", () => {
     expect(find("BELL")).toEqual([2, 0, 3, 1, 6, 7]);

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { fold } from "../../text/fold";
+import { Phrase } from "../../text/phrase";
 import { FoldedText } from "../foldedText";
 import { indexPage, searchPages } from "../guideSearch";
 import { pageMatches } from "../pageMatches";
@@ -79,7 +80,7 @@ test("a match is traced back to the original, whatever folding did to the text b
     fc.property(noise, (before) => {
       const folded = new FoldedText(`${before}Zinc`);
       expect(folded.key).toBe(fold(folded.text));
-      expect(folded.bestMatch(["zinc"])).toBe(before.length);
+      expect(folded.bestMatch(new Phrase("zinc"))).toBe(before.length);
     }),
   );
 });
@@ -89,4 +90,33 @@ test("a page marks a phrase as one match, and starts at the one that the result 
   const { ranges, best } = pageMatches(text, "old king");
   expect(ranges.map((range) => text.slice(...range))).toEqual(["old king", "Old King"]);
   expect(best).toBe(1);
+});
+
+test.each(["Chloranthy Ring+2", "chloranthy ring +2", "chloranthy ring 2"])(
+  "%j puts the exact phrase first, however often another page has its words",
+  (query) => {
+    const pages = {
+      "Chloranthy Ring": `<p>${"Chloranthy Ring+3 is behind door 2. ".repeat(9)}</p>`,
+      Longer: "<p>Chloranthy Ring+20</p>",
+      Exact: `<p>Chloranthy Ring+3, 2 times. ${FILLER}</p><p>Chloranthy Ring+2</p>`,
+    };
+    expect(titles(pages, query)).toEqual(["Exact", "Longer", "Chloranthy Ring"]);
+    expect(snippet(pages.Exact, query)).toBe("Chloranthy Ring+2");
+  },
+);
+
+test("a phrase is marked where it occurs, and its words nowhere else", () => {
+  const text = "A ring of iron, 1 of 2\nRing of Favor+1\nRing of  Favor +1";
+  expect(pageMatches(text, "Ring of Favor+1").ranges.map((range) => text.slice(...range))).toEqual([
+    "Ring of Favor+1",
+    "Ring of  Favor +1",
+  ]);
+});
+
+test("a match in view is shown before any number in spoilers", () => {
+  const hidden = '<p>It’s <span class="spoiler">the abbot</span>.</p>'.repeat(60);
+  const html = `${hidden}<p>Two abbots pray.</p>`;
+  expect(snippet(html, "abbot")).toBe("Two abbots pray.");
+  const { text, spoilers } = pageText(html);
+  expect(pageMatches(text, "abbot", spoilers).best).toBe(60);
 });

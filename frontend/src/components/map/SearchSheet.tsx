@@ -1,5 +1,5 @@
 import { foldTitles, type MapEntry, searchNames } from "@ggr/domain/mapView/nameSearch";
-import { searchTerms } from "@ggr/domain/text/search";
+import { Phrase } from "@ggr/domain/text/phrase";
 import { type ReactElement, useCallback, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWork } from "../../data/useWork";
@@ -27,15 +27,19 @@ export function SearchSheet({ session, lastQuery }: Props): ReactElement {
   const [opensBlank] = useState(query === "");
   useEffect(() => void (lastQuery.current = query), [lastQuery, query]);
 
-  const terms = useMemo(() => searchTerms(query), [query]);
+  const phrase = useMemo(() => new Phrase(query), [query]);
   // Blank, it has the titles folded, ready for the first keystroke.
   const found = useWork(
     useCallback(
       function* () {
         yield* foldTitles(live.table);
-        return { live, terms, results: yield* searchNames(live, map.categories, places, terms) };
+        return {
+          live,
+          terms: phrase.terms,
+          results: yield* searchNames(live, map.categories, places, phrase),
+        };
       },
-      [live, map, places, terms],
+      [live, map, places, phrase],
     ),
   );
   // Results are places in one table, and mean nothing in the next.

@@ -1,0 +1,67 @@
+import type { DatabaseIndex } from "../api/database";
+import type { HitOf } from "../api/search";
+import { inChunks, type Work } from "../chunks";
+import type { Achievement } from "../content/achievement";
+import { fold } from "../text/fold";
+import { searchKey } from "../text/search";
+
+export type EntryKind = "item" | "creature" | "achievement";
+
+/** A hit in waiting. `wideKey` also has the words that it is found by less well than by its name. */
+export interface NamedEntry {
+  hit: HitOf<EntryKind>;
+  key: string;
+  wideKey: string;
+}
+
+export type EntryNames = Record<EntryKind, NamedEntry[]>;
+
+export function* indexEntries(
+  { items, creatures }: DatabaseIndex,
+  achievements: readonly Achievement[],
+): Work<EntryNames> {
+  return {
+    item: yield* named(items, ({ id, name, category }) => {
+      return { kind: "item", id, title: name, snippet: category, isAhead: false };
+    }),
+    creature: yield* named(creatures, ({ id, name, types }) => {
+      return { kind: "creature", id, title: name, snippet: types.join(" · "), isAhead: false };
+    }),
+    achievement: yield* named(acrossPlatforms(achievements), (copies) => {
+      const { id, name, requirement } = copies[0]!;
+      return {
+        kind: "achievement",
+        id,
+        title: name,
+        snippet: requirement,
+        isAhead: false,
+        achievementIds: copies.map((copy) => copy.id),
+        isSecret: copies.some(({ isSecret }) => isSecret),
+      };
+    }),
+  };
+}
+
+function* named<Row>(
+  rows: readonly Row[],
+  hitOf: (row: Row) => HitOf<EntryKind>,
+): Work<NamedEntry[]> {
+  const entries: NamedEntry[] = [];
+  yield* inChunks(rows.length, (start, end) => {
+    for (const hit of rows.slice(start, end).map(hitOf)) {
+      entries.push({ hit, key: fold(hit.title), wideKey: searchKey(hit.title, hit.snippet) });
+    }
+  });
+  return entries;
+}
+
+function acrossPlatforms(achievements: readonly Achievement[]): Achievement[][] {
+  const alike = new Map<string, Achievement[]>();
+  for (const achievement of achievements) {
+    const words = `${achievement.name}\n${achievement.requirement}`;
+    const copies = alike.get(words);
+    if (copies) copies.push(achievement);
+    else alike.set(words, [achievement]);
+  }
+  return [...alike.values()];
+}

@@ -1,0 +1,118 @@
+import type { GameHit, GameSearchResults, HitKind } from "../api/search";
+import { inChunks, type Work } from "../chunks";
+import {
+  type IndexedPage,
+  type IndexedStep,
+  pageHit,
+  rankPages,
+  stepSnippet,
+} from "../reader/guideSearch";
+import { Horizon, type Story } from "../spoilers/horizon";
+import { CLOSENESS, Phrase } from "../text/phrase";
+import type { EntryKind, EntryNames } from "./entryNames";
+import { markerHit, type MarkerNames } from "./markerNames";
+import { Shortlist } from "./shortlist";
+
+/** All that one viewer may find in a game. The server and a download each put one together. */
+export interface GameIndex {
+  story: Story;
+  pages: readonly IndexedPage[];
+  maps: readonly MarkerNames[];
+  entries: EntryNames;
+}
+
+/** `reached` is the number of the furthest page read. */
+export function* searchGame(
+  { story, pages, maps, entries }: GameIndex,
+  query: string,
+  reached?: number,
+): Work<GameSearchResults> {
+  const phrase = new Phrase(query);
+  const horizon = new Horizon(story, reached);
+  const results: GameSearchResults = { items: [], counts: [] };
+  if (phrase.terms.length === 0) return results;
+
+  function* list<Match>(
+    kind: HitKind,
+    found: Shortlist<Match>,
+    hitOf: (match: Match, isAhead: boolean) => GameHit,
+  ): Work {
+    if (found.total > 0) results.counts.push({ kind, total: found.total, ahead: found.ahead });
+    for (const { match, isAhead } of found.best()) {
+      results.items.push(hitOf(match, isAhead));
+      yield;
+    }
+  }
+  function* listEntries(kind: EntryKind): Work {
+    yield* list(kind, yield* findEntries(entries[kind], phrase), (hit) => hit);
+  }
+
+  yield* list("marker", yield* findMarkers(maps, phrase, horizon), ([names, name], isAhead) => {
+    return { ...markerHit(names, name, horizon), isAhead };
+  });
+  yield* listEntries("item");
+  yield* listEntries("creature");
+
+  const ranked = yield* rankPages(pages, phrase);
+  const matching = new Set(ranked);
+  const inOrder = pages.filter((page) => matching.has(page));
+  yield* list("step", yield* findSteps(inOrder, phrase, horizon), ([page, step], isAhead) => {
+    const words = { title: page.title.text, snippet: stepSnippet(page, step, phrase) };
+    return { kind: "step", id: step.id, tickId: step.tickId, pageId: page.id, ...words, isAhead };
+  });
+  const best = new Shortlist<IndexedPage>();
+  for (const page of ranked) best.add(page, CLOSENESS.name, horizon.hidesPage(page.id));
+  yield* list("page", best, (page, isAhead) => {
+    return { kind: "page", id: page.id, ...pageHit(page, phrase), isAhead };
+  });
+  yield* listEntries("achievement");
+  return results;
+}
+
+function* findMarkers(
+  maps: GameIndex["maps"],
+  phrase: Phrase,
+  horizon: Horizon,
+): Work<Shortlist<[MarkerNames, number]>> {
+  const found = new Shortlist<[MarkerNames, number]>();
+  for (const names of maps) {
+    const { keys, earliest } = names;
+    yield* inChunks(keys.length, (start, end) => {
+      for (let name = start; name < end; name++) {
+        const closeness = phrase.closeness(keys[name]!);
+        if (closeness >= 0) found.add([names, name], closeness, horizon.isPast(earliest[name]));
+      }
+    });
+  }
+  return found;
+}
+
+function* findEntries(entries: EntryNames[EntryKind], phrase: Phrase): Work<Shortlist<GameHit>> {
+  const found = new Shortlist<GameHit>();
+  yield* inChunks(entries.length, (start, end) => {
+    for (const { hit, key, wideKey } of entries.slice(start, end)) {
+      if (phrase.closeness(wideKey) < 0) continue;
+      const closeness = phrase.closeness(key);
+      found.add(hit, closeness < 0 ? CLOSENESS.anywhere : closeness);
+    }
+  });
+  return found;
+}
+
+function* findSteps(
+  pages: readonly IndexedPage[],
+  phrase: Phrase,
+  horizon: Horizon,
+): Work<Shortlist<[IndexedPage, IndexedStep]>> {
+  const found = new Shortlist<[IndexedPage, IndexedStep]>();
+  for (const page of pages) {
+    const isAhead = horizon.hidesPage(page.id);
+    yield* inChunks(page.steps.length, (start, end) => {
+      for (const step of page.steps.slice(start, end)) {
+        const closeness = phrase.closeness(step.key);
+        if (closeness >= 0) found.add([page, step], closeness, isAhead);
+      }
+    });
+  }
+  return found;
+}

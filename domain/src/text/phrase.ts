@@ -1,0 +1,73 @@
+import { fold } from "./fold";
+import { matchRanges, searchTerms, type TextRange, wordsOf } from "./search";
+
+const WORD_CHARACTER = /[\p{L}\p{N}]/u;
+
+/** How well a name answers a query that it matches. Best first. */
+export const CLOSENESS = { name: 0, words: 1, beginning: 2, anywhere: 3 };
+
+/** How much of a word a part of a key is: 0 inside one, 1 its start, 2 whole words. */
+export function wordFit(key: string, start: number, end: number): number {
+  if (start > 0 && WORD_CHARACTER.test(key[start - 1]!)) return 0;
+  return end < key.length && WORD_CHARACTER.test(key[end]!) ? 1 : 2;
+}
+
+/**
+ * A query's words in their order. Folding drops the punctuation at which a query is split, so the
+ * words may stand apart or touch: "ring+2" and "ring 2" both find "Ring+2" and "Ring +2".
+ */
+export class Phrase {
+  /** Each word once, the longest first, as the likeliest to be lacking. */
+  readonly terms: readonly string[];
+  /** Null for fewer than two words. */
+  private readonly pattern: RegExp | null;
+
+  constructor(query: string) {
+    const words = wordsOf(query);
+    this.terms = searchTerms(query).sort((a, b) => b.length - a.length);
+    this.pattern = words.length > 1 ? new RegExp(words.join("[^\\S\\n]*"), "g") : null;
+  }
+
+  /** The best `wordFit` of the whole phrase in a key; 0 without it, and for a single word. */
+  fitIn(key: string): number {
+    const { pattern } = this;
+    if (!pattern) return 0;
+    let best = 0;
+    pattern.lastIndex = 0;
+    for (let found; best < 2 && (found = pattern.exec(key));) {
+      best = Math.max(best, wordFit(key, found.index, pattern.lastIndex));
+    }
+    return best;
+  }
+
+  /** What to mark: the phrase in each way that the key spells it, or else each word on its own. */
+  soughtIn(key: string): readonly string[] {
+    const spellings = this.pattern && key.match(this.pattern);
+    return spellings ? [...new Set(spellings)] : this.terms;
+  }
+
+  /** Where to highlight it in a short text. */
+  rangesIn(text: string): TextRange[] {
+    return matchRanges(text, this.soughtIn(fold(text)));
+  }
+
+  /** One of `CLOSENESS`, or -1 for a key that lacks a word. */
+  closeness(key: string): number {
+    const { terms, pattern } = this;
+    for (let term = 0; term < terms.length; term++) if (!key.includes(terms[term]!)) return -1;
+    if (terms.length === 0) return -1;
+    let start: number;
+    let end: number;
+    if (pattern) {
+      pattern.lastIndex = 0;
+      start = pattern.exec(key)?.index ?? -1;
+      end = pattern.lastIndex;
+    } else {
+      start = key.indexOf(terms[0]!);
+      end = start + terms[0]!.length;
+    }
+    if (start < 0) return CLOSENESS.anywhere;
+    if (end - start === key.length) return CLOSENESS.name;
+    return CLOSENESS.anywhere - wordFit(key, start, end);
+  }
+}
