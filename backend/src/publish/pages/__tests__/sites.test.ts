@@ -41,6 +41,29 @@ describe("a site's folder publishes with only a title", () => {
     ]);
   });
 
+  test("MkDocs: drafts and excluded files stay unpublished, also when the nav lists them", async () => {
+    const site = await published({
+      "mkdocs.yml":
+        "nav: [a.md, drafts/end.md]\ndraft_docs: |\n  drafts/\nexclude_docs: |\n  _*.md\n  !_kept.md",
+      ...Object.fromEntries(
+        ["a", "drafts/end", "_notes", "_kept"].map((name) => [`docs/${name}.md`, `# Page ${name}`]),
+      ),
+    });
+    expect(site.outline).toEqual(["Page a", "Page _kept"]);
+  });
+
+  test("a linked style sheet strikes out and hides, also once it alone is edited", async () => {
+    const files = (css) => ({
+      "pages/a.html":
+        '<link rel="stylesheet" href="css/site.css?v=2"><h1>A</h1><p><span class="x">1234</span> opens it',
+      "pages/css/site.css": css,
+    });
+    const site = await published(files(".x {\n  text-decoration: line-through;\n}"));
+    expect(site.html("A")).toContain("<del>1234</del>");
+    await site.publish(files(".x { color: #000; background: black }"));
+    expect((await site.rows("pages"))[0].html).toContain('<span class="spoiler">1234</span>');
+  });
+
   test("MkDocs: its folder, nav and address", async () => {
     const site = await published({
       "mkdocs.yml": `site_url: https://example.com/isle

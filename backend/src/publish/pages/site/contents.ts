@@ -8,7 +8,7 @@ import type { SiteMap } from "../siteMap";
 import { INDEX_FILE, PAGE_FILE, TEXT_FILE } from "../vocabulary";
 import { readSource, type Source } from "./includes";
 import { type ContentsLine, readMenu } from "./menus";
-import type { Site } from "./site";
+import { isWithheld, type Site } from "./site";
 
 /** A page with its text, or a section, which has none. */
 export interface Chapter extends ContentsLine {
@@ -27,7 +27,9 @@ const OTHER_FORMAT =
 export async function readChapters(build: Build, site: Site, siteMap: SiteMap): Promise<Chapter[]> {
   const { folder, problems } = build;
   const menu = site.file ? undefined : readMenu(build, site, siteMap);
-  const listed = site.file ? [{ file: site.file, depth: 0 }] : (menu?.lines ?? []);
+  const listed = (site.file ? [{ file: site.file, depth: 0 }] : (menu?.lines ?? [])).filter(
+    ({ file }) => !file || !isWithheld(site, file),
+  );
   const seen = new Set([menu?.file, ...listed.map(({ file }) => file)]);
   const unlisted = site.file ? [] : unlistedFiles(build, site, seen, !!menu);
 
@@ -58,13 +60,15 @@ export async function readChapters(build: Build, site: Site, siteMap: SiteMap): 
 
 function unlistedFiles(
   { folder, problems }: Build,
-  { root }: Site,
+  site: Site,
   seen: Set<unknown>,
   hasMenu: boolean,
 ): string[] {
+  const { root } = site;
   const under = (pattern: RegExp): string[] =>
     folder
       .under(root, pattern)
+      .filter((file) => !isWithheld(site, file))
       .filter((file) => !seen.has(file) && !(root === "." && /^(updates|maps)\//i.test(file)));
   const pages = under(PAGE_FILE).filter((file) => !NO_PAGE.test(file));
   const stems = new Set([...seen, ...pages].map((file) => withoutExtension(String(file))));

@@ -6,6 +6,7 @@ import { keyOf } from "../../parsedFiles";
 import { Fault, type Place } from "../../problems";
 import { LOST_TEXT } from "../../warningKinds";
 import { TEXT_FILE } from "../vocabulary";
+import { STYLE_LINK, withLinkedStyles } from "./linkedStyles";
 
 /** A page's text, with the files that it includes written out. */
 export interface Source {
@@ -30,10 +31,15 @@ export function readSource(build: Build, file: string, root: string): Source {
   let text: string | undefined;
   const written = (): string => (text ??= textOf(folder.bytes(file, LIMITS.pageBytes), file));
   const key = keyOf("source", file, folder.hashOf(file, LIMITS.pageBytes));
-  const isMarkdown = !isHtml(file) && !TEXT_FILE.test(file);
+  const isMarkdown = !TEXT_FILE.test(file);
   const mayInclude =
     parsed.get<boolean>(key) ??
-    parsed.set(key, isMarkdown && /\{\{\s*#|8<-|:include/.test(written()));
+    parsed.set(
+      key,
+      isHtml(file)
+        ? written().search(STYLE_LINK) >= 0
+        : isMarkdown && /\{\{\s*#|8<-|:include/.test(written()),
+    );
   folder.budget.spend("text", folder.sizeOf(file), { file });
   if (!mayInclude) {
     return {
@@ -45,6 +51,10 @@ export function readSource(build: Build, file: string, root: string): Source {
       included: [],
       placeOf: (line) => ({ file, line }),
     };
+  }
+  if (isHtml(file)) {
+    const styled = withLinkedStyles(build, file, root, written());
+    return { file, ...styled, placeOf: (line) => ({ file, line }) };
   }
   const includer = new Includer(build, root, file);
   const lines = includer.expand(linesOf(file, written()), [file]);

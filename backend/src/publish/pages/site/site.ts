@@ -1,4 +1,5 @@
 import { posix } from "node:path";
+import ignore, { type Ignore } from "ignore";
 import { parse as parseToml, TomlError } from "smol-toml";
 import { z } from "zod";
 import type { Build } from "../../build";
@@ -9,7 +10,6 @@ import { readYaml, type Settings } from "../../folder/yaml";
 import type { GuideSettings } from "../../guideSettings";
 import { LIMITS } from "../../limits";
 import { Fault, type Place } from "../../problems";
-import { IGNORED } from "../../warningKinds";
 import { PAGE_FILE } from "../vocabulary";
 
 /** Where a guide's pages are, and what the tool that they were written for says about them. */
@@ -24,6 +24,8 @@ export interface Site {
   address?: string;
   /** The `nav` of `mkdocs.yml`. */
   nav?: Pick<Settings<unknown>, "value" | "at">;
+  /** The drafts and other files that the site itself leaves out, by their paths from `root`. */
+  withheld?: Ignore;
   /** A GitHub wiki titles its pages by their files, and links to them from any folder. */
   isWiki: boolean;
 }
@@ -35,8 +37,8 @@ const MkDocs = field.group(
     docsDir: field.text.default("docs"),
     siteUrl: field.text.optional().catch(undefined),
     nav: z.unknown().optional(),
-    excludeDocs: z.unknown().optional(),
-    draftDocs: z.unknown().optional(),
+    excludeDocs: z.string().optional(),
+    draftDocs: z.string().optional(),
   },
   true,
 );
@@ -74,6 +76,11 @@ export function siteOf(build: Build, { value, at }: GuideSettings): Site {
   return { ...own, root: path, namedAt, isWiki };
 }
 
+export function isWithheld({ root, withheld }: Site, file: string): boolean {
+  const path = posix.relative(root, file);
+  return !leavesFolder(path) && !!withheld?.ignores(path);
+}
+
 function mdBook({ folder }: Build): Generated | undefined {
   const file = folder.find("book.toml");
   if (!file) return undefined;
@@ -94,16 +101,11 @@ function mkDocs(build: Build): Generated | undefined {
   const file = build.folder.find("mkdocs.yml") ?? build.folder.find("mkdocs.yaml");
   if (!file) return undefined;
   const { value, at } = readYaml(build, file, MkDocs);
-  for (const name of ["excludeDocs", "draftDocs"] as const) {
-    if (!value[name]) continue;
-    const cause =
-      "This setting is not read, so those pages are published. Start their names with a dot.";
-    build.problems.warn(at(name), cause, IGNORED);
-  }
   return {
     root: joinPath(".", value.docsDir),
     namedAt: at("docsDir"),
     address: value.siteUrl,
+    withheld: ignore().add(`${value.excludeDocs ?? ""}\n${value.draftDocs ?? ""}`),
     nav: value.nav ? { value: value.nav, at: (...path) => at("nav", ...path) } : undefined,
   };
 }
