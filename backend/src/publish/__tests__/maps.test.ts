@@ -221,6 +221,31 @@ test("editors shape how a map opens, and other columns and holes are kept", asyn
   expect((await game.records("maps"))[0].openingFloorId).toBe("c");
 });
 
+test("what release 0.1.0 left out of a folder is no update", async () => {
+  const game = await publisher.published(SHAPED);
+  const { db } = publisher.context();
+  const [{ id, record, shapes }] = await game.rows("maps");
+  const older = (json) =>
+    JSON.stringify(JSON.parse(json), (key, value) =>
+      /^(bounds|holes)$/.test(key) ? undefined : value,
+    );
+  await db.updateTable("markers").set({ details: null }).where("mapId", "=", id).execute();
+  await db
+    .updateTable("maps")
+    .set({ record: older(record), shapes: older(shapes) })
+    .where("id", "=", id)
+    .execute();
+  const publication = db.selectFrom("publications").select("receipt").where("gameId", "=", game.id);
+  const stamp = JSON.parse((await publication.executeTakeFirstOrThrow()).receipt);
+  await db
+    .updateTable("publications")
+    .set({ receipt: JSON.stringify({ ...stamp, recipe: "earlier" }) })
+    .where("gameId", "=", game.id)
+    .execute();
+  expect((await game.attempt(SHAPED)).changes).toEqual([]);
+  expect((await game.markers())[0].details).toContain("Elevation");
+});
+
 test.each([
   [{ "maps/m/map.yaml": "openingFloor: attic" }, /attic/],
   [{ "maps/m/map.yaml": "image: gone.png" }, /"gone.png" is not in the guide folder/],
