@@ -7,6 +7,8 @@ export interface MarkerFilter {
   floorId: string;
   hiddenCategories: ReadonlySet<string>;
   foundMode: FoundMode;
+  /** Marker ids. They stand in for the choice of categories, so even a hidden one's are shown. */
+  only?: ReadonlySet<string>;
 }
 
 /** Why a marker is not shown. Where several hold, the first here is given. */
@@ -20,16 +22,18 @@ export type VisibilityRule = (marker: number) => Hindrance | null;
  * go by it, so a new condition needs only a field in `MarkerFilter` and a line here.
  */
 export function visibilityRule(
-  { floorIds, categoryIds, floor, category }: MarkerTable,
+  table: MarkerTable,
   ticked: Uint8Array,
   filter: MarkerFilter,
 ): VisibilityRule {
+  const { floorIds, categoryIds, floor, category } = table;
+  const only = filter.only && new Set(Array.from(filter.only, (id) => table.indexOf(id)));
   const hidden = categoryIds.map((id) => filter.hiddenCategories.has(id));
   const hidesFound = filter.foundMode === "hide";
   const shownFloor = floorIds.indexOf(filter.floorId);
   return (marker) => {
     if (hidesFound && ticked[marker] === 1) return "found";
-    if (hidden[category[marker]!]) return "category";
+    if (only ? !only.has(marker) : hidden[category[marker]!]) return "category";
     return floor[marker] === shownFloor ? null : "floor";
   };
 }

@@ -1,11 +1,17 @@
 const ITEM_OR_LINK = /<(?:li|a) [^<>]*>/g;
 const TICK_ID = / (?:data-step="|data-tick="|href="marker:)([^"]+)"/g;
+const MARKER_LINK = /<a [^<>]*?href="marker:([^"]+)"/g;
 
 /** The ids of all that a published page draws as ticked or not: its steps and linked markers. */
 export function tickIdsIn(html: string): string[] {
   return (html.match(ITEM_OR_LINK) ?? []).flatMap((tag) =>
     Array.from(tag.matchAll(TICK_ID), ([, id]) => id ?? ""),
   );
+}
+
+/** The markers that a published page links to, each once, in reading order. */
+export function markerIdsIn(html: string): string[] {
+  return [...new Set(Array.from(html.matchAll(MARKER_LINK), ([, id]) => id ?? ""))];
 }
 
 export type PageLink =

@@ -9,18 +9,22 @@ interface Props {
   markerId: string;
   title: string;
   onFound?: () => void;
+  /** Hears a tick and an untick alike. */
+  onToggle?: () => void;
   onUndo?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The map's main action. */
-export function FoundButton({ markerId, title, onFound, onUndo, style }: Props): ReactElement {
+export function FoundButton(props: Props): ReactElement {
+  const { markerId, title, onFound, onToggle, onUndo, style } = props;
   const { t } = useTranslation("map");
   const { selected, cyanText } = usePalette();
   const found = useFound(markerId);
 
   function toggle(): void {
     setFound(markerId, !found, title, onUndo);
+    onToggle?.();
     if (!found) onFound?.();
   }
 

@@ -4,11 +4,9 @@ import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useLive } from "../../data/mapView/useLiveMarkers";
-import { Icon } from "../shared/Icon";
 import { Picker } from "../shared/Picker";
-import { Text } from "../shared/Text";
-import { Touch } from "../shared/Touch";
-import { Floating } from "./MapButton";
+import { ChosenChips } from "./ChosenChips";
+import { MapChip } from "./MapChip";
 import type { MapSession } from "./session";
 
 interface Props {
@@ -21,12 +19,13 @@ export function MapChips({
   onHeight,
 }: Props & { onHeight: (height: number) => void }): ReactElement {
   const { t } = useTranslation("map");
-  const { map, region, showRegion } = session;
+  const { map, region, chosen, showRegion } = session;
   return (
     <View style={styles.chips} onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}>
+      {chosen && <ChosenChips map={map} chosen={chosen} />}
       {map.floors.length > 1 && <FloorChip session={session} />}
-      {map.categories.length > 0 && <FilterChip session={session} />}
-      {map.regions.length > 0 && (
+      {map.categories.length > 0 && !chosen?.isOn && <FilterChip session={session} />}
+      {map.regions.length > 0 && !chosen?.isOn && (
         <View style={styles.chip}>
           <Picker
             label={t("region")}
@@ -35,7 +34,7 @@ export function MapChips({
               ...map.regions.map(({ id, name }) => ({ value: id, label: name })),
             ]}
             value={region?.id ?? null}
-            onChange={(chosen) => showRegion(map.regions.find(({ id }) => id === chosen))}
+            onChange={(picked) => showRegion(map.regions.find(({ id }) => id === picked))}
           />
         </View>
       )}
@@ -51,6 +50,12 @@ function FloorChip({ session: { map, floor, live, showFloor } }: Props): ReactEl
 
   function detailOf(floorId: string): string | undefined {
     if (!live) return undefined;
+    const { table, filter } = live;
+    if (filter.only) {
+      const indices = Array.from(filter.only, (id) => table.indexOf(id));
+      const here = indices.filter((index) => index >= 0 && table.floorId(index) === floorId);
+      return t("markerCount", { count: here.length });
+    }
     const tallyOf = (categories: typeof collectibles): ReturnType<typeof sumOf> =>
       sumOf(
         categories
@@ -86,23 +91,17 @@ function FilterChip({ session: { live, open } }: Props): ReactElement {
     () => !!live && (live.filter.hiddenCategories.size > 0 || live.filter.foundMode === "hide"),
   );
   return (
-    <Floating>
-      <Touch
-        aria-label={count === undefined ? t("title") : t("open", { count })}
-        onPress={() => open({ kind: "filters" })}
-        style={styles.filters}
-      >
-        <Icon name="filter-list" size={20} color={narrowed ? "cyanText" : "text"} />
-        <Text type="button" color={narrowed ? "cyanText" : "text"} maxFontSizeMultiplier={1.5}>
-          {count === undefined ? t("title") : t("shown", { count })}
-        </Text>
-      </Touch>
-    </Floating>
+    <MapChip
+      icon="filter-list"
+      words={count === undefined ? t("title") : t("shown", { count })}
+      aria-label={count === undefined ? t("title") : t("open", { count })}
+      lit={narrowed}
+      onPress={() => open({ kind: "filters" })}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   chips: { flex: 1, flexDirection: "row", flexWrap: "wrap", gap: 8, pointerEvents: "box-none" },
   chip: { maxWidth: "100%" },
-  filters: { flexDirection: "row", alignItems: "center", gap: 6, paddingHorizontal: 14 },
 });

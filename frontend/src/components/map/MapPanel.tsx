@@ -10,7 +10,7 @@ import { FilterSheet } from "./FilterSheet";
 import { ListSheet } from "./ListSheet";
 import { LockedExtra } from "./LockedExtra";
 import { MapResetSheet } from "./MapResetSheet";
-import { MarkerSheet } from "./MarkerSheet";
+import { MarkerSheet, type PageBeside } from "./MarkerSheet";
 import { PathsSheet } from "./PathsSheet";
 import { SearchSheet } from "./SearchSheet";
 import type { MapSession } from "./session";
@@ -19,12 +19,13 @@ import { ZoneSheet } from "./ZoneSheet";
 
 interface Props {
   session: MapSession;
+  beside?: PageBeside;
   /** Hears how much of the map a see-through sheet covers. */
   onHeight: (height: number) => void;
 }
 
 /** The sheet that is open over the map. */
-export function MapPanel({ session, onHeight }: Props): ReactElement | null {
+export function MapPanel({ session, beside, onHeight }: Props): ReactElement | null {
   const { t } = useTranslation("map");
   const { map, markers, live, panel, close } = session;
   const table = useMarkerTable(map.id);
@@ -33,7 +34,7 @@ export function MapPanel({ session, onHeight }: Props): ReactElement | null {
   if (!panel) return null;
   switch (panel.kind) {
     case "marker":
-      return <MarkerSheet session={session} {...panel} onHeight={onHeight} />;
+      return <MarkerSheet session={session} {...panel} beside={beside} onHeight={onHeight} />;
     case "zone":
       return <ZoneSheet session={session} zone={panel.zone} onHeight={onHeight} />;
     case "placing":

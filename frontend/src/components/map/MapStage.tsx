@@ -1,22 +1,25 @@
 import type { Camera } from "@ggr/domain/map/camera";
-import { type ReactElement, useMemo, useState } from "react";
+import { useNavigationState, useRoute } from "@react-navigation/native";
+import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useMarkerTable } from "../../data/maps/maps";
+import { useChecklists } from "../../data/checklists/checklists";
+import { useMapShapes, useMarkerTable } from "../../data/maps/maps";
 import { noteMapTap } from "../../data/preview/previewing";
 import { TAB_BAR_HEIGHT } from "../../theme/metrics";
 import { usePlayerLayers } from "../community/usePlayerLayers";
 import { MapCanvas } from "../mapCanvas/MapCanvas";
 import type { MapTap } from "../mapCanvas/types";
 import { Button } from "../shared/Button";
+import { FaultStrip } from "../shared/FaultStrip";
 import { useDockWidth } from "../shared/useDockWidth";
 import { useNoticeClearance } from "../shared/useNoticeClearance";
 import { Floating } from "./MapButton";
 import { MapChips } from "./MapChips";
 import { MapTools, TOOL_SIDE, toolLayoutIn } from "./MapTools";
-import type { MapSession } from "./session";
+import type { MapSession, Panel } from "./session";
 import { Stepper } from "./Stepper";
 
 const EDGE = 12;
@@ -24,18 +27,36 @@ const EDGE = 12;
 const NOTICE_ROOM = 64;
 /** With less of the map uncovered below the chips, they give way to the selected marker. */
 const LEAST_OPEN = 120;
+/** The sheets that the map's view keeps clear of. */
+const BESIDE_THE_VIEW: Panel["kind"][] = ["marker", "stack", "zone", "placing"];
 
 interface Props {
   session: MapSession;
-  /** How much of the map the open sheet covers; null when there is none. */
-  sheetHeight: number | null;
-  /** Another map lies over this one. Browsers allow only a few canvases, so this one lets go. */
-  buried?: boolean;
+  /** As `MapPanel` last told it. */
+  sheetHeight: number;
+  /** A marker to single out while no sheet is about another. */
+  pointedId?: string;
+  /** Buttons ahead of the map's own, where there is no bar to hold them. */
+  buttons?: ReactNode;
+}
+
+/** Another map lies over this one. Browsers allow only a few canvases, so this one lets go. */
+function useIsBuried(): boolean {
+  const { key } = useRoute();
+  return useNavigationState(({ routes }) =>
+    routes
+      .slice(routes.findIndex((route) => route.key === key) + 1)
+      .some(({ name }) => name === "Map"),
+  );
 }
 
 /** The canvas and all that floats over it. It fills its parent, and goes by that one's size. */
-export function MapStage({ session, sheetHeight, buried }: Props): ReactElement {
+export function MapStage(props: Props): ReactElement {
+  const { session, pointedId = null, buttons } = props;
   const { map, floor, live, shapes, remembered, followed, canvas, panel } = session;
+  const sheetHeight = panel && BESIDE_THE_VIEW.includes(panel.kind) ? props.sheetHeight : null;
+  const buried = useIsBuried();
+  const reads = [useMarkerTable(map.id), useMapShapes(map.id), useChecklists(map.gameId)];
   const { camera: initialCamera } = remembered.view;
   const own = usePlayerLayers(session);
   const { bottom } = useSafeAreaInsets();
@@ -76,48 +97,53 @@ export function MapStage({ session, sheetHeight, buried }: Props): ReactElement 
   };
 
   return (
-    <View style={styles.stage} onLayout={measure}>
-      {!buried && (
-        <MapCanvas
-          ref={canvas}
-          map={map}
-          floor={floor}
-          markers={live}
-          shapes={shapes}
-          selectedMarkerId={panel?.kind === "marker" ? panel.id : null}
-          selectedZoneId={panel?.kind === "zone" ? panel.zone.id : null}
-          path={path}
-          initialCamera={initialCamera}
-          topInset={cramped ? 0 : chipsHeight + EDGE}
-          bottomInset={covered}
-          leftInset={docked}
-          rightInset={layout === "column" ? TOOL_SIDE + EDGE : 0}
-          bearing={bearing}
-          onCameraSettled={onCameraSettled}
-          pins={own.pins}
-          onTap={onTap}
-          onLongPress={own.startNote}
-          onShowList={() => session.open({ kind: "list" })}
-        />
-      )}
-      <View style={styles.controls}>
-        <View style={[styles.top, { left: docked }, cramped && styles.givenWay]}>
-          <MapChips
-            session={session}
-            onHeight={(measured) => measured > 0 && setChipsHeight(measured)}
-          />
-          <MapTools
-            session={session}
-            layout={layout}
+    <>
+      <FaultStrip queries={reads} />
+      <View style={styles.stage} onLayout={measure}>
+        {!buried && (
+          <MapCanvas
+            ref={canvas}
+            map={map}
+            floor={floor}
+            markers={live}
+            shapes={shapes}
+            selectedMarkerId={panel?.kind === "marker" ? panel.id : pointedId}
+            selectedZoneId={panel?.kind === "zone" ? panel.zone.id : null}
+            path={path}
+            initialCamera={initialCamera}
+            topInset={cramped ? 0 : chipsHeight + EDGE}
+            bottomInset={covered}
+            leftInset={docked}
+            rightInset={layout === "column" ? TOOL_SIDE + EDGE : 0}
             bearing={bearing}
-            tilted={tilted}
-            onAddMarker={own.startMarker}
+            onCameraSettled={onCameraSettled}
+            pins={own.pins}
+            onTap={onTap}
+            onLongPress={own.startNote}
+            onShowList={() => session.open({ kind: "list" })}
           />
+        )}
+        <View style={styles.controls}>
+          <View style={[styles.top, { left: docked }, cramped && styles.givenWay]}>
+            <MapChips
+              session={session}
+              onHeight={(measured) => measured > 0 && setChipsHeight(measured)}
+            />
+            <MapTools
+              session={session}
+              layout={layout}
+              bearing={bearing}
+              tilted={tilted}
+              onAddMarker={own.startMarker}
+            >
+              {buttons}
+            </MapTools>
+          </View>
+          <MarkersFailure mapId={map.id} />
+          {stepping && <Stepper session={session} {...stepping} onHeight={setStepperHeight} />}
         </View>
-        <MarkersFailure mapId={map.id} />
-        {stepping && <Stepper session={session} {...stepping} onHeight={setStepperHeight} />}
       </View>
-    </View>
+    </>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
@@ -33,20 +33,28 @@ interface Props {
   bearing: SharedValue<number>;
   tilted: boolean;
   onAddMarker: () => void;
+  /** Buttons that come first, in any layout. */
+  children?: ReactNode;
 }
 
 /** Fingers zoom and turn the map by themselves, so only a mouse gets buttons for that. */
-export function MapTools({ session, layout, bearing, tilted, onAddMarker }: Props): ReactElement {
+export function MapTools(props: Props): ReactElement {
+  const { session, layout, bearing, tilted, onAddMarker, children } = props;
   const { t } = useTranslation(["map", "community"]);
   const { canvas, paths, open } = session;
   const along = { flexDirection: layout === "row" ? "row" : "column" } as const;
   const turn = (radians: number) => () => canvas.current?.rotateBy(radians);
   const zoom = (levels: number) => () => canvas.current?.zoomBy(levels);
-  const compass = <Compass canvas={canvas} bearing={bearing} />;
-  if (layout === "compass") return compass;
+  const first = (
+    <>
+      {children}
+      <Compass canvas={canvas} bearing={bearing} />
+    </>
+  );
+  if (layout === "compass") return <View style={styles.tools}>{first}</View>;
   return (
     <View style={[styles.tools, along]}>
-      {compass}
+      {first}
       <Floating>
         <Touch
           aria-label={t(tilted ? "camera.flatten" : "camera.tilt")}

@@ -5,35 +5,41 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { isGone, isOffline } from "../../data/api/client";
 import { isLocked, useMarkerDetail } from "../../data/maps/maps";
 import { useLive } from "../../data/mapView/useLiveMarkers";
-import { useMissable } from "../../data/playthrough/steps";
 import { Screenshot } from "../checklists/Screenshot";
 import { PendingDetail } from "../community/PendingDetail";
 import { Button } from "../shared/Button";
-import { Icon, type IconName } from "../shared/Icon";
+import type { IconName } from "../shared/Icon";
 import { Sheet } from "../shared/Sheet";
 import { Text } from "../shared/Text";
 import { describeMarker, joined } from "./describeMarker";
 import { FoundButton } from "./FoundButton";
 import { LockedExtra } from "./LockedExtra";
+import { MarkerFault } from "./MarkerFault";
 import { MarkerHeading } from "./MarkerHeading";
+import { MissableWarning } from "./MissableWarning";
 import type { MapSession } from "./session";
+
+/** The page that is open beside the map. */
+export interface PageBeside {
+  id: string | undefined;
+  onTick(): void;
+}
 
 interface Props {
   session: MapSession;
   id: string;
   stack?: string[];
+  beside?: PageBeside;
   onHeight: (height: number) => void;
 }
 
 /** The name and the tick come from the marker table, so they work at once and offline. */
-export function MarkerSheet({ session, id, stack, onHeight }: Props): ReactElement {
+export function MarkerSheet({ session, id, stack, beside, onHeight }: Props): ReactElement {
   const { t } = useTranslation("map");
   const { map, markers, live, open, close } = session;
   const { data: detail, error } = useMarkerDetail(id);
-  const missable = useMissable(id);
   useLive(live, () => live?.tickRevision);
   const marker = describeMarker(session, markers?.indexOf(id) ?? -1);
   const title = marker?.title || detail?.title || t("marker.untitled");
@@ -46,11 +52,6 @@ export function MarkerSheet({ session, id, stack, onHeight }: Props): ReactEleme
     ...(detail?.details ?? []),
   ].filter(({ value }) => value);
 
-  function explain(fault: Error): string {
-    if (isOffline(fault)) return t("marker.offline");
-    return isGone(fault) ? t("marker.gone") : fault.message;
-  }
-
   return (
     <Sheet
       seeThrough
@@ -59,20 +60,13 @@ export function MarkerSheet({ session, id, stack, onHeight }: Props): ReactEleme
       onClose={close}
       onHeight={onHeight}
     >
-      {missable && (
-        <View style={styles.warning}>
-          <Icon name="warning" size={18} color="warning" />
-          <Text type="strong" color="warning" style={styles.value}>
-            {missable.lostBy ? t("marker.missableBy", missable.lostBy) : t("marker.missable")}
-          </Text>
-        </View>
-      )}
-      {marker && <FoundButton markerId={id} title={title} />}
+      <MissableWarning markerId={id} />
+      {marker && <FoundButton markerId={id} title={title} onToggle={beside?.onTick} />}
       {isLocked(error) && <LockedExtra gameId={map.gameId} />}
-      {error && !detail && !isLocked(error) && <Text color="muted">{explain(error)}</Text>}
+      {error && !detail && !isLocked(error) && <MarkerFault error={error} />}
       {!!detail?.description && <Text>{detail.description}</Text>}
       {details.length > 0 && <Details details={details} />}
-      {detail && <MarkerLinks session={session} marker={detail} />}
+      {detail && <MarkerLinks session={session} marker={detail} openPageId={beside?.id} />}
       {stack && (
         <Button
           icon="layers"
@@ -109,13 +103,16 @@ function Details({ details }: Pick<MarkerDetail, "details">): ReactElement {
 function MarkerLinks({
   session,
   marker,
+  openPageId,
 }: {
   session: MapSession;
   marker: MarkerDetail;
+  openPageId: string | undefined;
 }): ReactElement | null {
   const { t } = useTranslation("map", { keyPrefix: "marker" });
   const { navigate } = useNavigation();
-  const { id, itemId, pages } = marker;
+  const { id, itemId } = marker;
+  const pages = marker.pages.filter((page) => page.id !== openPageId);
   const holding = session.paths.filter(
     ({ kind, steps }) => kind === "checklist" && steps.some((step) => step.id === id),
   );
@@ -147,7 +144,6 @@ function MarkerLinks({
 const styles = StyleSheet.create({
   links: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   link: { flexGrow: 1, maxWidth: "100%", minHeight: 44 },
-  warning: { flexDirection: "row", alignItems: "center", gap: 8 },
   details: { gap: 4 },
   detail: { flexDirection: "row", gap: 12 },
   key: { flex: 2 },

@@ -1,4 +1,4 @@
-import type { Category } from "@ggr/domain/content/map";
+import type { Category, Floor, Point } from "@ggr/domain/content/map";
 import { gameCoordinates } from "@ggr/domain/mapView/coordinates";
 import { regionAt } from "@ggr/domain/mapView/places";
 import i18next from "i18next";
@@ -23,16 +23,21 @@ export function describeMarker(
   const category = map.categories.find(({ id }) => id === markers.categoryId(index));
   const floor = map.floors.find(({ id }) => id === markers.floorId(index));
   const point = markers.point(index);
-  const own = floor && gameCoordinates(floor, point);
-  const [x, y] = own ?? point.map((share) => Math.round(share * 100));
   return {
     id: markers.id(index),
     title: markers.title(index) || (category?.name ?? ""),
     category,
     floorName: floorNameOn(map, markers.floorId(index)),
     regionName: regionAt(places, markers.floorId(index), point),
-    position: i18next.t(own ? "map:list.coordinates" : "map:list.position", { x, y }),
+    position: positionOn(floor, point),
   };
+}
+
+/** In the game's own coordinates, where the floor has them. */
+export function positionOn(floor: Floor | undefined, point: Point): string {
+  const own = floor && gameCoordinates(floor, point);
+  const [x, y] = own ?? point.map((share) => Math.round(share * 100));
+  return i18next.t(own ? "map:list.coordinates" : "map:list.position", { x, y });
 }
 
 export function floorNameOn({ floors }: MapSession["map"], floorId: string): string | null {

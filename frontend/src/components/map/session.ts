@@ -27,6 +27,18 @@ export type Panel =
 /** The sheets about one spot of the map, which close when the player goes somewhere else. */
 const OF_A_SPOT: Panel["kind"][] = ["marker", "stack", "zone"];
 
+/** A few markers that the map shows alone, such as a page's, until the player lifts that. */
+export interface ChosenMarkers {
+  /** What its chip says. */
+  label: string;
+  /** On any of the game's maps. The view is fitted to them whenever this is another array. */
+  ids: readonly string[];
+  isOn: boolean;
+  setOn(on: boolean): void;
+  /** Shows those that are on another map. */
+  openMap(mapId: string): void;
+}
+
 /**
  * An open map: what it holds, how the player has it, and the moves that its parts share. A tick or
  * a change of filter makes no new session; what shows those listens to `live`.
@@ -40,6 +52,7 @@ export interface MapSession extends Pick<RememberedView, "change"> {
   shapes: MapShapes | undefined;
   places: Place[];
   remembered: RememberedView;
+  chosen: ChosenMarkers | undefined;
   paths: MapPath[];
   /** The path being followed, and the step on it. */
   followed: { path: MapPath; step: number } | null;
@@ -59,9 +72,15 @@ export interface MapSession extends Pick<RememberedView, "change"> {
 /** A session whose markers have arrived. */
 export type LoadedSession = MapSession & { markers: MarkerTable; live: LiveMarkers };
 
-export function useMapSession(map: GameMap, remembered: RememberedView): MapSession {
+export function useMapSession(
+  map: GameMap,
+  remembered: RememberedView,
+  chosen?: ChosenMarkers,
+): MapSession {
   const { change } = remembered;
-  const live = useLiveMarkers(map, useMarkerTable(map.id).data, remembered);
+  const onlyIds = chosen?.isOn ? chosen.ids : undefined;
+  const only = useMemo(() => onlyIds && new Set(onlyIds), [onlyIds]);
+  const live = useLiveMarkers(map, useMarkerTable(map.id).data, remembered, only);
   const markers = live?.table;
   const shapes = useMapShapes(map.id).data;
   const places = useMemo(() => placesOf(map, shapes), [map, shapes]);
@@ -87,10 +106,10 @@ export function useMapSession(map: GameMap, remembered: RememberedView): MapSess
     canvas.current?.flyTo(point, options);
   };
 
-  const showRegion: MapSession["showRegion"] = (chosen) => {
-    if (chosen) leaveSpot();
-    change({ floorId: chosen?.floorId ?? floor.id, regionId: chosen?.id ?? null });
-    canvas.current?.fitBounds(chosen?.bounds ?? WHOLE_FLOOR);
+  const showRegion: MapSession["showRegion"] = (picked) => {
+    if (picked) leaveSpot();
+    change({ floorId: picked?.floorId ?? floor.id, regionId: picked?.id ?? null });
+    canvas.current?.fitBounds(picked?.bounds ?? WHOLE_FLOOR);
   };
 
   return {
@@ -102,8 +121,9 @@ export function useMapSession(map: GameMap, remembered: RememberedView): MapSess
     shapes,
     places,
     remembered,
+    chosen,
     paths,
-    followed,
+    followed: only ? null : followed,
     canvas,
     panel,
     change,
@@ -125,6 +145,7 @@ export function useMapSession(map: GameMap, remembered: RememberedView): MapSess
       else canvas.current?.fitBounds(place.bounds);
     },
     goToStep(path, step) {
+      chosen?.setOn(false);
       change({ following: followingAt(path, step) });
       flyToMarker(path.steps[step]!.id);
     },

@@ -1,9 +1,9 @@
 import { childId, ownerOf } from "@ggr/domain/ids";
-import { boundsOf } from "@ggr/domain/map/geometry";
-import { firstOpenStep, followingAt, type MapPath } from "@ggr/domain/mapView/paths";
+import { firstOpenStep, followingAt } from "@ggr/domain/mapView/paths";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { isFound } from "../../data/progress/ticks";
+import { frameMarkers } from "./frameMarkers";
 import type { MapSession } from "./session";
 
 interface Link {
@@ -41,7 +41,8 @@ export function useMapLink(session: MapSession, link: Link): void {
     session.change({ following: followingAt(path, step) });
     if (markerId) return;
     session.close();
-    frame(session, path, step);
+    const ids = path.steps.map(({ id }) => id);
+    frameMarkers(session, ids, ids[step]!, AT_ONCE);
   });
   useEffect(() => {
     if (hasPath) drawPath();
@@ -57,18 +58,4 @@ export function useMapLink(session: MapSession, link: Link): void {
     shownId.current = undefined;
     navigation.setParams({ marker: undefined, checklist: undefined, step: undefined });
   }, [navigation, link, markerId, sheetOpen, pathDrawn]);
-}
-
-/** Shows all of the path that is on the floor of this step. */
-function frame({ markers, canvas, change }: MapSession, { steps }: MapPath, step: number): void {
-  const current = markers?.indexOf(steps[step]!.id) ?? -1;
-  if (!markers || current < 0) return;
-  const floorId = markers.floorId(current);
-  const points = steps
-    .map(({ id }) => markers.indexOf(id))
-    .filter((index) => index >= 0 && markers.floorId(index) === floorId)
-    .map((index) => markers.point(index));
-  change({ floorId, regionId: null });
-  if (points.length === 1) canvas.current?.flyTo(points[0]!, AT_ONCE);
-  else canvas.current?.fitBounds(boundsOf(points), { ...AT_ONCE, keep: markers.point(current) });
 }

@@ -45,10 +45,10 @@ export function FloorPreview({ floor, template, stage, onSettled }: Props): Reac
 
 type TilePlace = Record<"left" | "top" | "width" | "height", number>;
 
-function TilePicture(props: {
+export function TilePicture(props: {
   url: string;
   place: TilePlace;
-  onSettled: () => void;
+  onSettled?: () => void;
 }): ReactElement {
   return (
     <Image

@@ -58,7 +58,8 @@ export class MarkerField {
 
     const shown = markers.shown();
     const levels = this.levels.from([shown, traits], () => levelsAmong(table, shown, traits));
-    const detail = detailIn(view, levels);
+    // Markers that were asked for by name are drawn from any distance.
+    const detail = markers.filter.only ? Infinity : detailIn(view, levels);
     const layers = this.layers.from([shown, traits, detail, lifted.join()], () =>
       layered(table, shown, traits, detail, lifted),
     );

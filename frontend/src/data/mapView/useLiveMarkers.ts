@@ -14,6 +14,7 @@ export function useLiveMarkers(
   map: GameMap,
   table: MarkerTable | undefined,
   remembered: RememberedView,
+  only?: ReadonlySet<string>,
 ): LiveMarkers | undefined {
   const [recounts, recount] = useReducer((count: number) => count + 1, 0);
   const live = useMemo(
@@ -27,10 +28,10 @@ export function useLiveMarkers(
     [live],
   );
   useLayoutEffect(() => {
-    const follow = (): void => live?.setFilter(filterOf(map, remembered.view));
+    const follow = (): void => live?.setFilter({ ...filterOf(map, remembered.view), only });
     follow();
     return remembered.subscribe(follow);
-  }, [live, map, remembered]);
+  }, [live, map, remembered, only]);
 
   return useWork(useCallback(() => counted(live), [live]));
 }

@@ -6,11 +6,13 @@ import { Button } from "../../components/shared/Button";
 import { Icon } from "../../components/shared/Icon";
 import { Screen } from "../../components/shared/Screen";
 import { Loaded } from "../../components/shared/States";
+import { useStayAwake } from "../../components/shared/useStayAwake";
 import { useChecklist, useChecklistProgress } from "../../data/checklists/checklists";
 import type { RouteProps } from "../../navigation/screenTable";
 
 export default function ChecklistScreen({ route }: RouteProps<"Checklist">): ReactElement {
   const { t } = useTranslation(["checklists", "map"]);
+  useStayAwake();
   const { id, marker } = route.params;
   const query = useChecklist(id);
   const { data } = query;

@@ -10,11 +10,13 @@ import { Column, Row } from "../../components/shared/Stack";
 import { Empty, Loaded } from "../../components/shared/States";
 import { Text } from "../../components/shared/Text";
 import { Touch } from "../../components/shared/Touch";
+import { useStayAwake } from "../../components/shared/useStayAwake";
 import { useChecklistProgress, useChecklists } from "../../data/checklists/checklists";
 import type { RouteProps } from "../../navigation/screenTable";
 
 export default function ChecklistsScreen({ route }: RouteProps<"Checklists">): ReactElement {
   const { t } = useTranslation("checklists");
+  useStayAwake();
   const query = useChecklists(route.params.id);
   return (
     <Screen title={t("title")} scroll>

@@ -2,8 +2,11 @@ import { loadPainter } from "../../components/mapCanvas/loadPainter";
 import type { ScreenTable } from "../../navigation/screenTable";
 
 export type MapParams = {
-  /** Opens centred on `marker`, or with `checklist` drawn and at its `step`. */
-  Map: { id: string; marker?: string; checklist?: string; step?: string };
+  /**
+   * Opens centred on `marker`, or with `checklist` drawn and at its `step`. With `page`, it shows
+   * only the markers that the page names.
+   */
+  Map: { id: string; marker?: string; checklist?: string; step?: string; page?: string };
 };
 
 /** A screen that took longer to arrive shows a slow connection. */
