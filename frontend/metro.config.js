@@ -2,6 +2,7 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 require("./bundling/buildBridge")();
 require("./bundling/stampBuild")();
+require("./bundling/traceIcons")();
 
 const config = getDefaultConfig(__dirname);
 

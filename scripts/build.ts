@@ -27,13 +27,8 @@ if (wanted("website")) {
     "plugins",
     "metro.config.js",
   ];
-  const sources = [
-    ...app.map((path) => `frontend/${path}`),
-    "domain/src",
-    "scripts/buildWebsite.ts",
-    "scripts/buildServiceWorker.ts",
-  ];
+  const sources = [...app.map((path) => `frontend/${path}`), "domain/src", "scripts/website"];
   await whenStale("website", sources, async (folder) =>
-    (await import("./buildWebsite")).buildWebsite(folder),
+    (await import("./website/buildWebsite")).buildWebsite(folder),
   );
 }

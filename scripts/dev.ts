@@ -6,6 +6,7 @@ import type { Socket } from "node:net";
 import { join } from "node:path";
 import { createProxyServer } from "httpxy";
 import buildBridge from "../frontend/bundling/buildBridge";
+import traceIcons from "../frontend/bundling/traceIcons";
 import { ROOT, run } from "./run";
 
 const port = Number(process.env.PORT ?? 8000);
@@ -35,6 +36,14 @@ for (const folder of ["frontend/src/bridge", "domain/src"]) {
     }
   });
 }
+
+watch(join(ROOT, "frontend/src"), { recursive: true }, (_event, name) => {
+  try {
+    if (/\.tsx?$/.test(name ?? "")) traceIcons();
+  } catch {
+    // A file was being replaced, which is another event.
+  }
+});
 
 const stop = new AbortController();
 for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => stop.abort());

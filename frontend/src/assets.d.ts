@@ -19,3 +19,9 @@ declare module "*.build.json" {
   const build: { id: string };
   export default build;
 }
+
+/** Written by traceIcons.js. */
+declare module "*.icons.json" {
+  const icons: { viewBox: string; paths: Record<string, string> };
+  export default icons;
+}

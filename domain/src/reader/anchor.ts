@@ -106,3 +106,8 @@ export function isUndisturbed(texts: readonly string[], anchor: string, { spot }
   const words = (of: string): string => of.split(" ").slice(3, 8).join(" ");
   return words(anchorOf(texts, spot)) === words(anchor);
 }
+
+/** An anchor's fields, without those of its scene. */
+export function spotFields(anchor: string): string[] {
+  return anchor.split(" ").filter((field) => field !== AT_END && !field.startsWith(OPENED));
+}

@@ -1,7 +1,8 @@
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 import type preview from "./en/preview.json";
-import { english } from "./english";
+import type { english } from "./english";
+import { firstWords } from "./firstWords";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -13,7 +14,7 @@ declare module "i18next" {
 
 void i18next.use(initReactI18next).init({
   lng: "en",
-  resources: { en: english },
+  resources: { en: firstWords },
   defaultNS: "common",
   initAsync: false,
   // React never reads a string as markup.

@@ -15,6 +15,7 @@ export async function preload(entry: ScreenEntry): Promise<void> {
   const [screen, { default: TokenProvider }] = await Promise.all([
     entry.load(),
     import("../theme/TokenProvider"),
+    import("../i18n/allWords"),
     allProgressLoaded(),
   ]);
   const Content = screen.default as ComponentType;

@@ -1,6 +1,7 @@
 import { RETURN_ADDRESS } from "@ggr/domain/accounts/browserReturn";
 import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 import { createURL } from "expo-linking";
+import { SERVER_ADDRESS } from "../platform/serverAddress";
 import { STACK_SCREENS, type StackParams, TAB_SCREENS } from "./routes";
 import type { ScreenEntry } from "./screenTable";
 
@@ -9,7 +10,7 @@ function paths(screens: (readonly [string, ScreenEntry])[]): Record<string, stri
 }
 
 export const linking: LinkingOptions<StackParams> = {
-  prefixes: [createURL("/")],
+  prefixes: [createURL("/"), SERVER_ADDRESS],
   // On Android a sign-in in the browser also comes back as a link, which is not a screen.
   filter: (url) => !url.startsWith(RETURN_ADDRESS.phone),
   config: {

@@ -1,4 +1,4 @@
-// The website's service worker. It is built by itself: see scripts/buildServiceWorker.ts.
+// The website's service worker. It is built by itself: see scripts/website/buildServiceWorker.ts.
 
 /** Addresses that hold a hash of their contents, so a stored one never goes stale. */
 declare const RELEASE: {

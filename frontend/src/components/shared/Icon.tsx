@@ -1,10 +1,10 @@
-import MaterialIcons from "@expo/vector-icons/MaterialIcons";
 import type { ComponentProps, ReactElement } from "react";
 import { View } from "react-native";
+import { Glyph } from "../../platform/Glyph";
 import type { ColorName } from "../../theme/palettes";
 import { usePalette } from "../../theme/usePalette";
 
-export type IconName = ComponentProps<typeof MaterialIcons>["name"];
+export type IconName = ComponentProps<typeof Glyph>["name"];
 
 interface Props {
   name: IconName;
@@ -19,7 +19,7 @@ export function Icon({ name, size = 22, color = "text", tint }: Props): ReactEle
   const palette = usePalette();
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <MaterialIcons name={name} size={size} color={tint ?? palette[color]} />
+      <Glyph name={name} size={size} color={tint ?? palette[color]} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { doubleTapGuard } from "@ggr/domain/input/doubleTap";
-import type { ReactElement, Ref } from "react";
+import { createContext, type ReactElement, type Ref, use } from "react";
 import {
   type GestureResponderEvent,
   Pressable,
@@ -15,15 +15,27 @@ const CHECKABLE: unknown[] = ["checkbox", "radio", "switch"];
 
 const tapCounts = doubleTapGuard();
 
+/** True in what the server draws, where only a plain link works until the app has started. */
+export const PlainLinks = createContext(false);
+
 export interface TouchProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
   /** Names what a press changes, so that a double tap cannot also hit whatever takes its place. */
   subject?: string;
+  /** The address that a press leads to, for `PlainLinks`. */
+  href?: string;
 }
 
 /** The base of everything tappable: a button large enough for a thumb, that shows a press. */
-export function Touch({ style, disabled, subject, onPress, ...rest }: TouchProps): ReactElement {
+export function Touch({
+  style,
+  disabled,
+  subject,
+  href,
+  onPress,
+  ...rest
+}: TouchProps): ReactElement {
   function press(event: GestureResponderEvent): void {
     const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
     // A key or a screen reader presses at no point.
@@ -31,7 +43,7 @@ export function Touch({ style, disabled, subject, onPress, ...rest }: TouchProps
   }
   return (
     <Pressable
-      role="button"
+      {...(href && !disabled && use(PlainLinks) ? { href } : { role: "button" })}
       {...(CHECKABLE.includes(rest.role) && !disabled && pressOnSpace(onPress))}
       onPress={onPress && press}
       disabled={disabled}

@@ -2,7 +2,7 @@ import { createHash } from "node:crypto";
 import { readdir, readFile } from "node:fs/promises";
 import { join, sep } from "node:path";
 import { build } from "esbuild";
-import { ROOT } from "./run";
+import { ROOT } from "../run";
 
 const APP_FILE = /^\/(_expo|assets)\//;
 /** Larger than all the rest, so it is stored only for a downloaded game that has maps. */

@@ -4,16 +4,16 @@ import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 import { buildServiceWorker } from "./buildServiceWorker";
 import { compileAhead } from "./compileAhead";
-import { ROOT, run } from "./run";
+import { ROOT, run } from "../run";
+import { splitSharedChunk } from "./splitSharedChunk";
 
 const COMPRESSIBLE = /\.(js|css|html|json|wasm|ttf|otf|svg)$/;
-const SHARED_CHUNK = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/;
 
 /** Exports the app for the web, ready for the server to send as it is. */
 export async function buildWebsite(folder: string): Promise<void> {
   await rm(folder, { recursive: true, force: true });
   await run("expo", ["export", "--platform", "web", "--output-dir", folder], { cwd: "frontend" });
-  await deferSharedChunk(join(folder, "index.html"));
+  await splitSharedChunk(folder);
   await compileAhead(folder);
   await nameBridgeScript(folder);
   await buildServiceWorker(folder);
@@ -24,17 +24,6 @@ export async function buildWebsite(folder: string): Promise<void> {
 async function nameBridgeScript(folder: string): Promise<void> {
   const bridge = await readFile(join(ROOT, "frontend/generated/page.bridge.json"), "utf8");
   await writeFile(join(folder, "bridge-hash.txt"), (JSON.parse(bridge) as { hash: string }).hash);
-}
-
-/** See `startUp.web.ts`, which loads the chunk when a lazy screen first needs it. */
-async function deferSharedChunk(page: string): Promise<void> {
-  const html = await readFile(page, "utf8");
-  const [tag, url] = SHARED_CHUNK.exec(html) ?? [];
-  if (!tag) return;
-  await writeFile(
-    page,
-    html.replace(tag, "").replace("</head>", `<meta name="shared-chunk" content="${url}"></head>`),
-  );
 }
 
 async function precompress(folder: string): Promise<void> {
