@@ -5,6 +5,8 @@ const BOX = 24;
 /** The room around the drawn box that is still its target. */
 const REACH = (TARGET - BOX) / 2;
 const INDENT = TARGET - REACH + 2;
+/** A list clips what it paints, so it leaves this much beside it for targets and marks. */
+const SPILL = 14;
 
 /**
  * Steps, and what stands between a page's title and its text. Nothing in a step is positioned,
@@ -34,6 +36,11 @@ export const STEP_CSS = `
 }
 
 .steps { contain: layout; }
+article > .steps {
+  --indent: 1.4em; contain: layout paint;
+  margin-inline: -${SPILL}px; padding-inline: calc(var(--indent) + ${SPILL}px) ${SPILL}px;
+}
+article > ol.steps { --indent: 1.8em; }
 .steps.runs-on { margin-bottom: 0; }
 li[data-step] {
   --line: calc(var(--lineHeight) * 1rem); --pad: max(4px, (${TARGET}px - var(--line)) / 2);

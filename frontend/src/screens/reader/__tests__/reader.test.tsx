@@ -74,6 +74,7 @@ async function shown(title) {
   const { document } = await pageWindow();
   return waitFor(() => {
     expect(screen.getByTestId("reader-title")).toHaveTextContent(title);
+    expect(navigator.getCurrentOptions()).toMatchObject({ title });
     expect(document.querySelector(".leaf.open h1")?.textContent).toBe(title);
     return document.querySelector(".leaf.open");
   });
