@@ -45,7 +45,9 @@ export function ContentsList({ pages, tallies, highlightedId, onOpen }: Props): 
     Object.assign(state, { offset, wanted: offset, movedAt: Date.now() });
     list.current?.scrollToOffset({ offset, animated: false });
   });
-  useEffect(() => void (drawn && follow()), [highlightedId, pages, height, drawn]);
+  useEffect(() => {
+    if (drawn) follow();
+  }, [highlightedId, pages, height, drawn]);
 
   // Rows keep one handler, so that a moving highlight redraws two of them and not all.
   const latestOpen = useRef(onOpen);

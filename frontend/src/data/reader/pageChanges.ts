@@ -35,7 +35,9 @@ export function usePageChanges(page: Page | undefined, { target }: Visit): PageC
     if (!changed || !whole()) return;
     let shownAt = Date.now();
     // What one run or account has seen is nothing to the next.
-    const stop = onProgress((records) => void (records.length === 0 && (shownAt = Date.now())));
+    const stop = onProgress((records) => {
+      if (records.length === 0) shownAt = Date.now();
+    });
     return () => {
       stop();
       const seen = Date.now() - shownAt >= SEEN_AFTER_MS;

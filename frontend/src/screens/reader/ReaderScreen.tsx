@@ -86,7 +86,8 @@ function Reader({ route: { params } }: RouteProps<"Reader">): ReactElement {
   function hear(event: FrameEvent): void {
     switch (event.type) {
       case "ready":
-        return void (focused && !sheet && frame.current?.focus());
+        if (focused && !sheet) frame.current?.focus();
+        return;
       case "matches":
         return finder.noteMatches(event);
       case "changes":

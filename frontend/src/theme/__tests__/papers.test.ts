@@ -18,6 +18,8 @@ const TEXT_ON_GROUND = [
     [ink, "ground"],
     [ink, "tint"],
   ]),
+  ...["ink", "muted", "missable"].map((ink) => [ink, "missableTint"]),
+  ["onTicked", "ticked"],
   ["ink", "match"],
   ["onCurrentMatch", "currentMatch"],
 ];

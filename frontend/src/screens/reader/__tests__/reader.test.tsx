@@ -265,7 +265,7 @@ test("row, card and overview name the place as it is in today's contents", async
 });
 
 test("steps are ticked, undone, counted, hidden and filtered, and missables are called", async () => {
-  await publish("plays", STEP_PAGES);
+  const ids = await publish("plays", STEP_PAGES);
   await launch("/guides/plays/read");
   const gate = await shown("Gate");
   const box = (leaf, name) => leaf.querySelector(`[role=checkbox][aria-label^="${name}"]`);
@@ -303,6 +303,11 @@ test("steps are ticked, undone, counted, hidden and filtered, and missables are 
   box(bridge, "Ring the bell").click();
   await call("nothing missable is left");
   expect(box(bridge, "Ring the bell").getAttribute("aria-checked")).toBe("true");
+
+  const { step } = box(bridge, "Ring the bell").parentElement.dataset;
+  act(() => void navigator.navigate("Reader", { id: "plays", pageId: ids[0], step }));
+  const sought = (await shown("Gate")).querySelector(".sought.done:not(.away)");
+  expect([sought.textContent.trim(), placeIn("plays")]).toEqual(["Ring the bell", "Bridge"]);
 });
 
 test("plain text has a switch for its original layout", async () => {
