@@ -1,6 +1,8 @@
 import { plainPicture } from "@ggr/backend/testing/guideFolder";
+import { MAPPED_COLORS, MAPPED_GUIDE } from "@ggr/backend/testing/mappedGuide";
 import { expectAccessible } from "../support/accessible";
 import { signInAsPremium } from "../support/downloads";
+import { Shot } from "../support/map";
 import { openLeaf } from "../support/reader";
 import { signInByApi } from "../support/signIn";
 import { startSite } from "../support/site";
@@ -38,7 +40,7 @@ async function relaunch(page, address) {
 
 test.beforeAll(async () => void (await site.publish("vale", await guide("Vale"))));
 
-test("6: a Premium member's download has every page and picture in airplane mode @acceptance", async ({
+test("6: a Premium member's download has every page, picture and map in airplane mode @acceptance", async ({
   page,
   context,
 }) => {
@@ -47,6 +49,8 @@ test("6: a Premium member's download has every page and picture in airplane mode
     await own.publish("reach", await guide("Reach"));
     await signInAsPremium(own, "premium@example.com", page);
     await download(page, `${own.url}/guides/reach`);
+    await own.publish("ember", MAPPED_GUIDE);
+    await download(page, `${own.url}/guides/ember`);
   } finally {
     await own.stop();
   }
@@ -76,6 +80,15 @@ test("6: a Premium member's download has every page and picture in airplane mode
   await page.getByRole("searchbox").fill("clue1");
   await page.getByRole("button", { name: /Stair.*Clue1/ }).click();
   await expect(page.getByTestId("reader-title")).toHaveText("Stair");
+
+  await relaunch(page, `${own.url}/maps/ember~vale?marker=shard-6`);
+  await expect(page.getByText("Under the falls.")).toBeVisible();
+  await expect(async () => {
+    const shot = await Shot.of(page);
+    for (const color of Object.values(MAPPED_COLORS)) expect(shot.blobs(color)).not.toEqual([]);
+  }).toPass();
+  await button(page, "Checklist").click();
+  await expect(page.locator("img[src^='blob:']").last()).toHaveJSProperty("naturalWidth", 640);
 });
 
 test("7: Download takes a free member, and a guest, to the membership screen @acceptance", async ({

@@ -1,6 +1,7 @@
 import { UNTOUCHED } from "@ggr/domain/achievements/ratings";
 import type { AchievementProgress, ProgressChange } from "@ggr/domain/api/achievements";
 import { asMember } from "../accounts/users";
+import type { Context } from "../context";
 import type { Db } from "../db/database";
 import type { PlayerTables } from "../db/tables/players";
 import { getGuide } from "../guides/service";
@@ -26,10 +27,10 @@ export async function listProgress(
 }
 
 export async function changeProgress(
-  db: Db,
+  { db, now }: Context,
   userId: string,
   achievementId: string,
-  change: ProgressChange,
+  { earned, waitedMs = 0, ...change }: ProgressChange,
 ): Promise<AchievementProgress> {
   const { gameId } = await getAchievement(db, achievementId);
   const key = { userId, gameId, achievementId };
@@ -39,8 +40,10 @@ export async function changeProgress(
       .selectAll()
       .where((row) => row.and(key))
       .executeTakeFirst();
-    const before = stored ?? { ...key, ...UNTOUCHED, earned: 0 };
-    const after = { ...before, ...change, earned: Number(change.earned ?? before.earned) };
+    const before = stored ?? { ...key, ...UNTOUCHED, earned: 0, tickedAt: null };
+    const tickedAt = Math.max(0, now().getTime() - waitedMs);
+    const isLatest = earned !== undefined && tickedAt >= (before.tickedAt ?? 0);
+    const after = { ...before, ...change, ...(isLatest && { earned: Number(earned), tickedAt }) };
     if (after.screenshotUrl !== before.screenshotUrl) {
       if (after.screenshotUrl !== null) {
         await attachUpload(transaction, userId, after.screenshotUrl, "owner");

@@ -5,7 +5,8 @@ import { changeProgress, listProgress } from "./progress";
 import { browseAchievements } from "./search";
 import { describeAchievement, writtenGuides } from "./service";
 
-export function achievementRoutes(router: Router, { db }: Context): void {
+export function achievementRoutes(router: Router, context: Context): void {
+  const { db } = context;
   router.handle("GET /api/achievements", ({ query }) => browseAchievements(db, query));
   router.handle("GET /api/achievements/:id", ({ params }) => describeAchievement(db, params.id));
   router.handle("GET /api/games/:id/achievements", async ({ params }) => ({
@@ -18,6 +19,6 @@ export function achievementRoutes(router: Router, { db }: Context): void {
     items: await listProgress(db, viewer.id, params.id),
   }));
   router.handle("PATCH /api/achievements/:id/progress", ({ params, viewer, body }) =>
-    changeProgress(db, viewer.id, params.id, body),
+    changeProgress(context, viewer.id, params.id, body),
   );
 }

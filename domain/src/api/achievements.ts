@@ -52,7 +52,12 @@ export const AchievementProgress = z.object({
 });
 export type AchievementProgress = z.infer<typeof AchievementProgress>;
 
-export const ProgressChange = AchievementProgress.omit({ achievementId: true }).partial();
+export const ProgressChange = AchievementProgress.omit({ achievementId: true })
+  .extend({
+    /** How long `earned` waited to be sent. It is ignored if it has been set since then. */
+    waitedMs: z.number().min(0),
+  })
+  .partial();
 export type ProgressChange = z.infer<typeof ProgressChange>;
 
 export const achievementEndpoints = {

@@ -7,6 +7,8 @@ export interface PlayerTables {
     gameId: string;
     achievementId: string;
     earned: number;
+    /** When the member last set `earned`, in milliseconds since 1970. Null if that is not known. */
+    tickedAt: number | null;
     screenshotUrl: string | null;
     myDifficulty: number | null;
     myHours: number | null;

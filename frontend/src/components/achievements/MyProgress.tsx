@@ -1,9 +1,8 @@
-import type { ProgressChange } from "@ggr/domain/api/achievements";
 import type { Achievement } from "@ggr/domain/content/achievement";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useGameProgress } from "../../data/achievements/progress";
+import { type Edit, useGameProgress } from "../../data/achievements/progress";
 import { useOnline } from "../../data/api/connection";
 import { showNotice } from "../../data/notices";
 import { useUserId } from "../../data/session/session";
@@ -23,7 +22,7 @@ export function MyProgress({ achievement }: { achievement: Achievement }): React
   const navigation = useNavigation();
   const progress = useGameProgress(achievement.gameId);
   const disabled = !useOnline();
-  const change = (edit: ProgressChange, onSaved?: () => void): void =>
+  const change = (edit: Omit<Edit, "achievementId">, onSaved?: () => void): void =>
     progress.change({ achievementId: achievement.id, ...edit }, onSaved);
 
   if (!useUserId()) {
@@ -43,8 +42,7 @@ export function MyProgress({ achievement }: { achievement: Achievement }): React
             <Tick
               label={t("earned")}
               checked={mine.earned}
-              disabled={disabled}
-              onChange={(earned) => change({ earned })}
+              onChange={(earned) => progress.tick(achievement.id, earned)}
             >
               <Text type="strong">{t("earned")}</Text>
             </Tick>

@@ -1,4 +1,5 @@
 import { useRevocations } from "../../data/account/revocations";
+import { useWaitingTicks } from "../../data/achievements/waitingTicks";
 import { useDownloadWork } from "../../data/downloads/useDownloadWork";
 import { useSync } from "../../data/sync/useSync";
 
@@ -7,5 +8,6 @@ export function BackgroundWork(): null {
   useSync();
   useRevocations();
   useDownloadWork();
+  useWaitingTicks();
   return null;
 }

@@ -2,6 +2,7 @@ import type { CodeInput, DeletionInput, NamedProfileInput } from "@ggr/domain/ac
 import type { Account, ProviderProof } from "@ggr/domain/api/accounts";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
+import { dropWaitingTicks } from "../achievements/waitingTicks";
 import { api } from "../api/client";
 import { refresh, usePersonalQuery } from "../api/queries";
 import { dropDownloads } from "../downloads/folders";
@@ -45,10 +46,8 @@ export async function removeMethod(name: string): Promise<void> {
 export async function deleteAccount(userId: string, body: DeletionInput): Promise<void> {
   await api("DELETE /api/me", { body });
   await setSession(null);
-  await Promise.all([
-    dropBook(userId),
-    dropDrafts(userId),
-    dropDownloads((download) => download.userId === userId),
-  ]);
+  // First, because deleting a download writes to the book.
+  await dropDownloads((download) => download.userId === userId);
+  await Promise.all([dropBook(userId), dropDrafts(userId), dropWaitingTicks(userId)]);
   void refresh("GET /api/pages/:id/comments");
 }

@@ -4,56 +4,47 @@ import { useMutation, useMutationState, useQuery } from "@tanstack/react-query";
 import i18next from "i18next";
 import { useCallback, useMemo } from "react";
 import { uploadPhoto } from "../forms/photos";
-import { api } from "../api/client";
-import { personalQuery, refresh } from "../api/queries";
-import { queryClient } from "../api/queryClient";
+import { refresh } from "../api/queries";
 import { showNotice } from "../notices";
 import { session$, useUserId } from "../session/session";
 import { storedValue } from "../storage/storedValue";
+import { savedProgress, saveProgress } from "./savedProgress";
+import { setEarned, waitingTicks } from "./waitingTicks";
 
 export const earnedHidden = storedValue("earnedHidden", (stored) => stored === true);
 
 const SAVE = "PATCH /api/achievements/:id/progress";
 
 /** Its `screenshotUrl` is a picture on this device, yet to be uploaded. */
-type Edit = ProgressChange & { achievementId: string };
+export type Edit = Omit<ProgressChange, "earned"> & { achievementId: string };
 
 export interface GameProgress {
   /** Undefined for a guest, and until the member's progress is known. */
   data: ((achievementId: string) => AchievementProgress) | undefined;
   error: Error | null;
   refetch(): Promise<unknown>;
+  /** Works offline too: it waits on the device until it can be sent. */
+  tick(achievementId: string, earned: boolean): void;
   /** Shows at once. If the server does not take it, it is put back with a notice. */
   change(edit: Edit, onSaved?: () => void): void;
 }
 
-async function send({ achievementId: id, ...body }: Edit): Promise<AchievementProgress> {
-  if (body.screenshotUrl) body.screenshotUrl = await uploadPhoto(body.screenshotUrl);
-  return api(SAVE, { params: { id }, body });
-}
-
 export function useGameProgress(gameId: string): GameProgress {
   const userId = useUserId();
-  const input = { params: { id: gameId } };
-  const options = { keep: true, enabled: userId !== null };
-  const query = personalQuery(userId, "GET /api/games/:id/achievement-progress", input, options);
-  const { data: saved, error, refetch } = useQuery(query);
+  const { data: saved, error, refetch } = useQuery(savedProgress(userId, gameId));
+  const waiting = waitingTicks.useValue();
 
   const mutationKey = [SAVE, gameId, userId];
   const { mutate } = useMutation({
     mutationKey,
-    // One at a time, so that a tick and an untick arrive in the order they were made.
+    // One at a time, so that edits arrive in the order they were made.
     scope: { id: SAVE },
-    async mutationFn(edit: Edit) {
+    async mutationFn({ achievementId, ...body }: Edit) {
       // An edit that waited its turn must not land in the account that signed in meanwhile.
-      if (session$.peek()?.userId !== userId) return;
-      const result = await send(edit);
-      await queryClient.cancelQueries({ queryKey: query.queryKey });
-      queryClient.setQueryData<typeof saved>(query.queryKey, (old) => {
-        const others = old?.items.filter((row) => row.achievementId !== edit.achievementId);
-        return others && { items: [...others, result] };
-      });
-      if ("myDifficulty" in edit || "myHours" in edit) void refresh("GET /api/achievements/:id");
+      if (!userId || session$.peek()?.userId !== userId) return;
+      if (body.screenshotUrl) body.screenshotUrl = await uploadPhoto(body.screenshotUrl);
+      await saveProgress(userId, achievementId, body);
+      if ("myDifficulty" in body || "myHours" in body) void refresh("GET /api/achievements/:id");
     },
     onError: ({ message: reason }) =>
       showNotice({ message: i18next.t("achievements:notSaved", { reason }) }),
@@ -70,11 +61,16 @@ export function useGameProgress(gameId: string): GameProgress {
       byId.get(achievementId) ?? { achievementId, ...UNTOUCHED };
     for (const edit of pending)
       byId.set(edit.achievementId, { ...of(edit.achievementId), ...edit });
+    for (const { achievementId, earned } of waiting.filter((tick) => tick.userId === userId))
+      byId.set(achievementId, { ...of(achievementId), earned });
     return of;
-  }, [saved, pending]);
+  }, [saved, pending, waiting, userId]);
+  const tick: GameProgress["tick"] = (achievementId, earned) => {
+    if (userId) setEarned(userId, achievementId, earned);
+  };
   const change = useCallback<GameProgress["change"]>(
     (edit, onSuccess) => mutate(edit, { onSuccess }),
     [mutate],
   );
-  return { data, error, refetch, change };
+  return { data, error, refetch, tick, change };
 }

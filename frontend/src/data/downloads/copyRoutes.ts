@@ -5,6 +5,7 @@ import { findPlace } from "@ggr/domain/reader/findPlace";
 import { searchPages } from "@ggr/domain/reader/guideSearch";
 import i18next from "i18next";
 import { ApiError } from "../api/client";
+import { EARNED_FILE, readJson } from "./folders";
 import { contentsOf, indexedPages, pageBody, storedAnswer } from "./readCopy";
 import type { Readable } from "./records";
 
@@ -29,6 +30,8 @@ const READERS: { [Key in RouteKey]?: Reader<Key> } = {
     const map = await storedAnswer(copy, "GET /api/maps/:id", ownerOf(id));
     return map?.isExtra && !copy.copy.extras ? null : undefined;
   },
+
+  "GET /api/games/:id/achievement-progress": (copy) => readJson(copy.id, EARNED_FILE),
 
   "GET /api/guides/:id/pages": async (copy) => ({ items: await contentsOf(copy) }),
 

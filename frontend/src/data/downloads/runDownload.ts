@@ -4,8 +4,10 @@ import i18next from "i18next";
 import { reportFault } from "../../platform/crashReports";
 import { keepAppOffline } from "../../platform/offlineApp";
 import { storedFiles } from "../../platform/storedFiles";
+import { savedProgress } from "../achievements/savedProgress";
 import { api } from "../api/client";
 import { refresh } from "../api/queries";
+import { queryClient } from "../api/queryClient";
 import { session$ } from "../session/session";
 import { isFinal, isRefusal, noRoom, withRetries } from "./failures";
 import { inTurn, prune, sweep } from "./folders";
@@ -50,7 +52,7 @@ async function bringEdition(download: Download, signal: AbortSignal): Promise<Ma
 
 /** Until the list names the new edition, the copy that was there is whole and is the one read. */
 async function complete(download: Download, signal: AbortSignal): Promise<void> {
-  const { id, withoutLargePictures } = download;
+  const { id, userId, withoutLargePictures } = download;
   const at = Date.now();
   await changeDownload(id, { status: "downloading" });
   const manifest = await bringEdition(download, signal);
@@ -60,6 +62,10 @@ async function complete(download: Download, signal: AbortSignal): Promise<void> 
       throw storedFiles.isFull(error) ? noRoom(0) : error;
     }),
   );
+  if (guide.achievementCount > 0) {
+    const earned = { ...savedProgress(userId, guide.id), staleTime: 0 };
+    await withRetries(signal, () => queryClient.fetchQuery(earned));
+  }
   const bytes = await sizeOf(manifest, withoutLargePictures);
   const copy: Copy = { edition, bytes, game: game.edition, withoutLargePictures };
   if (extras) {

@@ -19,8 +19,11 @@ import {
   type Readable,
 } from "./records";
 
-/** The server's answer also has what members add, such as their ratings. */
-const FULLER_ONLINE: RouteKey[] = ["GET /api/achievements/:id"];
+/** The server's answer also has what members add, which changes with no new edition. */
+const FULLER_ONLINE: RouteKey[] = [
+  "GET /api/achievements/:id",
+  "GET /api/games/:id/achievement-progress",
+];
 
 /** Every id starts with its game's. */
 function gameAskedOf(input: unknown): string {

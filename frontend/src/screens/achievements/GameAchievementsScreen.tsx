@@ -40,7 +40,7 @@ function Sets({ gameId, achievements, onRefresh }: Props): ReactElement {
   const isMember = useUserId() !== null;
   const tablet = useIsTablet();
   const online = useOnline();
-  const { data: progressOf, change, error, refetch } = useGameProgress(gameId);
+  const { data: progressOf, tick: setEarned, error, refetch } = useGameProgress(gameId);
   const hides = earnedHidden.useValue();
   const [chosen, setChosen] = useState<Platform>();
   const sets = useMemo(
@@ -100,8 +100,8 @@ function Sets({ gameId, achievements, onRefresh }: Props): ReactElement {
     <Tick
       label={t("earnedNamed", { name })}
       checked={progressOf?.(id).earned ?? false}
-      disabled={!online || (isMember && !progressOf)}
-      onChange={(earned) => asMember(() => change({ achievementId: id, earned }))}
+      disabled={isMember ? !progressOf : !online}
+      onChange={(earned) => asMember(() => setEarned(id, earned))}
     />
   );
   return (

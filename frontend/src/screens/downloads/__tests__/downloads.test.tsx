@@ -1,10 +1,14 @@
+import { MAPPED_GUIDE } from "@ggr/backend/testing/mappedGuide";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, cleanupAsync, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Directory, File, Paths } from "expo-file-system";
 import { http } from "../../../data/api/client";
 import { refresh } from "../../../data/api/queries";
 import { queryClient } from "../../../data/api/queryClient";
+import { waitingTicks } from "../../../data/achievements/waitingTicks";
 import { dropDownloads } from "../../../data/downloads/folders";
 import { downloads } from "../../../data/downloads/records";
+import { progress } from "../../../data/progress/progress";
 import { setSession } from "../../../data/session/session";
 import { storedFiles } from "../../../platform/storedFiles";
 import { launch } from "../../../testing/launch";
@@ -248,9 +252,9 @@ test("another account cannot read it, and it is there when its owner is back", a
   await expectToRead("mine", "Bring a rope.");
 });
 
-test("a guide downloaded on another device is offered, and deleting frees its files", async () => {
+test("a guide on another device is offered, and stays listed when it is deleted here", async () => {
   await publish("far");
-  const changes = [{ kind: "download", id: "far", updatedAt: Date.now(), value: true }];
+  const changes = [{ kind: "download", id: "far@tablet", updatedAt: Date.now(), value: true }];
   const body = { userId: member.id, cursor: "", changes };
   expect((await backend.server.call("POST /api/sync", { body }, member)).status).toBe(200);
   await launch("/downloads");
@@ -259,5 +263,79 @@ test("a guide downloaded on another device is offered, and deleting frees its fi
   await press("Delete");
   await screen.findByText("No downloads yet");
   await waitFor(() => expect(new Directory(Paths.document, "downloads-v1").list()).toEqual([]));
-  expect(screen.queryByText("Downloaded on other devices")).toBeNull();
+  expect([...progress().within("download").keys()]).toEqual(["far@tablet"]);
+  await press("Remove from the list: far");
+  await waitFor(() => expect(screen.queryByText("Downloaded on other devices")).toBeNull());
+});
+
+test("a copy of pages only offers the rest, whose large pictures can wait", async () => {
+  await backend.publish("wide", {
+    "pages/1.md": "# Gate\n\nBring a rope.",
+    "maps/land/map.yaml": "image: land.png",
+    "maps/land/land.png": await backend.tools.plainPicture(1100, 20),
+    "maps/land/markers.csv": "title,x,y\nWell,5,5",
+  });
+  const finest = async () => (await stored()).filter((name) => /-3-\d-0.webp$/.test(name));
+  await launch("/guides/wide");
+  await start();
+  await screen.findByText("Downloaded");
+  const [download] = downloads.get();
+  const { edition, bytes } = download.copy;
+  await act(() => downloads.set([{ ...download, copy: { edition, bytes } }]));
+  await screen.findByText("Pages only");
+
+  await press("Get the rest");
+  fireEvent.press(await screen.findByRole("switch", { name: /^Large map pictures · \d/ }));
+  await press(/^Download \d/);
+  await screen.findByText(/without large map pictures/);
+  await waitFor(async () => expect(await finest()).toEqual([]));
+  await start("Get the rest");
+  await waitFor(async () => expect(await finest()).toHaveLength(5));
+});
+
+test("offline, the whole game opens, ticks wait, and extras end with their membership", async () => {
+  const { db } = backend.server.context;
+  await backend.tools.grant(backend.server.context, member.id, "mapexplorer");
+  await backend.publish("all", {
+    ...MAPPED_GUIDE,
+    "achievements.csv": "id,name,platform\nring,Ringer,pc\ndive,Diver,pc",
+  });
+  const setEarned = (id, earned) =>
+    backend.server.call(
+      "PATCH /api/achievements/:id/progress",
+      { params: { id }, body: { earned } },
+      member,
+    );
+  await setEarned("all~dive", true);
+  await launch("/guides/all");
+  await start();
+  await screen.findByText("Downloaded");
+  await waitFor(async () => expect(await stored()).toContain("earned.progress"));
+  const cached = (await AsyncStorage.getAllKeys()).filter((key) => key.includes("cache/"));
+  await AsyncStorage.multiRemove(cached);
+
+  await relaunch("/maps/all~vale?marker=secret-1", { offline: true });
+  await screen.findByText("Strike it twice.");
+  await press("Checklist");
+  await screen.findByText("On the altar.");
+
+  await relaunch("/games/all/achievements", { offline: true });
+  await screen.findByText("1 of 2 earned");
+  for (const name of [/Ringer/, /Diver/]) fireEvent.press(screen.getByRole("checkbox", { name }));
+  await waitFor(() => expect(waitingTicks.get()).toHaveLength(2));
+  expect(screen.getByRole("checkbox", { name: /Ringer/ })).toBeChecked();
+  // Another device has the later word on one of them.
+  await setEarned("all~dive", true);
+  await db.deleteFrom("entitlements").where("kind", "=", "mapexplorer").execute();
+  await relaunch("/games/all/achievements");
+  await waitFor(() => expect(waitingTicks.get()).toEqual([]));
+  await screen.findByText("2 of 2 earned");
+
+  await waitFor(async () => {
+    for (const name of await stored()) {
+      expect(await storedFiles.text(downloads.get()[0].id, name)).not.toContain("Strike it twice.");
+    }
+  });
+  await relaunch("/maps/all~vale?marker=secret-1", { offline: true });
+  await screen.findByText("This is a map extra");
 });
