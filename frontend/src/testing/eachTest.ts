@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { cleanup, configure } from "@testing-library/react-native";
 import fc from "fast-check";
+import React from "react";
 import "../i18n/i18n";
 
 fc.configureGlobal({ seed: 20270106 });
@@ -13,8 +14,12 @@ Error.stackTraceLimit = 12;
 jest.mock("../navigation/useWarmUp", () => ({ useWarmUp() {} }));
 
 // These tests drive the whole app against a server that answers when it likes, and wait for what
-// the screen shows. Testing Library's `act` still switches this on while it runs.
-beforeEach(() => void Reflect.set(globalThis, "IS_REACT_ACT_ENVIRONMENT", false));
+// the screen shows. So React is told to expect `act` only while one is running.
+const react = Reflect.get(React, "__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE");
+Object.defineProperty(globalThis, "IS_REACT_ACT_ENVIRONMENT", {
+  get: () => react.actQueue !== null,
+  set() {},
+});
 
 // Progress and preferences stay in memory from test to test within a file, so give each test a
 // game of its own.

@@ -28,8 +28,7 @@ export function useAddressedReading(params: Params): Reading {
   useEffect(() => followAddress(), [address]);
 
   const writeAddress = useEffectEvent(() => {
-    // On iPhones a swipe from anywhere would leave the reader instead of turning back a page.
-    navigation.setOptions({ title, fullScreenGestureEnabled: false });
+    navigation.setOptions({ title });
     // Once the player reads on, a reload is no longer a look at the step.
     const sought = peek && step;
     const next = `${pageId} ${sought}`;
