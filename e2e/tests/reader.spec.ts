@@ -116,8 +116,11 @@ test("the paragraph holds through sizes, rotations and a new edition", async ({ 
   const [before, saved] = [await offset(), await savedPlaces(page)];
 
   await button(page, "Reader preferences").tap();
-  for (const name of ["Larger text", "Smaller text"]) {
+  // A tap on a sheet that has not begun to slide in lands where the button no longer is.
+  await expect(page.getByRole("radio", { name: "Swipe" })).toBeInViewport();
+  for (const [name, size] of Object.entries({ "Larger text": 26, "Smaller text": 18 })) {
     for (let step = 0; step < 4; step++) await button(page, name).tap();
+    await expect(openLeaf(page)).toHaveCSS("font-size", `${size}px`);
     await expect.poll(() => topParagraph(page)).toBe("Chapter 3 step 17");
   }
   await button(page, "Close").tap();

@@ -114,7 +114,8 @@ test("a step is a large checkbox that never turns the page, and works from a dow
   await page.goto("/preferences");
   await page.getByRole("radio", { name: "Tap" }).tap();
   await page.goto("/guides/kiln");
-  await page.getByRole("button", { name: /^Download/ }).tap();
+  await page.getByRole("button", { name: "Download", exact: true }).tap();
+  await page.getByRole("button", { name: /^Download \d/ }).click();
   await expect(page.getByText(/^Downloaded/).first()).toBeVisible();
   await page.getByRole("button", { name: "Read", exact: true }).tap();
   await openLeaf(page).waitFor();
