@@ -1,3 +1,4 @@
+import { inChunks, type Work } from "../chunks";
 import type { GoalGroup, Goals } from "../content/goals";
 import { childId } from "../ids";
 import { isOn, type OffTags } from "./tags";
@@ -13,8 +14,9 @@ export interface GroupTally extends Tally {
 
 interface OwnerIndex {
   groups: GoalGroup[];
-  /** Built at the owner's first tick. */
-  byName?: Map<string, GoalGroup>;
+  byName: Map<string, GoalGroup>;
+  /** Fills `byName` from the owner's first tick on. A count that is dropped leaves it to the next. */
+  naming?: Work;
   counted?: { stamp: object; done: Map<GoalGroup | undefined, number> };
 }
 
@@ -25,42 +27,46 @@ function ownersOf(goals: Goals): Map<string, OwnerIndex> {
   if (owners) return owners;
   indexes.set(goals, (owners = new Map()));
   for (const group of goals.groups) {
-    const owner = owners.get(group.ownerId) ?? { groups: [] };
+    const owner: OwnerIndex = owners.get(group.ownerId) ?? { groups: [], byName: new Map() };
     owner.groups.push(group);
     owners.set(group.ownerId, owner);
   }
   return owners;
 }
 
-function namesOf(owner: OwnerIndex): Map<string, GoalGroup> {
-  if (owner.byName) return owner.byName;
-  const byName = new Map<string, GoalGroup>();
-  for (const group of owner.groups) {
-    for (const name of group.names.split(" ")) byName.set(name, group);
+function* fillNames({ groups, byName }: OwnerIndex): Work {
+  for (const group of groups) {
+    const names = group.names.split(" ");
+    yield* inChunks(names.length, (from, to) => {
+      for (let at = from; at < to; at++) byName.set(names[at]!, group);
+    });
   }
-  return (owner.byName = byName);
 }
 
 /**
  * The groups that count. It walks the player's ticks, not the game's markers, and only those of
  * owners whose stamp is another object than last time.
  */
-export function tallyGroups(
+export function* tallyGroups(
   goals: Goals,
   off: OffTags,
   ticksOf: TicksOf,
   stampOf: (ownerId: string) => object = () => ({}),
-): GroupTally[] {
+): Work<GroupTally[]> {
   const owners = ownersOf(goals);
   for (const [ownerId, owner] of owners) {
     const stamp = stampOf(ownerId);
     if (owner.counted?.stamp === stamp) continue;
     const done = new Map<GoalGroup | undefined, number>();
     const start = childId(ownerId, "").length;
-    for (const id of ticksOf(ownerId).keys()) {
-      const group = namesOf(owner).get(id.slice(start));
-      done.set(group, (done.get(group) ?? 0) + 1);
-    }
+    const ids = [...ticksOf(ownerId).keys()];
+    if (ids.length > 0) while (!(owner.naming ??= fillNames(owner)).next().done) yield;
+    yield* inChunks(ids.length, (from, to) => {
+      for (let at = from; at < to; at++) {
+        const group = owner.byName.get(ids[at]!.slice(start));
+        done.set(group, (done.get(group) ?? 0) + 1);
+      }
+    });
     owner.counted = { stamp, done };
   }
   return goals.groups

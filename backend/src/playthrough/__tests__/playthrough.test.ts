@@ -1,3 +1,4 @@
+import { finish } from "@ggr/domain/chunks";
 import { linesByArea, linesByKind } from "@ggr/domain/playthrough/goalLines";
 import { sumOf, tallyGroups } from "@ggr/domain/playthrough/goals";
 import { tagsOff } from "@ggr/domain/playthrough/tags";
@@ -18,7 +19,7 @@ const get = async (route, id = "gale", as?) =>
   (await server.call(route, { params: { id } }, as)).body;
 const goalsOf = (id?, as?) => get("GET /api/games/:id/goals", id, as);
 const counted = (goals, choices?) =>
-  tallyGroups(goals, tagsOff(goals.tags, choices), () => new Map());
+  finish(tallyGroups(goals, tagsOff(goals.tags, choices), () => new Map()));
 const kindsOf = (goals, choices?) =>
   linesByKind(goals, counted(goals, choices)).map(
     ({ subject, total }) => `${subject.category?.name ?? subject.name ?? subject.type} ${total}`,

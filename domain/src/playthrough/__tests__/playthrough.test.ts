@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { finish } from "../../chunks";
 import { isCollectible } from "../collectibles";
 import { fromPage, leftBehind, missablesAhead, openBefore, openErrands } from "../errands";
 import { nextGoal, sumOf, tallyGroups } from "../goals";
@@ -72,7 +73,7 @@ test("groups count the ticks of their own things, and lead to an open one", () =
       const goals = { groups: [group([left], ["off"]), group(counted, [])] };
       const ticksOf = () => new Map(ticked.map((name) => [`m~${name}`, true]));
       const open = counted.filter((name) => !ticked.includes(name)).map((name) => `m~${name}`);
-      const tallies = tallyGroups(goals, new Set(["off"]), ticksOf);
+      const tallies = finish(tallyGroups(goals, new Set(["off"]), ticksOf));
       expect(sumOf(tallies)).toEqual({ done: counted.length - open.length, total: counted.length });
       expect(nextGoal(tallies, [`m~${left}`], ticksOf)).toBe(open[0]);
       expect(nextGoal(tallies, open.slice(-1), ticksOf)).toBe(open.at(-1));

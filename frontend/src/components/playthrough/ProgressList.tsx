@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { useGroupTallies } from "../../data/playthrough/goals";
 import { useOutlook } from "../../data/playthrough/outlook";
 import { ListRow } from "../shared/ListRow";
+import { Loading } from "../shared/States";
 import { AreaRow, KindRow } from "./GoalRows";
 import { headed, HeadedList, type ListLine } from "./HeadedList";
 import { ProgressSummary } from "./ProgressSummary";
@@ -18,6 +19,7 @@ export function ProgressList({ gameId, goals }: { gameId: string; goals: Goals }
   const { navigate } = useNavigation();
   const tallies = useGroupTallies(gameId, goals);
   const outlook = useOutlook(gameId);
+  if (!tallies) return <Loading />;
   const { behind, upcoming } = outlook;
   const row = (type: string, draw: ListLine["draw"], index = 0): ListLine => {
     return { key: `${type} ${index}`, type, draw };

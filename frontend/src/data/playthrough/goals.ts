@@ -1,11 +1,14 @@
+import type { Work } from "@ggr/domain/chunks";
 import type { Goals } from "@ggr/domain/content/goals";
 import { gameOf } from "@ggr/domain/ids";
 import { type GroupTally, sumOf, tallyGroups } from "@ggr/domain/playthrough/goals";
+import type { OffTags } from "@ggr/domain/playthrough/tags";
 import type { Tally } from "@ggr/domain/playthrough/tally";
-import { useEffect } from "react";
+import { useCallback, useEffect } from "react";
 import { isGone } from "../api/client";
 import { usePersonalQuery } from "../api/queries";
 import { foundWithin, useHasTicks } from "../progress/ticks";
+import { useWork } from "../useWork";
 import { carryOver } from "./carryOver";
 import { useOffTags } from "./stepSettings";
 import { stampOf, useIsTicked } from "./useIsTicked";
@@ -29,16 +32,23 @@ export function useGoals(gameId: string, when: When = "always"): GoalsQuery {
   return { data, error, refetch };
 }
 
-export function useGroupTallies(gameId: string, goals: Goals | undefined): GroupTally[] {
+/** Undefined until a large game has been counted. After a tick, the last count stands meanwhile. */
+export function useGroupTallies(gameId: string, goals: Goals | undefined): GroupTally[] | undefined {
   const off = useOffTags(gameId, goals?.tags);
-  useIsTicked();
-  return goals ? tallyGroups(goals, off, foundWithin, stampOf) : [];
+  const isTicked = useIsTicked();
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- `isTicked` changes with the ticks
+  const counted = useWork(useCallback(() => count(goals, off), [goals, off, isTicked]));
+  return counted?.goals === goals ? counted?.tallies : undefined;
+}
+
+function* count(goals: Goals | undefined, off: OffTags): Work<{ goals?: Goals; tallies: GroupTally[] }> {
+  return { goals, tallies: goals ? yield* tallyGroups(goals, off, foundWithin, stampOf) : [] };
 }
 
 /** The game's one figure. Undefined until it is known, and when the game has nothing to tick. */
 export function useGameTally(gameId: string): Tally | undefined {
   const { data, error } = useGoals(gameId);
-  const tally = sumOf(useGroupTallies(gameId, data));
+  const tally = sumOf(useGroupTallies(gameId, data) ?? []);
   return tally.total > 0 && !isGone(error) ? tally : undefined;
 }
 
