@@ -138,6 +138,10 @@ const table = (it) => ({
     [401, 403, 403, 409],
     { ...game, query: { names: `${"0".repeat(32)}.json` } },
   ],
+  "GET /api/guides/:id/download/files/:name": [
+    [401, 403, 403, 409],
+    { params: { ...game.params, name: `${"0".repeat(32)}.json` } },
+  ],
   "POST /api/guides/:id/download/part": [
     [401, 403, 403, 409],
     { ...game, body: { names: [`${"0".repeat(32)}.json`] } },

@@ -15,7 +15,7 @@ import { BYTES_PER_ENTRY, type Edition, pictureFiles } from "./editions";
 import { gameAnswers } from "./gameAnswers";
 
 /** What a phone parses to open one marker or item. */
-const SHARD_CHARACTERS = 64_000;
+const SHARD_CHARACTERS = 128_000;
 const BYTES_PER_TILE = 60;
 /** A field's whole value. Quotes in anyone's words are escaped, so words cannot match. */
 const PICTURE_FIELD = /Url":"(\/media\/[0-9a-f]{32}\.webp)"/g;

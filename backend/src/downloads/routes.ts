@@ -1,13 +1,20 @@
 import type { Layer, Manifest } from "@ggr/domain/api/downloads";
 import { bytesOf, DOWNLOAD_FORMAT } from "@ggr/domain/downloads/parts";
+import pLimit from "p-limit";
 import { requirePremium } from "../billing/entitlements";
 import type { Context } from "../context";
 import { getGuide } from "../guides/service";
+import { notFound } from "../http/refusal";
 import type { Call, Router } from "../http/router";
 import { getsExtras } from "../maps/access";
-import { type Edition, editionOf, listed } from "./editions";
+import { deflate } from "./compression";
+import { type Edition, type EditionFile, editionOf, listed } from "./editions";
 import { type BuiltLayer, type Layers, layersOf } from "./layers";
+import { findFiles, readFiles } from "./readFiles";
 import { zipPart } from "./zipPart";
+
+/** A reply is whole in memory while it is made, so the other askers wait their turn. */
+const fewAtOnce = pLimit(4);
 
 type Asker = Pick<Call<"GET /api/guides/:id/download">, "params" | "viewer" | "reply">;
 
@@ -25,15 +32,27 @@ export function downloadRoutes(router: Router, context: Context): void {
     return { ...layer, files: await listed(media, layer.files) };
   }
 
-  async function sendPart(asker: Asker, names: string[]): Promise<void> {
+  async function send(
+    asker: Asker,
+    names: string[],
+    type: string,
+    bodyOf: (files: EditionFile[]) => Promise<Buffer | null | undefined>,
+  ): Promise<void> {
     const { viewer, reply } = asker;
     await requirePremium(context, viewer, "downloads");
     const offered = Object.values(await offerTo(asker)).flatMap((part) => part?.files ?? []);
-    const gzipped = !!reply.request.headers["accept-encoding"]?.includes("gzip");
-    const zip = await zipPart(context, offered, names, gzipped);
+    const gzipped = reply.request.headers["accept-encoding"]?.includes("gzip");
+    const body = await fewAtOnce(async () => {
+      const bytes = await bodyOf(findFiles(offered, names));
+      if (!bytes) throw notFound("picture");
+      return gzipped ? deflate(bytes) : bytes;
+    });
     if (gzipped) reply.header("content-encoding", "gzip");
-    await reply.type("application/zip").header("cache-control", "private, no-store").send(zip);
+    await reply.type(type).header("cache-control", "private, no-store").send(body);
   }
+
+  const sendPart = (asker: Asker, names: string[]): Promise<void> =>
+    send(asker, names, "application/zip", (files) => zipPart(context, files));
 
   router.handle("GET /api/guides/:id/download", async (call) => {
     await requirePremium(context, call.viewer, "downloads");
@@ -59,6 +78,12 @@ export function downloadRoutes(router: Router, context: Context): void {
     sendPart(call, call.query.names.split(",")),
   );
   router.handle("POST /api/guides/:id/download/part", (call) => sendPart(call, call.body.names));
+
+  router.handle("GET /api/guides/:id/download/files/:name", (call) =>
+    send(call, [call.params.name], "application/octet-stream", async (files) =>
+      (await readFiles(context, files)).pop(),
+    ),
+  );
 
   router.handle("GET /api/guides/:id/download/edition", async (call) => {
     const { pages, game, extras } = await offerTo(call);

@@ -67,6 +67,10 @@ export const downloadEndpoints = {
     summary: "The same, for more names than fit in an address",
     body: z.object({ names: z.array(FileName).min(1).max(PART_FILES) }),
   },
+  "GET /api/guides/:id/download/files/:name": {
+    ...PART,
+    summary: "One of those files by itself",
+  },
   "GET /api/guides/:id/download/edition": {
     summary: "The editions that a download would bring now",
     access: "member",

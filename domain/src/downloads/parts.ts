@@ -6,8 +6,11 @@ export const MEGABYTE = 1_000_000;
 export const PART_BYTES = 2 * MEGABYTE;
 export const PART_FILES = 250;
 
-/** What the app asks for at once: names that fit in an address, and bytes that a phone unpacks fast. */
-export const APP_PART = { files: 40, bytes: MEGABYTE / 2 };
+/**
+ * What the app asks for at once. JSZip opens a zip in one loop over its bytes, which must fit in a
+ * frame on a phone, and the names must fit in an address.
+ */
+export const APP_PART = { files: 40, bytes: 80_000 };
 
 export interface ListedFile {
   name: string;

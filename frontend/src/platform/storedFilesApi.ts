@@ -9,7 +9,7 @@ export interface FileRequest {
 /** A fetched file that has no name yet. */
 export interface Draft {
   size: number;
-  bytes(): Promise<Uint8Array>;
+  bytes(): Promise<Uint8Array<ArrayBuffer>>;
   keepAs(name: string): Promise<void>;
   /** Does nothing once it is kept. */
   discard(): void;

@@ -6,20 +6,29 @@ import i18next from "i18next";
 import debounce from "lodash.debounce";
 import { reportFault } from "../../platform/crashReports";
 import { storedFiles } from "../../platform/storedFiles";
+import type { Draft } from "../../platform/storedFilesApi";
 import { inSlices } from "../inSlices";
 import { DownloadFailure, hasRoom, isFinal, noRoom, withRetries } from "./failures";
 import { fetchDraft } from "./fetchDraft";
 import { manifestFile } from "./folders";
 import { fetched$ } from "./progress";
 import type { Download } from "./records";
-import { unpack } from "./unpack";
+import { isWhole, unpack } from "./unpack";
 
 const AT_ONCE = 6;
 const REPORT_EVERY_MS = 100;
 
-function partAddress(id: string, files: WantedFile[]): string {
-  const query = { names: files.map(({ name }) => name).join() };
-  return requestLine("GET /api/guides/:id/download/part", { params: { id }, query }).url;
+function addressOf(id: string, files: WantedFile[]): string {
+  const names = files.map(({ name }) => name).join();
+  const part = { params: { id }, query: { names } };
+  if (files.length > 1) return requestLine("GET /api/guides/:id/download/part", part).url;
+  const alone = { params: { id, name: names } };
+  return files[0]?.url ?? requestLine("GET /api/guides/:id/download/files/:name", alone).url;
+}
+
+/** A picture is judged by its size, so that its bytes need not enter JavaScript. */
+async function isSound(draft: Draft, file: WantedFile): Promise<boolean> {
+  return file.url ? draft.size === file.bytes : isWhole(file, await draft.bytes());
 }
 
 /** Adds to a download's folder whatever it lacks of an edition. It changes no file that is there. */
@@ -64,21 +73,21 @@ export async function transfer(
     left -= file.bytes;
   }
 
-  /** One picture, which goes straight to its file, or a zip of texts. */
+  /** A zip of small texts, or else one picture or text, which goes straight to its file. */
   async function attempt(job: WantedFile[]): Promise<void> {
     const wanted = job.filter(({ name }) => !present.has(name));
-    const picture = wanted.find(({ url }) => url);
-    const url = picture?.url ?? partAddress(manifest.guide.id, wanted);
+    const url = addressOf(manifest.guide.id, wanted);
     const draft = await fetchDraft(id, url, signal, (bytes) => {
       onTheWay.set(job, Math.min(bytes, bytesOf(wanted)));
       report();
     }).finally(() => onTheWay.delete(job));
     try {
-      if (!picture) {
-        await unpack(await draft.bytes(), wanted, (file, contents) =>
-          saved(storedFiles.write(id, [[file.name, contents]]), file),
+      const [file] = wanted;
+      if (wanted.length > 1) {
+        await unpack(await draft.bytes(), wanted, (each, contents) =>
+          saved(storedFiles.write(id, [[each.name, contents]]), each),
         );
-      } else if (draft.size === picture.bytes) await saved(draft.keepAs(picture.name), picture);
+      } else if (file && (await isSound(draft, file))) await saved(draft.keepAs(file.name), file);
     } finally {
       draft.discard();
       report();

@@ -6,7 +6,7 @@ import { pacer } from "../inSlices";
 type Bytes = Uint8Array<ArrayBuffer>;
 
 /** A text file's name is the start of its SHA-256. */
-async function isWhole({ name, bytes }: ListedFile, contents: Bytes): Promise<boolean> {
+export async function isWhole({ name, bytes }: ListedFile, contents: Bytes): Promise<boolean> {
   if (contents.length !== bytes) return false;
   const hash = await sha256(contents);
   if (!hash) return true;
