@@ -35,7 +35,10 @@ export function findFiles(
 }
 
 /** Null for a picture that the store has lost. */
-export async function readFiles({ db, media }: Context, files: EditionFile[]): Promise<(Buffer | null)[]> {
+export async function readFiles(
+  { db, media }: Context,
+  files: EditionFile[],
+): Promise<(Buffer | null)[]> {
   const pages = await readPages(
     db,
     files.flatMap((file) => ("pageId" in file ? file.pageId : [])),

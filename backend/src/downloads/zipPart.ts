@@ -37,4 +37,3 @@ export async function zipPart(context: Context, files: EditionFile[]): Promise<B
   zip.end();
   return Buffer.concat(chunks);
 }
-

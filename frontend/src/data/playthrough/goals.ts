@@ -33,7 +33,10 @@ export function useGoals(gameId: string, when: When = "always"): GoalsQuery {
 }
 
 /** Undefined until a large game has been counted. After a tick, the last count stands meanwhile. */
-export function useGroupTallies(gameId: string, goals: Goals | undefined): GroupTally[] | undefined {
+export function useGroupTallies(
+  gameId: string,
+  goals: Goals | undefined,
+): GroupTally[] | undefined {
   const off = useOffTags(gameId, goals?.tags);
   const isTicked = useIsTicked();
   // eslint-disable-next-line react-hooks/exhaustive-deps -- `isTicked` changes with the ticks
@@ -41,7 +44,10 @@ export function useGroupTallies(gameId: string, goals: Goals | undefined): Group
   return counted?.goals === goals ? counted?.tallies : undefined;
 }
 
-function* count(goals: Goals | undefined, off: OffTags): Work<{ goals?: Goals; tallies: GroupTally[] }> {
+function* count(
+  goals: Goals | undefined,
+  off: OffTags,
+): Work<{ goals?: Goals; tallies: GroupTally[] }> {
   return { goals, tallies: goals ? yield* tallyGroups(goals, off, foundWithin, stampOf) : [] };
 }
 

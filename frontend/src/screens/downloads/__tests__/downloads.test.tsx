@@ -16,7 +16,6 @@ import { withStandIn } from "../../../testing/standIn";
 import { pageWindow } from "../../../testing/webView";
 
 const backend = withStandIn();
-const writeFiles = storedFiles.write;
 const DAY = 24 * 3_600_000;
 let member;
 /** The address of each request for a part or a picture. */
@@ -172,8 +171,7 @@ test("a failed update leaves the copy, and a publish during the next gives no mi
   await publish("salt", "Bring a ladder.");
   await relaunch("/downloads");
   // The changed page is stored, and then the manifest is not.
-  const write = jest.spyOn(storedFiles, "write");
-  write.mockImplementationOnce(writeFiles).mockRejectedValueOnce(new Error("Cut off"));
+  jest.spyOn(storedFiles, "write").mockRejectedValueOnce(new Error("Cut off"));
   await press("Update: salt");
   await screen.findByText(/Update failed/);
   await expectToRead("salt", "Bring a rope.");

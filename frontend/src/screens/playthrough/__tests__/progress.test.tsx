@@ -84,6 +84,7 @@ test("a downloaded guide has its totals and missables with no server and no cach
   await backend.publish("copy", PLAYED_GUIDE);
   await launch("/guides/copy");
   await press("Download");
+  await press(/^Download \d/);
   await shows("Downloaded");
   backend.switches.networkError = true;
   await deviceStorage.remove((await deviceStorage.readAll(CACHE_PREFIX)).map(([key]) => key));
