@@ -13,8 +13,8 @@ import { forgetEndedLimits } from "./http/rateLimit";
 import { answerError } from "./http/refusal";
 import { repeat } from "./http/repeat";
 import { createRouter } from "./http/router";
-import { serveWebsite } from "./http/website";
 import { VERSION } from "./packageFiles";
+import { serveWebsite } from "./site/website";
 
 const HOUR_MS = 3_600_000;
 

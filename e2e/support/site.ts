@@ -52,6 +52,8 @@ export async function startSite({
     DATA_DIR: join(scratch, "data"),
     DATABASE_URL: "",
     S3_BUCKET: "",
+    // Tests act on the app from their first step. Those of the server's own pages turn this on.
+    DRAW_PAGES: "0",
     ...extra,
   };
   const flags = demo || samples ? ["--demo", ...(samples ? [] : ["--no-samples"])] : [];

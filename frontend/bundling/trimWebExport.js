@@ -1,20 +1,38 @@
-/** Parts that a library always brings and nothing here uses: its name, and what it imports. */
-const UNUSED = [
-  ["react-native-web", /^\.\/components\/Animated(Flat|Section)List$/],
-  ["react-i18next", /^\.\/(Icu)?Trans(WithoutContext)?\.js$/],
-  ["/zod/", /^\.\.\/locales\/index\.js$/],
+/** In files under `from`, the import `name` is left empty, or leads `to` another. */
+const TRIMS = [
+  // The navigators' own header and tab bar, with the colour library that they use.
+  ...[
+    "./Badge.js",
+    "./Button.js",
+    "./Header/Header.js",
+    "./Header/HeaderBackButton.js",
+    "./Header/HeaderButton.js",
+    "./PlatformPressable.js",
+  ].map((name) => ({ from: "/@react-navigation/elements/lib/module/index.js", name })),
+  { from: "/@react-navigation/bottom-tabs/", name: "./BottomTabItem.js" },
+  { from: "/react-native-web/", name: "./components/AnimatedFlatList" },
+  { from: "/react-native-web/", name: "./components/AnimatedSectionList" },
+  { from: "/zod/", name: "../locales/index.js" },
+  // Its compiled form takes the whole of React Native for Web.
+  { from: "/frontend/src/", name: "@shopify/flash-list", to: "@shopify/flash-list/src/index.ts" },
 ];
 
 /** A Metro resolver that keeps unused code out of the website, as Metro does not tree-shake. */
 module.exports = function trimWebExport() {
+  let unmatched;
+  process.once("exit", () => {
+    for (const { from, name } of unmatched ?? []) {
+      console.error(`A trim in trimWebExport.js matches nothing: "${name}" in ${from}`);
+      process.exitCode = 1;
+    }
+  });
   return (context, name, platform) => {
     const resolve = (target) => context.resolveRequest(context, target, platform);
     if (platform !== "web" || context.dev) return resolve(name);
-    // Its compiled form takes the whole of React Native for Web.
-    if (name === "@shopify/flash-list") return resolve(`${name}/src/index.ts`);
-    const unused = UNUSED.some(
-      ([library, part]) => part.test(name) && context.originModulePath.includes(library),
-    );
-    return unused ? { type: "empty" } : resolve(name);
+    const origin = context.originModulePath.replaceAll("\\", "/");
+    const trim = TRIMS.find((each) => each.name === name && origin.includes(each.from));
+    (unmatched ??= new Set(TRIMS)).delete(trim);
+    if (!trim) return resolve(name);
+    return trim.to ? resolve(trim.to) : { type: "empty" };
   };
 };

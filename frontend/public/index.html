@@ -4,6 +4,9 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="description" content="Walkthroughs, maps, checklists and achievements." />
+    <meta name="theme-color" content="#0e0e13" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,
@@ -20,6 +23,18 @@
       #root {
         display: flex;
       }
+      /* What the server drew covers the app until that is ready: see beforeApp.web.ts. */
+      #first-page,
+      #first-page > div {
+        position: fixed;
+        inset: 0;
+        z-index: 1;
+        display: flex;
+        background: inherit;
+      }
+      #first-page {
+        visibility: hidden;
+      }
       /*
        * The navigator takes a covered screen out of the layout. Its lists would then measure every
        * row as 0 high and lose their place, so it keeps its size and is only hidden.
@@ -29,6 +44,21 @@
         visibility: hidden;
       }
     </style>
+    <noscript>
+      <style>
+        #first-page {
+          visibility: visible;
+        }
+        #first-page iframe {
+          display: none;
+        }
+        #first-page article {
+          padding: 0 20px;
+          overflow: auto;
+          line-height: 1.6;
+        }
+      </style>
+    </noscript>
   </head>
   <body>
     <noscript>Game Guide Reader needs JavaScript.</noscript>

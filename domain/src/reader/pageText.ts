@@ -4,7 +4,7 @@ import { ParagraphReader } from "./paragraphs";
 import { breakAt } from "./textBreaks";
 
 /** Publishing escapes every `<` and `>` that is not part of a tag, so no parser is needed. */
-const TAG_OR_TEXT = /<(\/?)([a-z0-9]+)([^<>]*)>|[^<]+/g;
+export const TAG_OR_TEXT = /<(\/?)([a-z0-9]+)([^<>]*)>|[^<]+/g;
 const VOID = new Set(["br", "hr", "img"]);
 
 export interface PageText {
@@ -14,6 +14,14 @@ export interface PageText {
   spoilers: TextRange[];
   /** A step's words end where a list inside it begins. */
   steps: { id: string; tickId: string; range: TextRange }[];
+}
+
+/** Takes a tag into `open`, whose last entry then says whether what follows it is hidden. */
+export function followSpoilers(open: boolean[], tag: string, closing: boolean, attributes: string): void {
+      if (tag !== "span" && tag !== "details" && tag !== "summary") return;
+      if (closing) open.pop();
+      else if (tag === "summary") open.push(open.at(-2) ?? false);
+      else open.push(!!open.at(-1) || tag === "details" || attributes.includes('class="spoiler"'));
 }
 
 /** What a player reads on a published page. */
@@ -36,10 +44,7 @@ export function pageText(html: string): PageText {
         stepRange = id ? [length, length] : undefined;
         if (id && stepRange) steps.push({ id, tickId: tickId ?? id, range: stepRange });
       }
-      if (tag !== "span" && tag !== "details" && tag !== "summary") continue;
-      if (closing) open.pop();
-      else if (tag === "summary") open.push(open.at(-2) ?? false);
-      else open.push(!!open.at(-1) || tag === "details" || attributes.includes('class="spoiler"'));
+      followSpoilers(open, tag, !!closing, attributes);
       continue;
     }
     const spaced = decode(token).replace(/\s{2,}|[^\S ]/g, " ");

@@ -1,14 +1,15 @@
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 import type preview from "./en/preview.json";
+import type site from "./en/site.json";
 import type { english } from "./english";
 import { firstWords } from "./firstWords";
 
 declare module "i18next" {
   interface CustomTypeOptions {
     defaultNS: "common";
-    // The preview's words come with its code.
-    resources: typeof english & { preview: typeof preview };
+    // The preview's words and the server's come with their code.
+    resources: typeof english & { preview: typeof preview; site: typeof site };
   }
 }
 

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import {
   createNavigationContainerRef,
   DarkTheme,
+  type InitialState,
   NavigationContainer,
   type Theme,
 } from "@react-navigation/native";
@@ -67,7 +68,8 @@ function useNavigatorTheme(): Theme {
   }, [palette]);
 }
 
-export function RootNavigator(): ReactElement {
+/** `only` is for the server, which draws one screen and follows no address. */
+export function RootNavigator({ only }: { only?: InitialState }): ReactElement {
   const { t } = useTranslation();
   useWarmUp();
   useEffect(() => signInWanted.on(() => navigator.isReady() && navigator.navigate("SignIn")), []);
@@ -76,7 +78,7 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer
       ref={navigator}
-      linking={linking}
+      {...(only ? { initialState: only } : { linking })}
       theme={useNavigatorTheme()}
       documentTitle={{ formatter }}
     >

@@ -8,6 +8,7 @@ import { ApiError } from "../data/api/client";
 import { useOnline } from "../data/api/connection";
 import { allProgressLoaded } from "../data/progress/loadProgress";
 import type { ScreenEntry } from "./screenTable";
+import { useTakeOver } from "./useTakeOver";
 
 const loaded = new Map<ScreenEntry, ComponentType>();
 
@@ -44,6 +45,7 @@ export function lazyScreen(entry: ScreenEntry): ComponentType {
     const [attempt, setAttempt] = useState(0);
     const [outcome, setOutcome] = useState<"waiting" | "loaded" | "failed">("waiting");
     const Content = loaded.get(entry);
+    useTakeOver(!!Content || outcome === "failed");
 
     useEffect(() => {
       if (Content) return;

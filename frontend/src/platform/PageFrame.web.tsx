@@ -7,18 +7,21 @@ import {
   useRef,
 } from "react";
 import { flushSync } from "react-dom";
+import { continuing } from "./firstPage.web";
 import type { PageFrameProps } from "./pageFrameProps";
 
 /** Without `allow-same-origin`, nothing in the frame can reach the site or its storage. */
-const SANDBOX = "allow-scripts";
-const FILL = { position: "absolute", width: "100%", height: "100%", border: 0 } as const;
+export const FRAME_SANDBOX = "allow-scripts";
+export const FRAME_FILL = { position: "absolute", width: "100%", height: "100%", border: 0 } as const;
 
 export function PageFrame({ ref, html, label, onEvent }: PageFrameProps): ReactElement {
   const frame = useRef<HTMLIFrameElement>(null);
   useImperativeHandle(
     ref,
     () => ({
-      send: (command) => frame.current?.contentWindow?.postMessage(command, "*"),
+      send(command) {
+ for (const each of continuing(command)) frame.current?.contentWindow?.postMessage(each, "*");
+},
       focus: () => frame.current?.contentWindow?.focus(),
     }),
     [],
@@ -35,5 +38,5 @@ export function PageFrame({ ref, html, label, onEvent }: PageFrameProps): ReactE
     return () => window.removeEventListener("message", listener);
   }, []);
 
-  return <iframe ref={frame} title={label} sandbox={SANDBOX} srcDoc={html} style={FILL} />;
+  return <iframe ref={frame} title={label} sandbox={FRAME_SANDBOX} srcDoc={html} style={FRAME_FILL} />;
 }

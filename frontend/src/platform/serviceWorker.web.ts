@@ -50,7 +50,7 @@ async function keep(addresses: string[], init?: RequestInit): Promise<void> {
 
 async function install(): Promise<void> {
   const cache = await openCache();
-  const page = await fetch("/");
+  const page = await fetch("/index.html");
   const html = await page.clone().text();
   if (!RELEASE.shell.every((address) => html.includes(address))) {
     throw new Error("The server has moved on to another release.");

@@ -5,7 +5,8 @@ import { keepShellOffline } from "./offlineApp.web";
 
 type LoadChunk = (path: string) => Promise<void>;
 
-for (const [family, weight, file] of INTERFACE_FONTS) {
+// A build has them in its page: see `writeFonts.ts`.
+for (const [family, weight, file] of __DEV__ ? INTERFACE_FONTS : []) {
   const source = `url(${Asset.fromModule(file).uri})`;
   document.fonts.add(new FontFace(family, source, { weight, display: "swap" }));
 }

@@ -1,3 +1,4 @@
+import { guideAddress } from "@ggr/domain/site/addresses";
 import type { Guide } from "@ggr/domain/content/guide";
 import { matchRanges } from "@ggr/domain/text/search";
 import { percentOf, type Tally } from "@ggr/domain/playthrough/tally";
@@ -47,6 +48,7 @@ function Row({ row: guide, tally, ...place }: RowProps<Guide> & { tally?: Tally 
       facts={guideFacts(t, guide)}
       progress={text ? { share, text } : undefined}
       footnote={updatedWords(t, guide)}
+      href={guideAddress(guide.id)}
       onPress={() => navigation.navigate("GuideOverview", { id: guide.id })}
     />
   );

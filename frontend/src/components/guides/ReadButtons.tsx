@@ -1,3 +1,4 @@
+import { guideAddress } from "@ggr/domain/site/addresses";
 import type { Guide } from "@ggr/domain/content/guide";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
@@ -29,6 +30,7 @@ export function ReadButtons({ guide: { id, pageCount } }: { guide: Guide }): Rea
         look="primary"
         icon={page ? "play-arrow" : "menu-book"}
         label={t(page ? "continueReading" : "read")}
+        href={`${guideAddress(id)}/read`}
         onPress={() => navigation.navigate("Reader", { id })}
       />
       <Text type="caption" color="muted" center>

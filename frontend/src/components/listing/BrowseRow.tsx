@@ -38,6 +38,7 @@ interface Props extends RowPlace {
   facts: Fact[];
   progress?: { share: number; text: string };
   footnote?: string;
+  href?: string;
   onPress: () => void;
 }
 
@@ -84,6 +85,7 @@ export function BrowseRow(props: Props): ReactElement {
     <Touch
       testID={props.testID}
       aria-label={sentence}
+      href={props.href}
       onPress={props.onPress}
       style={styles.target}
     >

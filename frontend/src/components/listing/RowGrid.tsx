@@ -10,7 +10,7 @@ import { useBottomSpace } from "../shared/useBottomSpace";
 import { useHeldPlace } from "./useHeldPlace";
 import { useWhileInView } from "./useWhileInView";
 
-const LEAST_COLUMN_WIDTH = 360;
+export const LEAST_COLUMN_WIDTH = 360;
 const GAP = 12;
 /** How many screens before its end a list asks for more. */
 const LOAD_AHEAD = 6;

@@ -30,20 +30,26 @@ function withFontFile(asset: number, take: (file: FontFile) => void): void {
   );
 }
 
-/** Keeps a frame on its paper, in the text size and typeface of the preferences. */
-export function useFrameLook(send: Send | null, paper: Paper, turns: boolean): void {
+export function useLookCommand(paper: Paper, turns: boolean): FrameCommand {
   const { t } = useTranslation("reader");
   const { typeface, textSize, navMode } = prefs.useValue();
-  const online = useOnline();
-
-  useLayoutEffect(() => {
-    send?.({
+  return useMemo(
+    () => ({
       type: "look",
       variables: pageVariables(paper, TYPEFACES[typeface], textSize),
       turnBy: turns ? navMode : "none",
       words: t("inPage", { returnObjects: true }),
-    });
-  }, [send, paper, typeface, textSize, navMode, turns, t]);
+    }),
+    [paper, typeface, textSize, navMode, turns, t],
+  );
+}
+
+/** Keeps a frame on its paper, in the text size and typeface of the preferences. */
+export function useFrameLook(send: Send | null, paper: Paper, turns: boolean): void {
+  const { typeface } = prefs.useValue();
+  const online = useOnline();
+  const look = useLookCommand(paper, turns);
+  useLayoutEffect(() => send?.(look), [send, look]);
 
   const frame = useMemo(() => ({ send, hasFonts: new Set<number>() }), [send]);
   useLayoutEffect(() => {

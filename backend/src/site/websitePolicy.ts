@@ -1,11 +1,9 @@
-import type { Context } from "../context";
-
 /** The website's content security policy. The reader's frame inherits it. */
-export function websitePolicy(_context: Context, bridgeHash: string): string {
+export function websitePolicy(scriptHashes: string[]): string {
   return [
     "default-src 'none'",
-    // The map draws with Skia, which is WebAssembly. The hash is of the reader's bridge script.
-    `script-src 'self' 'wasm-unsafe-eval' '${bridgeHash}'`,
+    // The map draws with Skia, which is WebAssembly. The hashes are of the two inline scripts.
+    `script-src 'self' 'wasm-unsafe-eval' ${scriptHashes.map((hash) => `'${hash}'`).join(" ")}`,
     // React Native for Web and Tamagui write their style sheets as they run.
     "style-src 'self' 'unsafe-inline'",
     "img-src 'self' data: blob:",

@@ -1,0 +1,77 @@
+import type { FrameCommand } from "@ggr/domain/reader/frameMessages";
+import { BUTTONS, type FirstPage, nameOf } from "./firstPageApi";
+
+/** The app is shown once this many frames have passed with nothing left to wait for. */
+const CALM_FRAMES = 4;
+/** After this many, it is shown though its page or its list never caught up. */
+const PATIENT_FRAMES = 120;
+
+let takingOver = false;
+let pageShown = false;
+
+/** The commands that bring the app's frame to where the drawing's is, in place of this one. */
+export function continuing(command: FrameCommand): FrameCommand[] {
+  const first = globalThis.firstPage;
+  if (!first || command.type !== "show") return [command];
+  pageShown = true;
+  const target = { ...command.target, anchor: first.anchor ?? command.target.anchor };
+  return [...first.fonts.map((font) => ({ type: "font" as const, font })), { ...command, target }];
+}
+
+function scrollerIn(root: Element): Element | undefined {
+  return [...root.querySelectorAll("[role=main] div")].findLast(
+    (each) => each.scrollHeight > each.clientHeight && getComputedStyle(each).overflowY === "auto",
+  );
+}
+
+/** Scrolls the app after the drawing, a window at a time, so that a list measures every row. */
+function catchUp(drawing: Element, root: Element): boolean {
+  const wanted = scrollerIn(drawing)?.scrollTop ?? 0;
+  const scroller = wanted > 0 ? scrollerIn(root) : undefined;
+  if (!scroller) return wanted === 0;
+  if (Math.abs(scroller.scrollTop - wanted) < 1) return true;
+  scroller.scrollTop = Math.min(wanted, scroller.scrollTop + scroller.clientHeight / 2);
+  return false;
+}
+
+/** Shows the app, and does there what was typed and pressed before it could answer. */
+function reveal({ element, pressed }: FirstPage, root: HTMLElement): void {
+  const [typed, field] = [element, root].map((each) => each.querySelector("input"));
+  const typing = !!typed && typed === document.activeElement;
+  element.remove();
+  root.removeAttribute("aria-hidden");
+  globalThis.firstPage = undefined;
+
+  root.querySelector("iframe")?.contentWindow?.focus();
+  if (field && typing) field.focus();
+  if (field && typed?.value) {
+    // React ignores a value that is set through the element's own property.
+    Reflect.set(HTMLInputElement.prototype, "value", typed.value, field);
+    field.dispatchEvent(new Event("input", { bubbles: true }));
+  }
+  if (!pressed) return;
+  const buttons = [...root.querySelectorAll<HTMLElement>(BUTTONS)];
+  buttons.findLast((button) => nameOf(button) === pressed)?.click();
+}
+
+/** Replaces the server's drawing with the app under it, once that looks the same. */
+export function takeOver(isLoading: () => boolean): void {
+  const first = globalThis.firstPage;
+  const root = document.getElementById("root");
+  if (!first || !root || takingOver) return;
+  takingOver = true;
+  const { element } = first;
+  const hasPage = !!element.querySelector("iframe");
+  let [calm, waited] = [0, 0];
+  function check(): void {
+    const loaded = !isLoading();
+    const alike = loaded && (hasPage ? pageShown : catchUp(element, root!));
+    calm = alike ? calm + 1 : 0;
+    if (loaded) waited++;
+    if (calm < CALM_FRAMES && waited < PATIENT_FRAMES) requestAnimationFrame(check);
+    else reveal(first!, root!);
+  }
+  // A test id names one element, which from here on is the app's.
+  for (const each of element.querySelectorAll("[data-testid]")) each.removeAttribute("data-testid");
+  requestAnimationFrame(check);
+}

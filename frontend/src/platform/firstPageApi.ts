@@ -1,0 +1,22 @@
+import type { FrameFont } from "@ggr/domain/reader/frameMessages";
+
+/** What `beforeApp.web.ts` leaves for the app, while the server's drawing is on screen. */
+export interface FirstPage {
+  element: HTMLElement;
+  /** Where the player has scrolled to in a page. */
+  anchor?: string;
+  /** The last button that was pressed in vain, by `nameOf`. */
+  pressed?: string;
+  /** The faces that the drawing's page is set in, as they arrive. */
+  fonts: FrameFont[];
+}
+
+declare global {
+  var firstPage: FirstPage | undefined;
+}
+
+export const BUTTONS = "button, [role=tab]";
+
+export function nameOf(control: Element): string {
+  return control.getAttribute("aria-label") ?? control.textContent ?? "";
+}
