@@ -2,11 +2,15 @@ import type { ExpoConfig } from "expo/config";
 import { AndroidConfig, withAndroidManifest } from "expo/config-plugins";
 import { ANDROID_FIREBASE, hasFirebase, IOS_FIREBASE } from "./firebaseFiles";
 
-const APP_ID = "app.gameguidereader";
+const APP_ID = process.env.APP_ID ?? "app.gameguidereader";
 const PAGE_COLOR = "#0e0e13";
 const MARK = "./assets/mark.png";
 /** Android refuses plain HTTP outside debug builds unless the app asks for it. */
 const usesCleartextTraffic = process.env.EXPO_PUBLIC_API_URL?.startsWith("http:") ?? false;
+/** The website's links open the app. Phones check that with the server, and only over HTTPS. */
+const linkHost = /^https:\/\/([^/:]+)\/?$/.exec(process.env.EXPO_PUBLIC_API_URL ?? "")?.[1];
+/** As in domain/src/site/addresses.ts, which this file cannot import. */
+const LINK_ROOTS = ["/guides", "/maps", "/items", "/creatures", "/achievements"];
 /** Google's iOS library is called back at its client's id, reversed. */
 const iosUrlScheme = process.env.EXPO_PUBLIC_GOOGLE_IOS_ID?.split(".").reverse().join(".");
 const googlePlugin: ExpoConfig["plugins"] = iosUrlScheme
@@ -47,11 +51,22 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     usesAppleSignIn: true,
+    ...(linkHost && { associatedDomains: [`applinks:${linkHost}`] }),
     infoPlist: { FirebaseSessionsEnabled: false },
     ...(hasFirebase && { googleServicesFile: IOS_FIREBASE }),
   },
   android: {
     package: APP_ID,
+    ...(linkHost && {
+      intentFilters: [
+        {
+          action: "VIEW",
+          autoVerify: true,
+          category: ["BROWSABLE", "DEFAULT"],
+          data: LINK_ROOTS.map((pathPrefix) => ({ scheme: "https", host: linkHost, pathPrefix })),
+        },
+      ],
+    }),
     // The template and the libraries ask for these, and nothing here uses them.
     blockedPermissions: [
       "ACCESS_WIFI_STATE",

@@ -239,10 +239,10 @@ test("rows fit a small phone, and take three columns on a tablet", async ({ page
 test("a tap while the code that screens share is still on its way waits for it", async ({
   page,
 }) => {
-  const shared = page.waitForRequest("**/__common-*");
+  const shared = page.waitForRequest("**/shared-*");
   let release = () => {};
   const released = new Promise<void>((resolve) => (release = resolve));
-  await page.route("**/__common-*", (route) => released.then(() => route.continue()));
+  await page.route("**/shared-*", (route) => released.then(() => route.continue()));
   const ownCode = page.waitForEvent("requestfinished", (request) =>
     request.url().includes("PickerMenu"),
   );

@@ -8,11 +8,29 @@ const ICONS = "@expo/vector-icons/build/vendor/react-native-vector-icons";
 /** Whole numbers on this grid are a tenth of a pixel apart at an icon's usual size. */
 const GRID = 240;
 
-/** Writes the outlines of the icons whose names the source has in quotes, for the website. */
+/** Steps from point to point repeat, and so compress to half the size of the points. */
+function relativePath(commands) {
+  let at = [0, 0];
+  return commands
+    .filter(({ type }) => type !== "Z")
+    .map(({ type, x, y, x1, y1 }) => {
+      const points = (type === "Q" ? [x1, y1, x, y] : [x, y]).map(Math.round);
+      const steps = points.map((value, index) => value - at[index % 2]);
+      at = points.slice(-2);
+      if (type === "L" && steps[1] === 0) return steps[0] === 0 ? "" : `h${steps[0]}`;
+      if (type === "L" && steps[0] === 0) return `v${steps[1]}`;
+      return type.toLowerCase() + steps.join(" ").replaceAll(" -", "-");
+    })
+    .join("");
+}
+
+/** Writes the outlines of the icons whose names screens and components have in quotes, for the website. */
 module.exports = function traceIcons() {
   const quoted = new Set(
     readdirSync(SOURCE, { recursive: true })
-      .filter((name) => /\.tsx?$/.test(name) && !name.includes("__tests__"))
+      .filter(
+        (name) => /^(components|screens)\b.*\.tsx?$/.test(name) && !name.includes("__tests__"),
+      )
       .flatMap(
         (name) => readFileSync(join(SOURCE, name), "utf8").match(/(?<=")[\w-]+(?=")/g) ?? [],
       ),
@@ -23,7 +41,7 @@ module.exports = function traceIcons() {
     .filter(([name]) => quoted.has(name))
     .map(([name, code]) => {
       const outline = font.charToGlyph(String.fromCodePoint(code)).getPath(0, GRID, GRID);
-      return [name, outline.toPathData(0)];
+      return [name, relativePath(outline.commands)];
     });
   writeGenerated("used.icons.json", {
     viewBox: `0 0 ${GRID} ${GRID}`,

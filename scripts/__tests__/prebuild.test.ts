@@ -6,6 +6,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import plist from "@expo/plist";
+import { APP_LINK_ROOTS } from "@ggr/domain/site/addresses";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { ROOT } from "../run";
 
@@ -17,13 +18,24 @@ let scratch: string;
 let read: (path: string) => string;
 
 /** In a copy, so that a developer's own `ios/` and `android/` are left alone. */
-async function prebuild(name: string, platform: string, files: Record<string, string> = {}) {
+async function prebuild(
+  name: string,
+  platform: string,
+  files: Record<string, string> = {},
+  settings = {},
+) {
   const cwd = join(scratch, name);
   for (const path of CONFIG)
     await cp(join(ROOT, "frontend", path), join(cwd, path), { recursive: true });
   for (const [path, text] of Object.entries(files)) await writeFile(join(cwd, path), text);
   const args = [join(MODULES, "expo/bin/cli"), "prebuild", "--no-install", "--platform", platform];
-  const env = { PATH: process.env.PATH, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+  const env = {
+    PATH: process.env.PATH,
+    CI: "1",
+    EXPO_OFFLINE: "1",
+    EXPO_NO_TELEMETRY: "1",
+    ...settings,
+  };
   await promisify(execFile)(process.execPath, args, { cwd, env });
   return (path: string) => readFileSync(join(cwd, path), "utf8");
 }
@@ -34,7 +46,12 @@ const infoPlist = () => (plist.default ?? plist).parse(read(`${IOS}/Info.plist`)
 beforeAll(async () => {
   scratch = await mkdtemp(join(tmpdir(), "prebuild-"));
   await symlink(MODULES, join(scratch, "node_modules"), "junction");
-  read = await prebuild("plain", "all");
+  read = await prebuild(
+    "plain",
+    "all",
+    {},
+    { APP_ID: "org.example.guides", EXPO_PUBLIC_API_URL: "https://guides.example.org" },
+  );
 }, 180_000);
 afterAll(() => rm(scratch, { recursive: true, force: true }));
 
@@ -54,6 +71,21 @@ test("Firebase still starts in an app with scenes", async () => {
   expect(delegate).toContain("FirebaseApp.configure()");
   expect(delegate).toContain("ExpoReactNativeFactoryProvider");
 }, 180_000);
+
+test("the website's links open the operator's app", () => {
+  expect(read(`${IOS}/GameGuideReader.entitlements`)).toContain("applinks:guides.example.org");
+  expect(read(`${IOS}.xcodeproj/project.pbxproj`)).toContain("org.example.guides");
+  expect(read("android/app/build.gradle")).toContain("applicationId 'org.example.guides'");
+  const [filter] = /<intent-filter android:autoVerify="true".*?<\/intent-filter>/s.exec(
+    read(`${ANDROID}/AndroidManifest.xml`),
+  );
+  expect(tags(filter, "data")).toEqual(
+    APP_LINK_ROOTS.map(
+      (root) =>
+        `<data android:scheme="https" android:host="guides.example.org" android:pathPrefix="${root}"/>`,
+    ),
+  );
+});
 
 test("iOS asks for photos alone", () => {
   // The development client's build step takes the local network out of a release.

@@ -7,9 +7,11 @@ const APP = join(ROOT, "frontend/src");
 /** What needs a browser, and the file in `site/unmeasured` that the server has in its place. */
 const STAND_INS: Record<string, string> = {
   "@shopify/flash-list": "FlashList.tsx",
+  "@react-native-async-storage/async-storage": "asyncStorage.ts",
   "expo-image": "Image.tsx",
   [join(APP, "components/reader/PageView")]: "PageView.tsx",
   [join(APP, "platform/serverAddress")]: "browser.ts",
+  [join(APP, "platform/durableStore")]: "browser.ts",
   [join(APP, "platform/otherWindows")]: "browser.ts",
 };
 /** Every other screen is left out, as the server never draws it. */
@@ -30,7 +32,9 @@ const forServer: Plugin = {
     });
     onLoad({ filter: /./, namespace: "left-out" }, () => ({ contents: "" }));
     onEnd(() => ({
-      errors: [...unused].map((name) => ({ text: `Nothing imports ${name}, which has a stand-in.` })),
+      errors: [...unused].map((name) => ({
+        text: `Nothing imports ${name}, which has a stand-in.`,
+      })),
     }));
   },
 };
@@ -51,7 +55,11 @@ export async function buildDrawer(folder: string): Promise<void> {
     alias: { "react-native": "react-native-web" },
     resolveExtensions: [".web.tsx", ".web.ts", ".web.js", ".tsx", ".ts", ".mjs", ".js", ".json"],
     loader: { ".js": "jsx", ".ttf": "empty", ".png": "empty", ".wasm": "empty" },
-    define: { __DEV__: "false", "process.env.NODE_ENV": '"production"', "process.env.EXPO_OS": '"web"' },
+    define: {
+      __DEV__: "false",
+      "process.env.NODE_ENV": '"production"',
+      "process.env.EXPO_OS": '"web"',
+    },
     logLevel: "error",
     plugins: [forServer],
   });

@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { setTimeout as sleep } from "node:timers/promises";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gunzip, gzip } from "node:zlib";
 import { gameOf } from "@ggr/domain/ids";
@@ -71,9 +72,7 @@ export async function sendPage(site: Site, reply: FastifyReply): Promise<Fastify
     if (!(error instanceof DrawerBusy)) request.log.error({ err: error }, "A page was not drawn");
     return undefined;
   });
-  let timer: NodeJS.Timeout | undefined;
-  const late = new Promise<undefined>((resolve) => (timer = setTimeout(resolve, PATIENCE_MS)));
-  const page = await Promise.race([building, late]).finally(() => clearTimeout(timer));
+  const page = await Promise.race([building, sleep(PATIENCE_MS, undefined, { ref: false })]);
 
   reply.type("text/html; charset=utf-8");
   // The app starts from this too. The status tells a crawler to come back.

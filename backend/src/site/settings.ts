@@ -13,8 +13,15 @@ export const SiteSettings = z.object({
   APPLE_TEAM_ID: z.string().optional(),
   ANDROID_CERT_SHA256: z
     .string()
-    .transform((list) => list.toUpperCase().split(/[\s,]+/).filter(Boolean))
-    .pipe(z.array(z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, "expected AB:CD:… (32 pairs)")))
+    .transform((list) =>
+      list
+        .toUpperCase()
+        .split(/[\s,]+/)
+        .filter(Boolean),
+    )
+    .pipe(
+      z.array(z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, "expected AB:CD:… (32 pairs)")),
+    )
     .optional(),
 });
 export type SiteSettings = z.output<typeof SiteSettings>;

@@ -36,7 +36,7 @@ function mostAddressesOf(guide: Guide): number {
 const files = perCatalogue(async (db) => {
   const all: Listed[][] = [[]];
   let room = MOST_ADDRESSES;
-  for (let after: string | undefined = ""; after !== undefined; ) {
+  for (let after: string | undefined = ""; after !== undefined;) {
     await giveWay();
     const rows: Guide[] = await db
       .selectFrom("games")
@@ -108,7 +108,9 @@ async function writeSitemap(db: Db, origin: string, file: string | undefined): P
 /** Tells search engines what there is to find. */
 export function serveSitemap(app: FastifyInstance, db: Db, settings: SiteSettings): void {
   app.get("/robots.txt", UNLISTED, async (request) =>
-    ["User-agent: *", "Allow: /", `Sitemap: ${originOf(settings, request)}/sitemap.xml\n`].join("\n"),
+    ["User-agent: *", "Allow: /", `Sitemap: ${originOf(settings, request)}/sitemap.xml\n`].join(
+      "\n",
+    ),
   );
   app.get<{ Querystring: { file?: string } }>("/sitemap.xml", UNLISTED, async (request, reply) => {
     const [origin, { file }] = [originOf(settings, request), request.query];

@@ -51,10 +51,16 @@ export interface Opening {
   peek?: boolean;
   /** The id of a step to look up on that page. */
   step?: string;
+  /** A paragraph that someone has shared. */
+  anchor?: string;
 }
 
 /** Any page but the saved one is a look-up, so that no link and no reload can move the place. */
-export function arrivalAt({ pageId, peek, step }: Opening, saved?: ReadingPosition): Arrival {
+export function arrivalAt(
+  { pageId, peek, step, anchor }: Opening,
+  saved?: ReadingPosition,
+): Arrival {
+  if (pageId && anchor !== undefined) return { pageId, target: { anchor }, lookingUp: true };
   if (pageId && step) return { pageId, target: { step }, lookingUp: true };
   const resumes = !pageId || pageId === saved?.pageId;
   return {

@@ -17,11 +17,16 @@ export interface PageText {
 }
 
 /** Takes a tag into `open`, whose last entry then says whether what follows it is hidden. */
-export function followSpoilers(open: boolean[], tag: string, closing: boolean, attributes: string): void {
-      if (tag !== "span" && tag !== "details" && tag !== "summary") return;
-      if (closing) open.pop();
-      else if (tag === "summary") open.push(open.at(-2) ?? false);
-      else open.push(!!open.at(-1) || tag === "details" || attributes.includes('class="spoiler"'));
+export function followSpoilers(
+  open: boolean[],
+  tag: string,
+  closing: boolean,
+  attributes: string,
+): void {
+  if (tag !== "span" && tag !== "details" && tag !== "summary") return;
+  if (closing) open.pop();
+  else if (tag === "summary") open.push(open.at(-2) ?? false);
+  else open.push(!!open.at(-1) || tag === "details" || attributes.includes('class="spoiler"'));
 }
 
 /** What a player reads on a published page. */

@@ -1,4 +1,4 @@
-import { followSpoilers, TAG_OR_TEXT } from "../reader/pageText";
+import { followSpoilers, paragraphsOf, TAG_OR_TEXT } from "../reader/pageText";
 
 /** Far more than is read before the app starts, and little enough to arrive at once. */
 const OPENING_LENGTH = 60_000;
@@ -29,4 +29,9 @@ export function withoutSpoilers(html: string, gap?: string): string {
     inLine = tag === "span" && !!open.at(-1);
     return inLine ? token + (gap ?? "") : token;
   });
+}
+
+/** The text of each paragraph, with nothing standing for its pictures. */
+export function wordsOf(html: string): string[] {
+  return paragraphsOf(html.replace(/<img [^<>]*>/g, ""));
 }

@@ -1,4 +1,4 @@
-import type { FrameEvent } from "@ggr/domain/reader/frameMessages";
+import type { FrameCommand, FrameEvent } from "@ggr/domain/reader/frameMessages";
 import {
   type ReactElement,
   useEffectEvent,
@@ -7,12 +7,17 @@ import {
   useRef,
 } from "react";
 import { flushSync } from "react-dom";
-import { continuing } from "./firstPage.web";
+import { continuePage } from "./firstPage.web";
 import type { PageFrameProps } from "./pageFrameProps";
 
 /** Without `allow-same-origin`, nothing in the frame can reach the site or its storage. */
 export const FRAME_SANDBOX = "allow-scripts";
-export const FRAME_FILL = { position: "absolute", width: "100%", height: "100%", border: 0 } as const;
+export const FRAME_FILL = {
+  position: "absolute",
+  width: "100%",
+  height: "100%",
+  border: 0,
+} as const;
 
 export function PageFrame({ ref, html, label, onEvent }: PageFrameProps): ReactElement {
   const frame = useRef<HTMLIFrameElement>(null);
@@ -20,8 +25,14 @@ export function PageFrame({ ref, html, label, onEvent }: PageFrameProps): ReactE
     ref,
     () => ({
       send(command) {
- for (const each of continuing(command)) frame.current?.contentWindow?.postMessage(each, "*");
-},
+        const post = (each: FrameCommand): void =>
+          frame.current?.contentWindow?.postMessage(each, "*");
+        const first = command.type === "show" && continuePage();
+        if (!first) return post(command);
+        const { fonts, anchor = command.target.anchor } = first;
+        for (const font of fonts) post({ type: "font", font });
+        post({ ...command, target: { ...command.target, anchor } });
+      },
       focus: () => frame.current?.contentWindow?.focus(),
     }),
     [],
@@ -38,5 +49,7 @@ export function PageFrame({ ref, html, label, onEvent }: PageFrameProps): ReactE
     return () => window.removeEventListener("message", listener);
   }, []);
 
-  return <iframe ref={frame} title={label} sandbox={FRAME_SANDBOX} srcDoc={html} style={FRAME_FILL} />;
+  return (
+    <iframe ref={frame} title={label} sandbox={FRAME_SANDBOX} srcDoc={html} style={FRAME_FILL} />
+  );
 }

@@ -30,13 +30,16 @@ function fitWindow(element: HTMLElement): void {
   element.lastElementChild?.replaceChildren(fitting.content);
 }
 
-function follow(href: string): void {
+function addressOf(href: string): string | undefined {
   const link = parseLink(href);
-  if (link?.kind === "outside") open(link.url, "_blank", "noreferrer");
-  if (link?.kind === "marker") location.assign(markerAddress(link.id));
-  if (link?.kind === "item") location.assign(entryAddress("item", link.id));
-  if (link?.kind === "page" && link.pageId) location.assign(pageAddress(link.pageId));
+  if (link?.kind === "outside") return link.url;
+  if (link?.kind === "marker") return markerAddress(link.id);
+  if (link?.kind === "item") return entryAddress("item", link.id);
+  return link?.kind === "page" && link.pageId ? pageAddress(link.pageId) : undefined;
 }
+
+/** Leaving would lose a tick that the app has yet to save, so links then wait for the app. */
+const mayLeave = ({ events }: FirstPage): boolean => !events.some(({ type }) => type === "tick");
 
 /** Does for the page's frame the little of the app's job that reading needs. */
 function hostFrame(first: FirstPage, frame: HTMLIFrameElement): void {
@@ -54,9 +57,14 @@ function hostFrame(first: FirstPage, frame: HTMLIFrameElement): void {
   }
   addEventListener("message", ({ source, data }: MessageEvent<FrameEvent>) => {
     if (!source || source !== frame.contentWindow) return;
-    if (data.type === "ready") show();
-    if (data.type === "place" && data.byHand) first.anchor = data.anchor;
-    if (data.type === "link") follow(data.href);
+    if (data.type === "ready") return show();
+    if (data.type === "place") {
+      if (data.byHand) first.anchor = data.anchor;
+      return;
+    }
+    const address = data.type === "link" && mayLeave(first) && addressOf(data.href);
+    if (address) location.assign(address);
+    else first.events.push(data);
   });
   frame.srcdoc = frame.dataset.document ?? "";
 
@@ -77,14 +85,16 @@ const element = document.getElementById("first-page");
 // The drawing is a new guest's. Anyone else has their own theme and place, and the app's files.
 if (greetReturningPlayer()) element?.remove();
 else if (element) {
-  const first: FirstPage = (globalThis.firstPage = { element, fonts: [] });
+  const first: FirstPage = (globalThis.firstPage = { element, fonts: [], events: [] });
   fitWindow(element);
   const frame = element.querySelector("iframe");
   if (frame) hostFrame(first, frame);
   element.querySelector("article")?.remove();
-  element.addEventListener("click", ({ target }) => {
-    const button = (target as Element).closest(BUTTONS);
-    if (button && !button.hasAttribute("href")) first.pressed = nameOf(button);
+  element.addEventListener("click", (event) => {
+    const button = (event.target as Element).closest(BUTTONS);
+    if (!button || (button.hasAttribute("href") && mayLeave(first))) return;
+    event.preventDefault();
+    first.pressed = nameOf(button);
   });
   element.style.visibility = "visible";
   document.getElementById("root")?.setAttribute("aria-hidden", "true");

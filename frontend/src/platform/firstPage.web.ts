@@ -1,4 +1,3 @@
-import type { FrameCommand } from "@ggr/domain/reader/frameMessages";
 import { BUTTONS, type FirstPage, nameOf } from "./firstPageApi";
 
 /** The app is shown once this many frames have passed with nothing left to wait for. */
@@ -9,13 +8,10 @@ const PATIENT_FRAMES = 120;
 let takingOver = false;
 let pageShown = false;
 
-/** The commands that bring the app's frame to where the drawing's is, in place of this one. */
-export function continuing(command: FrameCommand): FrameCommand[] {
-  const first = globalThis.firstPage;
-  if (!first || command.type !== "show") return [command];
+/** For a frame that is about to show a page: the server's drawing of it, if that is on screen. */
+export function continuePage(): FirstPage | undefined {
   pageShown = true;
-  const target = { ...command.target, anchor: first.anchor ?? command.target.anchor };
-  return [...first.fonts.map((font) => ({ type: "font" as const, font })), { ...command, target }];
+  return globalThis.firstPage;
 }
 
 function scrollerIn(root: Element): Element | undefined {
@@ -34,15 +30,18 @@ function catchUp(drawing: Element, root: Element): boolean {
   return false;
 }
 
-/** Shows the app, and does there what was typed and pressed before it could answer. */
-function reveal({ element, pressed }: FirstPage, root: HTMLElement): void {
+/** Shows the app, and does there what was typed, ticked and pressed before it could answer. */
+function reveal({ element, anchor, events, pressed }: FirstPage, root: HTMLElement): void {
   const [typed, field] = [element, root].map((each) => each.querySelector("input"));
   const typing = !!typed && typed === document.activeElement;
   element.remove();
   root.removeAttribute("aria-hidden");
   globalThis.firstPage = undefined;
 
-  root.querySelector("iframe")?.contentWindow?.focus();
+  const source = root.querySelector("iframe")?.contentWindow;
+  source?.focus();
+  if (anchor) events.unshift({ type: "place", visit: 0, anchor, byHand: false });
+  for (const data of events) dispatchEvent(new MessageEvent("message", { source, data }));
   if (field && typing) field.focus();
   if (field && typed?.value) {
     // React ignores a value that is set through the element's own property.

@@ -1,9 +1,8 @@
 import type { Guide } from "@ggr/domain/content/guide";
 import { gameOf, ownerOf } from "@ggr/domain/ids";
-import { paragraphsOf } from "@ggr/domain/reader/pageText";
 import { markerAddress, pageAddress } from "@ggr/domain/site/addresses";
 import type { Description } from "@ggr/domain/site/drawing";
-import { openingOf, withoutSpoilers } from "@ggr/domain/site/publicPage";
+import { openingOf, withoutSpoilers, wordsOf } from "@ggr/domain/site/publicPage";
 import i18next from "i18next";
 import { guideFacts } from "../components/guides/guideWords";
 import { api, ApiError, isGone } from "../data/api/client";
@@ -22,21 +21,28 @@ type Said = Partial<Description>;
 type Describer = (params: Route["params"] & { id: string }, guide: Guide) => Promise<Said> | Said;
 
 /** Undefined for what a guest may not see, or what is not there. */
-function ifOpen<Answer>(answer: Promise<Answer>, ...statuses: number[]): Promise<Answer | undefined> {
+function ifOpen<Answer>(
+  answer: Promise<Answer>,
+  ...statuses: number[]
+): Promise<Answer | undefined> {
   return answer.catch((error: unknown) => {
     if (error instanceof ApiError && statuses.includes(error.status ?? 0)) return undefined;
     throw error;
   });
 }
 
-function shortened(text: string): string {
+function summaryOf(html: string): string {
+  const text = wordsOf(withoutSpoilers(openingOf(html), "…")).join(" ");
   const letters = [...text.slice(0, 4 * SUMMARY_LENGTH)];
   if (letters.length <= SUMMARY_LENGTH) return text;
-  return `${letters.slice(0, SUMMARY_LENGTH).join("").replace(/ \S{0,20}$/, "")}…`;
+  return `${letters
+    .slice(0, SUMMARY_LENGTH)
+    .join("")
+    .replace(/ \S{0,20}$/, "")}…`;
 }
 
 function firstPicture(html: string): string | undefined {
-  const tag = html
+  const tag = withoutSpoilers(openingOf(html))
     .match(/<img [^<>]*>/g)
     ?.find((each) => Number(/ width="(\d+)"/.exec(each)?.[1]) >= LEAST_PICTURE_WIDTH);
   return tag && / src="([^"]+)"/.exec(tag)?.[1];
@@ -70,11 +76,10 @@ const OF_A_GAME: Partial<Record<Route["name"], Describer>> = {
       pageId ?? (await api("GET /api/guides/:id/pages", { params: { id } })).items[0]?.id;
     if (!wanted || ownerOf(wanted) !== id) return { standing: "missing" };
     const { title, order, html } = await api("GET /api/pages/:id", { params: { id: wanted } });
-    const shown = withoutSpoilers(openingOf(html), "…");
     return {
       title,
-      summary: shortened(paragraphsOf(shown.replace(/<img [^<>]*>/g, "")).join(" ")) || t("page", { order, game }),
-      picture: firstPicture(shown),
+      summary: summaryOf(html) || t("page", { order, game }),
+      picture: firstPicture(html),
       canonical: pageAddress(wanted),
     };
   },
@@ -108,8 +113,7 @@ const OF_A_GAME: Partial<Record<Route["name"], Describer>> = {
   },
   async Article({ id }, { title: game }) {
     const { title: name, html } = await api("GET /api/updates/:id", { params: { id } });
-    const opening = paragraphsOf(withoutSpoilers(openingOf(html), "…").replace(/<img [^<>]*>/g, ""));
-    return { title: name, summary: shortened(opening.join(" ")) || t("article", { name, game }) };
+    return { title: name, summary: summaryOf(html) || t("article", { name, game }) };
   },
   GameMaps: partOfGame("GameMaps"),
   Database: partOfGame("Database"),
@@ -144,7 +148,8 @@ export async function describe(route: Route, address: string): Promise<Descripti
     if (isGone(error)) return { standing: "missing" };
     throw error;
   });
-  if (said.standing === "missing") said = { standing: "missing", title: i18next.t("notFoundTitle") };
+  if (said.standing === "missing")
+    said = { standing: "missing", title: i18next.t("notFoundTitle") };
   return {
     standing: "listed",
     summary: t("app"),

@@ -1,5 +1,5 @@
 import type { Drawing } from "@ggr/domain/site/drawing";
-import { QueryClientProvider } from "@tanstack/react-query";
+import { type Query, QueryClientProvider } from "@tanstack/react-query";
 import { renderToStaticMarkup } from "react-dom/server";
 import { Dimensions, StyleSheet } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -46,16 +46,26 @@ function render({ state }: Route, { width, height } = WINDOWS[0]!): string {
   );
 }
 
+/** The queries that hooks want. A query's own options are only those of the last hook to name it. */
+const wanted = new Map<Query, () => Promise<unknown>>();
+const cache = queryClient.getQueryCache();
+const build = cache.build.bind(cache);
+cache.build = (client, options, state) => {
+  const query = build(client, options, state);
+  if (options.queryFn && (options as { enabled?: boolean }).enabled !== false) {
+    wanted.set(query as unknown as Query, () => query.fetch(options));
+  }
+  return query;
+};
+
 /** Rendering declares the screen's queries and runs none. Runs them, until it declares no more. */
 async function renderAnswered(route: Route): Promise<string> {
   for (let round = 0; ; round++) {
+    wanted.clear();
     const html = render(route);
-    const unasked = queryClient.getQueryCache().findAll({
-      predicate: ({ state, options }) =>
-        state.status === "pending" && (options as { enabled?: boolean }).enabled !== false,
-    });
+    const unasked = [...wanted].filter(([query]) => query.state.status === "pending");
     if (unasked.length === 0 || round === MOST_ROUNDS) return html;
-    await Promise.all(unasked.map((query) => query.fetch()));
+    await Promise.all(unasked.map(([, ask]) => ask()));
   }
 }
 
@@ -77,7 +87,9 @@ async function draw(route: Route): Promise<Drawing> {
       });
     // The app adds its own rules to a sheet of this id, and so keeps them in order.
     const sheet = (StyleSheet as unknown as { getSheet(): HTMLStyleElement }).getSheet();
-    const rules = new Set(drawn.flatMap(({ html }) => [...html.matchAll(STYLE)].map(([, css]) => css)));
+    const rules = new Set(
+      drawn.flatMap(({ html }) => [...html.matchAll(STYLE)].map(([, css]) => css)),
+    );
     return {
       styles: `<style id="${sheet.id}">${sheet.textContent}</style>`,
       body: `<style>${[...rules].join("")}</style><div class="t_dark">${usual.replace(STYLE, "")}</div>${others.join("")}`,

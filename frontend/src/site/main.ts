@@ -2,6 +2,7 @@
  * The app's code as the server runs it, in a thread of its own. It learns everything from the API,
  * as a guest, so nothing private or locked can reach a page. See `scripts/website/buildDrawer.ts`.
  */
+import "./unmeasured/runtime";
 import { parentPort } from "node:worker_threads";
 import type { DrawnAddress, FromDrawer, ToDrawer } from "@ggr/domain/site/drawing";
 import { AxiosError } from "axios";

@@ -8,3 +8,5 @@ export const COLUMN_WIDTH = 720;
 export const RADIUS = { small: 12, tile: 16, dialog: 20, card: 24, bar: 32, pill: 999 };
 /** A window is a tablet's when its shorter side is at least this. */
 export const TABLET_FROM = 600;
+/** A browse list has as many columns of cards as fit the window. */
+export const LEAST_COLUMN_WIDTH = 360;

@@ -1,3 +1,4 @@
+import { guideAddress } from "@ggr/domain/site/addresses";
 import type { Guide } from "@ggr/domain/content/guide";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
@@ -17,12 +18,13 @@ interface TileProps {
   subject: "maps" | "database" | "achievements" | "checklists";
   count: number;
   detail?: string;
+  href: string;
   onPress: () => void;
 }
 
 const LEAST_TILE_WIDTH = 136;
 
-function Tile({ icon, subject, count, detail, onPress }: TileProps): ReactElement {
+function Tile({ icon, subject, count, detail, href, onPress }: TileProps): ReactElement {
   const { t } = useTranslation("guides");
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
@@ -30,6 +32,7 @@ function Tile({ icon, subject, count, detail, onPress }: TileProps): ReactElemen
   return (
     <Touch
       aria-label={[t(`tiles.${subject}`), figure, detail].filter(Boolean).join(", ")}
+      href={href}
       onPress={onPress}
       style={[
         styles.tile,
@@ -61,6 +64,7 @@ function ChecklistTile({ guide: { id, checklistCount } }: { guide: Guide }): Rea
       subject="checklists"
       count={checklistCount}
       detail={checklists && t("foundOf", tally)}
+      href={`${guideAddress(id)}/checklists`}
       onPress={() => navigation.navigate("Checklists", { id })}
     />
   );
@@ -79,6 +83,7 @@ export function OverviewTiles({ guide }: { guide: Guide }): ReactElement | null 
           icon="map"
           subject="maps"
           count={guide.mapCount}
+          href={`${guideAddress(id)}/maps`}
           onPress={() => navigation.navigate("GameMaps", { id })}
         />
       )}
@@ -87,6 +92,7 @@ export function OverviewTiles({ guide }: { guide: Guide }): ReactElement | null 
           icon="inventory-2"
           subject="database"
           count={databaseSize(guide)}
+          href={`/games/${id}/database`}
           onPress={() => navigation.navigate("Database", { id })}
         />
       )}
@@ -95,6 +101,7 @@ export function OverviewTiles({ guide }: { guide: Guide }): ReactElement | null 
           icon="emoji-events"
           subject="achievements"
           count={achievementCount}
+          href={`/games/${id}/achievements`}
           onPress={() => navigation.navigate("GameAchievements", { id })}
         />
       )}

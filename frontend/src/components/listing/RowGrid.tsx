@@ -3,14 +3,13 @@ import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { PullToRefresh } from "../../platform/PullToRefresh";
-import { GUTTER } from "../../theme/metrics";
+import { GUTTER, LEAST_COLUMN_WIDTH } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 import { RecycledList } from "../shared/RecycledList";
 import { useBottomSpace } from "../shared/useBottomSpace";
 import { useHeldPlace } from "./useHeldPlace";
 import { useWhileInView } from "./useWhileInView";
 
-export const LEAST_COLUMN_WIDTH = 360;
 const GAP = 12;
 /** How many screens before its end a list asks for more. */
 const LOAD_AHEAD = 6;

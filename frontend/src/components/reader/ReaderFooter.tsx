@@ -1,3 +1,4 @@
+import { pageAddress } from "@ggr/domain/site/addresses";
 import type { PageEntry } from "@ggr/domain/content/page";
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
@@ -7,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { prefs, setPrefs } from "../../data/prefs/prefs";
 import { GUTTER, RADIUS } from "../../theme/metrics";
 import { IconButton } from "../shared/IconButton";
+import { ShareButton } from "../shared/ShareButton";
 import { Text } from "../shared/Text";
 import { Touch } from "../shared/Touch";
 import { useNoticeClearance } from "../shared/useNoticeClearance";
@@ -25,6 +27,8 @@ interface Props {
   onContents?: () => void;
   /** A search is being stepped through, which in a short window takes the scrubber's room. */
   finding: boolean;
+  /** Names the paragraph at the top of the window. */
+  anchor: () => string;
   /** Strips above the scrubber. */
   children: ReactNode;
 }
@@ -40,6 +44,8 @@ export function ReaderFooter(props: Props): ReactElement {
   const short = useIsShort();
   const [height, setHeight] = useState(0);
   useNoticeClearance(useIsFocused() ? height : 0);
+  const addressAt = (at: number): string | undefined =>
+    contents[at] && pageAddress(contents[at].id);
   const onInk = { color: ground };
 
   function scrub(next: Landing | null): void {
@@ -97,11 +103,17 @@ export function ReaderFooter(props: Props): ReactElement {
             onPress={onContents}
           />
         )}
+        <ShareButton
+          title={from?.title ?? ""}
+          address={from && (() => pageAddress(from.id, props.anchor()))}
+          tint={ink}
+        />
         <IconButton
           icon="chevron-left"
           tint={ink}
           label={t("previous")}
           disabled={index <= 0}
+          href={addressAt(index - 1)}
           onPress={() => onTurn(-1)}
         />
         <Scrubber
@@ -116,6 +128,7 @@ export function ReaderFooter(props: Props): ReactElement {
           tint={ink}
           label={t("next")}
           disabled={index < 0 || index >= contents.length - 1}
+          href={addressAt(index + 1)}
           onPress={() => onTurn(1)}
         />
       </View>

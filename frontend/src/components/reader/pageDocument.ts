@@ -4,15 +4,16 @@ import { PAGE_CSS } from "../../theme/pageCss";
 import { STEP_CSS } from "../../theme/stepCss";
 
 /** The bridge is the only script that may run. */
-const policy = (pictureSources: string): string => [
-  "default-src 'none'",
-  `script-src '${bridge.hash}'`,
-  "style-src 'unsafe-inline'",
-  `img-src ${pictureSources}`,
-  "font-src data:",
-  "base-uri 'none'",
-  "form-action 'none'",
-].join("; ");
+const policy = (pictureSources: string): string =>
+  [
+    "default-src 'none'",
+    `script-src '${bridge.hash}'`,
+    "style-src 'unsafe-inline'",
+    `img-src ${pictureSources}`,
+    "font-src data:",
+    "base-uri 'none'",
+    "form-action 'none'",
+  ].join("; ");
 
 /** The document in every page frame. It holds no content: pages are sent to its bridge script. */
 export const pageDocument = (pictureSources: string): string => `<!doctype html>

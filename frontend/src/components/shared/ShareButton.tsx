@@ -6,8 +6,8 @@ import { IconButton } from "./IconButton";
 
 interface Props {
   title: string;
-  /** A function, where the address depends on the moment of the press. */
-  address: string | (() => string);
+  /** A function, where the address depends on the moment of the press. Undefined while loading. */
+  address: string | (() => string) | undefined;
   tint?: string;
 }
 
@@ -18,7 +18,8 @@ export function ShareButton({ title, address, tint }: Props): ReactElement {
       icon={Platform.OS === "ios" ? "ios-share" : "share"}
       label={t("share")}
       tint={tint}
-      onPress={() => share(title, typeof address === "string" ? address : address())}
+      disabled={!address}
+      onPress={() => address && share(title, typeof address === "string" ? address : address())}
     />
   );
 }

@@ -19,6 +19,14 @@ const ICONS = {
   MyGames: "sports-esports",
 } satisfies Record<string, IconName>;
 
+const ADDRESSES = {
+  Guides: "/guides",
+  Maps: "/maps",
+  Achievements: "/achievements",
+  Updates: "/updates",
+  MyGames: "/my-games",
+};
+
 /** The five labels need this width at their usual size. With less, only the open tab is named. */
 const LABELS_WIDTH = 310;
 const LARGEST_LABELS = 2;
@@ -57,6 +65,7 @@ export function TabStrip({ state, navigation, insets }: BottomTabBarProps): Reac
               role="tab"
               aria-label={t(`tabs.${name}`)}
               aria-selected={active}
+              href={ADDRESSES[name]}
               onPress={open}
               style={styles.tab}
             >

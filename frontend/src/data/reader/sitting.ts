@@ -160,7 +160,8 @@ export class Sitting {
     const saved = this.keeper.catchUp();
     const arrival = arrivalAt(opening, saved);
     this.visited.clear();
-    this.arrive(arrival.target.anchor === undefined ? undefined : saved);
+    const resumes = arrival.target.anchor !== undefined && opening.anchor === undefined;
+    this.arrive(resumes ? saved : undefined);
     return startJourney(arrival, serial);
   }
 

@@ -1,3 +1,4 @@
+import { achievementAddress } from "@ggr/domain/site/addresses";
 import { LEAST_RATINGS } from "@ggr/domain/achievements/ratings";
 import type { AchievementDetail } from "@ggr/domain/api/achievements";
 import { useNavigation } from "@react-navigation/native";
@@ -16,6 +17,7 @@ import { Text } from "../../components/shared/Text";
 import { GameLink } from "../../components/shelf/GameLink";
 import { useAchievement } from "../../data/achievements/achievements";
 import type { RouteProps } from "../../navigation/screenTable";
+import { ShareButton } from "../../components/shared/ShareButton";
 
 function Details({ achievement }: { achievement: AchievementDetail }): ReactElement {
   const { t } = useTranslation("achievements");
@@ -76,11 +78,18 @@ function Details({ achievement }: { achievement: AchievementDetail }): ReactElem
 
 export default function AchievementScreen({ route }: RouteProps<"Achievement">): ReactElement {
   const { t } = useTranslation("achievements");
+  const query = useAchievement(route.params.id);
   return (
-    <Screen scroll title={t("achievement")}>
-      <Loaded query={useAchievement(route.params.id)}>
-        {(achievement) => <Details achievement={achievement} />}
-      </Loaded>
+    <Screen
+      scroll
+      title={t("achievement")}
+      actions={
+        query.data && (
+          <ShareButton title={query.data.name} address={achievementAddress(query.data.id)} />
+        )
+      }
+    >
+      <Loaded query={query}>{(achievement) => <Details achievement={achievement} />}</Loaded>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { entryAddress } from "@ggr/domain/site/addresses";
 import type { DatabaseEntry } from "@ggr/domain/api/database";
 import { groupsOf, numberLabel } from "@ggr/domain/database/entryFinder";
 import type { ReactElement } from "react";
@@ -16,6 +17,7 @@ import { Loaded } from "../../components/shared/States";
 import { Text } from "../../components/shared/Text";
 import { useEntry } from "../../data/database/database";
 import type { RouteProps } from "../../navigation/screenTable";
+import { ShareButton } from "../../components/shared/ShareButton";
 
 function Entry({ entry }: { entry: DatabaseEntry }): ReactElement {
   const { t } = useTranslation("database");
@@ -60,7 +62,18 @@ export default function EntryScreen({ route }: RouteProps<"Item" | "Creature">):
   const { t } = useTranslation("database");
   const query = useEntry(route.params.id);
   return (
-    <Screen scroll title={query.data?.name ?? t("title")}>
+    <Screen
+      scroll
+      title={query.data?.name ?? t("title")}
+      actions={
+        query.data && (
+          <ShareButton
+            title={query.data.name}
+            address={entryAddress(query.data.kind, query.data.id)}
+          />
+        )
+      }
+    >
       <Loaded query={query}>{(entry) => <Entry entry={entry} />}</Loaded>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { guideAddress } from "@ggr/domain/site/addresses";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DownloadButton } from "../../components/downloads/DownloadButton";
@@ -10,6 +11,7 @@ import { ReadButtons } from "../../components/guides/ReadButtons";
 import { WhatChanged } from "../../components/guides/WhatChanged";
 import { ProgressLink } from "../../components/playthrough/ProgressLink";
 import { Screen } from "../../components/shared/Screen";
+import { ShareButton } from "../../components/shared/ShareButton";
 import { Loaded } from "../../components/shared/States";
 import { isGone } from "../../data/api/client";
 import { useGuide } from "../../data/guides/guide";
@@ -22,7 +24,13 @@ export default function GuideOverviewScreen({ route }: RouteProps<"GuideOverview
     <Screen
       title={query.data?.title ?? t("guide")}
       actions={
-        !!query.data?.pageCount && !isGone(query.error) && <DownloadButton guide={query.data} />
+        query.data &&
+        !isGone(query.error) && (
+          <>
+            <ShareButton title={query.data.title} address={guideAddress(query.data.id)} />
+            {query.data.pageCount > 0 && <DownloadButton guide={query.data} />}
+          </>
+        )
       }
       scroll
     >

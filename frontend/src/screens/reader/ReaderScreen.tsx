@@ -126,6 +126,7 @@ function Reader({ route: { params } }: RouteProps<"Reader">): ReactElement {
             onTurn={turn}
             onJump={jump}
             onScrub={(at) => scrubbed$.set(at)}
+            anchor={() => reading.sitting.target().anchor ?? ""}
             finding={!!finder.finding}
             onContents={pinned ? undefined : () => setSheet("contents")}
           >

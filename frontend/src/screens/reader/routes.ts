@@ -3,9 +3,10 @@ import type { ScreenTable } from "../../navigation/screenTable";
 export type ReaderParams = {
   /**
    * Without `pageId` it continues reading. Any page but the saved one is a look-up, which leaves the
-   * place alone, and with `peek` so is that one. `step` looks up one step on the page.
+   * place alone, and with `peek` so is that one. `step` looks up one step on the page, and
+   * `at` a shared paragraph.
    */
-  Reader: { id: string; pageId?: string; peek?: "1"; step?: string };
+  Reader: { id: string; pageId?: string; peek?: "1"; step?: string; at?: string };
   Bookmarks: { id: string };
   Preferences: undefined;
 };

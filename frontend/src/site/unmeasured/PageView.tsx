@@ -1,6 +1,5 @@
 import type { FrameCommand } from "@ggr/domain/reader/frameMessages";
-import { paragraphsOf } from "@ggr/domain/reader/pageText";
-import { openingOf, withoutSpoilers } from "@ggr/domain/site/publicPage";
+import { openingOf, withoutSpoilers, wordsOf } from "@ggr/domain/site/publicPage";
 import type { ComponentProps, ReactElement } from "react";
 import { pageDocument } from "../../components/reader/pageDocument";
 import type { PageView as AppPageView } from "../../components/reader/PageView";
@@ -9,14 +8,18 @@ import { FRAME_FILL, FRAME_SANDBOX } from "../../platform/PageFrame.web";
 import { TYPE } from "../../theme/typography";
 
 /** The website's own policy, which the frame inherits, allows only the website's pictures. */
-const DOCUMENT = pageDocument("*");
+const DOCUMENT = pageDocument("* data:");
 
 /**
  * The app sends a page to its frame from effects. Here the frame carries its document and those
  * commands, and
  * `beforeApp.web.ts` sends them. Outside the sandbox, the editor's words are only ever text.
  */
-export function PageView({ page, paper, steps }: ComponentProps<typeof AppPageView>): ReactElement | null {
+export function PageView({
+  page,
+  paper,
+  steps,
+}: ComponentProps<typeof AppPageView>): ReactElement | null {
   const look = useLookCommand(paper, false);
   if (!page) return null;
   const { key, title, layout } = page;
@@ -26,7 +29,14 @@ export function PageView({ page, paper, steps }: ComponentProps<typeof AppPageVi
   );
   const commands: FrameCommand[] = [
     look,
-    { type: "show", visit: 0, page: { key, title, layout, html, images }, target: {}, found: [], steps },
+    {
+      type: "show",
+      visit: 0,
+      page: { key, title, layout, html, images },
+      target: {},
+      found: [],
+      steps,
+    },
   ];
   return (
     <>
@@ -38,7 +48,7 @@ export function PageView({ page, paper, steps }: ComponentProps<typeof AppPageVi
         data-commands={JSON.stringify(commands)}
       />
       <article style={{ color: paper.ink, fontFamily: TYPE.body.fontFamily }}>
-        {paragraphsOf(html.replace(/<img [^<>]*>/g, "")).map((text, at) => (
+        {wordsOf(html).map((text, at) => (
           <p key={at}>{text}</p>
         ))}
       </article>
