@@ -12,6 +12,9 @@ const TRIMS = [
   { from: "/@react-navigation/bottom-tabs/", name: "./BottomTabItem.js" },
   { from: "/react-native-web/", name: "./components/AnimatedFlatList" },
   { from: "/react-native-web/", name: "./components/AnimatedSectionList" },
+  ...["./Trans.js", "./TransWithoutContext.js", "./IcuTrans.js", "./IcuTransWithoutContext.js"].map(
+    (name) => ({ from: "/react-i18next/", name }),
+  ),
   { from: "/zod/", name: "../locales/index.js" },
   // Its compiled form takes the whole of React Native for Web.
   { from: "/frontend/src/", name: "@shopify/flash-list", to: "@shopify/flash-list/src/index.ts" },

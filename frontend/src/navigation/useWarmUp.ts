@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { startFrameAhead } from "../platform/startFrameAhead";
 import { preload } from "./lazyScreen";
 import { SCREENS } from "./routes";
 
@@ -19,6 +20,7 @@ const LIKELY = [
 export function useWarmUp(): void {
   useEffect(() => {
     const timer = setTimeout(async () => {
+      startFrameAhead();
       // Offline this fails, and the screen tries again when it is opened.
       for (const name of LIKELY) await preload(SCREENS[name]).catch(() => {});
     }, AFTER_FIRST_SCREEN_MS);

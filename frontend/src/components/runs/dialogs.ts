@@ -1,0 +1,2 @@
+export { RunNoteDialog } from "./RunNoteDialog";
+export { RunsDialog } from "./RunsDialog";
