@@ -46,6 +46,10 @@ export function isWithin({ left, top, right, bottom }: Bounds, x: number, y: num
   );
 }
 
+export function overlap(a: Bounds, b: Bounds): boolean {
+  return a.left <= b.right && a.right >= b.left && a.top <= b.bottom && a.bottom >= b.top;
+}
+
 /** Needs at least one point. */
 export function boundsOf(points: readonly Point[]): Bounds {
   "worklet";

@@ -1,5 +1,5 @@
 import type { GameMap, MapShapes, Point, Zone } from "../content/map";
-import { type Bounds, boundsOf, isWithin } from "../map/geometry";
+import { type Bounds, boundsOf, isWithin, overlap } from "../map/geometry";
 import { covers } from "../map/shapes";
 
 /** Something named on a map that is not a marker. */
@@ -42,7 +42,6 @@ export function regionAt(places: readonly Place[], floorId: string, point: Point
 }
 
 /** Whether any of a place may lie within the bounds. */
-export function touches(place: Place, { left, top, right, bottom }: Bounds): boolean {
-  const own = place.kind === "label" ? boundsOf([place.point]) : place.bounds;
-  return own.left <= right && own.right >= left && own.top <= bottom && own.bottom >= top;
+export function touches(place: Place, bounds: Bounds): boolean {
+  return overlap(place.kind === "label" ? boundsOf([place.point]) : place.bounds, bounds);
 }

@@ -81,6 +81,8 @@ export type FrameCommand =
   /** Marks the open page's paragraphs whose wording is not among these; null marks none. */
   | { type: "changes"; former: string[] | null }
   | { type: "nextChange" }
+  /** While it is on, the frame says which marker is being read. */
+  | { type: "watchMarkers"; on: boolean }
   | { type: "ticks"; changes: { id: string; found: boolean }[] }
   /** Lays these out unseen, and drops every other page but the one on show. */
   | { type: "prepare"; pages: FramePage[] }
@@ -98,6 +100,8 @@ export type FrameEvent =
   /** `byHand` when the player scrolled there. */
   | { type: "place"; visit: number; anchor: string; byHand: boolean }
   | { type: "matches"; visit: number; index: number; count: number }
+  /** The marker of the step being read. Unless `scrolled`, a tick or a spoiler brought it up. */
+  | { type: "marker"; visit: number; id: string; scrolled: boolean }
   /** How many paragraphs `changes` marked. */
   | { type: "changes"; count: number }
   /** The frame has already drawn it so. `words` name the step. */

@@ -5,7 +5,9 @@ import { NewParagraphs } from "./changes";
 import { tell } from "./channel";
 import { drawPage, revealSpoiler } from "./drawPage";
 import { visiblePartOf } from "./elements";
+import { watchMarkers } from "./markerWatch";
 import { markMatches, removeMarks } from "./marks";
+import { settings } from "./settings";
 import { PageSteps } from "./steps";
 import { fitWide, resize } from "./wide";
 
@@ -33,6 +35,7 @@ export class Leaf {
   private spot: Spot | null = null;
   /** The scroll offset and the sizes under which `spot` was last at the top of the window. */
   private settled = { top: 0, layout: "" };
+  private stopWatching: (() => void) | undefined;
   private reporting: ReturnType<typeof setTimeout> | undefined;
   private marks: HTMLElement[][] = [];
   private match = 0;
@@ -56,6 +59,7 @@ export class Leaf {
     this.stopReporting();
     this.visit = visit;
     this.scroller.classList.add("open");
+    this.watchMarkers();
     this.unmark();
     const sought = this.steps.seek(step);
     if (steps) this.steps.setLook(steps);
@@ -82,6 +86,15 @@ export class Leaf {
     this.stopReporting();
     this.visit = null;
     this.scroller.classList.remove("open");
+    this.watchMarkers();
+  }
+
+  /** Starts afresh if the app wants it and this page is on show, and otherwise stops. */
+  watchMarkers(): void {
+    this.stopWatching?.();
+    const { visit, scroller } = this;
+    const wanted = settings.watchesMarkers && visit !== null;
+    this.stopWatching = wanted ? watchMarkers(scroller, visit) : undefined;
   }
 
   remove(): void {

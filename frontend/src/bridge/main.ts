@@ -40,6 +40,9 @@ function obey(command: FrameCommand): void {
       return tell({ type: "changes", count: leaves.open?.changes.mark(command.former) ?? 0 });
     case "nextChange":
       return leaves.open?.goToChange();
+    case "watchMarkers":
+      settings.watchesMarkers = command.on;
+      return leaves.open?.watchMarkers();
     case "prepare":
       return leaves.prepare(command.pages);
     case "clear":

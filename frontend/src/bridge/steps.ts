@@ -3,7 +3,7 @@ import { control, make } from "./elements";
 import { settings } from "./settings";
 import { containLists } from "./stepLists";
 
-const MARKER_LINK = "marker:";
+export const MARKER_LINK = "marker:";
 /** A name longer than this would be read out for minutes. */
 const LONGEST_NAME = 300;
 

@@ -9,7 +9,7 @@ const SCROLLS: Record<string, number> = {
   PageUp: -0.9,
 };
 /** Where the arrows already mean something. */
-const OWN_ARROWS = "input,textarea,[role=slider],[role=dialog]";
+const OWN_ARROWS = "input,textarea,[role=slider],[role=dialog],[role=application]";
 
 /** Turns and scrolls the page by key while the focus is outside its frame. */
 export function useReaderKeys(enabled: boolean, { turn, scroll }: ReaderKeys): void {

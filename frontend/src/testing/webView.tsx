@@ -40,6 +40,13 @@ export function WebView({ ref, ...props }: WebViewProps & { ref: Ref<unknown> })
             observe(): void {}
             disconnect(): void {}
           },
+          IntersectionObserver: class {
+            constructor(readonly hear: (entries: object[]) => void) {}
+            observe(target: unknown): void {
+              this.hear([{ target, isIntersecting: true }]);
+            }
+            disconnect(): void {}
+          },
           FontFace: class {
             constructor(
               readonly family: string,

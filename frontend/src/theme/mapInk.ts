@@ -1,3 +1,5 @@
+import type { Zone } from "@ggr/domain/content/map";
+import { hashText } from "@ggr/domain/hash";
 import { PALETTES, type Palette } from "./palettes";
 
 const { dark, light } = PALETTES;
@@ -53,6 +55,10 @@ const LIGHT_INK: MapInk = {
 
 export function mapInkFor(palette: Palette): MapInk {
   return palette === light ? LIGHT_INK : DARK_INK;
+}
+
+export function zoneInk({ id, color }: Zone, ink: MapInk): string {
+  return color ?? ink.zones[hashText(id) % ink.zones.length]!;
 }
 
 /** Dark or white, whichever stands out more on a `#rrggbb` fill. */

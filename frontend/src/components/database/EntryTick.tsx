@@ -10,10 +10,11 @@ interface Props {
   kind: "item" | "creature";
   /** Among other entries it is named with its own. On a line there is room only for the box. */
   place?: "line" | "tile";
+  onToggle?: () => void;
 }
 
 /** Whether the player owns an item or has caught a creature. */
-export function EntryTick({ entry: { id, name }, kind, place }: Props): ReactElement {
+export function EntryTick({ entry: { id, name }, kind, place, onToggle }: Props): ReactElement {
   const { t } = useTranslation("database");
   const tickId = useTickId(id);
   const state = t(`ticked.${kind}`);
@@ -22,7 +23,7 @@ export function EntryTick({ entry: { id, name }, kind, place }: Props): ReactEle
       label={place ? t("tickedEntry", { name, state }) : state}
       subject={id}
       checked={useFound(tickId)}
-      onChange={(ticked) => setFound(tickId, ticked, name)}
+      onChange={(ticked) => { setFound(tickId, ticked, name); onToggle?.(); }}
     >
       {place !== "line" && <Text type={place ? "caption" : "strong"}>{state}</Text>}
     </Tick>

@@ -25,7 +25,7 @@ export type Panel =
   | { kind: "zone"; zone: Zone };
 
 /** The sheets about one spot of the map, which close when the player goes somewhere else. */
-const OF_A_SPOT: Panel["kind"][] = ["marker", "stack", "zone"];
+export const OF_A_SPOT: Panel["kind"][] = ["marker", "stack", "zone"];
 
 /** A few markers that the map shows alone, such as a page's, until the player lifts that. */
 export interface ChosenMarkers {

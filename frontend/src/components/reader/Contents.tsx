@@ -1,24 +1,25 @@
 import type { PageEntry } from "@ggr/domain/content/page";
+import type { PageTarget } from "@ggr/domain/reader/frameMessages";
+import { headingsOf } from "@ggr/domain/reader/headings";
 import type { ObservableReadable } from "@legendapp/state";
 import { useSelector } from "@legendapp/state/react";
 import { Theme } from "@tamagui/core";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStepTallies } from "../../data/playthrough/steps";
-import { prefs, setPrefs } from "../../data/prefs/prefs";
-import { useBookmarkedPages } from "../../data/reader/bookmarks";
+import { bookmarkedAnchor, useBookmarkedPages } from "../../data/reader/bookmarks";
 import { TOP_BAR_HEIGHT } from "../../theme/metrics";
-import { useIsTablet } from "../../theme/useIsTablet";
 import { ChosenTheme } from "../../theme/usePalette";
 import { Choices } from "../shared/Choices";
+import { usePaneSize } from "../shared/Pane";
 import { Sheet } from "../shared/Sheet";
 import { Column, Row } from "../shared/Stack";
 import { Empty } from "../shared/States";
 import { Text } from "../shared/Text";
 import { Toggle } from "../shared/Toggle";
 import { ContentsList } from "./ContentsList";
+import type { Panels } from "./usePanels";
 import { usePaper } from "./usePaper";
 
 const PANEL = { widest: 340, share: 0.4 };
@@ -28,13 +29,17 @@ interface Props {
   contents: readonly PageEntry[];
   /** The open page's id. */
   pageId: string | undefined;
-  onOpen: (entry: PageEntry) => void;
+  /** The open page's, once it has come. */
+  html: string | undefined;
+  panels: Panels;
+  /** Without a target, where the page was left. */
+  onOpen: (entry: PageEntry, target?: PageTarget) => void;
 }
 
 export function ContentsSheet({ onClose, ...list }: Props & { onClose: () => void }): ReactElement {
   const { t } = useTranslation("reader");
   return (
-    <Sheet tall title={t("contents.title")} heading={<Heading onPin={onClose} />} onClose={onClose}>
+    <Sheet tall title={t("contents.title")} heading={<Title panels={list.panels} onPin={onClose} />} onClose={onClose}>
       <Pages {...list} />
     </Sheet>
   );
@@ -47,7 +52,7 @@ export function ContentsPanel({
 }: Props & { scrubbed$: ObservableReadable<number | null> }): ReactElement {
   const { t } = useTranslation("reader");
   const { top } = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width } = usePaneSize();
   const { scheme, ground, rule } = usePaper();
   const scrubbed = useSelector(() => list.contents[scrubbed$.get() ?? -1]?.id);
   return (
@@ -64,29 +69,28 @@ export function ContentsPanel({
           style={{ backgroundColor: ground, borderColor: rule }}
         >
           <Column minHeight={TOP_BAR_HEIGHT} justifyContent="center" paddingHorizontal="gutter">
-            <Heading />
+            <Title panels={list.panels} />
           </Column>
-          <Pages {...list} pageId={scrubbed ?? list.pageId} />
+          <Pages {...list} scrubbedId={scrubbed} />
         </Column>
       </Theme>
     </ChosenTheme>
   );
 }
 
-function Heading({ onPin }: { onPin?: () => void }): ReactElement {
+function Title({ panels, onPin }: { panels: Panels; onPin?: () => void }): ReactElement {
   const { t } = useTranslation("reader");
-  const { pinContents } = prefs.useValue();
   return (
     <Row justifyContent="space-between" flexWrap="wrap" columnGap={8}>
       <Text type="title" heading={2}>
         {t("contents.title")}
       </Text>
-      {useIsTablet() && (
+      {panels.possible && (
         <Toggle
           label={t("contents.keepOpen")}
-          value={pinContents}
+          value={panels.contents}
           onChange={(pinned) => {
-            setPrefs({ pinContents: pinned });
+            panels.pinContents(pinned);
             onPin?.();
           }}
         />
@@ -95,12 +99,15 @@ function Heading({ onPin }: { onPin?: () => void }): ReactElement {
   );
 }
 
-function Pages({ guideId, contents, pageId, onOpen }: Props): ReactElement {
+function Pages(props: Props & { scrubbedId?: string }): ReactElement {
+  const { guideId, contents, pageId, scrubbedId, html, onOpen } = props;
   const { t } = useTranslation("reader");
   const [onlyBookmarks, setOnlyBookmarks] = useState(false);
   const bookmarked = useBookmarkedPages(contents);
   const tallies = useStepTallies(guideId);
   const pages = onlyBookmarks ? bookmarked : contents;
+  const headings = useMemo(() => (html && !onlyBookmarks ? headingsOf(html) : []), [html, onlyBookmarks]);
+  const openPage = contents.find(({ id }) => id === pageId);
   const options = [
     { value: false, label: t("contents.all") },
     { value: true, label: t("bookmarks.title") },
@@ -120,8 +127,11 @@ function Pages({ guideId, contents, pageId, onOpen }: Props): ReactElement {
           key={String(onlyBookmarks)}
           pages={pages}
           tallies={tallies}
-          highlightedId={pageId}
-          onOpen={onOpen}
+          highlightedId={scrubbedId ?? pageId}
+          openId={pageId}
+          headings={headings}
+          onOpen={(entry) => onOpen(entry, onlyBookmarks ? { anchor: bookmarkedAnchor(entry.id) } : undefined)}
+          onOpenHeading={({ fragment }) => openPage && onOpen(openPage, { fragment })}
         />
       ) : onlyBookmarks ? (
         <Empty

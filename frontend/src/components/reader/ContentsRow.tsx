@@ -15,6 +15,10 @@ import { Touch } from "../shared/Touch";
 const INDENT = 14;
 const DEEPEST_INDENT = 4;
 
+export function indentOf(depth: number): number {
+  return INDENT * Math.min(depth, DEEPEST_INDENT);
+}
+
 interface Props {
   entry: PageEntry;
   /** The open page, or the one under the scrubber. */
@@ -58,7 +62,7 @@ export const ContentsRow = memo(function ContentsRow(props: Props): ReactElement
         type={highlighted || heads ? "strong" : "body"}
         color={highlighted ? "cyanText" : "text"}
         numberOfLines={2}
-        style={[styles.title, { marginLeft: INDENT * Math.min(entry.depth, DEEPEST_INDENT) }]}
+        style={[styles.title, { marginLeft: indentOf(entry.depth) }]}
       >
         {entry.title}
       </Text>

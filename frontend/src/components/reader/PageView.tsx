@@ -38,6 +38,8 @@ interface Props {
   steps?: FrameSteps;
   /** The paragraphs whose wording is not among these are marked as new. */
   former?: string[];
+  /** Has the frame say which marker is being read. */
+  watchesMarkers?: boolean;
 }
 
 const NO_PAGES: FramePage[] = [];
@@ -53,6 +55,7 @@ export function PageView({
   frameRef,
   steps,
   former,
+  watchesMarkers = false,
 }: Props): ReactElement {
   const { t } = useTranslation("reader");
   const ownRef = useRef<PageFrameHandle>(null);
@@ -68,6 +71,7 @@ export function PageView({
     send?.({ type: "show", visit, page, target: target(), found: foundNow(), steps });
   });
   useLayoutEffect(() => void show(), [send, page?.key, visit]);
+  useEffect(() => send?.({ type: "watchMarkers", on: watchesMarkers }), [send, watchesMarkers]);
   useEffect(() => steps && send?.({ type: "steps", steps }), [send, steps]);
   useEffect(() => send?.({ type: "changes", former: former ?? null }), [send, page?.key, former]);
   useEffect(

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { setBookmark, useIsBookmarked } from "../../data/reader/bookmarks";
 import { GUTTER, TARGET, TOP_BAR_HEIGHT } from "../../theme/metrics";
 import { IconButton } from "../shared/IconButton";
+import { usePaneSize } from "../shared/Pane";
 import { Text } from "../shared/Text";
 import { useGoBack } from "../shared/useGoBack";
 import { useIsShort } from "./useIsShort";
@@ -19,19 +20,23 @@ const LARGEST_TEXT = 1.4;
 interface Props {
   guideTitle: string | undefined;
   entry: PageEntry | undefined;
+  /** The paragraph at the top of the window. */
+  anchor: () => string;
   onSearch: () => void;
   onPreferences: () => void;
 }
 
 /** The reader's title bar. It takes the paper's colours, so that only the page stands out. */
-export function ReaderBar({ guideTitle, entry, onSearch, onPreferences }: Props): ReactElement {
+export function ReaderBar(props: Props): ReactElement {
+  const { guideTitle, entry, anchor, onSearch, onPreferences } = props;
   const { t } = useTranslation(["reader", "common"]);
   const navigation = useNavigation();
   const goBack = useGoBack();
   const { top } = useSafeAreaInsets();
   const { ink, muted, link, rule } = usePaper();
   const bookmarked = useIsBookmarked(entry?.id);
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const { width } = usePaneSize();
   const short = useIsShort();
   const stacked = !short && width / Math.min(fontScale, LARGEST_TEXT) < TITLE_BETWEEN_FROM;
   const line = { numberOfLines: 1, maxFontSizeMultiplier: LARGEST_TEXT };
@@ -72,7 +77,7 @@ export function ReaderBar({ guideTitle, entry, onSearch, onPreferences }: Props)
           tint={bookmarked ? link : ink}
           label={t(bookmarked ? "bookmarks.remove" : "bookmarks.add")}
           disabled={!entry}
-          onPress={() => entry && setBookmark(entry.id, !bookmarked)}
+          onPress={() => entry && setBookmark(entry.id, bookmarked ? null : anchor())}
         />
         <IconButton
           icon="chat-bubble-outline"

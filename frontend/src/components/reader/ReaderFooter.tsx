@@ -25,6 +25,8 @@ interface Props {
   onScrub: (index: number | null) => void;
   /** Absent while the contents are pinned. */
   onContents?: () => void;
+  /** Absent in a game without maps, and while the map is open beside the page. */
+  onMap?: () => void;
   /** A search is being stepped through, which in a short window takes the scrubber's room. */
   finding: boolean;
   /** Names the paragraph at the top of the window. */
@@ -34,8 +36,8 @@ interface Props {
 }
 
 export function ReaderFooter(props: Props): ReactElement {
-  const { contents, index, onTurn, onJump, onScrub, onContents, finding, children } = props;
-  const { t } = useTranslation("reader");
+  const { contents, index, onTurn, onJump, onScrub, onContents, onMap, finding, children } = props;
+  const { t } = useTranslation(["reader", "map"]);
   const { ink, ground, rule } = usePaper();
   const { bottom } = useSafeAreaInsets();
   const [landing, setLanding] = useState<Landing | null>(null);
@@ -131,6 +133,7 @@ export function ReaderFooter(props: Props): ReactElement {
           href={addressAt(index + 1)}
           onPress={() => onTurn(1)}
         />
+        {onMap && <IconButton icon="map" tint={ink} label={t("map:title")} onPress={onMap} />}
       </View>
     </View>
   );

@@ -9,7 +9,7 @@ import type { Reading } from "../../data/reader/useReading";
 import type { PageFrameHandle } from "../../platform/pageFrameProps";
 import { PageCover } from "./PageCover";
 import { PageView } from "./PageView";
-import { useFollowLink } from "./useFollowLink";
+import { type Named, useFollowLink } from "./useFollowLink";
 import { useFrameSteps } from "./useFrameSteps";
 import type { PageTurn } from "./usePageTurn";
 import { usePaper } from "./usePaper";
@@ -23,6 +23,8 @@ interface Props {
   pageTurn: PageTurn;
   /** The wording that the player read, if the page has changed since. */
   former: string[] | undefined;
+  watchesMarkers: boolean;
+  onGlance(named: Named): void;
   /** What the page does not answer by itself. */
   onEvent(event: FrameEvent): void;
 }
@@ -38,7 +40,8 @@ function inLayout(page: FramePage, original: boolean): FramePage {
 }
 
 /** The open page of a guide: its scrolling, links and ticks. A tick draws nothing else again. */
-export function ReadingPage({ reading, frame, pageTurn, former, onEvent }: Props): ReactElement {
+export function ReadingPage(props: Props): ReactElement {
+  const { reading, frame, pageTurn, former, watchesMarkers, onGlance, onEvent } = props;
   const { sitting, visit, entry } = reading;
   const { t } = useTranslation("reader");
   const { originalLayout } = prefs.useValue();
@@ -54,7 +57,7 @@ export function ReadingPage({ reading, frame, pageTurn, former, onEvent }: Props
   const follow = useFollowLink((pageId, fragment) => {
     const to = pageId ?? entry?.id;
     if (to) sitting.move({ type: "jump", pageId: to, target: { fragment } });
-  });
+  }, onGlance);
 
   function tick(id: string, found: boolean, name: string): void {
     const words =
@@ -96,6 +99,7 @@ export function ReadingPage({ reading, frame, pageTurn, former, onEvent }: Props
           target={() => sitting.target()}
           steps={useFrameSteps(reading)}
           former={former}
+          watchesMarkers={watchesMarkers}
           onEvent={hear}
         />
       </Animated.View>

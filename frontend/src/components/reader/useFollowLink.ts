@@ -3,9 +3,17 @@ import { parseLink } from "@ggr/domain/reader/links";
 import { useNavigation } from "@react-navigation/native";
 import { openOutside } from "../shared/openOutside";
 
+/** A marker, an item or a creature that a page links to. */
+export interface Named {
+  kind: "marker" | "item";
+  id: string;
+}
+
 /** Opens a page's link over this screen, so that Back returns to the same sentence. */
 export function useFollowLink(
   openPage: (pageId: string | null, fragment: string) => void,
+  /** Shows these in place of their screens. */
+  glanceAt?: (named: Named) => void,
 ): (href: string) => void {
   const navigation = useNavigation();
   return (href) => {
@@ -14,8 +22,10 @@ export function useFollowLink(
       case "page":
         return openPage(link.pageId, link.fragment);
       case "marker":
+        if (glanceAt) return glanceAt({ kind: "marker", id: link.id });
         return navigation.navigate("Map", { id: ownerOf(link.id), marker: link.id });
       case "item":
+        if (glanceAt) return glanceAt({ kind: "item", id: link.id });
         return navigation.navigate("Item", { id: link.id });
       case "checklist":
         return navigation.navigate("Checklist", { id: link.id });

@@ -37,8 +37,8 @@ export function useGameMaps(gameId: string): UseQueryResult<{ items: GameMap[] }
   return useQuery(publicQuery("GET /api/games/:id/maps", { params: { id: gameId } }, KEPT));
 }
 
-export function useMarkerTable(mapId: string): UseQueryResult<MarkerTable> {
-  return useQuery({ ...markersQuery(useUserId(), mapId), select: tableOf });
+export function useMarkerTable(mapId: string, enabled = true): UseQueryResult<MarkerTable> {
+  return useQuery({ ...markersQuery(useUserId(), mapId), select: tableOf, enabled });
 }
 
 export function useMapShapes(mapId: string): UseQueryResult<MapShapes> {

@@ -9,6 +9,7 @@ export const PREF_CHOICES = {
   navMode: ["swipe", "tap"],
   animate: [true, false],
   pinContents: [false, true],
+  pinMap: [false, true],
   originalLayout: [false, true],
   hintSeen: [false, true],
   guideSort: ["updated", "title", "releaseDate", "publisher"],

@@ -1,7 +1,6 @@
 import type { PageEntry } from "@ggr/domain/content/page";
 import { gameOf } from "@ggr/domain/ids";
 import type { ReadingPosition } from "@ggr/domain/progress/record";
-import { reopenAt } from "@ggr/domain/reader/journey";
 import { isSamePlace, positionAt } from "@ggr/domain/reader/place";
 import debounce from "lodash.debounce";
 import { progress } from "../progress/progress";
@@ -37,10 +36,9 @@ export function keepSpot({ pageId, anchor }: ReadingPosition): void {
 export function readFrom(
   contents: readonly PageEntry[],
   entry: PageEntry,
-  from: "top" | "spot",
+  from: "top" | { anchor: string },
 ): void {
-  const { anchor = "" } = from === "top" ? {} : reopenAt(progress().get("spot", entry.id), false);
-  write(positionAt(contents, entry, anchor));
+  write(positionAt(contents, entry, from === "top" ? "" : from.anchor));
 }
 
 /** Writes the places of one sitting, and knows when something else has written a later one. */

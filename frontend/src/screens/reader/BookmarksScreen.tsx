@@ -12,7 +12,7 @@ import { Text } from "../../components/shared/Text";
 import { Touch } from "../../components/shared/Touch";
 import { useBottomSpace } from "../../components/shared/useBottomSpace";
 import { showNotice } from "../../data/notices";
-import { setBookmark, useBookmarkedPages } from "../../data/reader/bookmarks";
+import { bookmarkedAnchor, setBookmark, useBookmarkedPages } from "../../data/reader/bookmarks";
 import { useContents } from "../../data/reader/contents";
 import { readFrom } from "../../data/reader/placeKeeper";
 import type { RouteProps } from "../../navigation/screenTable";
@@ -43,15 +43,16 @@ function BookmarkList({
   const paddingBottom = useBottomSpace();
 
   function read(page?: PageEntry): void {
-    if (page) readFrom(contents, page, "spot");
+    if (page) readFrom(contents, page, { anchor: bookmarkedAnchor(page.id) });
     navigation.navigate("Reader", { id: guideId });
   }
 
   function remove(pageId: string): void {
-    setBookmark(pageId, false);
+    const anchor = bookmarkedAnchor(pageId);
+    setBookmark(pageId, null);
     showNotice({
       message: t("bookmarks.removed"),
-      action: { label: t("common:undo"), run: () => setBookmark(pageId, true) },
+      action: { label: t("common:undo"), run: () => setBookmark(pageId, anchor) },
     });
   }
 

@@ -1,5 +1,5 @@
 import type { PageEntry } from "@ggr/domain/content/page";
-import type { FrameEvent } from "@ggr/domain/reader/frameMessages";
+import type { FrameEvent, PageTarget } from "@ggr/domain/reader/frameMessages";
 import { observable } from "@legendapp/state";
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useRef, useState } from "react";
@@ -9,9 +9,12 @@ import { StyleSheet, View } from "react-native";
 import "react-native-gesture-handler";
 import "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { EntryGlance } from "../../components/glance/EntryGlance";
+import { MarkerGlance } from "../../components/glance/MarkerGlance";
 import { ChangesStrip } from "../../components/reader/ChangesStrip";
 import { ContentsPanel, ContentsSheet } from "../../components/reader/Contents";
 import { FindStrip } from "../../components/reader/FindStrip";
+import { MapSide } from "../../components/reader/MapSide";
 import { PlaceStrip } from "../../components/reader/PlaceStrip";
 import { PreferencesForm } from "../../components/reader/PreferencesForm";
 import { ReaderBar } from "../../components/reader/ReaderBar";
@@ -20,21 +23,22 @@ import { isPlainText, ReadingPage } from "../../components/reader/ReadingPage";
 import { SearchSheet } from "../../components/reader/SearchSheet";
 import { StepsSheet } from "../../components/reader/StepsSheet";
 import { useFinding } from "../../components/reader/useFinding";
+import type { Named } from "../../components/reader/useFollowLink";
+import { usePageMap } from "../../components/reader/usePageMap";
 import { usePageTurn } from "../../components/reader/usePageTurn";
 import { usePaper } from "../../components/reader/usePaper";
 import { WhileReading } from "../../components/reader/WhileReading";
 import { BehindSheets } from "../../components/shared/BehindSheets";
+import { Pane } from "../../components/shared/Pane";
 import { Sheet } from "../../components/shared/Sheet";
 import { StatusBanners } from "../../components/shared/StatusBanners";
 import { useGuide } from "../../data/guides/guide";
 import { showNotice } from "../../data/notices";
-import { prefs } from "../../data/prefs/prefs";
 import { usePageChanges } from "../../data/reader/pageChanges";
 import type { RouteProps } from "../../navigation/screenTable";
 import { announce } from "../../platform/announce";
 import type { PageFrameHandle } from "../../platform/pageFrameProps";
 import { useReaderKeys } from "../../platform/useReaderKeys";
-import { useIsTablet } from "../../theme/useIsTablet";
 import { useAddressedReading } from "./useAddressedReading";
 
 type SheetName = "contents" | "search" | "preferences" | "steps";
@@ -46,18 +50,18 @@ export default function ReaderScreen({ route }: RouteProps<"Reader">): ReactElem
 function Reader({ route: { params } }: RouteProps<"Reader">): ReactElement {
   const { t } = useTranslation("reader");
   const reading = useAddressedReading(params);
-  const { visit, contents, entry, index, page } = reading;
+  const { sitting, visit, contents, entry, index, page } = reading;
   const guideTitle = useGuide(params.id).data?.title;
   const paper = usePaper();
   const { left, right } = useSafeAreaInsets();
   const focused = useIsFocused();
-  const { pinContents } = prefs.useValue();
-  const pinned = useIsTablet() && pinContents;
+  const pageMap = usePageMap(reading);
+  const { panels, mapId } = pageMap;
 
   const frame = useRef<PageFrameHandle>(null);
   const lastQuery = useRef("");
   const [scrubbed$] = useState(() => observable<number | null>(null));
-  const [sheet, setSheet] = useState<SheetName | null>(null);
+  const [sheet, setSheet] = useState<SheetName | Named | null>(null);
   const closeSheet = (): void => setSheet(null);
   const finder = useFinding(reading, frame);
   const pageTurn = usePageTurn(visit);
@@ -78,9 +82,15 @@ function Reader({ route: { params } }: RouteProps<"Reader">): ReactElement {
     scroll: (share) => frame.current?.send({ type: "scroll", share }),
   });
 
-  function jump(to: PageEntry): void {
+  function jump(to: PageEntry, target?: PageTarget): void {
     closeSheet();
-    reading.jump(to);
+    if (target) sitting.move({ type: "jump", pageId: to.id, target });
+    else reading.jump(to);
+  }
+
+  function glanceAt(named: Named): void {
+    const isOnTheMap = named.kind === "marker" && pageMap.point({ id: named.id, by: "link" });
+    if (!isOnTheMap) setSheet(named);
   }
 
   function hear(event: FrameEvent): void {
@@ -90,6 +100,9 @@ function Reader({ route: { params } }: RouteProps<"Reader">): ReactElement {
         return;
       case "matches":
         return finder.noteMatches(event);
+      case "marker":
+        if (event.visit !== visit.serial) return;
+        return void pageMap.point({ id: event.id, by: event.scrolled ? "scroll" : "tick" });
       case "changes":
         return setNewParagraphs(event.count);
       case "filterSteps":
@@ -99,16 +112,22 @@ function Reader({ route: { params } }: RouteProps<"Reader">): ReactElement {
     }
   }
 
-  const list = { guideId: params.id, contents, pageId: entry?.id, onOpen: jump };
+  const list = { guideId: params.id, contents, pageId: entry?.id, html: page?.html, panels, onOpen: jump };
+  const anchor = (): string => sitting.target().anchor ?? "";
+  const onTick = (): void => sitting.readHere();
+  const named = typeof sheet === "object" ? sheet : null;
+  const Glance = named?.kind === "marker" ? MarkerGlance : EntryGlance;
   return (
-    <View style={[styles.fill, { backgroundColor: paper.ground }]}>
+    <View style={[styles.columns, { backgroundColor: paper.ground }]}>
       {focused && <WhileReading />}
-      <BehindSheets style={[styles.columns, { paddingLeft: left, paddingRight: right }]}>
-        {pinned && <ContentsPanel {...list} scrubbed$={scrubbed$} />}
+      <Pane>
+      <BehindSheets style={[styles.columns, { paddingLeft: left, paddingRight: panels.map ? 0 : right }]}>
+        {panels.contents && <ContentsPanel {...list} scrubbed$={scrubbed$} />}
         <View style={styles.fill}>
           <ReaderBar
             guideTitle={guideTitle}
             entry={entry}
+            anchor={anchor}
             onSearch={() => setSheet("search")}
             onPreferences={() => setSheet("preferences")}
           />
@@ -118,6 +137,8 @@ function Reader({ route: { params } }: RouteProps<"Reader">): ReactElement {
             frame={frame}
             pageTurn={pageTurn}
             former={changes?.former}
+            watchesMarkers={panels.map}
+            onGlance={glanceAt}
             onEvent={hear}
           />
           <ReaderFooter
@@ -126,9 +147,10 @@ function Reader({ route: { params } }: RouteProps<"Reader">): ReactElement {
             onTurn={turn}
             onJump={jump}
             onScrub={(at) => scrubbed$.set(at)}
-            anchor={() => reading.sitting.target().anchor ?? ""}
+            anchor={anchor}
             finding={!!finder.finding}
-            onContents={pinned ? undefined : () => setSheet("contents")}
+            onContents={panels.contents ? undefined : () => setSheet("contents")}
+            onMap={mapId && !panels.map ? pageMap.toggle : undefined}
           >
             {finder.finding && (
               <FindStrip finding={finder.finding} onResults={() => setSheet("search")} />
@@ -162,6 +184,9 @@ function Reader({ route: { params } }: RouteProps<"Reader">): ReactElement {
           <PreferencesForm plainText={isPlainText(page)} />
         </Sheet>
       )}
+      {named && <Glance key={named.id} id={named.id} onTick={onTick} onClose={closeSheet} />}
+      </Pane>
+      {panels.map && mapId && <MapSide mapId={mapId} pageMap={pageMap} page={{ id: entry?.id, onTick }} />}
     </View>
   );
 }

@@ -1,9 +1,8 @@
 import type { Zone } from "@ggr/domain/content/map";
-import { hashText } from "@ggr/domain/hash";
 import { clipRings, type Patch, traced } from "@ggr/domain/map/plane";
 import { clipLine } from "@ggr/domain/map/shapes";
 import type { SkCanvas } from "@shopify/react-native-skia";
-import type { MapInk } from "../../../theme/mapInk";
+import { type MapInk, zoneInk } from "../../../theme/mapInk";
 import { byColor, fillPolygons, strokeLines } from "../brushes";
 
 const PLAIN = { fill: 0.14, width: 1.75 };
@@ -18,7 +17,7 @@ export function drawZones(
 ): void {
   const { frame, boldness } = patch;
   const colorOf = (zone: Zone): string =>
-    zone.color ?? ink.zones[hashText(zone.id) % ink.zones.length]!;
+zoneInk(zone, ink);
 
   const draw = (some: readonly Zone[], { fill, width }: typeof PLAIN): void => {
     const groups = [...byColor(some, colorOf)].map(([color, group]) => ({
