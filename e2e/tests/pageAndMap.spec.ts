@@ -26,12 +26,16 @@ ${paragraphs("Roof", 20)}`,
 
 const press = (page: Page, name: string) => page.getByRole("button", { name, exact: true }).click();
 
-test("a sheet shows the ground without Skia; headings and bookmarks lead into the page", async ({ page }) => {
+test("a sheet shows the ground without Skia; headings and bookmarks lead into the page", async ({
+  page,
+}) => {
   const asked: string[] = [];
   page.on("request", (request) => asked.push(request.url()));
   await page.goto("/guides/ember/read");
   await openLeaf(page).getByText("the sixth").click();
-  await expect(page.getByRole("dialog", { name: "Émile's Shard" })).toContainText("Under the falls.");
+  await expect(page.getByRole("dialog", { name: "Émile's Shard" })).toContainText(
+    "Under the falls.",
+  );
   await expect(async () => {
     const { x, y } = (await page.getByTestId("ground").boundingBox())!;
     expect((await Shot.of(page)).has(MAPPED_COLORS.cave, [x + 30, y + 30])).toBe(true);
@@ -59,7 +63,9 @@ test.describe("on a tablet", () => {
     await press(page, "Map");
     const side = page.getByRole("complementary", { name: "Map" });
     await pinsOf(page, MAPPED_COLORS.shard, 1);
-    await openLeaf(page).getByRole("checkbox", { name: /first shard/ }).click();
+    await openLeaf(page)
+      .getByRole("checkbox", { name: /first shard/ })
+      .click();
     await expect(side).toContainText("Caves");
     await openLeaf(page).getByText("the fifth").scrollIntoViewIfNeeded();
     await expect(side).toContainText("Surface");

@@ -37,17 +37,28 @@ export function closeUp(
   const [left, top] = [width / 2 - x * across, height / 2 - y * down];
 
   const view = { camera: { x, y, zoom: Math.log2(side), bearing: 0, pitch: 0 }, stage };
-  const tiles = hasPicture ? tilesInView(floor, view, { margin: 0, density, most: MOST_TILES }) : [];
+  const tiles = hasPicture
+    ? tilesInView(floor, view, { margin: 0, density, most: MOST_TILES })
+    : [];
   const boxOf = (tile: Tile): Box => {
     const bounds = tileBounds(floor, tile);
     const xAt = (share: number): number => Math.round(left + share * across);
     const yAt = (share: number): number => Math.round(top + share * down);
     const corner = { left: xAt(bounds.left), top: yAt(bounds.top) };
-    return { ...corner, width: xAt(bounds.right) - corner.left, height: yAt(bounds.bottom) - corner.top };
+    return {
+      ...corner,
+      width: xAt(bounds.right) - corner.left,
+      height: yAt(bounds.bottom) - corner.top,
+    };
   };
   return {
     floor: { left, top, width: across, height: down },
-    shown: { left: -left / across, top: -top / down, right: (width - left) / across, bottom: (height - top) / down },
+    shown: {
+      left: -left / across,
+      top: -top / down,
+      right: (width - left) / across,
+      bottom: (height - top) / down,
+    },
     tiles: tiles.map((tile) => ({ tile, box: boxOf(tile) })),
   };
 }

@@ -15,7 +15,10 @@ export interface Heading {
 /** A heading's words, with an ellipsis for each that a spoiler hides. */
 function titleOf(html: string): string {
   const { text, spoilers } = pageText(html);
-  const veiled = spoilers.reduceRight((words, [from, to]) => `${words.slice(0, from)}…${words.slice(to)}`, text);
+  const veiled = spoilers.reduceRight(
+    (words, [from, to]) => `${words.slice(0, from)}…${words.slice(to)}`,
+    text,
+  );
   return veiled.replaceAll("\n", " ");
 }
 
@@ -24,7 +27,9 @@ export function headingsOf(html: string): Heading[] {
   const headings: Heading[] = [];
   const levelsAbove: number[] = [];
   let spoilers = 0;
-  for (const [, closing, level, attributes = "", inside = ""] of html.matchAll(SPOILER_OR_HEADING)) {
+  for (const [, closing, level, attributes = "", inside = ""] of html.matchAll(
+    SPOILER_OR_HEADING,
+  )) {
     if (!level) spoilers += closing ? -1 : 1;
     const id = / id="([^"]+)"/.exec(attributes)?.[1];
     const title = id && spoilers === 0 ? titleOf(inside) : "";

@@ -31,18 +31,28 @@ export function watchMarkers(scroller: HTMLElement, visit: number): () => void {
   let scrolled = false;
   let settling: ReturnType<typeof setTimeout> | undefined;
 
+  const beingRead = (): string | undefined =>
+    markerBeingRead(links.filter((link) => inWindow.has(link)));
+
   function settle(): void {
     clearTimeout(settling);
     settling = setTimeout(() => {
-      const id = markerBeingRead(links.filter((link) => inWindow.has(link)));
+      const id = beingRead();
       if (id && id !== told) tell({ type: "marker", visit, id: (told = id), scrolled });
       scrolled = false;
     }, SETTLE_MS);
   }
 
+  /** A tapped link has the last word, over the scroll that brought it up. */
+  function giveWay({ target }: Event): void {
+    if (links.some((link) => link.contains(target as Node))) told = beingRead();
+  }
+
+  scroller.addEventListener("click", giveWay);
   const sight = new IntersectionObserver(
     (entries) => {
-      for (const { target, isIntersecting } of entries) inWindow[isIntersecting ? "add" : "delete"](target);
+      for (const { target, isIntersecting } of entries)
+        inWindow[isIntersecting ? "add" : "delete"](target);
       scrolled = true;
       settle();
     },
@@ -54,6 +64,7 @@ export function watchMarkers(scroller: HTMLElement, visit: number): () => void {
   changes.observe(scroller, { subtree: true, attributeFilter: ["class", "open"] });
   return () => {
     clearTimeout(settling);
+    scroller.removeEventListener("click", giveWay);
     sight.disconnect();
     changes.disconnect();
   };

@@ -23,7 +23,10 @@ export function EntryTick({ entry: { id, name }, kind, place, onToggle }: Props)
       label={place ? t("tickedEntry", { name, state }) : state}
       subject={id}
       checked={useFound(tickId)}
-      onChange={(ticked) => { setFound(tickId, ticked, name); onToggle?.(); }}
+      onChange={(ticked) => {
+        setFound(tickId, ticked, name);
+        onToggle?.();
+      }}
     >
       {place !== "line" && <Text type={place ? "caption" : "strong"}>{state}</Text>}
     </Tick>

@@ -87,14 +87,25 @@ function NextPlace({ entryId, onLeave }: { entryId: string; onLeave(): void }): 
       {next && <PlaceGround location={next} onLeave={onLeave} />}
       <Text type="caption" color="muted">
         {next
-          ? joined(next.title, next.floorName, next.mapName, count > 1 && t("glance.oneOf", { count }))
+          ? joined(
+              next.title,
+              next.floorName,
+              next.mapName,
+              count > 1 && t("glance.oneOf", { count }),
+            )
           : t("glance.allLocked")}
       </Text>
     </Column>
   );
 }
 
-function PlaceGround({ location: { markerId }, onLeave }: { location: EntryLocation; onLeave(): void }): ReactElement {
+function PlaceGround({
+  location: { markerId },
+  onLeave,
+}: {
+  location: EntryLocation;
+  onLeave(): void;
+}): ReactElement {
   const navigation = useNavigation();
   return (
     <Ground

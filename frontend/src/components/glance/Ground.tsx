@@ -33,7 +33,9 @@ export function Ground({ marker, onOpenMap }: Props): ReactElement {
   const pane = usePaneSize();
   // Worked out and not measured, so that the tiles are asked for in the first render.
   const width = Math.min(pane.width, COLUMN_WIDTH) - 2 * GUTTER;
-  const height = Math.round(Math.min(HEIGHT.most, Math.max(HEIGHT.least, pane.height * HEIGHT.share)));
+  const height = Math.round(
+    Math.min(HEIGHT.most, Math.max(HEIGHT.least, pane.height * HEIGHT.share)),
+  );
   const { backdrop } = mapInkFor(usePalette());
   return (
     <View style={[styles.frame, { height, backgroundColor: backdrop }]}>
@@ -45,7 +47,14 @@ export function Ground({ marker, onOpenMap }: Props): ReactElement {
   );
 }
 
-function Surroundings({ marker, ...size }: { marker: PlacedMarker; width: number; height: number }): ReactElement {
+function Surroundings({
+  marker,
+  ...size
+}: {
+  marker: PlacedMarker;
+  width: number;
+  height: number;
+}): ReactElement {
   const { t } = useTranslation("map");
   const { id, title, map, floor, point, category } = marker;
   const density = Math.min(PixelRatio.get(), MOST_DENSITY);

@@ -28,7 +28,10 @@ export function SketchedGround({ marker, view, ink, width, height }: Props): Rea
   const at = ([x, y]: Point): Point => [floor.left + x * floor.width, floor.top + y * floor.height];
   const through = (points: Point[]): string => `M${points.map(at).join("L")}`;
 
-  function near<Shape extends { floorId: string }>(shapes: Shape[], pointsOf: (shape: Shape) => Point[]): Shape[] {
+  function near<Shape extends { floorId: string }>(
+    shapes: Shape[],
+    pointsOf: (shape: Shape) => Point[],
+  ): Shape[] {
     const isNear = (shape: Shape): boolean =>
       shape.floorId === marker.floor.id && overlap(boundsOf(pointsOf(shape)), shown);
     return shapes.filter(isNear).slice(0, MOST_SHAPES);
@@ -43,7 +46,12 @@ export function SketchedGround({ marker, view, ink, width, height }: Props): Rea
 
   return (
     <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-      <Path d={`M${left},${top}H${right}V${bottom}H${left}Z`} fill={ink.floor} stroke={ink.floorEdge} strokeWidth={2} />
+      <Path
+        d={`M${left},${top}H${right}V${bottom}H${left}Z`}
+        fill={ink.floor}
+        stroke={ink.floorEdge}
+        strokeWidth={2}
+      />
       <Path d={grid} stroke={ink.boldGrid} />
       {near(zones, ({ polygon }) => polygon).map((zone) => (
         <Path

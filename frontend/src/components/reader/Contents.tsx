@@ -39,7 +39,12 @@ interface Props {
 export function ContentsSheet({ onClose, ...list }: Props & { onClose: () => void }): ReactElement {
   const { t } = useTranslation("reader");
   return (
-    <Sheet tall title={t("contents.title")} heading={<Title panels={list.panels} onPin={onClose} />} onClose={onClose}>
+    <Sheet
+      tall
+      title={t("contents.title")}
+      heading={<Title panels={list.panels} onPin={onClose} />}
+      onClose={onClose}
+    >
       <Pages {...list} />
     </Sheet>
   );
@@ -106,7 +111,10 @@ function Pages(props: Props & { scrubbedId?: string }): ReactElement {
   const bookmarked = useBookmarkedPages(contents);
   const tallies = useStepTallies(guideId);
   const pages = onlyBookmarks ? bookmarked : contents;
-  const headings = useMemo(() => (html && !onlyBookmarks ? headingsOf(html) : []), [html, onlyBookmarks]);
+  const headings = useMemo(
+    () => (html && !onlyBookmarks ? headingsOf(html) : []),
+    [html, onlyBookmarks],
+  );
   const openPage = contents.find(({ id }) => id === pageId);
   const options = [
     { value: false, label: t("contents.all") },
@@ -130,7 +138,9 @@ function Pages(props: Props & { scrubbedId?: string }): ReactElement {
           highlightedId={scrubbedId ?? pageId}
           openId={pageId}
           headings={headings}
-          onOpen={(entry) => onOpen(entry, onlyBookmarks ? { anchor: bookmarkedAnchor(entry.id) } : undefined)}
+          onOpen={(entry) =>
+            onOpen(entry, onlyBookmarks ? { anchor: bookmarkedAnchor(entry.id) } : undefined)
+          }
           onOpenHeading={({ fragment }) => openPage && onOpen(openPage, { fragment })}
         />
       ) : onlyBookmarks ? (

@@ -2,7 +2,15 @@ import type { PageEntry } from "@ggr/domain/content/page";
 import type { PageTallies } from "@ggr/domain/playthrough/steps";
 import type { Heading } from "@ggr/domain/reader/headings";
 import type { FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
+import {
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { RecycledList } from "../shared/RecycledList";
 import { useBottomSpace } from "../shared/useBottomSpace";
@@ -98,17 +106,21 @@ export function ContentsList(props: Props): ReactElement {
           const ours = Math.abs(state.offset - state.wanted) < 2;
           if (!ours && Date.now() - state.movedAt > OWN_SCROLL_MS) byHand();
         }}
-        renderItem={({ item }) => !isPage(item) ? <HeadingRow heading={item} height={rowHeight} onOpen={onOpenHeading} /> : (
-          <ContentsRow
-            entry={item}
-            highlighted={item.id === highlightedId}
-            heads={heads.has(item)}
-            {...tallies.get(item.id)?.section}
-            inGuideWithSteps={tallies.size > 0}
-            height={rowHeight}
-            onOpen={open}
-          />
-        )}
+        renderItem={({ item }) =>
+          !isPage(item) ? (
+            <HeadingRow heading={item} height={rowHeight} onOpen={onOpenHeading} />
+          ) : (
+            <ContentsRow
+              entry={item}
+              highlighted={item.id === highlightedId}
+              heads={heads.has(item)}
+              {...tallies.get(item.id)?.section}
+              inGuideWithSteps={tallies.size > 0}
+              height={rowHeight}
+              onOpen={open}
+            />
+          )
+        }
       />
     </View>
   );

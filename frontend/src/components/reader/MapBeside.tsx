@@ -27,7 +27,8 @@ export function MapBeside(props: MapBesideProps): ReactElement {
   const { mapId, frame } = props;
   const { markerIds: ids, showMap: openMap } = props.pageMap;
   const [isOn, setOn] = useState(true);
-  const chosen = ids.length > 0 ? { label: t("chosen.thisPage"), ids, isOn, setOn, openMap } : undefined;
+  const chosen =
+    ids.length > 0 ? { label: t("chosen.thisPage"), ids, isOn, setOn, openMap } : undefined;
   return (
     <MapGate key={mapId} mapId={mapId} meanwhile={frame}>
       {(admitted) => <OpenMap {...props} {...admitted} chosen={chosen} />}
@@ -35,7 +36,9 @@ export function MapBeside(props: MapBesideProps): ReactElement {
   );
 }
 
-function OpenMap(props: MapBesideProps & AdmittedMap & { chosen: ChosenMarkers | undefined }): ReactElement {
+function OpenMap(
+  props: MapBesideProps & AdmittedMap & { chosen: ChosenMarkers | undefined },
+): ReactElement {
   const { map, remembered, chosen, pageMap, page, closeButton } = props;
   const { t } = useTranslation("map");
   const session = useMapSession(map, remembered, chosen);
@@ -47,13 +50,22 @@ function OpenMap(props: MapBesideProps & AdmittedMap & { chosen: ChosenMarkers |
   const buttons = (
     <>
       {closeButton}
-      <MapButton icon="list" label={t("list.title")} onPress={() => session.open({ kind: "list" })} />
+      <MapButton
+        icon="list"
+        label={t("list.title")}
+        onPress={() => session.open({ kind: "list" })}
+      />
     </>
   );
   return (
     <>
       <BehindSheets style={styles.fill}>
-        <MapStage session={session} sheetHeight={sheetHeight} pointedId={pageMap.pointing?.id} buttons={buttons} />
+        <MapStage
+          session={session}
+          sheetHeight={sheetHeight}
+          pointedId={pageMap.pointing?.id}
+          buttons={buttons}
+        />
       </BehindSheets>
       <MapPanel session={session} beside={page} onHeight={setSheetHeight} />
     </>
@@ -61,7 +73,11 @@ function OpenMap(props: MapBesideProps & AdmittedMap & { chosen: ChosenMarkers |
 }
 
 /** Reading on shuts a sheet about one spot. Any other is work in hand, and the map waits for it. */
-function useFollowPage(session: MapSession, pageId: string | undefined, pointing: Pointing | undefined): void {
+function useFollowPage(
+  session: MapSession,
+  pageId: string | undefined,
+  pointing: Pointing | undefined,
+): void {
   const { panel, markers, open, close, flyToMarker } = session;
   const isOfASpot = !!panel && OF_A_SPOT.includes(panel.kind);
   const leavePage = useEffectEvent(() => isOfASpot && close());

@@ -30,7 +30,9 @@ export function MapSide(props: Omit<MapBesideProps, "frame" | "closeButton">): R
   const backgroundColor = usePalette().page;
   const borderColor = usePaper().rule;
   const code = useQuery(MAP_CODE);
-  const closeButton = <MapButton icon="close" label={t("closeMap")} onPress={props.pageMap.toggle} />;
+  const closeButton = (
+    <MapButton icon="close" label={t("closeMap")} onPress={props.pageMap.toggle} />
+  );
   const frame = (state: ReactElement): ReactElement => (
     <>
       {state}

@@ -26,7 +26,8 @@ export function usePanels(hasMaps: boolean): Panels {
     possible,
     map,
     contents: possible && pinContents && !crowded,
-    pinContents: (pinned) => setPrefs({ pinContents: pinned, pinMap: pinMap && !(pinned && crowded) }),
+    pinContents: (pinned) =>
+      setPrefs({ pinContents: pinned, pinMap: pinMap && !(pinned && crowded) }),
     pinMap: (pinned) => setPrefs({ pinMap: pinned }),
   };
 }

@@ -112,7 +112,14 @@ function Reader({ route: { params } }: RouteProps<"Reader">): ReactElement {
     }
   }
 
-  const list = { guideId: params.id, contents, pageId: entry?.id, html: page?.html, panels, onOpen: jump };
+  const list = {
+    guideId: params.id,
+    contents,
+    pageId: entry?.id,
+    html: page?.html,
+    panels,
+    onOpen: jump,
+  };
   const anchor = (): string => sitting.target().anchor ?? "";
   const onTick = (): void => sitting.readHere();
   const named = typeof sheet === "object" ? sheet : null;
@@ -121,72 +128,76 @@ function Reader({ route: { params } }: RouteProps<"Reader">): ReactElement {
     <View style={[styles.columns, { backgroundColor: paper.ground }]}>
       {focused && <WhileReading />}
       <Pane>
-      <BehindSheets style={[styles.columns, { paddingLeft: left, paddingRight: panels.map ? 0 : right }]}>
-        {panels.contents && <ContentsPanel {...list} scrubbed$={scrubbed$} />}
-        <View style={styles.fill}>
-          <ReaderBar
-            guideTitle={guideTitle}
-            entry={entry}
-            anchor={anchor}
-            onSearch={() => setSheet("search")}
-            onPreferences={() => setSheet("preferences")}
+        <BehindSheets
+          style={[styles.columns, { paddingLeft: left, paddingRight: panels.map ? 0 : right }]}
+        >
+          {panels.contents && <ContentsPanel {...list} scrubbed$={scrubbed$} />}
+          <View style={styles.fill}>
+            <ReaderBar
+              guideTitle={guideTitle}
+              entry={entry}
+              anchor={anchor}
+              onSearch={() => setSheet("search")}
+              onPreferences={() => setSheet("preferences")}
+            />
+            {focused && <StatusBanners />}
+            <ReadingPage
+              reading={reading}
+              frame={frame}
+              pageTurn={pageTurn}
+              former={changes?.former}
+              watchesMarkers={panels.map}
+              onGlance={glanceAt}
+              onEvent={hear}
+            />
+            <ReaderFooter
+              contents={contents}
+              index={index}
+              onTurn={turn}
+              onJump={jump}
+              onScrub={(at) => scrubbed$.set(at)}
+              anchor={anchor}
+              finding={!!finder.finding}
+              onContents={panels.contents ? undefined : () => setSheet("contents")}
+              onMap={mapId && !panels.map ? pageMap.toggle : undefined}
+            >
+              {finder.finding && (
+                <FindStrip finding={finder.finding} onResults={() => setSheet("search")} />
+              )}
+              {changes && !finder.finding && (
+                <ChangesStrip
+                  count={changes.former ? newParagraphs : 0}
+                  onNext={() => frame.current?.send({ type: "nextChange" })}
+                  onDismiss={changes.dismiss}
+                />
+              )}
+              <PlaceStrip reading={reading} />
+            </ReaderFooter>
+          </View>
+        </BehindSheets>
+        {sheet === "contents" && <ContentsSheet {...list} onClose={closeSheet} />}
+        {sheet === "search" && (
+          <SearchSheet
+            guideId={params.id}
+            lastQuery={lastQuery}
+            onClose={closeSheet}
+            onOpen={(...chosen) => {
+              closeSheet();
+              finder.start(...chosen);
+            }}
           />
-          {focused && <StatusBanners />}
-          <ReadingPage
-            reading={reading}
-            frame={frame}
-            pageTurn={pageTurn}
-            former={changes?.former}
-            watchesMarkers={panels.map}
-            onGlance={glanceAt}
-            onEvent={hear}
-          />
-          <ReaderFooter
-            contents={contents}
-            index={index}
-            onTurn={turn}
-            onJump={jump}
-            onScrub={(at) => scrubbed$.set(at)}
-            anchor={anchor}
-            finding={!!finder.finding}
-            onContents={panels.contents ? undefined : () => setSheet("contents")}
-            onMap={mapId && !panels.map ? pageMap.toggle : undefined}
-          >
-            {finder.finding && (
-              <FindStrip finding={finder.finding} onResults={() => setSheet("search")} />
-            )}
-            {changes && !finder.finding && (
-              <ChangesStrip
-                count={changes.former ? newParagraphs : 0}
-                onNext={() => frame.current?.send({ type: "nextChange" })}
-                onDismiss={changes.dismiss}
-              />
-            )}
-            <PlaceStrip reading={reading} />
-          </ReaderFooter>
-        </View>
-      </BehindSheets>
-      {sheet === "contents" && <ContentsSheet {...list} onClose={closeSheet} />}
-      {sheet === "search" && (
-        <SearchSheet
-          guideId={params.id}
-          lastQuery={lastQuery}
-          onClose={closeSheet}
-          onOpen={(...chosen) => {
-            closeSheet();
-            finder.start(...chosen);
-          }}
-        />
-      )}
-      {sheet === "steps" && <StepsSheet guideId={params.id} onClose={closeSheet} />}
-      {sheet === "preferences" && (
-        <Sheet seeThrough title={t("preferences.title")} onClose={closeSheet}>
-          <PreferencesForm plainText={isPlainText(page)} />
-        </Sheet>
-      )}
-      {named && <Glance key={named.id} id={named.id} onTick={onTick} onClose={closeSheet} />}
+        )}
+        {sheet === "steps" && <StepsSheet guideId={params.id} onClose={closeSheet} />}
+        {sheet === "preferences" && (
+          <Sheet seeThrough title={t("preferences.title")} onClose={closeSheet}>
+            <PreferencesForm plainText={isPlainText(page)} />
+          </Sheet>
+        )}
+        {named && <Glance key={named.id} id={named.id} onTick={onTick} onClose={closeSheet} />}
       </Pane>
-      {panels.map && mapId && <MapSide mapId={mapId} pageMap={pageMap} page={{ id: entry?.id, onTick }} />}
+      {panels.map && mapId && (
+        <MapSide mapId={mapId} pageMap={pageMap} page={{ id: entry?.id, onTick }} />
+      )}
     </View>
   );
 }

@@ -16,8 +16,7 @@ export function drawZones(
   ink: MapInk,
 ): void {
   const { frame, boldness } = patch;
-  const colorOf = (zone: Zone): string =>
-zoneInk(zone, ink);
+  const colorOf = (zone: Zone): string => zoneInk(zone, ink);
 
   const draw = (some: readonly Zone[], { fill, width }: typeof PLAIN): void => {
     const groups = [...byColor(some, colorOf)].map(([color, group]) => ({

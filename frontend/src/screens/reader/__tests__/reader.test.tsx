@@ -360,7 +360,8 @@ third,Third Shard,Shards,1,8,,
 echo,Cave Echo,Echoes,2,2,,`,
   "checklists/shards.csv": "marker\nshard",
 };
-const resize = (width, height) => Dimensions.set({ window: { ...Dimensions.get("window"), width, height } });
+const resize = (width, height) =>
+  Dimensions.set({ window: { ...Dimensions.get("window"), width, height } });
 const routes = () => navigator.getRootState().routes;
 
 test("links open sheets over the page, and the map opens on the page's markers", async () => {
