@@ -10,8 +10,8 @@ const store = (): UseStore => (opened ??= createStore("downloads-v1", "files"));
 /** An array sorts after every string. */
 const within = (folder: string): IDBKeyRange => IDBKeyRange.bound([folder], [folder, []]);
 
-function keys(range?: IDBKeyRange): Promise<Key[]> {
-  return store()("readonly", (files) => promisifyRequest(files.getAllKeys(range))) as Promise<
+function keys(range: IDBKeyRange, count?: number): Promise<Key[]> {
+  return store()("readonly", (files) => promisifyRequest(files.getAllKeys(range, count))) as Promise<
     Key[]
   >;
 }
@@ -22,7 +22,15 @@ function read(...key: Key): Promise<Uint8Array<ArrayBuffer> | string | undefined
 
 // Browsers offer `storage` and `locks` only over HTTPS and on localhost.
 export const storedFiles: StoredFiles = {
-  folders: async () => [...new Set((await keys()).map(([folder]) => folder))],
+  // From folder to folder, so that a launch does not read the name of every tile.
+  async folders() {
+    const found: string[] = [];
+    for (;;) {
+      const [key] = await keys(IDBKeyRange.lowerBound([found.at(-1) ?? "", []]), 1);
+      if (!key) return found;
+      found.push(key[0]);
+    }
+  },
   names: async (folder) => (await keys(within(folder))).map(([, name]) => name),
   write: (folder, files) =>
     setMany(

@@ -1,7 +1,7 @@
 import type { Guide } from "@ggr/domain/content/guide";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useOffer } from "../../data/downloads/sizes";
+import { useOffer } from "../../data/downloads/offer";
 import { Button } from "../shared/Button";
 import { Dialog } from "../shared/Dialog";
 import { ErrorText } from "../shared/ErrorText";

@@ -5,12 +5,12 @@ import { reportFault } from "../../platform/crashReports";
 import { keepAppOffline } from "../../platform/offlineApp";
 import { storedFiles } from "../../platform/storedFiles";
 import { savedProgress } from "../achievements/savedProgress";
-import { api } from "../api/client";
 import { refresh } from "../api/queries";
 import { queryClient } from "../api/queryClient";
 import { session$ } from "../session/session";
 import { isFinal, isRefusal, noRoom, withRetries } from "./failures";
 import { inTurn, prune, sweep } from "./folders";
+import { fetchManifest, sizeOf } from "./offer";
 import { fetched$ } from "./progress";
 import {
   changeDownload,
@@ -20,7 +20,6 @@ import {
   isPending,
   ownDownloads,
 } from "./records";
-import { sizeOf } from "./sizes";
 import { transfer } from "./transfer";
 
 /** How often a guide may be published again under one download before that gives up. */
@@ -32,8 +31,7 @@ const editionsIn = (manifest: Manifest): string =>
     .join();
 
 async function bringEdition(download: Download, signal: AbortSignal): Promise<Manifest> {
-  const params = { id: download.guide.id };
-  const ask = (): Promise<Manifest> => api("GET /api/guides/:id/download", { params }, { signal });
+  const ask = (): Promise<Manifest> => fetchManifest(download.guide.id, signal);
   let manifest = await withRetries(signal, ask);
   for (let edition = 1; ; edition++) {
     try {

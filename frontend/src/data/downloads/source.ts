@@ -25,6 +25,9 @@ const FULLER_ONLINE: RouteKey[] = [
   "GET /api/games/:id/achievement-progress",
 ];
 
+/** The server packs a game when it is first asked about an edition, and a large one takes a while. */
+export const PACKING = { timeout: 60_000 };
+
 /** Every id starts with its game's. */
 function gameAskedOf(input: unknown): string {
   return gameOf((input as { params?: { id?: string } } | undefined)?.params?.id ?? "");
@@ -37,7 +40,7 @@ function editionCheck({ id, userId, guide }: Download): UseQueryOptions<null> {
     queryKey: queryKeyOf(route, { download: id }, userId),
     async queryFn() {
       const asked = findDownload(id);
-      const offered = await api(route, { params: { id: guide.id } }, { asUser: userId });
+      const offered = await api(route, { params: { id: guide.id } }, { ...PACKING, asUser: userId });
       if (!isReadable(asked) || findDownload(id)?.copy !== asked.copy) return null;
       const { edition, game, extras, outdated = false } = asked.copy;
       const restDiffers = game !== offered.game || (extras?.edition ?? null) !== offered.extras;

@@ -5,17 +5,19 @@ import { mapEntry } from "@ggr/domain/guides/mapRow";
 import { isGone } from "../api/client";
 import { restoreAnswer } from "../api/keptAnswers";
 import { queryClient } from "../api/queryClient";
+import { ownDownloads } from "../downloads/records";
 import { prefs } from "../prefs/prefs";
 import { pagesQuery, type RowSource } from "../listing/rowSource";
 import type { SavedRows } from "../listing/savedRows";
 
-/** Guides that the player has opened are found offline, however far down the list they are. */
+/** Guides that the player has opened or downloaded are found offline, however far down the list they are. */
 function openedGuides(): SavedRows<Guide>[] {
   const queries = queryClient.getQueryCache().findAll({ queryKey: ["GET /api/guides/:id"] });
-  return queries.flatMap(({ state }) => {
+  const opened = queries.flatMap(({ state }) => {
     const guide = state.data as Guide | undefined;
     return guide && !isGone(state.error) ? [{ at: state.dataUpdatedAt, rows: [guide] }] : [];
   });
+  return [{ at: 0, rows: ownDownloads().map(({ guide }) => guide) }, ...opened];
 }
 
 export function guideSource(sort: GuideSort): RowSource<Guide> {

@@ -311,6 +311,8 @@ test("offline, the whole game opens, ticks wait, and extras end with their membe
   await waitFor(async () => expect(await stored()).toContain("earned.progress"));
   const cached = (await AsyncStorage.getAllKeys()).filter((key) => key.includes("cache/"));
   await AsyncStorage.multiRemove(cached);
+  await relaunch("/guides", { offline: true });
+  await screen.findByTestId("guide-row");
 
   await relaunch("/maps/all~vale?marker=secret-1", { offline: true });
   await screen.findByText("Strike it twice.");

@@ -5,6 +5,11 @@ import { api } from "../api/client";
 import { queryKeyOf } from "../api/queryKey";
 import { inSlices } from "../inSlices";
 import { useUserId } from "../session/session";
+import { PACKING } from "./source";
+
+export function fetchManifest(id: string, signal: AbortSignal): Promise<Manifest> {
+  return api("GET /api/guides/:id/download", { params: { id } }, { ...PACKING, signal });
+}
 
 export async function sizeOf(manifest: Manifest, withoutLargePictures = false): Promise<number> {
   let total = 0;
@@ -25,7 +30,7 @@ export function useOffer(id: string): UseQueryResult<Offer> {
   return useQuery({
     queryKey: queryKeyOf("download offer", { id }, useUserId()),
     async queryFn({ signal }) {
-      const manifest = await api("GET /api/guides/:id/download", { params: { id } }, { signal });
+      const manifest = await fetchManifest(id, signal);
       const bytes = await sizeOf(manifest);
       const largePictureBytes = bytes - (await sizeOf(manifest, true));
       return { bytes, largePictureBytes, hasExtras: !!manifest.extras };
