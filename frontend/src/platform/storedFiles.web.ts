@@ -11,9 +11,9 @@ const store = (): UseStore => (opened ??= createStore("downloads-v1", "files"));
 const within = (folder: string): IDBKeyRange => IDBKeyRange.bound([folder], [folder, []]);
 
 function keys(range: IDBKeyRange, count?: number): Promise<Key[]> {
-  return store()("readonly", (files) => promisifyRequest(files.getAllKeys(range, count))) as Promise<
-    Key[]
-  >;
+  return store()("readonly", (files) =>
+    promisifyRequest(files.getAllKeys(range, count)),
+  ) as Promise<Key[]>;
 }
 
 function read(...key: Key): Promise<Uint8Array<ArrayBuffer> | string | undefined> {

@@ -40,7 +40,11 @@ function editionCheck({ id, userId, guide }: Download): UseQueryOptions<null> {
     queryKey: queryKeyOf(route, { download: id }, userId),
     async queryFn() {
       const asked = findDownload(id);
-      const offered = await api(route, { params: { id: guide.id } }, { ...PACKING, asUser: userId });
+      const offered = await api(
+        route,
+        { params: { id: guide.id } },
+        { ...PACKING, asUser: userId },
+      );
       if (!isReadable(asked) || findDownload(id)?.copy !== asked.copy) return null;
       const { edition, game, extras, outdated = false } = asked.copy;
       const restDiffers = game !== offered.game || (extras?.edition ?? null) !== offered.extras;
