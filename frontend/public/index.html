@@ -33,7 +33,7 @@
         background: inherit;
       }
       #first-page {
-        visibility: hidden;
+        display: none;
       }
       /*
        * The navigator takes a covered screen out of the layout. Its lists would then measure every
@@ -47,7 +47,7 @@
     <noscript>
       <style>
         #first-page {
-          visibility: visible;
+          display: flex;
         }
         #first-page iframe {
           display: none;

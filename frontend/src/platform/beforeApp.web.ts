@@ -9,6 +9,9 @@ import { BUTTONS, type FirstPage, nameOf } from "./firstPageApi";
 /** The Latin letters of the faces that a page is set in by default. */
 declare const PAGE_FONTS: { family: string; weight: string; url: string }[];
 
+/** Pictures wait no longer than this for the app. */
+const PICTURES_WAIT_MS = 2000;
+
 /** Whether the app has run here before. If so, paints the ground in the player's theme. */
 function greetReturningPlayer(): boolean {
   try {
@@ -28,6 +31,25 @@ function fitWindow(element: HTMLElement): void {
   const frame = element.querySelector("iframe");
   if (frame) fitting.content.querySelector("iframe")?.replaceWith(frame);
   element.lastElementChild?.replaceChildren(fitting.content);
+}
+
+/** Pictures would take the connection from the app's scripts, so they follow those. */
+function loadPicturesInView(element: HTMLElement): void {
+  const sources = new Map<Element, string>();
+  const observer = new IntersectionObserver((entries) => {
+    for (const { target, isIntersecting } of entries) {
+      if (!isIntersecting) continue;
+      target.setAttribute("src", sources.get(target) ?? "");
+      observer.unobserve(target);
+    }
+  });
+  for (const picture of element.querySelectorAll("img")) {
+    sources.set(picture, picture.src);
+    picture.removeAttribute("src");
+  }
+  const start = (): void => sources.forEach((_, picture) => observer.observe(picture));
+  addEventListener("DOMContentLoaded", start);
+  setTimeout(start, PICTURES_WAIT_MS);
 }
 
 function addressOf(href: string): string | undefined {
@@ -87,6 +109,7 @@ if (greetReturningPlayer()) element?.remove();
 else if (element) {
   const first: FirstPage = (globalThis.firstPage = { element, fonts: [], events: [] });
   fitWindow(element);
+  loadPicturesInView(element);
   const frame = element.querySelector("iframe");
   if (frame) hostFrame(first, frame);
   element.querySelector("article")?.remove();
@@ -96,6 +119,6 @@ else if (element) {
     event.preventDefault();
     first.pressed = nameOf(button);
   });
-  element.style.visibility = "visible";
+  element.style.display = "flex";
   document.getElementById("root")?.setAttribute("aria-hidden", "true");
 }

@@ -1,7 +1,7 @@
 import { BUTTONS, type FirstPage, nameOf } from "./firstPageApi";
 
-/** The app is shown once this many frames have passed with nothing left to wait for. */
-const CALM_FRAMES = 4;
+/** Frames in which nothing is left to wait for. A page is painted by another process, and later. */
+const CALM_FRAMES = { screen: 2, page: 4 };
 /** After this many, it is shown though its page or its list never caught up. */
 const PATIENT_FRAMES = 120;
 
@@ -67,7 +67,8 @@ export function takeOver(isLoading: () => boolean): void {
     const alike = loaded && (hasPage ? pageShown : catchUp(element, root!));
     calm = alike ? calm + 1 : 0;
     if (loaded) waited++;
-    if (calm < CALM_FRAMES && waited < PATIENT_FRAMES) requestAnimationFrame(check);
+    if (calm < CALM_FRAMES[hasPage ? "page" : "screen"] && waited < PATIENT_FRAMES)
+      requestAnimationFrame(check);
     else reveal(first!, root!);
   }
   // A test id names one element, which from here on is the app's.
