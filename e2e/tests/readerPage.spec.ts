@@ -62,9 +62,10 @@ test("tables, spoilers, pictures and right-to-left text behave", async ({ page }
   await expect(leaf.getByText("שלום")).toHaveCSS("direction", "rtl");
 
   await picture.click();
-  await page.getByRole("button", { name: "Zoom in" }).tap();
+  // Not a tap: Chromium would spend it on stopping the table, which is still gliding.
+  await page.getByRole("button", { name: "Zoom in" }).click();
   await expect(page.getByTestId("zoomed-picture")).toHaveCSS("transform", /^matrix\(1\.6,/);
-  await page.getByRole("button", { name: "Close" }).tap();
+  await page.getByRole("button", { name: "Close" }).click();
   await expect(page.getByTestId("reader-title")).toHaveText("Gate");
 });
 
