@@ -1,4 +1,4 @@
-import { existsSync, statSync } from "node:fs";
+import { statSync } from "node:fs";
 import { WEBSITE_DIR } from "../packageFiles";
 import { createPreviewServer } from "../preview/previewServer";
 import { OperatorError, readSettings, ServerSettings } from "../settings";
@@ -16,8 +16,7 @@ export async function preview(folder: string, { all }: { all?: boolean }): Promi
   }
   const { HOST, PORT } = process.env;
   const settings = readSettings(ServerSettings, { HOST, PORT: PORT || DEFAULT_PORT });
-  const website = existsSync(WEBSITE_DIR) ? WEBSITE_DIR : undefined;
-  const { app, preview: live } = await createPreviewServer(folder, website);
+  const { app, preview: live } = await createPreviewServer(folder, WEBSITE_DIR);
   live.on("read", (report) => printReport(folder, report, { all, dryRun: true }));
   live.on("failed", (error) => console.error(`${folder} could not be read: ${String(error)}`));
   const address = await listen(app, settings);

@@ -1,4 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native";
+import { Share } from "react-native";
+import { SERVER_ADDRESS } from "../../../platform/serverAddress";
 import { launch } from "../../../testing/launch";
 import { withStandIn } from "../../../testing/standIn";
 
@@ -31,4 +33,11 @@ test("a link to an item may name a creature, with all of its locations", async (
   await launch("/items/moss~reed");
   await press("Show more locations (1 left)");
   expect(screen.getByText("Nest k")).toBeOnTheScreen();
+
+  const sheet = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+  await press("Share");
+  expect(Object.values(sheet.mock.calls[0][0])).toEqual([
+    "Reed",
+    `${SERVER_ADDRESS}/creatures/moss~reed`,
+  ]);
 });
