@@ -81,6 +81,12 @@ test("6: a Premium member's download has every page, picture and map in airplane
   await page.getByRole("button", { name: /Stair.*Clue1/ }).click();
   await expect(page.getByTestId("reader-title")).toHaveText("Stair");
 
+  await relaunch(page, `${own.url}/guides/ember/read`);
+  await openLeaf(page).getByText("the first shard").click();
+  await expect(page.getByText("Behind the broken pew.")).toBeVisible();
+  const tile = page.getByTestId("ground").locator("img").first();
+  await expect(tile).toHaveJSProperty("naturalWidth", 256);
+
   await relaunch(page, `${own.url}/maps/ember~vale?marker=shard-6`);
   await expect(page.getByText("Under the falls.")).toBeVisible();
   await expect(async () => {

@@ -108,7 +108,7 @@ export type FrameEvent =
   | { type: "tick"; id: string; found: boolean; words: string }
   /** The buttons under the title. */
   | { type: "filterSteps" | "layout" }
-  | { type: "link"; href: string }
+  | { type: "link"; href: string; words: string }
   | { type: "picture"; url: string; alt: string }
   /** How far a swipe has pulled the page; 0 when it is let go without a turn. */
   | { type: "drag"; distance: number }

@@ -50,12 +50,13 @@ export function watchInput(leaves: Leaves): void {
     if (spoiler) return { run: () => leaf?.reveal(spoiler) };
     const failed = target.closest(".failed");
     if (failed) return { run: () => retryPicture(failed) };
-    const href = target.closest("a[href]")?.getAttribute("href");
+    const link = target.closest("a[href]");
+    const href = link?.getAttribute("href");
     if (href?.startsWith("/media/")) {
       const alt = target.getAttribute("alt") ?? target.textContent ?? "";
       return { run: () => tell({ type: "picture", url: href, alt }) };
     }
-    if (href) return { run: () => tell({ type: "link", href }) };
+    if (href) return { run: () => tell({ type: "link", href, words: link?.textContent ?? "" }) };
     const details = target.closest("summary")?.closest("details");
     if (details) return { run: () => leaf?.toggleSpoiler(details) };
     if (target instanceof HTMLImageElement && target.matches("[role=button]")) {

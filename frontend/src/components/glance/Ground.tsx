@@ -17,7 +17,9 @@ import { SketchedGround } from "./SketchedGround";
 
 const PIN = 40;
 /** Its height, as a share of the pane's and in points. */
-const HEIGHT = { share: 0.24, least: 132, most: 260 };
+const HEIGHT = { share: 0.24, least: 112, most: 260 };
+/** In a narrower frame the button would reach the pin, unless the frame is this high. */
+const NARROW = { below: 340, least: 152 };
 /** Finer tiles than this are four times the download for little gain. */
 const MOST_DENSITY = 1.5;
 
@@ -33,9 +35,8 @@ export function Ground({ marker, onOpenMap }: Props): ReactElement {
   const pane = usePaneSize();
   // Worked out and not measured, so that the tiles are asked for in the first render.
   const width = Math.min(pane.width, COLUMN_WIDTH) - 2 * GUTTER;
-  const height = Math.round(
-    Math.min(HEIGHT.most, Math.max(HEIGHT.least, pane.height * HEIGHT.share)),
-  );
+  const { least } = width < NARROW.below ? NARROW : HEIGHT;
+  const height = Math.round(Math.min(HEIGHT.most, Math.max(least, pane.height * HEIGHT.share)));
   const { backdrop } = mapInkFor(usePalette());
   return (
     <View style={[styles.frame, { height, backgroundColor: backdrop }]}>

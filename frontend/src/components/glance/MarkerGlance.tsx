@@ -4,7 +4,7 @@ import { sumOf } from "@ggr/domain/playthrough/goals";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { isGone } from "../../data/api/client";
+import { isGone, isServerFault } from "../../data/api/client";
 import { isLocked } from "../../data/maps/maps";
 import { type PlacedMarker, usePlacedMarker } from "../../data/maps/placedMarker";
 import { useGoals, useGroupTallies } from "../../data/playthrough/goals";
@@ -15,8 +15,8 @@ import { LockedExtra } from "../map/LockedExtra";
 import { MarkerFault } from "../map/MarkerFault";
 import { MarkerHeading } from "../map/MarkerHeading";
 import { MissableWarning } from "../map/MissableWarning";
+import { FaultStrip } from "../shared/FaultStrip";
 import { Sheet } from "../shared/Sheet";
-import { Failure } from "../shared/States";
 import { Text } from "../shared/Text";
 import { Ground } from "./Ground";
 
@@ -25,17 +25,19 @@ const LONGEST_ABOVE = 160;
 
 export interface GlanceProps {
   id: string;
+  /** The link's, which stand in until the name has come. */
+  words?: string;
   onTick(): void;
   onClose(): void;
 }
 
 /** Where a marker is and whether it is found, over the page that names it. */
-export function MarkerGlance({ id, onTick, onClose }: GlanceProps): ReactElement {
+export function MarkerGlance({ id, words, onTick, onClose }: GlanceProps): ReactElement {
   const { t } = useTranslation("map");
   const navigation = useNavigation();
   const { marker, detail } = usePlacedMarker(id);
-  const { data, error, refetch } = detail;
-  const title = marker?.title || data?.title || t("marker.untitled");
+  const { data, error } = detail;
+  const title = marker?.title || data?.title || words || t("marker.untitled");
   const summary = useSummary(gameOf(id), marker);
   const description = !!data?.description && <Text>{data.description}</Text>;
   const isShort = (data?.description.length ?? 0) <= LONGEST_ABOVE;
@@ -48,14 +50,15 @@ export function MarkerGlance({ id, onTick, onClose }: GlanceProps): ReactElement
   function body(): ReactElement {
     if (isLocked(error)) return <LockedExtra gameId={gameOf(id)} />;
     if (error && isGone(error)) return <MarkerFault error={error} />;
-    if (error && !marker && !data) return <Failure error={error} onRetry={() => void refetch()} />;
     return (
       <>
-        <Ground marker={marker} onOpenMap={openMap} />
+        {(marker || !error) && <Ground marker={marker} onOpenMap={openMap} />}
+        <FaultStrip queries={[detail]} />
         <MissableWarning markerId={id} />
-        {error && !data && <MarkerFault error={error} />}
+        {error && !data && !isServerFault(error) && <MarkerFault error={error} />}
         {isShort && description}
-        {(marker ?? data) && <FoundButton markerId={id} title={title} onToggle={onTick} />}
+        {/* A tick needs only the id, so no failure stands in its way. */}
+        {(data ?? error) && <FoundButton markerId={id} title={title} onToggle={onTick} />}
         {!isShort && description}
         {data?.imageUrl && <Screenshot url={data.imageUrl} title={title} />}
       </>
@@ -65,7 +68,14 @@ export function MarkerGlance({ id, onTick, onClose }: GlanceProps): ReactElement
   return (
     <Sheet
       title={title}
-      heading={<MarkerHeading title={title} detail={summary} category={marker?.category} />}
+      heading={
+        <MarkerHeading
+          title={title}
+          detail={summary}
+          category={marker?.category}
+          sharedId={marker?.id}
+        />
+      }
       onClose={onClose}
     >
       {body()}

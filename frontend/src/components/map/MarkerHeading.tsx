@@ -1,6 +1,8 @@
 import type { Category } from "@ggr/domain/content/map";
+import { markerAddress } from "@ggr/domain/site/addresses";
 import type { ReactElement } from "react";
 import { CategoryBadge } from "../mapCanvas/CategoryBadge";
+import { ShareButton } from "../shared/ShareButton";
 import { Column, Row } from "../shared/Stack";
 import { Text } from "../shared/Text";
 
@@ -10,9 +12,17 @@ interface Props {
   category: Category | undefined;
   /** Screen readers say each new title. */
   announced?: boolean;
+  /** The marker's id, if others can see it too. */
+  sharedId?: string;
 }
 
-export function MarkerHeading({ title, detail, category, announced }: Props): ReactElement {
+export function MarkerHeading({
+  title,
+  detail,
+  category,
+  announced,
+  sharedId,
+}: Props): ReactElement {
   return (
     <Row gap={12}>
       {category && <CategoryBadge category={category} size={40} />}
@@ -31,6 +41,7 @@ export function MarkerHeading({ title, detail, category, announced }: Props): Re
           </Text>
         )}
       </Column>
+      {sharedId && <ShareButton title={title} address={markerAddress(sharedId)} />}
     </Row>
   );
 }

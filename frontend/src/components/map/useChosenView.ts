@@ -12,7 +12,7 @@ export function useChosenView(session: MapSession): void {
     const held = ids?.filter((id) => markers && markers.indexOf(id) >= 0) ?? [];
     const main = held.find((id) => !isFound(id)) ?? held[0];
     if (!main) return;
-    frameMarkers(session, held, main, { animate: hasFramed.current });
+    frameMarkers(session, held, main, { animate: hasFramed.current, roomy: true });
     hasFramed.current = true;
   });
   const loaded = !!markers;

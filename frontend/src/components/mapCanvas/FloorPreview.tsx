@@ -54,6 +54,9 @@ export function TilePicture(props: {
     <Image
       source={usePrivateSource(props.url)}
       alt=""
+      accessibilityLabel=""
+      // In a sheet, a lazy picture would wait for the slide to bring it into the window.
+      loading="eager"
       onLoad={props.onSettled}
       onError={props.onSettled}
       style={[styles.tile, props.place]}

@@ -39,7 +39,7 @@ export function DocumentView({ title, html, paper }: Props): ReactElement {
       paper={paper ?? usualPaper}
       visit={visit}
       target={() => ({ fragment })}
-      onEvent={(event) => event.type === "link" && follow(event.href)}
+      onEvent={(event) => event.type === "link" && follow(event)}
     />
   );
 }

@@ -71,7 +71,7 @@ export function ReadingPage(props: Props): ReactElement {
       case "place":
         return sitting.notePlace(event.visit, event.anchor, event.byHand);
       case "link":
-        return follow(event.href);
+        return follow(event);
       case "tick":
         return tick(event.id, event.found, event.words);
       case "drag":

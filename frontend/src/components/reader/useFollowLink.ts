@@ -7,6 +7,8 @@ import { openOutside } from "../shared/openOutside";
 export interface Named {
   kind: "marker" | "item";
   id: string;
+  /** What the link says. */
+  words: string;
 }
 
 /** Opens a page's link over this screen, so that Back returns to the same sentence. */
@@ -14,18 +16,18 @@ export function useFollowLink(
   openPage: (pageId: string | null, fragment: string) => void,
   /** Shows these in place of their screens. */
   glanceAt?: (named: Named) => void,
-): (href: string) => void {
+): (tapped: { href: string; words: string }) => void {
   const navigation = useNavigation();
-  return (href) => {
+  return ({ href, words }) => {
     const link = parseLink(href);
     switch (link?.kind) {
       case "page":
         return openPage(link.pageId, link.fragment);
       case "marker":
-        if (glanceAt) return glanceAt({ kind: "marker", id: link.id });
+        if (glanceAt) return glanceAt({ kind: "marker", id: link.id, words });
         return navigation.navigate("Map", { id: ownerOf(link.id), marker: link.id });
       case "item":
-        if (glanceAt) return glanceAt({ kind: "item", id: link.id });
+        if (glanceAt) return glanceAt({ kind: "item", id: link.id, words });
         return navigation.navigate("Item", { id: link.id });
       case "checklist":
         return navigation.navigate("Checklist", { id: link.id });
