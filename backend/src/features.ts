@@ -6,6 +6,7 @@ import { pageRoutes } from "./pages/routes";
 import { mapRoutes } from "./maps/routes";
 import { checklistRoutes } from "./checklists/routes";
 import { playthroughRoutes } from "./playthrough/routes";
+import { searchRoutes } from "./search/routes";
 import { accountRoutes } from "./accounts/routes";
 import { uploadRoutes } from "./uploads/routes";
 import { communityRoutes } from "./community/routes";
@@ -25,6 +26,7 @@ export const FEATURES: ((router: Router, context: Context) => void | Promise<voi
   mapRoutes,
   checklistRoutes,
   playthroughRoutes,
+  searchRoutes,
   accountRoutes,
   uploadRoutes,
   communityRoutes,

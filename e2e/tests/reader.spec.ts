@@ -151,7 +151,7 @@ test("a search opens at its match, steps on, and leaves the place alone", async 
   const saved = await savedPlaces(page);
   await button(page, "Search this guide").tap();
   await page.getByRole("searchbox").fill("chapter 41 step 2");
-  await expect(page.getByText("1 page", { exact: true })).toBeVisible();
+  await expect(page.getByText("1 result", { exact: true })).toBeVisible();
   await expectAccessible(page);
   await page.getByRole("button", { name: /^Chapter 41/ }).tap();
 

@@ -54,6 +54,7 @@ const table = (it) => ({
   "GET /api/games/:id/checklists": [EVERYONE, game],
   "GET /api/games/:id/playthrough": [EVERYONE, game],
   "GET /api/games/:id/goals": [EVERYONE, game],
+  "GET /api/games/:id/search": [EVERYONE, { ...game, query: { q: "shard" } }],
   "GET /api/games/:id/items": [EVERYONE, game],
   "GET /api/games/:id/creatures": [EVERYONE, game],
   "GET /api/games/:id/database": [EVERYONE, game],

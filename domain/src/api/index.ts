@@ -10,6 +10,7 @@ import { guideEndpoints } from "./guides";
 import { mapEndpoints } from "./maps";
 import { pageEndpoints } from "./pages";
 import { playthroughEndpoints } from "./playthrough";
+import { searchEndpoints } from "./search";
 import { shelfEndpoints } from "./shelf";
 import { syncEndpoints } from "./sync";
 import { systemEndpoints } from "./system";
@@ -23,6 +24,7 @@ export const endpoints = {
   ...mapEndpoints,
   ...checklistEndpoints,
   ...playthroughEndpoints,
+  ...searchEndpoints,
   ...databaseEndpoints,
   ...achievementEndpoints,
   ...updateEndpoints,

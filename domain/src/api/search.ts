@@ -11,7 +11,10 @@ const Hit = z.object({
 });
 
 export const GameHit = z.discriminatedUnion("kind", [
-  /** All of one map's markers that have one name. `id` is the first that is not ahead, if any. */
+  /**
+   * All of one map's markers that have one title, or whose many titles begin with one name.
+   * `id` is the first that is not ahead, if any.
+   */
   Hit.extend({
     kind: z.literal("marker"),
     mapId: z.string(),

@@ -12,6 +12,8 @@ export interface NamedEntry {
   hit: HitOf<EntryKind>;
   key: string;
   wideKey: string;
+  /** An achievement lies as far on as the page that tells how to earn it. */
+  pageId?: string | null;
 }
 
 export type EntryNames = Record<EntryKind, NamedEntry[]>;
@@ -27,29 +29,36 @@ export function* indexEntries(
     creature: yield* named(creatures, ({ id, name, types }) => {
       return { kind: "creature", id, title: name, snippet: types.join(" · "), isAhead: false };
     }),
-    achievement: yield* named(acrossPlatforms(achievements), (copies) => {
-      const { id, name, requirement } = copies[0]!;
-      return {
-        kind: "achievement",
-        id,
-        title: name,
-        snippet: requirement,
-        isAhead: false,
-        achievementIds: copies.map((copy) => copy.id),
-        isSecret: copies.some(({ isSecret }) => isSecret),
-      };
-    }),
+    achievement: yield* named(
+      acrossPlatforms(achievements),
+      (copies) => {
+        const { id, name, requirement } = copies[0]!;
+        return {
+          kind: "achievement",
+          id,
+          title: name,
+          snippet: requirement,
+          isAhead: false,
+          achievementIds: copies.map((copy) => copy.id),
+          isSecret: copies.some(({ isSecret }) => isSecret),
+        };
+      },
+      ([first]) => first!.guidePageId,
+    ),
   };
 }
 
 function* named<Row>(
   rows: readonly Row[],
   hitOf: (row: Row) => HitOf<EntryKind>,
+  pageOf?: (row: Row) => string | null,
 ): Work<NamedEntry[]> {
   const entries: NamedEntry[] = [];
   yield* inChunks(rows.length, (start, end) => {
-    for (const hit of rows.slice(start, end).map(hitOf)) {
-      entries.push({ hit, key: fold(hit.title), wideKey: searchKey(hit.title, hit.snippet) });
+    for (const row of rows.slice(start, end)) {
+      const hit = hitOf(row);
+      const wideKey = searchKey(hit.title, hit.snippet);
+      entries.push({ hit, key: fold(hit.title), wideKey, pageId: pageOf?.(row) });
     }
   });
   return entries;

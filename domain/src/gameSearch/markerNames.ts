@@ -4,29 +4,40 @@ import type { GameMap } from "../content/map";
 import type { MarkerTable } from "../map/markerTable";
 import { foldTitles } from "../mapView/nameSearch";
 import type { Horizon, Story } from "../spoilers/horizon";
+import type { Phrase } from "../text/phrase";
+import { Shortlist } from "./shortlist";
+import { stemsOf, titleUpTo } from "./stems";
 
 const MOST_IDS = 100;
 
-/** One map's markers, gathered by name. */
-export interface MarkerNames {
-  map: Pick<GameMap, "id" | "categories">;
-  table: MarkerTable;
-  /** Each name once, folded. A name's place here is its place in `firsts` and `earliest`. */
+/** Markers gathered by name. A name's place in `keys` is its place in `firsts` and `earliest`. */
+interface Names {
   keys: string[];
   firsts: number[];
   /** The lowest of its markers' `orders`. */
   earliest: number[];
-  /** By marker: the next that has its name, or 0, and its place in the story. */
+  /** By marker: the next that has its name, or 0. */
   nexts: Uint32Array;
-  orders: Uint32Array;
 }
+
+/** One map's markers, ready to be searched. */
+export interface MarkerNames {
+  map: Pick<GameMap, "id" | "categories">;
+  table: MarkerTable;
+  /** By marker: its place in the story, and its stem. */
+  orders: Uint32Array;
+  stems: (string | undefined)[];
+  byTitle: Names;
+  byStem: Names;
+}
+
+type Match = [index: MarkerNames, names: Names, name: number];
 
 export function* indexMarkers(
   map: MarkerNames["map"],
   table: MarkerTable,
   story: Story,
 ): Work<MarkerNames> {
-  const titles = yield* foldTitles(table);
   const orders = new Uint32Array(table.count);
   const named = [...story.markerOrders.keys()];
   yield* table.indexIds();
@@ -36,20 +47,25 @@ export function* indexMarkers(
       if (marker >= 0) orders[marker] = story.markerOrders.get(id)!;
     }
   });
+  const stems = yield* stemsOf(table);
+  const byTitle = yield* gather(yield* foldTitles(table), orders);
+  return { map, table, orders, stems, byTitle, byStem: yield* gather(stems, orders) };
+}
 
-  const nexts = new Uint32Array(table.count);
-  const names: MarkerNames = { map, table, keys: [], firsts: [], earliest: [], nexts, orders };
+function* gather(keys: readonly (string | undefined)[], orders: Uint32Array): Work<Names> {
+  const names: Names = { keys: [], firsts: [], earliest: [], nexts: new Uint32Array(keys.length) };
   const places = new Map<string, number>();
   const lasts: number[] = [];
-  yield* inChunks(table.count, (start, end) => {
+  yield* inChunks(keys.length, (start, end) => {
     for (let marker = start; marker < end; marker++) {
-      const key = titles[marker]!;
+      const key = keys[marker];
+      if (!key) continue;
       const name = places.get(key) ?? names.keys.length;
       if (name === names.keys.length) {
         places.set(key, name);
         names.keys.push(key);
         names.firsts.push(marker);
-      } else nexts[lasts[name]!] = marker;
+      } else names.nexts[lasts[name]!] = marker;
       lasts[name] = marker;
       names.earliest[name] = Math.min(orders[marker]!, names.earliest[name] ?? Infinity);
     }
@@ -57,9 +73,32 @@ export function* indexMarkers(
   return names;
 }
 
+/** A stem that matches stands for all of its titles. */
+export function* findMarkers(
+  maps: readonly MarkerNames[],
+  phrase: Phrase,
+  horizon: Horizon,
+): Work<Shortlist<Match>> {
+  const found = new Shortlist<Match>();
+  for (const index of maps) {
+    const matchedStems = new Set<string | undefined>();
+    for (const names of [index.byStem, index.byTitle]) {
+      const { keys, firsts, earliest } = names;
+      yield* inChunks(keys.length, (start, end) => {
+        for (let name = start; name < end; name++) {
+          const closeness = phrase.closeness(keys[name]!);
+          if (closeness < 0 || matchedStems.has(index.stems[firsts[name]!])) continue;
+          if (names === index.byStem) matchedStems.add(keys[name]);
+          found.add([index, names, name], closeness, horizon.isPast(earliest[name]));
+        }
+      });
+    }
+  }
+  return found;
+}
+
 export function markerHit(
-  { map, table, firsts, nexts, orders }: MarkerNames,
-  name: number,
+  [{ map, table, orders }, { keys, firsts, nexts }, name]: Match,
   horizon: Horizon,
 ): Omit<HitOf<"marker">, "isAhead"> {
   const markerIds: string[] = [];
@@ -77,7 +116,7 @@ export function markerHit(
   return {
     kind: "marker",
     id: table.id(shown),
-    title: table.title(shown),
+    title: titleUpTo(table.title(shown), keys[name]!),
     snippet: map.categories.find(({ id }) => id === categoryId)?.name ?? "",
     mapId: map.id,
     categoryId,

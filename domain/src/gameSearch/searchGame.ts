@@ -10,7 +10,7 @@ import {
 import { Horizon, type Story } from "../spoilers/horizon";
 import { CLOSENESS, Phrase } from "../text/phrase";
 import type { EntryKind, EntryNames } from "./entryNames";
-import { markerHit, type MarkerNames } from "./markerNames";
+import { findMarkers, markerHit, type MarkerNames } from "./markerNames";
 import { Shortlist } from "./shortlist";
 
 /** All that one viewer may find in a game. The server and a download each put one together. */
@@ -44,11 +44,14 @@ export function* searchGame(
     }
   }
   function* listEntries(kind: EntryKind): Work {
-    yield* list(kind, yield* findEntries(entries[kind], phrase), (hit) => hit);
+    yield* list(kind, yield* findEntries(entries[kind], phrase, horizon), (hit, isAhead) => ({
+      ...hit,
+      isAhead,
+    }));
   }
 
-  yield* list("marker", yield* findMarkers(maps, phrase, horizon), ([names, name], isAhead) => {
-    return { ...markerHit(names, name, horizon), isAhead };
+  yield* list("marker", yield* findMarkers(maps, phrase, horizon), (match, isAhead) => {
+    return { ...markerHit(match, horizon), isAhead };
   });
   yield* listEntries("item");
   yield* listEntries("creature");
@@ -69,31 +72,21 @@ export function* searchGame(
   return results;
 }
 
-function* findMarkers(
-  maps: GameIndex["maps"],
+function* findEntries(
+  entries: EntryNames[EntryKind],
   phrase: Phrase,
   horizon: Horizon,
-): Work<Shortlist<[MarkerNames, number]>> {
-  const found = new Shortlist<[MarkerNames, number]>();
-  for (const names of maps) {
-    const { keys, earliest } = names;
-    yield* inChunks(keys.length, (start, end) => {
-      for (let name = start; name < end; name++) {
-        const closeness = phrase.closeness(keys[name]!);
-        if (closeness >= 0) found.add([names, name], closeness, horizon.isPast(earliest[name]));
-      }
-    });
-  }
-  return found;
-}
-
-function* findEntries(entries: EntryNames[EntryKind], phrase: Phrase): Work<Shortlist<GameHit>> {
+): Work<Shortlist<GameHit>> {
   const found = new Shortlist<GameHit>();
   yield* inChunks(entries.length, (start, end) => {
-    for (const { hit, key, wideKey } of entries.slice(start, end)) {
+    for (const { hit, key, wideKey, pageId } of entries.slice(start, end)) {
       if (phrase.closeness(wideKey) < 0) continue;
       const closeness = phrase.closeness(key);
-      found.add(hit, closeness < 0 ? CLOSENESS.anywhere : closeness);
+      found.add(
+        hit,
+        closeness < 0 ? CLOSENESS.anywhere : closeness,
+        !!pageId && horizon.hidesPage(pageId),
+      );
     }
   });
   return found;

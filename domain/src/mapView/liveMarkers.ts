@@ -1,7 +1,7 @@
 import type { Work } from "../chunks";
 import type { MarkerTable } from "../map/markerTable";
 import type { LiveCounts } from "./liveCounts";
-import { type MarkerFilter, type VisibilityRule, visibilityRule } from "./visibility";
+import { type MarkerFilter, placesIn, type VisibilityRule, visibilityRule } from "./visibility";
 
 /**
  * An open map's markers under the player's ticks and filter. Whatever shows them listens here, so
@@ -15,6 +15,7 @@ export class LiveMarkers {
   tickRevision = 0;
   private readonly listeners = new Set<() => void>();
   private visible: Uint32Array | null = null;
+  private veiledByCategory: number[] | null = null;
 
   constructor(
     readonly counts: LiveCounts,
@@ -35,7 +36,7 @@ export class LiveMarkers {
   /** Counts the markers and the ticks, and works out what is shown. Run it once, before use. */
   *open(tickIds: readonly string[], isFound: (id: string) => boolean): Work {
     yield* this.counts.count(tickIds, isFound);
-    this.visible = null;
+    this.visible = this.veiledByCategory = null;
     this.shown();
     yield;
   }
@@ -49,7 +50,8 @@ export class LiveMarkers {
 
   tick(changes: readonly { id: string; found: boolean }[]): void {
     if (changes.filter(({ id, found }) => this.counts.setFound(id, found)).length === 0) return;
-    if (this.current.foundMode === "hide") this.visible = null;
+    const { foundMode, veiled } = this.current;
+    if (foundMode === "hide" || changes.some(({ id }) => veiled?.has(id))) this.visible = null;
     this.tickRevision++;
     this.announce();
   }
@@ -71,7 +73,33 @@ export class LiveMarkers {
     return (this.visible = markers.subarray(0, length));
   }
 
+  /** How many markers of this floor are veiled: in one category, or in all that are switched on. */
+  veiledCount(categoryId?: string): number {
+    const { veiled, hiddenCategories, floorId } = this.current;
+    if (!veiled?.size) return 0;
+    const { table } = this;
+    if (!this.veiledByCategory) {
+      const counts = (this.veiledByCategory = table.categoryIds.map(() => 0));
+      const hindrance = this.rule();
+      for (const marker of placesIn(table, veiled)) {
+        if (hindrance(marker) !== "veiled" || table.floorId(marker) !== floorId) continue;
+        counts[table.category[marker]!]!++;
+      }
+    }
+    return this.veiledByCategory.reduce((sum, count, place) => {
+      const id = table.categoryIds[place]!;
+      return (categoryId ? id === categoryId : !hiddenCategories.has(id)) ? sum + count : sum;
+    }, 0);
+  }
+
+  /** A test of whether a marker is one of these, and is not ticked. */
+  isAmongUnfound(ids: ReadonlySet<string>): (marker: number) => boolean {
+    const places = placesIn(this.table, ids);
+    return (marker) => places.has(marker) && this.counts.ticked[marker] === 0;
+  }
+
   private announce(): void {
+    this.veiledByCategory = null;
     this.revision++;
     for (const listener of this.listeners) listener();
   }

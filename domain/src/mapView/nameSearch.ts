@@ -15,7 +15,7 @@ export type MapEntry = number | Place;
 const BY_CATEGORY = CLOSENESS.anywhere + 1;
 
 /** Among equally good matches: those in sight, those on another floor, and those filtered out. */
-const SIGHT: Record<Hindrance, number> = { floor: 1, found: 2, category: 2 };
+const SIGHT: Record<Hindrance, number> = { floor: 1, found: 2, category: 2, veiled: 2 };
 const SIGHTS = 3;
 
 /** Searches every name on a map, and then the markers of categories with such a name. */

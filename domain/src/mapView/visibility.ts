@@ -9,10 +9,12 @@ export interface MarkerFilter {
   foundMode: FoundMode;
   /** Marker ids. They stand in for the choice of categories, so even a hidden one's are shown. */
   only?: ReadonlySet<string>;
+  /** Marker ids that lie further on. One that is ticked, or asked for in `only`, is not veiled. */
+  veiled?: ReadonlySet<string>;
 }
 
 /** Why a marker is not shown. Where several hold, the first here is given. */
-export type Hindrance = "found" | "category" | "floor";
+export type Hindrance = "veiled" | "found" | "category" | "floor";
 
 /** Null for a marker that is shown. */
 export type VisibilityRule = (marker: number) => Hindrance | null;
@@ -27,15 +29,29 @@ export function visibilityRule(
   filter: MarkerFilter,
 ): VisibilityRule {
   const { floorIds, categoryIds, floor, category } = table;
-  const only = filter.only && new Set(Array.from(filter.only, (id) => table.indexOf(id)));
+  const only = filter.only && placesIn(table, filter.only);
+  const veiled = !only && filter.veiled?.size ? placesIn(table, filter.veiled) : undefined;
   const hidden = categoryIds.map((id) => filter.hiddenCategories.has(id));
   const hidesFound = filter.foundMode === "hide";
   const shownFloor = floorIds.indexOf(filter.floorId);
   return (marker) => {
+    if (veiled?.has(marker) && ticked[marker] === 0) return "veiled";
     if (hidesFound && ticked[marker] === 1) return "found";
     if (only ? !only.has(marker) : hidden[category[marker]!]) return "category";
     return floor[marker] === shownFloor ? null : "floor";
   };
+}
+
+const placed = new WeakMap<ReadonlySet<string>, { table: MarkerTable; places: Set<number> }>();
+
+/** The indexes of those of these markers that the table has. */
+export function placesIn(table: MarkerTable, ids: ReadonlySet<string>): ReadonlySet<number> {
+  const held = placed.get(ids);
+  if (held?.table === table) return held.places;
+  const places = new Set(Array.from(ids, (id) => table.indexOf(id)));
+  places.delete(-1);
+  if (ids.size > 0) placed.set(ids, { table, places });
+  return places;
 }
 
 export function floorOf({ floors, openingFloorId }: GameMap, floorId: string | null): Floor {

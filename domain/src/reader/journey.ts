@@ -49,6 +49,8 @@ export interface Opening {
   pageId?: string;
   /** A look-up even on the saved page. */
   peek?: boolean;
+  /** A search whose best match on that page to look up. */
+  find?: string;
   /** The id of a step to look up on that page. */
   step?: string;
   /** A paragraph that someone has shared. */
@@ -57,11 +59,14 @@ export interface Opening {
 
 /** Any page but the saved one is a look-up, so that no link and no reload can move the place. */
 export function arrivalAt(
-  { pageId, peek, step, anchor }: Opening,
+  { pageId, peek, find, step, anchor }: Opening,
   saved?: ReadingPosition,
 ): Arrival {
   if (pageId && anchor !== undefined) return { pageId, target: { anchor }, lookingUp: true };
   if (pageId && step) return { pageId, target: { step }, lookingUp: true };
+  if (pageId && find) {
+    return { pageId, target: { find: { query: find, at: "best" } }, lookingUp: true };
+  }
   const resumes = !pageId || pageId === saved?.pageId;
   return {
     pageId: pageId ?? saved?.pageId,

@@ -45,7 +45,7 @@ export class Horizon {
     readonly reached: number | undefined,
   ) {}
 
-  /** A step goes with its page. */
+  /** A step goes with its page, and in a search so does an achievement. */
   hidesPage(id: string | null | undefined): boolean {
     return this.isPast(this.story.pageOrders.get(id ?? ""));
   }

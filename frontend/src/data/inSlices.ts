@@ -1,3 +1,5 @@
+import type { Work } from "@ggr/domain/chunks";
+
 /** Half a frame. */
 const SLICE_MS = 8;
 
@@ -8,6 +10,15 @@ export function pacer(): () => Promise<void> | undefined {
     if (Date.now() - since < SLICE_MS) return undefined;
     return new Promise((resume) => setTimeout(resume)).then(() => void (since = Date.now()));
   };
+}
+
+export async function workInSlices<Result>(work: Work<Result>): Promise<Result> {
+  let result!: Result;
+  function* steps(): Work {
+    result = yield* work;
+  }
+  await inSlices(steps(), () => {});
+  return result;
 }
 
 /** Calls `each` in order, and lets the screen draw and hear taps between slices of the work. */

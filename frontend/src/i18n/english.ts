@@ -6,6 +6,7 @@ import mapCanvas from "./en/mapCanvas.json";
 import checklists from "./en/checklists.json";
 import runs from "./en/runs.json";
 import playthrough from "./en/playthrough.json";
+import search from "./en/search.json";
 import database from "./en/database.json";
 import achievements from "./en/achievements.json";
 import updates from "./en/updates.json";
@@ -25,6 +26,7 @@ export const english = {
   checklists,
   runs,
   playthrough,
+  search,
   database,
   achievements,
   updates,

@@ -5,6 +5,7 @@ import { type ReaderParams, readerScreens } from "../screens/reader/routes";
 import { type MapParams, mapScreens } from "../screens/maps/routes";
 import { type ChecklistParams, checklistScreens } from "../screens/checklists/routes";
 import { type PlaythroughParams, playthroughScreens } from "../screens/playthrough/routes";
+import { type SearchParams, searchScreens } from "../screens/search/routes";
 import { type DatabaseParams, databaseScreens } from "../screens/database/routes";
 import { type AchievementParams, achievementScreens } from "../screens/achievements/routes";
 import { type UpdateParams, updateScreens } from "../screens/updates/routes";
@@ -21,6 +22,7 @@ type AllParams = SettingsParams &
   MapParams &
   ChecklistParams &
   PlaythroughParams &
+  SearchParams &
   DatabaseParams &
   AchievementParams &
   UpdateParams &
@@ -37,6 +39,7 @@ export const SCREENS: ScreenTable<AllParams> = {
   ...mapScreens,
   ...checklistScreens,
   ...playthroughScreens,
+  ...searchScreens,
   ...databaseScreens,
   ...achievementScreens,
   ...updateScreens,

@@ -5,6 +5,7 @@ import { useWrittenGuides } from "../../data/achievements/achievements";
 import { Button } from "../shared/Button";
 import { ListRow } from "../shared/ListRow";
 import { Section } from "../shared/Section";
+import { useVeiledTitles } from "../spoilers/useVeiledTitles";
 
 /** Few enough to leave the achievements on a phone's first screen. */
 const SHOWN_AT_FIRST = 2;
@@ -18,6 +19,7 @@ interface Props {
 export function WrittenGuideList({ gameId, whole }: Props): ReactElement | null {
   const { t } = useTranslation("achievements");
   const navigation = useNavigation();
+  const titles = useVeiledTitles(gameId);
   const [expanded, setExpanded] = useState(false);
   const { roadmap, pages = [] } = useWrittenGuides(gameId).data ?? {};
   const all = roadmap ? [roadmap, ...pages] : pages;
@@ -30,7 +32,7 @@ export function WrittenGuideList({ gameId, whole }: Props): ReactElement | null 
         <ListRow
           key={page.id}
           icon={page === roadmap ? "route" : "menu-book"}
-          title={page.title}
+          title={titles.page(page).title}
           detail={page === roadmap && page.title !== t("roadmap") ? t("roadmap") : undefined}
           onPress={() => navigation.navigate("Reader", { id: gameId, pageId: page.id, peek: "1" })}
         />

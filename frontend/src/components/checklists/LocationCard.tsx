@@ -5,7 +5,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { setFound, useFound } from "../../data/progress/ticks";
+import { setFound, useFound, useFoundCount } from "../../data/progress/ticks";
 import { RADIUS } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 import { Button } from "../shared/Button";
@@ -13,6 +13,7 @@ import { Card } from "../shared/Card";
 import { Icon } from "../shared/Icon";
 import { Text } from "../shared/Text";
 import { Tick } from "../shared/Tick";
+import { useVeiledTitles } from "../spoilers/useVeiledTitles";
 import { Screenshot } from "./Screenshot";
 
 interface RowProps {
@@ -34,7 +35,15 @@ export const LocationCard = memo(function LocationCard({
   stripe,
   ...row
 }: Props): ReactElement {
-  const { screenshotUrl, start, locations } = group;
+  const { start } = group;
+  const titles = useVeiledTitles(gameOf(group.locations[0]?.id ?? ""));
+  // A tick lifts the veil.
+  useFoundCount(group.locations.map(({ id }) => id));
+  const ahead = group.locations.map(({ markerId }) => !!markerId && titles.hidesMarker(markerId));
+  const locations = group.locations.map((location, offset) =>
+    ahead[offset] ? { ...location, title: titles.standIn, text: "" } : location,
+  );
+  const screenshotUrl = ahead.every(Boolean) ? null : group.screenshotUrl;
   return (
     <View testID="checklist-card" style={styles.spaced}>
       <Card stripe={stripe} style={styles.card}>

@@ -1,6 +1,6 @@
 import type { DatabaseEntry, EntryLocation } from "@ggr/domain/api/database";
 import { groupsOf, numberLabel } from "@ggr/domain/database/entryFinder";
-import { ownerOf } from "@ggr/domain/ids";
+import { gameOf, ownerOf } from "@ggr/domain/ids";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,6 +16,7 @@ import { Sheet } from "../shared/Sheet";
 import { Column, Row } from "../shared/Stack";
 import { Loaded } from "../shared/States";
 import { Text } from "../shared/Text";
+import { useVeiledTitles } from "../spoilers/useVeiledTitles";
 import { Ground } from "./Ground";
 import type { GlanceProps } from "./MarkerGlance";
 
@@ -76,6 +77,7 @@ function Heading({ entry }: { entry: DatabaseEntry }): ReactElement {
 function NextPlace({ entryId, onLeave }: { entryId: string; onLeave(): void }): ReactNode {
   const { t } = useTranslation("database");
   const locations = useLocations(entryId).data?.items;
+  const titles = useVeiledTitles(gameOf(entryId));
   const next = useMemo(() => {
     const open = locations?.filter(({ locked }) => !locked) ?? [];
     return open.find(({ markerId }) => !isFound(markerId)) ?? open[0];
@@ -88,7 +90,7 @@ function NextPlace({ entryId, onLeave }: { entryId: string; onLeave(): void }): 
       <Text type="caption" color="muted">
         {next
           ? joined(
-              next.title,
+              titles.hidesMarker(next.markerId) ? titles.standIn : next.title,
               next.floorName,
               next.mapName,
               count > 1 && t("glance.oneOf", { count }),

@@ -2,14 +2,17 @@ import type { Change, Guide } from "@ggr/domain/content/guide";
 import { type ChangeLine, changeLines } from "@ggr/domain/guides/changeLines";
 import { changedSinceRead } from "@ggr/domain/reader/readState";
 import { useNavigation } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
 import { format } from "date-fns/format";
 import { isThisYear } from "date-fns/isThisYear";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { publicQuery } from "../../data/api/queries";
 import { useContentUpdates } from "../../data/guides/changes";
 import { progress } from "../../data/progress/progress";
 import { useProgressVersion } from "../../data/progress/useProgress";
 import { useContents } from "../../data/reader/contents";
+import { useSecret } from "../../data/spoilers/secrets";
 import { Button } from "../shared/Button";
 import { FaultStrip } from "../shared/FaultStrip";
 import { Icon } from "../shared/Icon";
@@ -17,6 +20,7 @@ import { ListRow } from "../shared/ListRow";
 import { Section } from "../shared/Section";
 import { Row } from "../shared/Stack";
 import { Text } from "../shared/Text";
+import { useVeiledTitles } from "../spoilers/useVeiledTitles";
 import { noChangesWords, updatedWords } from "./guideWords";
 
 const FIRST_LINES = 6;
@@ -42,10 +46,25 @@ function useOpener(guideId: string): (subject: Change["subject"], id: string) =>
       : navigation.navigate(SCREEN[subject], { id });
 }
 
+/** What a line names, unless that is a veiled page or a secret achievement. */
+function useTitle(guideId: string, { subject, targetId, title }: ChangeLine): string {
+  const { t } = useTranslation("search");
+  const titles = useVeiledTitles(guideId);
+  const id = targetId ?? "";
+  const enabled = subject === "achievement" && !!id;
+  const { data } = useQuery(
+    publicQuery("GET /api/achievements/:id", { params: { id } }, { enabled }),
+  );
+  const { veiled } = useSecret({ id, isSecret: enabled && data?.isSecret });
+  if (enabled) return veiled ? t("secret") : data ? title : "";
+  return subject === "page" && id ? titles.page({ id, title }).title : title;
+}
+
 function Line({ guideId, line }: { guideId: string; line: ChangeLine }): ReactElement {
   const { t } = useTranslation("guides");
   const open = useOpener(guideId);
-  const { subject, action, targetId, title, count, at } = line;
+  const { subject, action, targetId, count, at } = line;
+  const title = useTitle(guideId, line);
   const counted = t(`change.${action}`, { things: t(`count.${subject}`, { count }) });
   const onMap = subject === "marker" || subject === "route";
   const detail = onMap ? counted : t(`change.${action}`, { things: t(`subject.${subject}`) });

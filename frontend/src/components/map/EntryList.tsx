@@ -1,6 +1,6 @@
 import type { MapEntry } from "@ggr/domain/mapView/nameSearch";
 import type { Place } from "@ggr/domain/mapView/places";
-import { matchRanges } from "@ggr/domain/text/search";
+import type { Phrase } from "@ggr/domain/text/phrase";
 import type { FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -31,8 +31,8 @@ const PLACE_ICONS: Record<Place["kind"], IconName> = {
 
 interface RowProps {
   session: LoadedSession;
-  /** The words of a search, to highlight. */
-  terms?: readonly string[];
+  /** The search to highlight. */
+  phrase?: Phrase;
   /** The markers on one spot, when those are what is listed. */
   stack?: string[];
 }
@@ -73,7 +73,7 @@ export function EntryList({
 export function EntryRow({
   entry,
   session,
-  terms,
+  phrase,
   stack,
 }: RowProps & { entry: MapEntry }): ReactElement {
   const { t } = useTranslation("map", { keyPrefix: "list" });
@@ -82,7 +82,7 @@ export function EntryRow({
     return (
       <Line
         title={entry.title}
-        terms={terms}
+        phrase={phrase}
         detail={joined(t(entry.kind), floorNameOn(map, entry.floorId))}
         badge={<Icon name={PLACE_ICONS[entry.kind]} size={24} color="violetText" />}
         onPress={() => session.showPlace(entry)}
@@ -91,11 +91,11 @@ export function EntryRow({
   }
 
   const { id, title, category, floorName, regionName, position } = describeMarker(session, entry)!;
-  const hindrance = terms && live.rule()(entry);
+  const hindrance = phrase && live.rule()(entry);
   return (
     <Line
       title={title}
-      terms={terms}
+      phrase={phrase}
       // Titles repeat, so the position tells one from the next.
       detail={joined(
         category?.name,
@@ -129,14 +129,14 @@ function RowTick({ id, title }: { id: string; title: string }): ReactElement {
 
 interface LineProps {
   title: string;
-  terms: readonly string[] | undefined;
+  phrase: Phrase | undefined;
   detail: string;
   badge: ReactNode;
   onPress: () => void;
   children?: ReactNode;
 }
 
-function Line({ title, terms = [], detail, badge, onPress, children }: LineProps): ReactElement {
+function Line({ title, phrase, detail, badge, onPress, children }: LineProps): ReactElement {
   return (
     <View style={[styles.line, { borderColor: usePalette().border }]}>
       <Touch
@@ -150,7 +150,7 @@ function Line({ title, terms = [], detail, badge, onPress, children }: LineProps
         <View style={styles.badge}>{badge}</View>
         <View style={styles.words}>
           <Text type="strong" numberOfLines={2}>
-            <Marked text={title} ranges={matchRanges(title, terms)} />
+            <Marked text={title} ranges={phrase?.rangesIn(title) ?? []} />
           </Text>
           <Text type="caption" color="muted">
             {detail}

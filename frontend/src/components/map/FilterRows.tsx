@@ -39,12 +39,14 @@ export const CategoryRow = memo(function CategoryRow({
   inRegion,
   category,
 }: RowProps & { category: Category }): ReactElement {
-  const { t } = useTranslation("map");
+  const { t } = useTranslation(["map", "search"]);
   const { map, floor, region, live, remembered } = session;
   const { id, name } = category;
   const shown = useLive(live, () => !live.filter.hiddenCategories.has(id));
-  const count = useLive(live, () =>
-    liveCount(live.counts.ofCategory(id, floor.id), live.filter.foundMode),
+  const veiled = useLive(live, () => live.veiledCount(id));
+  const count = useLive(
+    live,
+    () => liveCount(live.counts.ofCategory(id, floor.id), live.filter.foundMode) - veiled,
   );
   const ticks = useLive(live, () => live.tickRevision);
 
@@ -67,12 +69,13 @@ export const CategoryRow = memo(function CategoryRow({
       detail: joined(
         near && t(toFind ? "filters.foundIn" : "filters.totalIn", near),
         toFind && t("foundOf", { ...whole }),
+        veiled > 0 && t("search:veiledCount", { count: veiled }),
         away.count > 0 && t(toFind ? "filters.leftOn" : "filters.moreOn", away),
         !!category.fromZoom && t("filters.fromNearer"),
       ),
     };
     // eslint-disable-next-line react-hooks/exhaustive-deps -- `ticks` stands for the counts
-  }, [category, map, floor, region, inRegion, live, ticks, t]);
+  }, [category, map, floor, region, inRegion, live, ticks, veiled, t]);
 
   const only = (): void =>
     remembered.change(switched(switched(remembered.view, map.categories, false), [category], true));

@@ -11,6 +11,7 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useGuide } from "../../data/guides/guide";
 import { useViewPart } from "../../data/mapView/mapView";
 import { useLive } from "../../data/mapView/useLiveMarkers";
 import { foundWithin, useTicks } from "../../data/progress/ticks";
@@ -25,6 +26,7 @@ import { Sheet } from "../shared/Sheet";
 import { Empty } from "../shared/States";
 import { Text } from "../shared/Text";
 import { useBottomSpace } from "../shared/useBottomSpace";
+import { HideAheadSwitch } from "../spoilers/HideAheadSwitch";
 import {
   CategoryRow,
   EdgeButton,
@@ -166,10 +168,13 @@ function FoundModes({ session: { remembered } }: Props): ReactElement {
 
 function Footer({ session }: Props): ReactElement {
   const { t } = useTranslation("map");
+  const { gameId } = session.map;
+  const pageCount = useGuide(gameId).data?.pageCount ?? 0;
   const hasTicks = useTicks(() => foundWithin(session.map.id).size > 0);
   return (
     <View style={styles.foot}>
       <NotesFilter session={session} />
+      {pageCount > 1 && <HideAheadSwitch gameId={gameId} />}
       {hasTicks && (
         <Button
           icon="restart-alt"

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { useLive } from "../../data/mapView/useLiveMarkers";
 import { Picker } from "../shared/Picker";
 import { ChosenChips } from "./ChosenChips";
+import { joined } from "./describeMarker";
 import { MapChip } from "./MapChip";
 import type { MapSession } from "./session";
 
@@ -86,6 +87,9 @@ function FloorChip({ session: { map, floor, live, showFloor } }: Props): ReactEl
 function FilterChip({ session: { live, open } }: Props): ReactElement {
   const { t } = useTranslation("map", { keyPrefix: "filters" });
   const count = useLive(live, () => live?.shown().length);
+  const veiled = useLive(live, () => live?.veiledCount() ?? 0);
+  const veiledWords = useTranslation("search").t("veiledCount", { count: veiled });
+  const withVeiled = (words: string): string => joined(words, veiled > 0 && veiledWords);
   const narrowed = useLive(
     live,
     () => !!live && (live.filter.hiddenCategories.size > 0 || live.filter.foundMode === "hide"),
@@ -93,8 +97,8 @@ function FilterChip({ session: { live, open } }: Props): ReactElement {
   return (
     <MapChip
       icon="filter-list"
-      words={count === undefined ? t("title") : t("shown", { count })}
-      aria-label={count === undefined ? t("title") : t("open", { count })}
+      words={count === undefined ? t("title") : withVeiled(t("shown", { count }))}
+      aria-label={count === undefined ? t("title") : withVeiled(t("open", { count }))}
       lit={narrowed}
       onPress={() => open({ kind: "filters" })}
     />

@@ -15,6 +15,7 @@ import type { IconName } from "../shared/Icon";
 import { ShareButton } from "../shared/ShareButton";
 import { Sheet } from "../shared/Sheet";
 import { Text } from "../shared/Text";
+import { useVeiledTitles } from "../spoilers/useVeiledTitles";
 import { describeMarker, joined } from "./describeMarker";
 import { FoundButton } from "./FoundButton";
 import { LockedExtra } from "./LockedExtra";
@@ -123,6 +124,7 @@ function MarkerLinks({
   const { t } = useTranslation("map", { keyPrefix: "marker" });
   const { navigate } = useNavigation();
   const { id, itemId } = marker;
+  const titles = useVeiledTitles(gameOf(id));
   const pages = marker.pages.filter((page) => page.id !== openPageId);
   const holding = session.paths.filter(
     ({ kind, steps }) => kind === "checklist" && steps.some((step) => step.id === id),
@@ -144,7 +146,7 @@ function MarkerLinks({
         ({ id: listId, name }) => listId !== main && checklist(listId, t("alsoOn", { name })),
       )}
       {pages.map((page) =>
-        link(page.id, "menu-book", t("page", page), () =>
+        link(page.id, "menu-book", t("page", titles.page(page)), () =>
           navigate("Reader", { id: gameOf(id), pageId: page.id, peek: "1" }),
         ),
       )}

@@ -1,4 +1,5 @@
 import type { Errand } from "@ggr/domain/content/playthrough";
+import { gameOf } from "@ggr/domain/ids";
 import { MISSABLE } from "@ggr/domain/playthrough/tags";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,6 +10,7 @@ import { Column, Row } from "../shared/Stack";
 import { Text } from "../shared/Text";
 import { Tick } from "../shared/Tick";
 import { Touch } from "../shared/Touch";
+import { useVeiledTitles } from "../spoilers/useVeiledTitles";
 import { useOpenErrand } from "./useOpenErrand";
 
 interface Props {
@@ -23,7 +25,10 @@ export function ErrandRow({ errand, outlook, marksMissable }: Props): ReactEleme
   const { t } = useTranslation(["playthrough", "reader"]);
   const open = useOpenErrand();
   const { tickId, stepId, pageId, tags } = errand;
-  const title = errand.text || t("reader:steps.inSpoiler");
+  const titles = useVeiledTitles(gameOf(tickId));
+  const isDone = useFound(tickId);
+  const veiled = stepId ? !isDone && titles.hidesPage(pageId) : titles.hidesMarker(tickId);
+  const title = veiled ? titles.standIn : errand.text || t("reader:steps.inSpoiler");
   const page = outlook.pages.get(pageId ?? "");
   const lostBy = outlook.lostBy.get(tickId);
   const warning = lostBy ? t("lostAt", { page: lostBy.order }) : t("missable");
@@ -33,14 +38,14 @@ export function ErrandRow({ errand, outlook, marksMissable }: Props): ReactEleme
   };
   return (
     <Row alignItems="flex-start" marginLeft={-10} gap={2}>
-      <Tick label={title} subject={tickId} checked={useFound(tickId)} onChange={tick} />
+      <Tick label={title} subject={tickId} checked={isDone} onChange={tick} />
       <Column flex={1}>
         <Touch onPress={() => open(errand)}>
           <Row gap={8} paddingTop={10} paddingBottom={6}>
             <Column flex={1}>
               <Text>{title}</Text>
               <Text type="caption" color="muted">
-                {page ? t("reader:steps.onPage", page) : t("reader:steps.onMap")}
+                {page ? t("reader:steps.onPage", titles.page(page)) : t("reader:steps.onMap")}
               </Text>
               {marksMissable && tags.includes(MISSABLE) && (
                 <Text type="label" color="warning">

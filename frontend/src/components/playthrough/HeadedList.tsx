@@ -31,6 +31,8 @@ export function HeadedList({ lines }: { lines: ListLine[] }): ReactElement {
       data={lines}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingBottom }}
       renderItem={({ item }) => <View style={styles.line}>{item.draw()}</View>}
     />

@@ -18,6 +18,8 @@ import { Column, Row } from "../shared/Stack";
 import { Empty } from "../shared/States";
 import { Text } from "../shared/Text";
 import { Toggle } from "../shared/Toggle";
+import { HideAheadSwitch } from "../spoilers/HideAheadSwitch";
+import { useVeiledTitles } from "../spoilers/useVeiledTitles";
 import { ContentsList } from "./ContentsList";
 import type { Panels } from "./usePanels";
 import { usePaper } from "./usePaper";
@@ -110,7 +112,13 @@ function Pages(props: Props & { scrubbedId?: string }): ReactElement {
   const [onlyBookmarks, setOnlyBookmarks] = useState(false);
   const bookmarked = useBookmarkedPages(contents);
   const tallies = useStepTallies(guideId);
-  const pages = onlyBookmarks ? bookmarked : contents;
+  const titles = useVeiledTitles(guideId);
+  const veiled = useMemo(
+    () => contents.map((page) => (page.id === pageId ? page : titles.page(page))),
+    [contents, pageId, titles],
+  );
+  const veiledCount = veiled.filter((page, index) => page !== contents[index]).length;
+  const pages = onlyBookmarks ? bookmarked : veiled;
   const headings = useMemo(
     () => (html && !onlyBookmarks ? headingsOf(html) : []),
     [html, onlyBookmarks],
@@ -129,6 +137,9 @@ function Pages(props: Props & { scrubbedId?: string }): ReactElement {
           value={onlyBookmarks}
           onChange={setOnlyBookmarks}
         />
+        {contents.length > 1 && !onlyBookmarks && (
+          <HideAheadSwitch gameId={guideId} veiled={veiledCount} />
+        )}
       </Column>
       {pages.length > 0 ? (
         <ContentsList
@@ -139,7 +150,10 @@ function Pages(props: Props & { scrubbedId?: string }): ReactElement {
           openId={pageId}
           headings={headings}
           onOpen={(entry) =>
-            onOpen(entry, onlyBookmarks ? { anchor: bookmarkedAnchor(entry.id) } : undefined)
+            onOpen(
+              contents.find(({ id }) => id === entry.id) ?? entry,
+              onlyBookmarks ? { anchor: bookmarkedAnchor(entry.id) } : undefined,
+            )
           }
           onOpenHeading={({ fragment }) => openPage && onOpen(openPage, { fragment })}
         />

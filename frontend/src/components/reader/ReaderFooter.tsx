@@ -1,5 +1,6 @@
 import { pageAddress } from "@ggr/domain/site/addresses";
 import type { PageEntry } from "@ggr/domain/content/page";
+import { gameOf } from "@ggr/domain/ids";
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,6 +13,7 @@ import { ShareButton } from "../shared/ShareButton";
 import { Text } from "../shared/Text";
 import { Touch } from "../shared/Touch";
 import { useNoticeClearance } from "../shared/useNoticeClearance";
+import { useVeiledTitles } from "../spoilers/useVeiledTitles";
 import { type Landing, Scrubber } from "./Scrubber";
 import { useIsShort } from "./useIsShort";
 import { usePaper } from "./usePaper";
@@ -43,6 +45,7 @@ export function ReaderFooter(props: Props): ReactElement {
   const [landing, setLanding] = useState<Landing | null>(null);
   const [hinting, endHint] = useFirstRunHint(contents.length > 1 ? index : -1);
   const [from, to] = [contents[index], landing && contents[landing.index]];
+  const titles = useVeiledTitles(gameOf(from?.id ?? ""));
   const short = useIsShort();
   const [height, setHeight] = useState(0);
   useNoticeClearance(useIsFocused() ? height : 0);
@@ -73,7 +76,7 @@ export function ReaderFooter(props: Props): ReactElement {
               </Text>
             )}
             <Text type="title" numberOfLines={2} style={onInk}>
-              {t("numbered", to)}
+              {t("numbered", to === from ? to : titles.page(to))}
             </Text>
             {landing?.coarse && (
               <Text type="label" style={onInk}>

@@ -28,7 +28,9 @@ export function useFinding(
   { visit, sitting }: Reading,
   frame: RefObject<PageFrameHandle | null>,
 ): Finder {
-  const [pageIds, setPageIds] = useState<string[]>([]);
+  const [listed, setPageIds] = useState<string[] | null>(null);
+  // A search that came in the address has only the page that it opened.
+  const pageIds = listed ?? [visit.pageId ?? ""];
   const [matches, noteMatches] = useState<Matches | null>(null);
   const query = visit.target.find?.query;
   const hit = pageIds.indexOf(visit.pageId ?? "");

@@ -12,6 +12,11 @@ export function useEntry(id: string): UseQueryResult<DatabaseEntry> {
   return useQuery(publicQuery("GET /api/entries/:id", { params: { id } }, { keep: true }));
 }
 
+/** With an empty id it loads nothing. */
 export function useLocations(id: string): UseQueryResult<{ items: EntryLocation[] }> {
-  return usePersonalQuery("GET /api/entries/:id/locations", { params: { id } }, { keep: true });
+  return usePersonalQuery(
+    "GET /api/entries/:id/locations",
+    { params: { id } },
+    { keep: true, enabled: !!id },
+  );
 }

@@ -2,12 +2,12 @@ import type { InputOf, ResponseOf, RouteKey } from "@ggr/domain/api/index";
 import { STORED_ROUTES, type StoredRoute } from "@ggr/domain/downloads/storedRoutes";
 import { ownerOf } from "@ggr/domain/ids";
 import { findPlace } from "@ggr/domain/reader/findPlace";
-import { searchPages } from "@ggr/domain/reader/guideSearch";
 import i18next from "i18next";
 import { ApiError } from "../api/client";
 import { EARNED_FILE, readJson } from "./folders";
-import { contentsOf, indexedPages, pageBody, storedAnswer } from "./readCopy";
+import { contentsOf, pageBody, storedAnswer } from "./readCopy";
 import type { Readable } from "./records";
+import { searchCopy } from "./searchCopy";
 
 /** Gives undefined for what the copy does not have, and null for a locked extra. */
 type Reader<Key extends RouteKey> = (
@@ -42,8 +42,8 @@ const READERS: { [Key in RouteKey]?: Reader<Key> } = {
     return { ...entry, ...body, guideId: copy.guide.id, screenshotGroup: null };
   },
 
-  "GET /api/guides/:id/search": async (copy, { query }) =>
-    searchPages(await indexedPages(copy), query?.q ?? ""),
+  "GET /api/games/:id/search": (copy, { query }) =>
+    searchCopy(copy, query?.q ?? "", query?.reached),
 
   async "GET /api/guides/:id/place"(copy, { query }) {
     const { pageId = "", anchor = "", title = "", order = 1, near } = query ?? {};

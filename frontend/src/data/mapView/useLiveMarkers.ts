@@ -6,6 +6,7 @@ import { LiveMarkers } from "@ggr/domain/mapView/liveMarkers";
 import { filterOf } from "@ggr/domain/mapView/visibility";
 import { useCallback, useLayoutEffect, useMemo, useReducer, useSyncExternalStore } from "react";
 import { foundWithin, isFound, onTicks } from "../progress/ticks";
+import { useVeil } from "../spoilers/horizon";
 import { useWork } from "../useWork";
 import type { RememberedView } from "./mapView";
 
@@ -16,6 +17,7 @@ export function useLiveMarkers(
   remembered: RememberedView,
   only?: ReadonlySet<string>,
 ): LiveMarkers | undefined {
+  const veiled = useVeil(map.gameId)?.hiddenMarkers();
   const [recounts, recount] = useReducer((count: number) => count + 1, 0);
   const live = useMemo(
     () => table && new LiveMarkers(new LiveCounts(table), filterOf(map, remembered.view)),
@@ -28,12 +30,14 @@ export function useLiveMarkers(
     [live],
   );
   useLayoutEffect(() => {
-    const follow = (): void => live?.setFilter({ ...filterOf(map, remembered.view), only });
+    const follow = (): void => live?.setFilter({ ...filterOf(map, remembered.view), only, veiled });
     follow();
     return remembered.subscribe(follow);
-  }, [live, map, remembered, only]);
+  }, [live, map, remembered, only, veiled]);
 
-  return useWork(useCallback(() => counted(live), [live]));
+  const ready = useWork(useCallback(() => counted(live), [live]));
+  // Nothing is drawn until it is known what to veil.
+  return veiled && ready;
 }
 
 function* counted(live: LiveMarkers | undefined): Work<LiveMarkers | undefined> {

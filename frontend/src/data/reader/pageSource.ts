@@ -3,7 +3,6 @@ import type { Playthrough } from "@ggr/domain/content/playthrough";
 import { hashText } from "@ggr/domain/hash";
 import type { FoundPlace, SoughtPlace } from "@ggr/domain/reader/findPlace";
 import type { FramePage } from "@ggr/domain/reader/frameMessages";
-import type { SearchResults } from "@ggr/domain/reader/guideSearch";
 import type { UseQueryOptions } from "@tanstack/react-query";
 import { absoluteUrl } from "../api/client";
 import { publicQuery } from "../api/queries";
@@ -22,7 +21,6 @@ export interface PageSource {
   contents: UseQueryOptions<{ items: PageEntry[] }>;
   playthrough: UseQueryOptions<Playthrough>;
   page(id: string): UseQueryOptions<ReadyPage>;
-  search(query: string): UseQueryOptions<SearchResults>;
   /** Where a place from another edition is. `revision` is its page's today, if it has one. */
   find(place: SoughtPlace, revision?: string): UseQueryOptions<FoundPlace>;
 }
@@ -48,7 +46,6 @@ export function pageSource(guideId: string): PageSource {
         return { ...page, key, images: Object.fromEntries(images) };
       },
     }),
-    search: (q) => publicQuery("GET /api/guides/:id/search", { params, query: { q } }),
     find({ pageId, anchor, title, order, neighbourIds }, revision) {
       const query = { pageId, anchor, title, order, near: neighbourIds.join(" ") };
       return {

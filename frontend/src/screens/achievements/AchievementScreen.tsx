@@ -12,10 +12,11 @@ import { Button } from "../../components/shared/Button";
 import { Card } from "../../components/shared/Card";
 import { Screen } from "../../components/shared/Screen";
 import { Section } from "../../components/shared/Section";
-import { Loaded } from "../../components/shared/States";
+import { Empty, Loaded } from "../../components/shared/States";
 import { Text } from "../../components/shared/Text";
 import { GameLink } from "../../components/shelf/GameLink";
 import { useAchievement } from "../../data/achievements/achievements";
+import { useSecret } from "../../data/spoilers/secrets";
 import type { RouteProps } from "../../navigation/screenTable";
 import { ShareButton } from "../../components/shared/ShareButton";
 
@@ -76,6 +77,17 @@ function Details({ achievement }: { achievement: AchievementDetail }): ReactElem
   );
 }
 
+function Guarded({ achievement }: { achievement: AchievementDetail }): ReactElement {
+  const { t } = useTranslation("search");
+  const { veiled, reveal } = useSecret(achievement);
+  if (!veiled) return <Details achievement={achievement} />;
+  return (
+    <Empty icon="visibility-off" title={t("secret")}>
+      <Button look="primary" label={t("reveal")} onPress={reveal} />
+    </Empty>
+  );
+}
+
 export default function AchievementScreen({ route }: RouteProps<"Achievement">): ReactElement {
   const { t } = useTranslation("achievements");
   const query = useAchievement(route.params.id);
@@ -89,7 +101,7 @@ export default function AchievementScreen({ route }: RouteProps<"Achievement">):
         )
       }
     >
-      <Loaded query={query}>{(achievement) => <Details achievement={achievement} />}</Loaded>
+      <Loaded query={query}>{(achievement) => <Guarded achievement={achievement} />}</Loaded>
     </Screen>
   );
 }

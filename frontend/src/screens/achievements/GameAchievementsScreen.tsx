@@ -96,7 +96,7 @@ function Sets({ gameId, achievements, onRefresh }: Props): ReactElement {
       )}
     </Column>
   );
-  const tick = ({ id, name }: Achievement): ReactElement => (
+  const tick = ({ id }: Achievement, name: string): ReactElement => (
     <Tick
       label={t("earnedNamed", { name })}
       checked={progressOf?.(id).earned ?? false}
@@ -114,7 +114,9 @@ function Sets({ gameId, achievements, onRefresh }: Props): ReactElement {
       <Column flex={1}>
         <RowGrid
           rows={hides ? unearned : set.rows}
-          renderRow={(row) => <AchievementLine achievement={row} tick={tick(row)} />}
+          renderRow={(row) => (
+            <AchievementLine achievement={row} tick={(name) => tick(row, name)} />
+          )}
           onRefresh={() => Promise.all([onRefresh(), isMember && refetch()])}
           leastColumnWidth={Infinity}
           ListHeaderComponent={header}

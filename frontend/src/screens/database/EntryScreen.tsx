@@ -52,7 +52,7 @@ function Entry({ entry }: { entry: DatabaseEntry }): ReactElement {
           <MatchupGrid creature={entry} />
         </>
       )}
-      {entry.markerIds.length > 0 && <Locations key={id} entryId={id} />}
+      {entry.markerIds.length > 0 && <Locations key={id} entryId={id} name={entry.name} />}
     </>
   );
 }

@@ -10,9 +10,11 @@ import { OverviewTiles } from "../../components/guides/OverviewTiles";
 import { ReadButtons } from "../../components/guides/ReadButtons";
 import { WhatChanged } from "../../components/guides/WhatChanged";
 import { ProgressLink } from "../../components/playthrough/ProgressLink";
+import { SearchButton } from "../../components/search/SearchButton";
 import { Screen } from "../../components/shared/Screen";
 import { ShareButton } from "../../components/shared/ShareButton";
 import { Loaded } from "../../components/shared/States";
+import { HideAheadSwitch } from "../../components/spoilers/HideAheadSwitch";
 import { isGone } from "../../data/api/client";
 import { useGuide } from "../../data/guides/guide";
 import type { RouteProps } from "../../navigation/screenTable";
@@ -39,10 +41,12 @@ export default function GuideOverviewScreen({ route }: RouteProps<"GuideOverview
           <>
             <OverviewHeader guide={guide} />
             {guide.pageCount > 0 ? <ReadButtons guide={guide} /> : <LeadButton guide={guide} />}
+            <SearchButton gameId={guide.id} />
             <GuideDownload guideId={guide.id} />
             <ProgressLink gameId={guide.id} />
             <OverviewTiles guide={guide} />
             {guide.pageCount > 0 && <BookmarksRow guideId={guide.id} />}
+            {guide.pageCount > 1 && <HideAheadSwitch gameId={guide.id} />}
             <WhatChanged key={guide.id} guide={guide} />
           </>
         )}

@@ -4,9 +4,18 @@ import type { ScreenTable } from "../../navigation/screenTable";
 export type MapParams = {
   /**
    * Opens centred on `marker`, or with `checklist` drawn and at its `step`. With `page`, it shows
-   * only the markers that the page names.
+   * only the markers that the page names, with `named` those of that name, and with `item` those
+   * that hold it, which `named` then only labels.
    */
-  Map: { id: string; marker?: string; checklist?: string; step?: string; page?: string };
+  Map: {
+    id: string;
+    marker?: string;
+    checklist?: string;
+    step?: string;
+    page?: string;
+    named?: string;
+    item?: string;
+  };
 };
 
 /** A screen that took longer to arrive shows a slow connection. */

@@ -59,7 +59,7 @@ function Reader({ route: { params } }: RouteProps<"Reader">): ReactElement {
   const { panels, mapId } = pageMap;
 
   const frame = useRef<PageFrameHandle>(null);
-  const lastQuery = useRef("");
+  const lastQuery = useRef(params.find ?? "");
   const [scrubbed$] = useState(() => observable<number | null>(null));
   const [sheet, setSheet] = useState<SheetName | Named | null>(null);
   const closeSheet = (): void => setSheet(null);

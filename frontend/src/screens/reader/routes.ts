@@ -5,8 +5,9 @@ export type ReaderParams = {
    * Without `pageId` it continues reading. Any page but the saved one is a look-up, which leaves the
    * place alone, and with `peek` so is that one. `step` looks up one step on the page, and
    * `at` a shared paragraph.
+   * `find` looks up the best match of a search.
    */
-  Reader: { id: string; pageId?: string; peek?: "1"; step?: string; at?: string };
+  Reader: { id: string; pageId?: string; peek?: "1"; step?: string; find?: string; at?: string };
   Bookmarks: { id: string };
   Preferences: undefined;
 };

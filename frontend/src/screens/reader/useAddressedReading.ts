@@ -15,6 +15,7 @@ export function useAddressedReading(params: Params): Reading {
   const opening: Opening = {
     pageId: params.pageId,
     peek: !!params.peek,
+    find: params.find,
     step: params.step,
     anchor,
   };
@@ -42,7 +43,7 @@ export function useAddressedReading(params: Params): Reading {
     const next = `${pageId} ${sought} ${at}`;
     if (!pageId || (next === address && params.peek === peek)) return;
     if (next !== address) written.current.push(next);
-    navigation.setParams({ pageId, peek, step: sought, at });
+    navigation.setParams({ pageId, peek, step: sought, at, find: undefined });
   });
   useEffect(() => afterThePage(() => writeAddress()), [pageId, peek, step, title, visit.serial]);
 

@@ -27,7 +27,7 @@ test("a guide that the first release downloaded still opens", async () => {
   const page = await read("GET /api/pages/:id", "ember~gate");
   expect(page.html).toContain("Rest at the café.");
   expect(new File(await pagePicture("ember", page.imageUrls[0])).size).toBeGreaterThan(0);
-  const found = await read("GET /api/guides/:id/search", "ember", { q: "rope" });
+  const found = await read("GET /api/games/:id/search", "ember", { q: "rope" });
   expect(found.items).toMatchObject([{ pageId: "ember~kiln" }]);
   expect(await read("GET /api/games/:id/maps", "ember")).toBeUndefined();
 });

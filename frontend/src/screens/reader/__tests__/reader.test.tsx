@@ -192,8 +192,7 @@ test("matches are marked, and stepped through from page to page", async () => {
   await publish("finds");
   await launch("/guides/finds/read");
   await shown("Gate");
-  await press("Next page");
-  await press("Previous page");
+  for (const turn of ["Next", "Next", "Previous", "Previous"]) await press(`${turn} page`);
   await shown("Gate");
   await press("Search this guide");
   fireEvent.changeText(screen.getByRole("searchbox"), "EMBER");

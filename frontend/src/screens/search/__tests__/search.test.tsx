@@ -1,0 +1,54 @@
+import { SEARCHED_GUIDE } from "@ggr/backend/testing/searchedGuide";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { progress } from "../../../data/progress/progress";
+import { isFound } from "../../../data/progress/ticks";
+import { launch } from "../../../testing/launch";
+import { withStandIn } from "../../../testing/standIn";
+
+const backend = withStandIn();
+const find = (name, role = "button") => screen.findByRole(role, { name });
+const press = async (name, role = "button") => fireEvent.press(await find(name, role));
+const type = async (text) => fireEvent.changeText(await screen.findByRole("searchbox"), text);
+
+test("one search leads from the overview to a tick, a secret, a match and the map", async () => {
+  await backend.publish("forge", SEARCHED_GUIDE);
+  await launch("/guides/forge");
+  await press("Search this guide");
+  await type("crown");
+  await press(/^Secret achievement/);
+  await find("Usurper, Take the crown.");
+
+  await type("sky iron");
+  await press(/^Mine the sky iron/, "checkbox");
+  expect(isFound("forge~isle~iron-1")).toBe(true);
+  await find("Sky iron, 3 places · 1 found");
+  await press("Sky iron, Materials");
+  await press("Show all");
+  await find("Sky iron");
+
+  await press("Search the map");
+  await type("sky iron");
+  await find("Show all: Sky iron");
+  await press(/^The Regent, More sky iron/);
+  await screen.findByText("Match 1 of 1");
+  expect(progress().get("position", "forge")).toBeUndefined();
+});
+
+test("what lies ahead is folded in search, and veiled on the map once the player asks", async () => {
+  await backend.publish("ahead", SEARCHED_GUIDE);
+  await launch("/maps/ahead~isle");
+  await act(() => progress().set("read", ["ahead~2-mill", "ahead~4-appendix"], "any"));
+  await press(/^Filters, 6 /);
+  await press("Hide what's ahead", "switch");
+  await press("Close");
+  await find(/^Filters, 4 .* · 2 veiled$/);
+
+  await press("Search the map");
+  await type("regent");
+  await screen.findByText("3 more, further on in the story");
+  await find(/^Appendix/);
+  expect(screen.queryByRole("button", { name: /throne|^The Regent/ })).toBeNull();
+  await press("Show");
+  await find(/^Regent's throne/);
+  await find(/^The Regent, Strike/);
+});
