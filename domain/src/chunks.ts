@@ -1,8 +1,8 @@
 /** Work that yields now and then, so that its caller can let the screen draw between the parts. */
 export type Work<Result = void> = Generator<void, Result>;
 
-/** A few milliseconds of a simple loop, on an engine without a JIT. */
-const CHUNK = 1024;
+/** A few milliseconds of a loop that folds text, on an engine without a JIT. */
+const CHUNK = 256;
 
 /** Calls `each` for consecutive ranges from 0 up to `count`, end excluded. */
 export function* inChunks(count: number, each: (start: number, end: number) => void): Work {

@@ -34,6 +34,19 @@ export function packMarkers(
   };
 }
 
+/** Whether two replies hold the same columns. A general deep comparison takes several frames. */
+export function isSamePacking(one: unknown, other: unknown): boolean {
+  const columns = Object(one) as Record<string, unknown>;
+  return Object.entries(Object(other) as object).every(([name, column]) => {
+    const held = columns[name];
+    if (!Array.isArray(held) || !Array.isArray(column)) return held === column;
+    let at = column.length;
+    if (held.length !== at) return false;
+    while (at-- > 0) if (held[at] !== column[at]) return false;
+    return true;
+  });
+}
+
 /** Many short strings held as one, which saves an object for each. */
 class TextColumn {
   private starts?: Uint32Array;

@@ -1,6 +1,6 @@
 import type { MarkerDetail, PackedMarkers } from "@ggr/domain/api/maps";
 import type { GameMap, MapShapes } from "@ggr/domain/content/map";
-import { MarkerTable } from "@ggr/domain/map/markerTable";
+import { isSamePacking, MarkerTable } from "@ggr/domain/map/markerTable";
 import { useQuery, type UseQueryOptions, type UseQueryResult } from "@tanstack/react-query";
 import { ApiError } from "../api/client";
 import { personalQuery, publicQuery, refresh, usePersonalQuery } from "../api/queries";
@@ -14,7 +14,10 @@ function mapQuery(id: string): UseQueryOptions<GameMap> {
 }
 
 function markersQuery(userId: string | null, id: string): UseQueryOptions<PackedMarkers> {
-  return personalQuery(userId, "GET /api/maps/:id/marker-table", { params: { id } }, KEPT);
+  return {
+    ...personalQuery(userId, "GET /api/maps/:id/marker-table", { params: { id } }, KEPT),
+    structuralSharing: (held, fresh) => (isSamePacking(held, fresh) ? held : fresh),
+  };
 }
 
 function shapesQuery(userId: string | null, id: string): UseQueryOptions<MapShapes> {
