@@ -26,6 +26,7 @@ const WELL = "/guides/well/read/well~1";
 test.beforeAll(async () => {
   await site.publish("ember", MAPPED_GUIDE);
   await site.publish("well", {
+    "achievements.csv": "id,name,secret\nend,Drown the gardener,yes",
     ...chapters(`'${TITLE}'`, 2),
     "pages/1.md": `# Chapter 1\n\nThe thief is ||the gardener||.\n\n- [ ] Draw water.\n\n::: spoiler Ending\nEveryone drowns.\n:::\n\n${paragraphs("Chapter 1", 30)}`,
   });
@@ -60,6 +61,10 @@ test("each address describes itself, and gives away nothing hidden", async () =>
     (await read(`/maps/ember~vale?marker=ember~vale~${name}`)).text;
   expect(await marker("shard-1")).toContain("<title>Shard 1 · Cinder Vale · Emberreach");
   expect(await marker("secret-1")).not.toContain("False wall");
+  const { items } = JSON.parse((await read("/api/games/well/achievements")).text);
+  const secret = `/achievements/${items[0].id}`;
+  expect((await read(secret)).text).toContain("<title>A secret achievement");
+  expect((await read("/sitemap.xml")).text).not.toContain(secret);
   expect((await read("/account")).text).toContain('content="noindex"');
   for (const gone of ["/nowhere", "/guides/no", "/guides/ember/read/well~1", "/items/ember~no"]) {
     expect((await read(gone)).status, gone).toBe(404);

@@ -20,7 +20,10 @@ export async function createPreviewServer(
   websiteDir?: string,
 ): Promise<{ app: FastifyInstance; preview: LivePreview }> {
   const scratch = await mkdtemp(join(tmpdir(), "guide-preview-"));
-  const context = await openContext({ DATA_DIR: scratch }, { inMemory: true, demo: true });
+  const context = await openContext(
+    { DRAW_PAGES: "0", DATA_DIR: scratch },
+    { inMemory: true, demo: true },
+  );
   const preview = new LivePreview(context, location);
   const app = await createServer(context, websiteDir);
   app.server.prependListener("request", (_, response) => response.setHeader(PREVIEW_HEADER, "1"));

@@ -63,7 +63,7 @@ const files = perCatalogue(async (db) => {
 
 async function addressesOf(db: Db, gameId: string): Promise<string[]> {
   const listed = (
-    table: "pages" | "items" | "creatures" | "achievements",
+    table: "pages" | "items" | "creatures",
     addressOf: (id: string) => string,
   ): Promise<string[]> =>
     readInTurns(
@@ -74,13 +74,17 @@ async function addressesOf(db: Db, gameId: string): Promise<string[]> {
     db.selectFrom("maps").select(["record", "position"]).where("gameId", "=", gameId),
     ({ record }) => fromJson(record),
   );
+  const achievements = await readInTurns(
+    db.selectFrom("achievements").select(["record", "position"]).where("gameId", "=", gameId),
+    ({ record }) => fromJson(record),
+  );
   return [
     guideAddress(gameId),
     ...(await listed("pages", (id) => pageAddress(id))),
     ...maps.filter(({ isExtra }) => !isExtra).map(({ id }) => mapAddress(id)),
     ...(await listed("items", (id) => entryAddress("item", id))),
     ...(await listed("creatures", (id) => entryAddress("creature", id))),
-    ...(await listed("achievements", achievementAddress)),
+    ...achievements.filter(({ isSecret }) => !isSecret).map(({ id }) => achievementAddress(id)),
   ].slice(0, MOST_ADDRESSES);
 }
 

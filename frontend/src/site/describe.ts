@@ -103,7 +103,8 @@ const OF_A_GAME: Partial<Record<Route["name"], Describer>> = {
   Item: entry,
   Creature: entry,
   async Achievement({ id }, { title: game }) {
-    const { name } = await api("GET /api/achievements/:id", { params: { id } });
+    const { name, isSecret } = await api("GET /api/achievements/:id", { params: { id } });
+    if (isSecret) return { standing: "unlisted", title: t("secretAchievement") };
     return { title: name, summary: t("achievement", { name, game }) };
   },
   async Checklist({ id }, { title: game }) {
