@@ -24,7 +24,7 @@ import type { GlanceProps } from "./MarkerGlance";
 const MOST_STATS = 4;
 
 /** An item or a creature, and where the next one is to be had, over the page that names it. */
-export function EntryGlance({ id, onTick, onClose }: GlanceProps): ReactElement {
+export function EntryGlance({ id, words, onTick, onClose }: GlanceProps): ReactElement {
   const { t } = useTranslation("database");
   const navigation = useNavigation();
   const query = useEntry(id);
@@ -36,7 +36,7 @@ export function EntryGlance({ id, onTick, onClose }: GlanceProps): ReactElement 
 
   return (
     <Sheet
-      title={query.data?.name ?? t("title")}
+      title={query.data?.name ?? (words || t("title"))}
       heading={query.data && <Heading entry={query.data} />}
       onClose={onClose}
     >

@@ -26,7 +26,7 @@ const LONGEST_ABOVE = 160;
 export interface GlanceProps {
   id: string;
   /** The link's, which stand in until the name has come. */
-  words?: string;
+  words: string;
   onTick(): void;
   onClose(): void;
 }

@@ -1,4 +1,3 @@
-import { markerAddress } from "@ggr/domain/site/addresses";
 import type { MarkerDetail } from "@ggr/domain/api/maps";
 import { gameOf } from "@ggr/domain/ids";
 import { isCollectible } from "@ggr/domain/playthrough/collectibles";
@@ -12,7 +11,6 @@ import { Screenshot } from "../checklists/Screenshot";
 import { PendingDetail } from "../community/PendingDetail";
 import { Button } from "../shared/Button";
 import type { IconName } from "../shared/Icon";
-import { ShareButton } from "../shared/ShareButton";
 import { Sheet } from "../shared/Sheet";
 import { Text } from "../shared/Text";
 import { useVeiledTitles } from "../spoilers/useVeiledTitles";
@@ -60,14 +58,12 @@ export function MarkerSheet({ session, id, stack, beside, onHeight }: Props): Re
       seeThrough
       title={title}
       heading={
-        <View style={styles.heading}>
-          <View style={styles.name}>
-            <MarkerHeading title={title} detail={summary} category={category} />
-          </View>
-          {detail?.status !== "pending" && (
-            <ShareButton title={title} address={markerAddress(id)} />
-          )}
-        </View>
+        <MarkerHeading
+          title={title}
+          detail={summary}
+          category={category}
+          sharedId={detail?.status === "pending" ? undefined : id}
+        />
       }
       onClose={close}
       onHeight={onHeight}
@@ -155,8 +151,6 @@ function MarkerLinks({
 }
 
 const styles = StyleSheet.create({
-  heading: { flex: 1, flexDirection: "row", alignItems: "center" },
-  name: { flex: 1, flexDirection: "row" },
   links: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   link: { flexGrow: 1, maxWidth: "100%", minHeight: 44 },
   details: { gap: 4 },

@@ -34,6 +34,7 @@ import { Sheet } from "../../components/shared/Sheet";
 import { StatusBanners } from "../../components/shared/StatusBanners";
 import { useGuide } from "../../data/guides/guide";
 import { showNotice } from "../../data/notices";
+import { dismissTickNotice } from "../../data/progress/ticks";
 import { usePageChanges } from "../../data/reader/pageChanges";
 import type { RouteProps } from "../../navigation/screenTable";
 import { announce } from "../../platform/announce";
@@ -90,7 +91,9 @@ function Reader({ route: { params } }: RouteProps<"Reader">): ReactElement {
 
   function glanceAt(named: Named): void {
     const isOnTheMap = named.kind === "marker" && pageMap.point({ id: named.id, by: "link" });
-    if (!isOnTheMap) setSheet(named);
+    if (isOnTheMap) return;
+    dismissTickNotice();
+    setSheet(named);
   }
 
   function hear(event: FrameEvent): void {
@@ -193,7 +196,7 @@ function Reader({ route: { params } }: RouteProps<"Reader">): ReactElement {
             <PreferencesForm plainText={isPlainText(page)} />
           </Sheet>
         )}
-        {named && <Glance key={named.id} id={named.id} onTick={onTick} onClose={closeSheet} />}
+        {named && <Glance key={named.id} {...named} onTick={onTick} onClose={closeSheet} />}
       </Pane>
       {panels.map && mapId && (
         <MapSide mapId={mapId} pageMap={pageMap} page={{ id: entry?.id, onTick }} />
