@@ -6,9 +6,14 @@ const SLICE_MS = 8;
 /** For a long loop: await what it gives between the steps, and the screen draws between slices. */
 export function pacer(): () => Promise<void> | undefined {
   let since = Date.now();
+  let last = since;
   return () => {
-    if (Date.now() - since < SLICE_MS) return undefined;
-    return new Promise((resume) => setTimeout(resume)).then(() => void (since = Date.now()));
+    const now = Date.now();
+    // The next step is taken to be as long as the last, so that long steps do not overrun a slice.
+    const nextEnd = now + (now - last);
+    last = now;
+    if (nextEnd - since < SLICE_MS) return undefined;
+    return new Promise((resume) => setTimeout(resume)).then(() => void (since = last = Date.now()));
   };
 }
 
