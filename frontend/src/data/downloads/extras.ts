@@ -1,13 +1,12 @@
 import { hasBenefit } from "@ggr/domain/billing/benefits";
-import type { StoredRoute } from "@ggr/domain/downloads/storedRoutes";
 import { forgetRoutes } from "../api/keptAnswers";
-import { refresh } from "../api/queries";
+import { type ReadKey, refresh } from "../api/queries";
 import { storedValue } from "../storage/storedValue";
 import type { Heard } from "./lapse";
 import { changeCopy, downloads, isReadable } from "./records";
 
 /** The routes that tell a member with extras more than others. */
-const TELLING: StoredRoute[] = [
+const TELLING: ReadKey[] = [
   "GET /api/maps/:id/marker-table",
   "GET /api/maps/:id/shapes",
   "GET /api/markers/:id",
@@ -15,6 +14,7 @@ const TELLING: StoredRoute[] = [
   "GET /api/checklists/:id",
   "GET /api/entries/:id/locations",
   "GET /api/games/:id/goals",
+  "GET /api/games/:id/search",
 ];
 
 /** The games whose extras were last heard to be held. An empty id is every game. */

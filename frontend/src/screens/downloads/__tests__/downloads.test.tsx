@@ -8,6 +8,7 @@ import { queryClient } from "../../../data/api/queryClient";
 import { waitingTicks } from "../../../data/achievements/waitingTicks";
 import { dropDownloads } from "../../../data/downloads/folders";
 import { downloads } from "../../../data/downloads/records";
+import { readRoute } from "../../../data/downloads/source";
 import { progress } from "../../../data/progress/progress";
 import { setSession } from "../../../data/session/session";
 import { storedFiles } from "../../../platform/storedFiles";
@@ -318,6 +319,13 @@ test("offline, the whole game opens, ticks wait, and extras end with their membe
   await screen.findByText("Strike it twice.");
   await press("Checklist");
   await screen.findByText("On the altar.");
+  const found = async (q) => {
+    const input = { params: { id: "all" }, query: { q } };
+    return (await readRoute("GET /api/games/:id/search", input, {})).items.map(({ kind }) => kind);
+  };
+  expect(await found("false wall")).toEqual(["marker"]);
+  expect(await found("bell")).toContain("item");
+  expect(await found("ringer")).toEqual(["achievement"]);
 
   await relaunch("/games/all/achievements", { offline: true });
   await screen.findByText("1 of 2 earned");
@@ -338,4 +346,5 @@ test("offline, the whole game opens, ticks wait, and extras end with their membe
   });
   await relaunch("/maps/all~vale?marker=secret-1", { offline: true });
   await screen.findByText("This is a map extra");
+  expect(await found("false wall")).toEqual([]);
 });
