@@ -1,15 +1,8 @@
 import { ownerOf } from "@ggr/domain/ids";
 import { parseLink } from "@ggr/domain/reader/links";
 import { useNavigation } from "@react-navigation/native";
+import type { Named } from "../glance/Glance";
 import { openOutside } from "../shared/openOutside";
-
-/** A marker, an item or a creature that a page links to. */
-export interface Named {
-  kind: "marker" | "item";
-  id: string;
-  /** What the link says. */
-  words: string;
-}
 
 /** Opens a page's link over this screen, so that Back returns to the same sentence. */
 export function useFollowLink(

@@ -9,8 +9,7 @@ import { StyleSheet, View } from "react-native";
 import "react-native-gesture-handler";
 import "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { EntryGlance } from "../../components/glance/EntryGlance";
-import { MarkerGlance } from "../../components/glance/MarkerGlance";
+import { Glance, type GlanceHandle, type Named } from "../../components/glance/Glance";
 import { ChangesStrip } from "../../components/reader/ChangesStrip";
 import { ContentsPanel, ContentsSheet } from "../../components/reader/Contents";
 import { FindStrip } from "../../components/reader/FindStrip";
@@ -23,7 +22,6 @@ import { isPlainText, ReadingPage } from "../../components/reader/ReadingPage";
 import { SearchSheet } from "../../components/reader/SearchSheet";
 import { StepsSheet } from "../../components/reader/StepsSheet";
 import { useFinding } from "../../components/reader/useFinding";
-import type { Named } from "../../components/reader/useFollowLink";
 import { usePageMap } from "../../components/reader/usePageMap";
 import { usePageTurn } from "../../components/reader/usePageTurn";
 import { usePaper } from "../../components/reader/usePaper";
@@ -34,7 +32,6 @@ import { Sheet } from "../../components/shared/Sheet";
 import { StatusBanners } from "../../components/shared/StatusBanners";
 import { useGuide } from "../../data/guides/guide";
 import { showNotice } from "../../data/notices";
-import { dismissTickNotice } from "../../data/progress/ticks";
 import { usePageChanges } from "../../data/reader/pageChanges";
 import type { RouteProps } from "../../navigation/screenTable";
 import { announce } from "../../platform/announce";
@@ -59,10 +56,11 @@ function Reader({ route: { params } }: RouteProps<"Reader">): ReactElement {
   const pageMap = usePageMap(reading);
   const { panels, mapId } = pageMap;
 
+  const glance = useRef<GlanceHandle>(null);
   const frame = useRef<PageFrameHandle>(null);
   const lastQuery = useRef(params.find ?? "");
   const [scrubbed$] = useState(() => observable<number | null>(null));
-  const [sheet, setSheet] = useState<SheetName | Named | null>(null);
+  const [sheet, setSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setSheet(null);
   const finder = useFinding(reading, frame);
   const pageTurn = usePageTurn(visit);
@@ -91,9 +89,7 @@ function Reader({ route: { params } }: RouteProps<"Reader">): ReactElement {
 
   function glanceAt(named: Named): void {
     const isOnTheMap = named.kind === "marker" && pageMap.point({ id: named.id, by: "link" });
-    if (isOnTheMap) return;
-    dismissTickNotice();
-    setSheet(named);
+    if (!isOnTheMap) glance.current?.open(named);
   }
 
   function hear(event: FrameEvent): void {
@@ -125,8 +121,6 @@ function Reader({ route: { params } }: RouteProps<"Reader">): ReactElement {
   };
   const anchor = (): string => sitting.target().anchor ?? "";
   const onTick = (): void => sitting.readHere();
-  const named = typeof sheet === "object" ? sheet : null;
-  const Glance = named?.kind === "marker" ? MarkerGlance : EntryGlance;
   return (
     <View style={[styles.columns, { backgroundColor: paper.ground }]}>
       {focused && <WhileReading />}
@@ -196,7 +190,7 @@ function Reader({ route: { params } }: RouteProps<"Reader">): ReactElement {
             <PreferencesForm plainText={isPlainText(page)} />
           </Sheet>
         )}
-        {named && <Glance key={named.id} {...named} onTick={onTick} onClose={closeSheet} />}
+        <Glance ref={glance} onTick={onTick} />
       </Pane>
       {panels.map && mapId && (
         <MapSide mapId={mapId} pageMap={pageMap} page={{ id: entry?.id, onTick }} />
