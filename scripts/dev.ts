@@ -52,7 +52,7 @@ const server = ["backend/src/cli/main.ts", "serve", "--demo", ...process.argv.sl
 console.log(`Open http://127.0.0.1:${port}. It leads to the two servers below.`);
 await Promise.race([
   run("tsx", ["watch", "--clear-screen=false", ...server], {
-    env: { HOST: "127.0.0.1", PORT: String(apiPort) },
+    env: { HOST: "127.0.0.1", PORT: String(apiPort), DRAW_PAGES: "0" },
     signal: stop.signal,
     keys: false,
   }),

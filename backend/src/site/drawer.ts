@@ -4,6 +4,8 @@ import type { FastifyInstance } from "fastify";
 
 /** With more addresses than this waiting, as when a crawler comes, the next is not taken on. */
 const MOST_WAITING = 32;
+/** Left alone, V8 would let the garbage of drawings take more memory than the rest of the server. */
+const HEAP = { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 256 };
 
 export class DrawerBusy extends Error {}
 
@@ -25,7 +27,7 @@ export function startDrawer(
   let lastId = 0;
 
   function start(): Worker {
-    const worker = new Worker(script, { execArgv: [] });
+    const worker = new Worker(script, { execArgv: [], resourceLimits: HEAP });
     const send = (message: ToDrawer): void => worker.postMessage(message);
     worker.on("message", (message: FromDrawer) => {
       const { id } = message;

@@ -3,8 +3,14 @@ import { useLayoutEffect } from "react";
 import { queryClient } from "../data/api/queryClient";
 import { takeOver } from "../platform/firstPage";
 
-const isLoading = (): boolean =>
-  queryClient.isFetching({ predicate: ({ state }) => state.data === undefined }) > 0;
+/** The first ad stands below the first screen, so only a list that is scrolled waits for it. */
+function isLoading(scrolled: boolean): boolean {
+  const awaited = queryClient.isFetching({
+    predicate: ({ state, queryKey: [route] }) =>
+      state.data === undefined && (scrolled || route !== "GET /api/ads"),
+  });
+  return awaited > 0;
+}
 
 /** Once the screen at the address has its code and its answers, it replaces the server's drawing. */
 export function useTakeOver(hasCode: boolean): void {

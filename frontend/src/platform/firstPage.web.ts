@@ -21,8 +21,7 @@ function scrollerIn(root: Element): Element | undefined {
 }
 
 /** Scrolls the app after the drawing, a window at a time, so that a list measures every row. */
-function catchUp(drawing: Element, root: Element): boolean {
-  const wanted = scrollerIn(drawing)?.scrollTop ?? 0;
+function catchUp(root: Element, wanted: number): boolean {
   const scroller = wanted > 0 ? scrollerIn(root) : undefined;
   if (!scroller) return wanted === 0;
   if (Math.abs(scroller.scrollTop - wanted) < 1) return true;
@@ -54,17 +53,19 @@ function reveal({ element, anchor, events, pressed }: FirstPage, root: HTMLEleme
 }
 
 /** Replaces the server's drawing with the app under it, once that looks the same. */
-export function takeOver(isLoading: () => boolean): void {
+export function takeOver(isLoading: (scrolled: boolean) => boolean): void {
   const first = globalThis.firstPage;
   const root = document.getElementById("root");
   if (!first || !root || takingOver) return;
   takingOver = true;
   const { element } = first;
   const hasPage = !!element.querySelector("iframe");
+  const scroller = scrollerIn(element);
   let [calm, waited] = [0, 0];
   function check(): void {
-    const loaded = !isLoading();
-    const alike = loaded && (hasPage ? pageShown : catchUp(element, root!));
+    const offset = scroller?.scrollTop ?? 0;
+    const loaded = !isLoading(offset > 0);
+    const alike = loaded && (hasPage ? pageShown : catchUp(root!, offset));
     calm = alike ? calm + 1 : 0;
     if (loaded) waited++;
     if (calm < CALM_FRAMES[hasPage ? "page" : "screen"] && waited < PATIENT_FRAMES)
