@@ -97,7 +97,10 @@ export default function AchievementScreen({ route }: RouteProps<"Achievement">):
       title={t("achievement")}
       actions={
         query.data && (
-          <ShareButton title={query.data.name} address={achievementAddress(query.data.id)} />
+          <ShareButton
+            title={query.data.isSecret ? t("achievement") : query.data.name}
+            address={achievementAddress(query.data.id)}
+          />
         )
       }
     >
