@@ -175,7 +175,9 @@ test.describe("on a tablet", () => {
     await page.clock.setFixedTime(0);
     await page.goto("/guides/vale/read");
     await button(page, "Contents").tap();
-    await page.getByRole("switch", { name: "Keep open" }).tap();
+    const keepOpen = page.getByRole("switch", { name: "Keep open" });
+    await expect(keepOpen).toBeInViewport();
+    await keepOpen.tap();
     const contents = page.getByRole("navigation", { name: "Contents" });
     const highlighted = contents.locator("[aria-current=page]");
     await expect(highlighted).toContainText("Chapter 1");

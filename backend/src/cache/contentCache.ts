@@ -5,6 +5,8 @@ import { giveWay } from "../giveWay";
 
 /** For replies and games' values together. The least recently used go first. */
 const BUDGET_BYTES = 48 * 1024 * 1024;
+/** The most that a game's value counts for, so that those which one request needs fit together. */
+const LARGEST_VALUE_BYTES = BUDGET_BYTES / 6;
 const ENTRY_BYTES = 512;
 
 export interface Cacheable<Value> {
@@ -96,7 +98,9 @@ export function perGame<Value>(
   bytesOf: (value: Value) => number,
 ): (db: Db, gameId: string) => Promise<Value> {
   const name = `value ${++declared}`;
-  return (db, gameId) => cached(db, { gameId, name, load: () => load(db, gameId), bytesOf });
+  const counted = (value: Value): number => Math.min(bytesOf(value), LARGEST_VALUE_BYTES);
+  return (db, gameId) =>
+    cached(db, { gameId, name, load: () => load(db, gameId), bytesOf: counted });
 }
 
 /**

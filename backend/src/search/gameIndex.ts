@@ -3,6 +3,7 @@ import { indexEntries } from "@ggr/domain/gameSearch/entryNames";
 import { indexMarkers, type MarkerNames } from "@ggr/domain/gameSearch/markerNames";
 import type { GameIndex } from "@ggr/domain/gameSearch/searchGame";
 import { MarkerTable } from "@ggr/domain/map/markerTable";
+import { concordanceOf } from "@ggr/domain/reader/concordance";
 import { Story } from "@ggr/domain/spoilers/horizon";
 import { perGame } from "../cache/contentCache";
 import type { Db } from "../db/database";
@@ -13,21 +14,42 @@ import { packedMarkers } from "../maps/markers";
 import { listMaps } from "../maps/service";
 import { indexedPages } from "../pages/search";
 import { listPages } from "../pages/service";
-import { getPlaythrough } from "../playthrough/service";
+import { storedPlaythrough } from "../playthrough/stored";
 
-const BYTES = { perMarker: 150, perEntry: 300, perPlaceInStory: 100 };
+const BYTES = { perMarker: 170, perEntry: 300, perPlaceInStory: 100, perWord: 40 };
 
 function extraCategories({ categories }: GameMap): string[] {
   return categories.filter(({ isExtra }) => isExtra).map(({ id }) => id);
 }
 
+/** Reads much less than the game's whole playthrough would, and in several turns. */
+async function storyOf(db: Db, gameId: string): Promise<Story> {
+  const contents = await listPages(db, gameId);
+  const pages = new Map(
+    contents.map(({ id }) => [id, { id, isReference: false, markerIds: [] as string[] }]),
+  );
+  await giveWay();
+  for (const { id, isReference } of (await storedPlaythrough(db, gameId)).pages) {
+    const page = pages.get(id);
+    if (page && isReference) page.isReference = true;
+  }
+  await giveWay();
+  const mentions = db
+    .selectFrom("pageMentions")
+    .select(["pageId", "targetId"])
+    .where("gameId", "=", gameId);
+  for (const { pageId, targetId } of await mentions.execute()) {
+    pages.get(pageId)?.markerIds.push(targetId);
+  }
+  await giveWay();
+  return new Story(contents, [...pages.values()]);
+}
+
 const outlineOf = perGame(
   async (db, gameId) => {
     const maps = await listMaps(db, gameId);
-    const { pages } = await getPlaythrough(db, gameId);
-    await giveWay();
     return {
-      story: new Story(await listPages(db, gameId), pages),
+      story: await storyOf(db, gameId),
       sellsExtras: maps.some((map) => map.isExtra || extraCategories(map).length > 0),
     };
   },
@@ -40,6 +62,16 @@ const entriesOf = perGame(
     return workInTurns(indexEntries(await getIndex(db, gameId), achievements));
   },
   (entries) => Object.values(entries).flat().length * BYTES.perEntry,
+);
+
+/** One value, so that a publish cannot come between the pages and their concordance. */
+const textOf = perGame(
+  async (db, gameId) => {
+    const pages = await indexedPages(db, gameId);
+    const concordance = await workInTurns(concordanceOf(pages.map(({ body }) => body.key)));
+    return { pages, concordance };
+  },
+  ({ concordance }) => concordance.places.length * BYTES.perWord,
 );
 
 /** A locked marker is in no index that its viewer's search reads, so no count can tell of it. */
@@ -68,7 +100,7 @@ export async function gameIndex(db: Db, gameId: string, hasExtras: boolean): Pro
   const { story, sellsExtras } = await outlineOf(db, gameId);
   return {
     story,
-    pages: await indexedPages(db, gameId),
+    ...(await textOf(db, gameId)),
     maps: await (hasExtras && sellsExtras ? allMarkers : freeMarkers)(db, gameId),
     entries: await entriesOf(db, gameId),
   };

@@ -41,7 +41,7 @@ export type HitKind = GameHit["kind"];
 export type HitOf<Kind extends HitKind> = Extract<GameHit, { kind: Kind }>;
 
 export const GameSearchResults = z.object({
-  /** Grouped by kind. In each, the best 50 that are not ahead, and then the best 50 that are. */
+  /** Grouped by kind. In each, the best 50 that are not ahead, and then the best 20 that are. */
   items: z.array(GameHit),
   /** For each kind that has hits: how many in all, and how many of those are ahead. */
   counts: z.array(

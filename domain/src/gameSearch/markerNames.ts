@@ -5,14 +5,14 @@ import type { MarkerTable } from "../map/markerTable";
 import { foldTitles } from "../mapView/nameSearch";
 import type { Horizon, Story } from "../spoilers/horizon";
 import type { Phrase } from "../text/phrase";
+import { eachMatch, type KeyList, listKeys } from "../text/keyList";
 import { Shortlist } from "./shortlist";
 import { stemsOf, titleUpTo } from "./stems";
 
 const MOST_IDS = 100;
 
 /** Markers gathered by name. A name's place in `keys` is its place in `firsts` and `earliest`. */
-interface Names {
-  keys: string[];
+interface Names extends KeyList {
   firsts: number[];
   /** The lowest of its markers' `orders`. */
   earliest: number[];
@@ -53,24 +53,29 @@ export function* indexMarkers(
 }
 
 function* gather(keys: readonly (string | undefined)[], orders: Uint32Array): Work<Names> {
-  const names: Names = { keys: [], firsts: [], earliest: [], nexts: new Uint32Array(keys.length) };
+  const distinct: string[] = [];
+  const names: Omit<Names, keyof KeyList> = {
+    firsts: [],
+    earliest: [],
+    nexts: new Uint32Array(keys.length),
+  };
   const places = new Map<string, number>();
   const lasts: number[] = [];
   yield* inChunks(keys.length, (start, end) => {
     for (let marker = start; marker < end; marker++) {
       const key = keys[marker];
       if (!key) continue;
-      const name = places.get(key) ?? names.keys.length;
-      if (name === names.keys.length) {
+      const name = places.get(key) ?? distinct.length;
+      if (name === distinct.length) {
         places.set(key, name);
-        names.keys.push(key);
+        distinct.push(key);
         names.firsts.push(marker);
       } else names.nexts[lasts[name]!] = marker;
       lasts[name] = marker;
       names.earliest[name] = Math.min(orders[marker]!, names.earliest[name] ?? Infinity);
     }
   });
-  return names;
+  return { ...names, ...(yield* listKeys(distinct)) };
 }
 
 /** A stem that matches stands for all of its titles. */
@@ -84,13 +89,10 @@ export function* findMarkers(
     const matchedStems = new Set<string | undefined>();
     for (const names of [index.byStem, index.byTitle]) {
       const { keys, firsts, earliest } = names;
-      yield* inChunks(keys.length, (start, end) => {
-        for (let name = start; name < end; name++) {
-          const closeness = phrase.closeness(keys[name]!);
-          if (closeness < 0 || matchedStems.has(index.stems[firsts[name]!])) continue;
-          if (names === index.byStem) matchedStems.add(keys[name]);
-          found.add([index, names, name], closeness, horizon.isPast(earliest[name]));
-        }
+      yield* eachMatch(names, phrase, (name, closeness) => {
+        if (matchedStems.has(index.stems[firsts[name]!])) return;
+        if (names === index.byStem) matchedStems.add(keys[name]);
+        found.add([index, names, name], closeness, horizon.isPast(earliest[name]));
       });
     }
   }

@@ -1,5 +1,6 @@
 import type { GameHit, GameSearchResults, HitKind } from "../api/search";
 import { inChunks, type Work } from "../chunks";
+import type { Concordance } from "../reader/concordance";
 import {
   type IndexedPage,
   type IndexedStep,
@@ -17,13 +18,15 @@ import { Shortlist } from "./shortlist";
 export interface GameIndex {
   story: Story;
   pages: readonly IndexedPage[];
+  /** Worth its making only where it serves many players. */
+  concordance?: Concordance;
   maps: readonly MarkerNames[];
   entries: EntryNames;
 }
 
 /** `reached` is the number of the furthest page read. */
 export function* searchGame(
-  { story, pages, maps, entries }: GameIndex,
+  { story, pages, concordance, maps, entries }: GameIndex,
   query: string,
   reached?: number,
 ): Work<GameSearchResults> {
@@ -56,7 +59,7 @@ export function* searchGame(
   yield* listEntries("item");
   yield* listEntries("creature");
 
-  const ranked = yield* rankPages(pages, phrase);
+  const ranked = yield* rankPages(pages, phrase, concordance);
   const matching = new Set(ranked);
   const inOrder = pages.filter((page) => matching.has(page));
   yield* list("step", yield* findSteps(inOrder, phrase, horizon), ([page, step], isAhead) => {

@@ -1,7 +1,7 @@
 import { CLOSENESS } from "../text/phrase";
 
-/** Of one kind, on each side of the horizon. */
-export const MOST_HITS = 50;
+/** Of one kind. What lies ahead is seldom unfolded, and every hit costs a snippet. */
+const MOST_HITS = { inView: 50, ahead: 20 };
 
 const SIDES = [false, true];
 
@@ -16,13 +16,13 @@ export class Shortlist<Match> {
     this.total++;
     if (isAhead) this.ahead++;
     const rank = this.ranks[isAhead ? 1 : 0]![closeness]!;
-    if (rank.length < MOST_HITS) rank.push(match);
+    if (rank.length < MOST_HITS.inView) rank.push(match);
   }
 
   best(): { match: Match; isAhead: boolean }[] {
     return SIDES.flatMap((isAhead, side) =>
       this.ranks[side]!.flat()
-        .slice(0, MOST_HITS)
+        .slice(0, isAhead ? MOST_HITS.ahead : MOST_HITS.inView)
         .map((match) => ({ match: match as Match, isAhead })),
     );
   }

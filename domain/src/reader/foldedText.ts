@@ -65,6 +65,7 @@ export class FoldedText {
 
   private bestWithin(stretches: TextRange[], sought: readonly string[]): number | undefined {
     const { key } = this;
+    const perfect = 3 * sought.length + 2;
     let best: { at?: number; score: number } = { score: -1 };
     for (const term of sought) {
       let left = CANDIDATES;
@@ -75,6 +76,7 @@ export class FoldedText {
           const score =
             3 * sought.filter((other) => around.includes(other)).length +
             wordFit(key, from + at, from + at + term.length);
+          if (score === perfect) return from + at;
           if (score > best.score) best = { at: from + at, score };
           left--;
         }

@@ -3,6 +3,7 @@ import type { Page } from "../content/page";
 import { fold } from "../text/fold";
 import { CLOSENESS, Phrase, wordFit } from "../text/phrase";
 import type { TextRange } from "../text/search";
+import { type Concordance, placesOf } from "./concordance";
 import { FoldedText } from "./foldedText";
 import { type PageText, pageText } from "./pageText";
 
@@ -33,6 +34,7 @@ export interface IndexedPage {
 }
 
 const MAX_HITS = 50;
+const PAGES_AT_ONCE = 8;
 const SNIPPET = { before: 40, after: 110 };
 /** Repeats past this many add next to nothing to a page's score. */
 const COUNTED = 8;
@@ -73,37 +75,62 @@ export function searchPages(pages: readonly IndexedPage[], query: string): Searc
 
 /**
  * The pages that hold every word, best first; equals stay in reading order. Those with the exact
- * phrase come before all others.
+ * phrase come before all others. A concordance of the same pages only makes it faster.
  */
-export function* rankPages(pages: readonly IndexedPage[], phrase: Phrase): Work<IndexedPage[]> {
-  const found: { page: IndexedPage; fit: number; score: number }[] = [];
-  for (const page of pages) {
-    const score = scoreOf(page, phrase);
-    if (score > 0) {
-      const fit = Math.max(phrase.fitIn(page.title.key), phrase.fitIn(page.body.key));
-      found.push({ page, fit, score });
-    }
-    yield;
+export function* rankPages(
+  pages: readonly IndexedPage[],
+  phrase: Phrase,
+  concordance?: Concordance,
+): Work<IndexedPage[]> {
+  const known: (number[][] | undefined)[] = [];
+  for (const term of phrase.terms) known.push(concordance && (yield* placesOf(concordance, term)));
+  const found: Scored[] = [];
+  for (const [index, page] of pages.entries()) {
+    const scored = scoreOf(
+      page,
+      phrase,
+      known.map((places) => places?.[index]),
+    );
+    if (scored) found.push(scored);
+    if (index % PAGES_AT_ONCE === 0) yield;
   }
   return found.sort((a, b) => b.fit - a.fit || b.score - a.score).map(({ page }) => page);
 }
 
-/** 0 for a page that lacks a term. */
-function scoreOf({ title, body }: IndexedPage, phrase: Phrase): number {
+interface Scored {
+  page: IndexedPage;
+  /** Of the whole phrase. */
+  fit: number;
+  score: number;
+}
+
+/** Undefined for a page that lacks a term. `known` has all of each term's places, where they are at hand. */
+function scoreOf(
+  page: IndexedPage,
+  phrase: Phrase,
+  known: (number[] | undefined)[],
+): Scored | undefined {
+  const { title, body } = page;
+  if (phrase.terms.length === 0) return undefined;
   const bestFit = ({ key }: FoldedText, places: number[], term: string): number =>
     Math.max(0, ...places.map((at) => wordFit(key, at, at + term.length)));
   let score = 0;
-  for (const term of phrase.terms) {
+  let rare: number[] | undefined;
+  for (const [index, term] of phrase.terms.entries()) {
     const inTitle = title.occurrences(term, COUNTED);
-    const inBody = body.occurrences(term, COUNTED);
-    if (inTitle.length + inBody.length === 0) return 0;
+    const inBody = known[index]?.slice(0, COUNTED) ?? body.occurrences(term, COUNTED);
+    if (inTitle.length + inBody.length === 0) return undefined;
     if (inTitle.length > 0) score += 1 + WEIGHT.title * bestFit(title, inTitle, term);
     score += WEIGHT.word * bestFit(body, inBody, term);
     const damping = 0.5 + body.key.length / USUAL_LENGTH;
     score += (WEIGHT.repeats * inBody.length) / (inBody.length + damping);
+    rare ??= inBody.length < COUNTED ? inBody : known[index];
   }
   const isTitle = phrase.closeness(title.key.trim()) === CLOSENESS.name;
-  return isTitle ? score + WEIGHT.wholeTitle : score;
+  // The phrase can only be where each term is, so a rare term saves reading the page again.
+  const inBody = rare ? phrase.fitAround(body.key, rare) : phrase.fitIn(body.key);
+  const fit = Math.max(inBody, phrase.fitIn(title.key));
+  return { page, fit, score: isTitle ? score + WEIGHT.wholeTitle : score };
 }
 
 /** A short step whole, and of a long one the words around the match. */

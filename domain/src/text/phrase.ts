@@ -21,10 +21,13 @@ export class Phrase {
   readonly terms: readonly string[];
   /** Null for fewer than two words. */
   private readonly pattern: RegExp | null;
+  /** How far from any of its words the phrase can reach, with room for gaps. */
+  private readonly reach: number;
 
   constructor(query: string) {
     const words = wordsOf(query);
     this.terms = searchTerms(query).sort((a, b) => b.length - a.length);
+    this.reach = words.join("    ").length;
     this.pattern = words.length > 1 ? new RegExp(words.join("[^\\S\\n]*"), "g") : null;
   }
 
@@ -38,6 +41,16 @@ export class Phrase {
       best = Math.max(best, wordFit(key, found.index, pattern.lastIndex));
     }
     return best;
+  }
+
+  /** `fitIn` for a long key, given every place in it of one of the words. */
+  fitAround(key: string, places: readonly number[]): number {
+    if (!this.pattern) return 0;
+    const { reach } = this;
+    return Math.max(
+      0,
+      ...places.map((at) => this.fitIn(key.slice(Math.max(0, at - reach), at + reach))),
+    );
   }
 
   /** What to mark: the phrase in each way that the key spells it, or else each word on its own. */

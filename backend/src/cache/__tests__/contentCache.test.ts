@@ -60,8 +60,8 @@ it("works a value out again when its game changed during the reading, or the rea
 it("evicts the least recently used past its budget", async () => {
   const load = vi.fn(async (_db, gameId) => gameId);
   const large = perGame(load, () => 20 * 1024 * 1024);
-  for (const gameId of "abacab") await large(server.context.db, gameId);
-  expect(load.mock.calls.map(([, gameId]) => gameId).join("")).toBe("abcb");
+  for (const gameId of "abcdeafab") await large(server.context.db, gameId);
+  expect(load.mock.calls.map(([, gameId]) => gameId).join("")).toBe("abcdefb");
 });
 
 it("writes a long or batched list as plain JSON would", async () => {

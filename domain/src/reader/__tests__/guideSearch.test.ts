@@ -1,9 +1,11 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { finish } from "../../chunks";
 import { fold } from "../../text/fold";
 import { Phrase } from "../../text/phrase";
+import { concordanceOf } from "../concordance";
 import { FoldedText } from "../foldedText";
-import { indexPage, searchPages } from "../guideSearch";
+import { indexPage, rankPages, searchPages } from "../guideSearch";
 import { pageMatches } from "../pageMatches";
 import { pageText } from "../pageText";
 
@@ -111,6 +113,20 @@ test("a phrase is marked where it occurs, and its words nowhere else", () => {
     "Ring of Favor+1",
     "Ring of  Favor +1",
   ]);
+});
+
+test("a concordance changes no result", () => {
+  const word = fc.constantFrom("ring", "Ring+2", "herring", "ringring", "of", "2", "-", "</p><p>");
+  const text = (maxLength) =>
+    fc.array(word, { maxLength, size: "max" }).map((words) => words.join(" "));
+  fc.assert(
+    fc.property(fc.array(text(40), { maxLength: 8 }), text(3), (bodies, query) => {
+      const pages = bodies.map((html, n) => indexPage({ id: `${n}`, title: "Page", html }));
+      const concordance = finish(concordanceOf(pages.map(({ body }) => body.key)));
+      const ranked = (index?) => finish(rankPages(pages, new Phrase(query), index));
+      expect(ranked(concordance)).toEqual(ranked());
+    }),
+  );
 });
 
 test("a match in view is shown before any number in spoilers", () => {
