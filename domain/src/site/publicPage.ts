@@ -1,4 +1,4 @@
-import { followSpoilers, paragraphsOf, TAG_OR_TEXT } from "../reader/pageText";
+import { followSpoilers, pageText, TAG_OR_TEXT } from "../reader/pageText";
 
 /** Far more than is read before the app starts, and little enough to arrive at once. */
 const OPENING_LENGTH = 60_000;
@@ -31,7 +31,7 @@ export function withoutSpoilers(html: string, gap?: string): string {
   });
 }
 
-/** The text of each paragraph, with nothing standing for its pictures. */
+/** The text of each block. */
 export function wordsOf(html: string): string[] {
-  return paragraphsOf(html.replace(/<img [^<>]*>/g, ""));
+  return pageText(html).text.split("\n");
 }

@@ -63,6 +63,7 @@ test("nothing that a spoiler hides is left, however deep", () => {
 test("a summary marks where a spoiler was", () => {
   const html = '<p>It is <span class="spoiler">the <em>cook</em></span>.</p>';
   expect(wordsOf(withoutSpoilers(html, "…"))).toEqual(["It is …."]);
+  expect(wordsOf("<table><tr><td>Lark</td><td>12</td></tr></table>")).toEqual(["Lark 12"]);
 });
 
 test("a long page is never cut inside a tag or an entity", () => {
