@@ -153,6 +153,7 @@ test("a search opens at its match, steps on, and leaves the place alone", async 
   await page.getByRole("searchbox").fill("chapter 41 step 2");
   await expect(page.getByText("1 result", { exact: true })).toBeVisible();
   await expectAccessible(page);
+  await page.getByRole("button", { name: "Show", exact: true }).tap();
   await page.getByRole("button", { name: /^Chapter 41/ }).tap();
 
   const current = openLeaf(page).locator("p:has(mark.current)");

@@ -11,7 +11,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-const search = async (q, { id = "forge", reached, as }: Record<string, any> = {}) =>
+const search = async (q, { id = "forge", reached = undefined, as = undefined } = {}) =>
   (await server.call("GET /api/games/:id/search", { params: { id }, query: { q, reached } }, as))
     .body;
 const lines = ({ items }) =>

@@ -8,7 +8,7 @@ import { indexMarkers } from "../markerNames";
 import { searchGame } from "../searchGame";
 
 function mapOf(titles) {
-  const map: any = { id: "g~m", floors: [{ id: "f" }], categories: [{ id: "a" }, { id: "b" }] };
+  const map = { id: "g~m", floors: [{ id: "f" }], categories: [{ id: "a" }, { id: "b" }] };
   const rows = titles.map((title, n) => {
     const categoryId = title.endsWith("!") ? "b" : "a";
     return { id: `g~m~${n}`, title, floorId: "f", categoryId, x: 0, y: 0 };
@@ -17,7 +17,7 @@ function mapOf(titles) {
   const story = new Story([], []);
   const maps = [finish(indexMarkers(map, table, story))];
   const index = { story, maps, pages: [], entries: { item: [], creature: [], achievement: [] } };
-  return { table, search: (query) => finish(searchGame(index, query)).items as any[] };
+  return { table, search: (query) => finish(searchGame(index, query)).items };
 }
 
 test("many titles that begin alike are one result, until the query tells them apart", () => {
