@@ -38,7 +38,12 @@ module.exports = {
   testTimeout: 120_000,
   maxWorkers: "100%",
   // What only a browser runs is left to the browser's tests.
-  collectCoverageFrom: ["src/**/*.{ts,tsx}", "!**/*.{web,d}.*", "!src/{bridge,site,testing}/**"],
+  collectCoverageFrom: [
+    "src/**/*.{ts,tsx}",
+    "!**/*.{web,d}.*",
+    "!**/__tests__/**",
+    "!src/{bridge,site,testing}/**",
+  ],
   coverageReporters: ["text-summary"],
   coverageThreshold: { global: { lines: 80 } },
 };

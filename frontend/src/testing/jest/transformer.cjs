@@ -20,6 +20,8 @@ const NEEDS_BABEL = /@flow|["']worklet["']|react-native-reanimated["']|jest\.moc
 /** Outside production, this is all that the platform changes in the compiled code. */
 const NAMES_PLATFORM = /EXPO_OS/;
 const LONGEST_COMPILE_MS = 2000;
+/** Jest asks for ES modules when it counts the lines of a file that no test loaded. */
+const AS_COMMON_JS = { supportsStaticESM: false, supportsDynamicImport: false };
 
 const hash = (...parts) => createHash("sha1").update(parts.join("\0")).digest("hex");
 const settings = hash(...SETTINGS.map((path) => readFileSync(path, "utf8")));
@@ -84,7 +86,7 @@ function createTransformer({ platform }) {
         file,
         () =>
           (isPlainLibrary && withEsbuild(source, path, platform)) ||
-          babel.process(source, path, options),
+          babel.process(source, path, { ...options, ...AS_COMMON_JS }),
       );
     },
   };
