@@ -147,9 +147,11 @@ test("the list view of a crowded map draws only the rows in sight, and reaches t
   await page.goto("/maps/crowd~all");
   await page.getByRole("button", { name: "Filters, 450 shown" }).waitFor();
   await press(page, "List view");
-  await page.getByRole("button", { name: /^Seed 1,/ }).hover();
+  await page.getByRole("button", { name: /^Seed 1,/ }).waitFor();
   expect(await page.getByRole("checkbox").count()).toBeLessThan(60);
   await expect(async () => {
+    // Where the list ends up, since its sheet may still be sliding in.
+    await page.mouse.move(195, 500);
     await page.mouse.wheel(0, 20_000);
     await expect(page.getByText("Seed 450")).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0], timeout: 30_000 });

@@ -33,6 +33,8 @@ test("the paragraph outlives a page's own links, turns, an open spoiler and rela
   });
   await page.goto("/guides/own/read");
   await openLeaf(page).getByRole("link", { name: "Later" }).click();
+  // The jump stores a paragraph of its own, which must not pass for the scroll's.
+  await expect.poll(async () => String(await savedPlaces(page))).toContain('"anchor":"1 ');
   await readTo(page, "Late step 3");
   for (const name of ["Next", "Next", "Previous", "Previous"])
     await button(page, `${name} page`).tap();
