@@ -61,7 +61,7 @@ const entriesOf = perGame(
     const achievements = await listRecords(db, "achievements", gameId);
     return workInTurns(indexEntries(await getIndex(db, gameId), achievements));
   },
-  (entries) => Object.values(entries).flat().length * BYTES.perEntry,
+  (lists) => Object.values(lists).reduce((sum, { keys }) => sum + keys.length * BYTES.perEntry, 0),
 );
 
 /** One value, so that a publish cannot come between the pages and their concordance. */

@@ -3,20 +3,23 @@ import type { HitOf } from "../api/search";
 import { inChunks, type Work } from "../chunks";
 import type { Achievement } from "../content/achievement";
 import { fold } from "../text/fold";
+import { type KeyList, listKeys } from "../text/keyList";
 import { searchKey } from "../text/search";
 
 export type EntryKind = "item" | "creature" | "achievement";
 
-/** A hit in waiting. `wideKey` also has the words that it is found by less well than by its name. */
+/** A hit in waiting, and its folded name. */
 export interface NamedEntry {
   hit: HitOf<EntryKind>;
   key: string;
-  wideKey: string;
   /** An achievement lies as far on as the page that tells how to earn it. */
   pageId?: string | null;
 }
 
-export type EntryNames = Record<EntryKind, NamedEntry[]>;
+/** Each entry's key also has the words by which it is found less well than by its name. */
+export type EntryList = KeyList & { entries: NamedEntry[] };
+
+export type EntryNames = Record<EntryKind, EntryList>;
 
 export function* indexEntries(
   { items, creatures }: DatabaseIndex,
@@ -52,16 +55,17 @@ function* named<Row>(
   rows: readonly Row[],
   hitOf: (row: Row) => HitOf<EntryKind>,
   pageOf?: (row: Row) => string | null,
-): Work<NamedEntry[]> {
+): Work<EntryList> {
+  const keys: string[] = [];
   const entries: NamedEntry[] = [];
   yield* inChunks(rows.length, (start, end) => {
     for (const row of rows.slice(start, end)) {
       const hit = hitOf(row);
-      const wideKey = searchKey(hit.title, hit.snippet);
-      entries.push({ hit, key: fold(hit.title), wideKey, pageId: pageOf?.(row) });
+      keys.push(searchKey(hit.title, hit.snippet));
+      entries.push({ hit, key: fold(hit.title), pageId: pageOf?.(row) });
     }
   });
-  return entries;
+  return { entries, ...(yield* listKeys(keys)) };
 }
 
 function acrossPlatforms(achievements: readonly Achievement[]): Achievement[][] {

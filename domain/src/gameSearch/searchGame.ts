@@ -9,8 +9,9 @@ import {
   stepSnippet,
 } from "../reader/guideSearch";
 import { Horizon, type Story } from "../spoilers/horizon";
+import { eachMatch } from "../text/keyList";
 import { CLOSENESS, Phrase } from "../text/phrase";
-import type { EntryKind, EntryNames } from "./entryNames";
+import type { EntryKind, EntryList, EntryNames } from "./entryNames";
 import { findMarkers, markerHit, type MarkerNames } from "./markerNames";
 import { Shortlist } from "./shortlist";
 
@@ -75,22 +76,12 @@ export function* searchGame(
   return results;
 }
 
-function* findEntries(
-  entries: EntryNames[EntryKind],
-  phrase: Phrase,
-  horizon: Horizon,
-): Work<Shortlist<GameHit>> {
+function* findEntries(list: EntryList, phrase: Phrase, horizon: Horizon): Work<Shortlist<GameHit>> {
   const found = new Shortlist<GameHit>();
-  yield* inChunks(entries.length, (start, end) => {
-    for (const { hit, key, wideKey, pageId } of entries.slice(start, end)) {
-      if (phrase.closeness(wideKey) < 0) continue;
-      const closeness = phrase.closeness(key);
-      found.add(
-        hit,
-        closeness < 0 ? CLOSENESS.anywhere : closeness,
-        !!pageId && horizon.hidesPage(pageId),
-      );
-    }
+  yield* eachMatch(list, phrase, (place) => {
+    const { hit, key, pageId } = list.entries[place]!;
+    const byName = phrase.closeness(key);
+    found.add(hit, byName < 0 ? CLOSENESS.anywhere : byName, !!pageId && horizon.hidesPage(pageId));
   });
   return found;
 }

@@ -6,10 +6,21 @@ const WORD_CHARACTER = /[\p{L}\p{N}]/u;
 /** How well a name answers a query that it matches. Best first. */
 export const CLOSENESS = { name: 0, words: 1, beginning: 2, anywhere: 3 };
 
+function isInWord(key: string, at: number): boolean {
+  const code = key.charCodeAt(at);
+  // Folded ASCII has only white space below its digits and letters.
+  return code < 128 ? code > 32 : WORD_CHARACTER.test(key[at]!);
+}
+
 /** How much of a word a part of a key is: 0 inside one, 1 its start, 2 whole words. */
 export function wordFit(key: string, start: number, end: number): number {
-  if (start > 0 && WORD_CHARACTER.test(key[start - 1]!)) return 0;
-  return end < key.length && WORD_CHARACTER.test(key[end]!) ? 1 : 2;
+  if (start > 0 && isInWord(key, start - 1)) return 0;
+  return end < key.length && isInWord(key, end) ? 1 : 2;
+}
+
+/** Of a match from `start` to `end`, in a name of this length. */
+export function closenessAt(key: string, start: number, end: number, length: number): number {
+  return end - start === length ? CLOSENESS.name : CLOSENESS.anywhere - wordFit(key, start, end);
 }
 
 /**
@@ -29,6 +40,10 @@ export class Phrase {
     this.terms = searchTerms(query).sort((a, b) => b.length - a.length);
     this.reach = words.join("    ").length;
     this.pattern = words.length > 1 ? new RegExp(words.join("[^\\S\\n]*"), "g") : null;
+  }
+
+  get isOneWord(): boolean {
+    return !this.pattern;
   }
 
   /** The best `wordFit` of the whole phrase in a key; 0 without it, and for a single word. */
@@ -80,7 +95,6 @@ export class Phrase {
       end = start + terms[0]!.length;
     }
     if (start < 0) return CLOSENESS.anywhere;
-    if (end - start === key.length) return CLOSENESS.name;
-    return CLOSENESS.anywhere - wordFit(key, start, end);
+    return closenessAt(key, start, end, key.length);
   }
 }

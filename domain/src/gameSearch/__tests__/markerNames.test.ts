@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { finish } from "../../chunks";
 import { MarkerTable, packMarkers } from "../../map/markerTable";
 import { Story } from "../../spoilers/horizon";
+import { indexEntries } from "../entryNames";
 import { markersNamed } from "../gatherByName";
 import { indexMarkers } from "../markerNames";
 import { searchGame } from "../searchGame";
@@ -16,7 +17,8 @@ function mapOf(titles) {
   const table = new MarkerTable(packMarkers(map, rows, true));
   const story = new Story([], []);
   const maps = [finish(indexMarkers(map, table, story))];
-  const index = { story, maps, pages: [], entries: { item: [], creature: [], achievement: [] } };
+  const entries = finish(indexEntries({ items: [], creatures: [] }, []));
+  const index = { story, maps, pages: [], entries };
   return { table, search: (query) => finish(searchGame(index, query)).items };
 }
 
