@@ -194,8 +194,9 @@ test("a coarse tile stands in until a failed one is fetched again", async ({ pag
   const refused = page.waitForResponse((response) => response.status() === 429);
   await page.goto("/maps/field~green");
   const url = (await refused).url();
-  const [pond] = await pinsOf(page, POND, 1);
-  expect(distance(pond!.at, await pin(page, RED))).toBeLessThan(3);
+  // The pin first, since a plain picture of the floor shows until the canvas has loaded.
+  const red = await pin(page, RED);
+  expect(distance(await pin(page, POND), red)).toBeLessThan(3);
   failing = false;
   await expect.poll(() => answered.has(url)).toBe(true);
 });
