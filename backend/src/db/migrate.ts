@@ -13,7 +13,7 @@ import * as playthroughs from "./migrations/011_playthroughs";
 import * as publishing from "./migrations/012_publishing";
 import * as pageHistory from "./migrations/013_page_history";
 import * as markerDetails from "./migrations/014_marker_details";
-import * as tickedAt from "./migrations/016_ticked_at";
+import * as tickedAt from "./migrations/015_ticked_at";
 
 /** A released migration never changes; add another. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -31,7 +31,7 @@ const MIGRATIONS: Record<string, Migration> = {
   "012_publishing": publishing,
   "013_page_history": pageHistory,
   "014_marker_details": markerDetails,
-  "016_ticked_at": tickedAt,
+  "015_ticked_at": tickedAt,
 };
 
 export async function migrate<Tables>(db: Kysely<Tables>): Promise<void> {
