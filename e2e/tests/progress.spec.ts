@@ -128,7 +128,7 @@ test("an exported file merges into another device, a wrong one changes nothing, 
   await expect(page.getByRole("alert")).toHaveText([/aren't saved/, /couldn't save it/]);
   await refuseWrites(page, false);
   await page.getByRole("button", { name: "Try again" }).click();
-  await expect(page.getByRole("alert")).toHaveText("Imported 2 ticks.");
+  await expect(page.getByRole("alert")).toHaveText(["Imported 2 ticks."]);
   await expectAccessible(page);
 
   await page.goto(CHECKLIST);
