@@ -3,6 +3,7 @@ import { between, distance } from "@ggr/domain/map/geometry";
 import type { Page } from "@playwright/test";
 import sharp from "sharp";
 import { Fingers, pinsOf, Shot } from "../support/map";
+import { sheetAtRest } from "../support/sheet";
 import { expect, test, withSite } from "../support/test";
 
 const site = withSite();
@@ -142,6 +143,7 @@ test("clusters part when tapped, and markers on one spot can each be reached", a
 
   await fingers.tap(place(200, 800));
   await expect(page.getByText("Upper coin")).toBeVisible();
+  await sheetAtRest(page);
   await page.getByText("Lower coin").tap();
   await expect(heading(page, "Lower coin")).toBeVisible();
   await page.keyboard.press("Escape");
