@@ -178,7 +178,7 @@ test("a guest who signs in is asked once, adds their ticks, and gets the account
   await act(() => progress().set("position", "app", page(2)));
   await act(() => setSession({ token: member.token, userId: member.id, role: "user" }));
   fireEvent.press(await screen.findByRole("button", { name: "Add to my account" }));
-  await waitFor(() => expect(screen.queryByText("Add to my account")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Add to my account")).not.toBeOnTheScreen());
 
   await act(() => progress().set("found", "app~map~member", true));
   await waitFor(async () => {

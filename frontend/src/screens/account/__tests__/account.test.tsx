@@ -10,6 +10,7 @@ import { readDraft, writeDraft } from "../../../data/forms/drafts";
 import { isFound, setFound } from "../../../data/progress/ticks";
 import { storedOnDevice } from "../../../testing/deviceLimits";
 import { launch } from "../../../testing/launch";
+import { press } from "../../../testing/press";
 import { withStandIn } from "../../../testing/standIn";
 
 jest.mock("expo-apple-authentication", () => ({
@@ -39,8 +40,6 @@ beforeAll(async () => {
 });
 afterAll(() => Promise.all([issuer.close(), mail.close()]));
 
-const press = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole("button", { name }));
 const type = async (label: string, text: string) =>
   fireEventAsync.changeText(await screen.findByLabelText(label), text);
 

@@ -1,5 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { launch } from "../../../testing/launch";
+import { press } from "../../../testing/press";
 import { withStandIn } from "../../../testing/standIn";
 
 jest.mock("expo-image-picker", () => ({
@@ -8,8 +9,6 @@ jest.mock("expo-image-picker", () => ({
 }));
 
 const backend = withStandIn({ demo: true });
-const press = async (name, role = "button") =>
-  userEvent.press(await screen.findByRole(role, { name }));
 
 beforeEach(() =>
   backend.publish("moss", {

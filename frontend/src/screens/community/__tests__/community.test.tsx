@@ -1,5 +1,5 @@
 import { COMMUNITY_GUIDE } from "@ggr/backend/testing/communityGuide";
-import { act, fireEventAsync, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, waitFor, userEvent } from "@testing-library/react-native";
 import type { AxiosAdapter } from "axios";
 import { ImageManipulator } from "expo-image-manipulator";
 import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from "expo-image-picker";
@@ -7,6 +7,7 @@ import { openSettings } from "expo-linking";
 import { http } from "../../../data/api/client";
 import { setSession } from "../../../data/session/session";
 import { launch } from "../../../testing/launch";
+import { press } from "../../../testing/press";
 import { withStandIn } from "../../../testing/standIn";
 
 jest.mock("expo-image-picker", () => ({
@@ -35,7 +36,6 @@ const FORM = "/maps/game~vale/add-marker?floorId=main&x=0.25&y=0.5";
 beforeEach(() => backend.publish("game", COMMUNITY_GUIDE));
 
 const button = (name: string | RegExp) => screen.findByRole("button", { name });
-const press = async (name: string | RegExp) => userEvent.press(await button(name));
 const type = async (label: string, text: string) =>
   fireEventAsync.changeText(await screen.findByLabelText(label), text);
 const become = ({ id, token }: { id: string; token: string }) =>
@@ -198,6 +198,7 @@ test("a note is added without a long press, and edited from the list", async () 
   await press("Pin a private note here instead");
   await type("Note", "Needs a key");
   await press("Save");
+  await waitFor(() => expect(screen.queryByLabelText("Note")).not.toBeOnTheScreen());
   await press(/^Filters, /);
   await press("List my notes");
   await press("Needs a key");

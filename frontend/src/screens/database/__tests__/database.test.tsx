@@ -2,10 +2,10 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { Share } from "react-native";
 import { SERVER_ADDRESS } from "../../../platform/serverAddress";
 import { launch } from "../../../testing/launch";
+import { press } from "../../../testing/press";
 import { withStandIn } from "../../../testing/standIn";
 
 const backend = withStandIn();
-const press = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 
 beforeEach(() =>
   backend.publish("moss", {

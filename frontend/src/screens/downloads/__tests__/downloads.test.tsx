@@ -13,6 +13,7 @@ import { progress } from "../../../data/progress/progress";
 import { setSession } from "../../../data/session/session";
 import { storedFiles } from "../../../platform/storedFiles";
 import { launch } from "../../../testing/launch";
+import { press } from "../../../testing/press";
 import { withStandIn } from "../../../testing/standIn";
 import { pageWindow } from "../../../testing/webView";
 
@@ -24,7 +25,6 @@ let asked;
 /** Stands between the app and the server for those. */
 let onPart;
 
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 const stored = () => storedFiles.names(downloads.get()[0].id);
 
 async function start(button = "Download") {
@@ -229,7 +229,7 @@ test("renewing calls the deletion off, and being offline never starts it", async
   await endPremium(6);
   await screen.findByRole("button", { name: "Renew membership" });
   await endPremium(-30);
-  await waitFor(() => expect(screen.queryByText("Renew membership")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Renew membership")).not.toBeOnTheScreen());
 
   const later = jest.spyOn(Date, "now").mockReturnValue(Date.now() + 90 * DAY);
   await expectToRead("dawn", "Bring a rope.");
@@ -264,7 +264,9 @@ test("a guide on another device is offered, and stays listed when it is deleted 
   await waitFor(() => expect(new Directory(Paths.document, "downloads-v1").list()).toEqual([]));
   expect([...progress().within("download").keys()]).toEqual(["far@tablet"]);
   await press("Remove from the list: far");
-  await waitFor(() => expect(screen.queryByText("Downloaded on other devices")).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText("Downloaded on other devices")).not.toBeOnTheScreen(),
+  );
 });
 
 test("a copy of pages only offers the rest, whose large pictures can wait", async () => {
@@ -333,7 +335,9 @@ test("offline, the whole game opens, ticks wait, and extras end with their membe
   await waitFor(() => expect(waitingTicks.get()).toHaveLength(2));
   expect(screen.getByRole("checkbox", { name: /Ringer/ })).toBeChecked();
   // Another device has the later word on one of them.
+  backend.server.skip(60_000);
   await setEarned("all~dive", true);
+  backend.server.skip(-60_000);
   await db.deleteFrom("entitlements").where("kind", "=", "mapexplorer").execute();
   await relaunch("/games/all/achievements");
   await waitFor(() => expect(waitingTicks.get()).toEqual([]));

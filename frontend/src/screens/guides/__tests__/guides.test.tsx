@@ -52,7 +52,7 @@ test("a row says what its guide holds, and the overview repeats it", async () =>
   await userEvent.press(
     await button(
       "Ember, Lantern, 2025, 2 pages, 1 map, 3 database entries, 1 achievement, 1 video, " +
-        "9.0 review score out of 10, Added today",
+        "9.0 review score out of 10, 20% done, Added today",
     ),
   );
   expect(await screen.findByText("1 January 2025")).toBeOnTheScreen();
@@ -178,7 +178,7 @@ test("one route's failure is said with a retry, and an unpublished guide offers 
   expect(screen.queryByText("Offline")).toBeNull();
   await db.schema.alterTable("away").renameTo("contentUpdates").execute();
   await userEvent.press(await button("Try again"));
-  await waitFor(() => expect(screen.queryByText(/^The server failed/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/^The server failed/)).not.toBeOnTheScreen());
 
   expect(await button(/^Download/)).toBeOnTheScreen();
   await backend.tools.unpublishGame(db, "game0");

@@ -1,15 +1,14 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import { Platform } from "react-native";
 import { http } from "../../../data/api/client";
 import { launch } from "../../../testing/launch";
+import { press } from "../../../testing/press";
 import { withStandIn } from "../../../testing/standIn";
 
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 
 const backend = withStandIn({ demo: true });
-const press = async (name) =>
-  userEvent.press(await screen.findByRole("button", { name, disabled: false }));
 
 test("a cancelled or failed purchase changes nothing, and a good one shows its renewal", async () => {
   const member = await backend.signIn();

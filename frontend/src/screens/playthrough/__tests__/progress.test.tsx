@@ -5,11 +5,10 @@ import { progress } from "../../../data/progress/progress";
 import { isFound, setFound } from "../../../data/progress/ticks";
 import { CACHE_PREFIX, deviceStorage } from "../../../data/storage/deviceStorage";
 import { launch } from "../../../testing/launch";
+import { press } from "../../../testing/press";
 import { withStandIn } from "../../../testing/standIn";
 
 const backend = withStandIn();
-const press = async (name, role = "button") =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const shows = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 async function relaunch(path) {

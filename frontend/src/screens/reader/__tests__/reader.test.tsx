@@ -11,6 +11,7 @@ import { progress } from "../../../data/progress/progress";
 import { setFound } from "../../../data/progress/ticks";
 import { navigator } from "../../../navigation/RootNavigator";
 import { launch } from "../../../testing/launch";
+import { press } from "../../../testing/press";
 import { withStandIn } from "../../../testing/standIn";
 import { pageWindow } from "../../../testing/webView";
 
@@ -67,7 +68,6 @@ async function publish(id, pages = PAGES) {
   return items.map((page) => page.id);
 }
 
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 const placeIn = (id) => progress().get("position", id)?.title;
 
 /** Waits until both the title bar and the WebView show this page, and gives its elements. */
@@ -384,7 +384,9 @@ test("links open sheets over the page, and the map opens on the page's markers",
   await screen.findByRole("button", { name: "This page", selected: true });
   await press("List view");
   await screen.findByRole("button", { name: /^Second Shard/ });
-  expect(screen.queryByRole("button", { name: /^Third Shard/ })).toBeNull();
+  await waitFor(() =>
+    expect(screen.queryByRole("button", { name: /^Third Shard/ })).not.toBeOnTheScreen(),
+  );
   await press("Close");
   await press("This page");
   await screen.findByRole("button", { name: "Filters, 3 shown" });

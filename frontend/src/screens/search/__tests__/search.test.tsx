@@ -3,11 +3,11 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { progress } from "../../../data/progress/progress";
 import { isFound } from "../../../data/progress/ticks";
 import { launch } from "../../../testing/launch";
+import { press } from "../../../testing/press";
 import { withStandIn } from "../../../testing/standIn";
 
 const backend = withStandIn();
 const find = (name, role = "button") => screen.findByRole(role, { name });
-const press = async (name, role = "button") => fireEvent.press(await find(name, role));
 const type = async (text) => fireEvent.changeText(await screen.findByRole("searchbox"), text);
 
 test("one search leads from the overview to a tick, a secret, a match and the map", async () => {

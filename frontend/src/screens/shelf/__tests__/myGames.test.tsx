@@ -1,5 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { launch } from "../../../testing/launch";
+import { press } from "../../../testing/press";
 import { withStandIn } from "../../../testing/standIn";
 
 declare const loadBackend: () => Promise<typeof import("@ggr/backend/testing/index")>;
@@ -16,8 +17,6 @@ beforeAll(async () => {
 });
 afterAll(() => steam.close());
 
-const press = async (name, role = "button") =>
-  userEvent.press(await screen.findByRole(role, { name }));
 const shelfNamed = (name) => screen.findByRole("radio", { name });
 
 beforeEach(() =>

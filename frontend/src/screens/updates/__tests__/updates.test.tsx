@@ -48,6 +48,6 @@ test("offline, a filter and an article that was read are shown from what is kept
   fireEvent(screen.getByRole("button", { name: "Show: All updates" }), "accessibilityAction", {
     nativeEvent: { actionName: "News" },
   });
-  await waitFor(() => expect(screen.queryByText("Fronds")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Fronds")).not.toBeOnTheScreen());
   await read();
 });
