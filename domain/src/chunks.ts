@@ -2,7 +2,7 @@
 export type Work<Result = void> = Generator<void, Result>;
 
 /** A few milliseconds of a loop that folds text, on an engine without a JIT. */
-const CHUNK = 256;
+export const CHUNK = 256;
 
 /** Calls `each` for consecutive ranges from 0 up to `count`, end excluded. */
 export function* inChunks(count: number, each: (start: number, end: number) => void): Work {

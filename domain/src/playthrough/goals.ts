@@ -1,4 +1,4 @@
-import { inChunks, type Work } from "../chunks";
+import { CHUNK, inChunks, type Work } from "../chunks";
 import type { GoalGroup, Goals } from "../content/goals";
 import { childId } from "../ids";
 import { isOn, type OffTags } from "./tags";
@@ -12,12 +12,31 @@ export interface GroupTally extends Tally {
   group: GoalGroup;
 }
 
+/**
+ * The ids of one owner whose ticks have changed. The list only grows, and another list means that
+ * any may differ.
+ */
+export type ChangesOf = (ownerId: string) => readonly string[];
+
+/** How far an owner's ticks are counted. Work that is dropped leaves the rest to the next. */
+interface Count {
+  changes: readonly string[];
+  /** How many of `changes` are counted or due. */
+  heard: number;
+  due: string[];
+  /** 1 for each place in `groupAt` that is counted as ticked. */
+  ticked: Uint8Array;
+  done: Map<GoalGroup, number>;
+}
+
 interface OwnerIndex {
   groups: GoalGroup[];
-  byName: Map<string, GoalGroup>;
-  /** Fills `byName` from the owner's first tick on. A count that is dropped leaves it to the next. */
+  /** Each name's place in `groupAt`. */
+  places: Map<string, number>;
+  groupAt: GoalGroup[];
+  /** Fills those two from the owner's first tick on. */
   naming?: Work;
-  counted?: { stamp: object; done: Map<GoalGroup | undefined, number> };
+  count?: Count;
 }
 
 const indexes = new WeakMap<Goals, Map<string, OwnerIndex>>();
@@ -27,52 +46,77 @@ function ownersOf(goals: Goals): Map<string, OwnerIndex> {
   if (owners) return owners;
   indexes.set(goals, (owners = new Map()));
   for (const group of goals.groups) {
-    const owner: OwnerIndex = owners.get(group.ownerId) ?? { groups: [], byName: new Map() };
+    const owner: OwnerIndex = owners.get(group.ownerId) ?? {
+      groups: [],
+      places: new Map(),
+      groupAt: [],
+    };
     owner.groups.push(group);
     owners.set(group.ownerId, owner);
   }
   return owners;
 }
 
-function* fillNames({ groups, byName }: OwnerIndex): Work {
+function* fillNames({ groups, places, groupAt }: OwnerIndex): Work {
   for (const group of groups) {
     const names = group.names.split(" ");
     yield* inChunks(names.length, (from, to) => {
-      for (let at = from; at < to; at++) byName.set(names[at]!, group);
+      for (let at = from; at < to; at++) places.set(names[at]!, groupAt.push(group) - 1);
     });
   }
 }
 
+function* countTicks(
+  ownerId: string,
+  owner: OwnerIndex,
+  ticksOf: TicksOf,
+  changesOf: ChangesOf,
+): Work {
+  const changes = changesOf(ownerId);
+  if (owner.count?.changes !== changes) {
+    owner.count = {
+      changes,
+      heard: changes.length,
+      due: [...ticksOf(ownerId).keys()],
+      ticked: new Uint8Array(owner.groups.reduce((sum, { count }) => sum + count, 0)),
+      done: new Map(),
+    };
+  }
+  const { count, places, groupAt } = owner;
+  const { due, ticked, done } = count;
+  while (count.heard < changes.length) due.push(changes[count.heard++]!);
+  if (due.length > 0) while (!(owner.naming ??= fillNames(owner)).next().done) yield;
+
+  const start = childId(ownerId, "").length;
+  while (due.length > 0) {
+    const ticks = ticksOf(ownerId);
+    for (const id of due.splice(-CHUNK)) {
+      const place = places.get(id.slice(start));
+      if (place === undefined) continue;
+      const step = Number(ticks.has(id)) - ticked[place]!;
+      ticked[place]! += step;
+      done.set(groupAt[place]!, (done.get(groupAt[place]!) ?? 0) + step);
+    }
+    yield;
+  }
+}
+
 /**
- * The groups that count. It walks the player's ticks, not the game's markers, and only those of
- * owners whose stamp is another object than last time.
+ * The groups that count. It walks the player's ticks, not the game's markers, and from the second
+ * time on only those that have changed.
  */
 export function* tallyGroups(
   goals: Goals,
   off: OffTags,
   ticksOf: TicksOf,
-  stampOf: (ownerId: string) => object = () => ({}),
+  changesOf: ChangesOf = () => [],
 ): Work<GroupTally[]> {
   const owners = ownersOf(goals);
-  for (const [ownerId, owner] of owners) {
-    const stamp = stampOf(ownerId);
-    if (owner.counted?.stamp === stamp) continue;
-    const done = new Map<GoalGroup | undefined, number>();
-    const start = childId(ownerId, "").length;
-    const ids = [...ticksOf(ownerId).keys()];
-    if (ids.length > 0) while (!(owner.naming ??= fillNames(owner)).next().done) yield;
-    yield* inChunks(ids.length, (from, to) => {
-      for (let at = from; at < to; at++) {
-        const group = owner.byName.get(ids[at]!.slice(start));
-        done.set(group, (done.get(group) ?? 0) + 1);
-      }
-    });
-    owner.counted = { stamp, done };
-  }
+  for (const [ownerId, owner] of owners) yield* countTicks(ownerId, owner, ticksOf, changesOf);
   return goals.groups
     .filter(({ tags }) => isOn(tags, off))
     .map((group) => {
-      const done = owners.get(group.ownerId)?.counted?.done.get(group) ?? 0;
+      const done = owners.get(group.ownerId)?.count?.done.get(group) ?? 0;
       return { group, done, total: group.count };
     });
 }

@@ -81,6 +81,26 @@ test("groups count the ticks of their own things, and lead to an open one", () =
   );
 });
 
+test("a count that hears only of changes equals a recount, also when counts are dropped", () => {
+  const change = fc.tuple(fc.nat(5), fc.boolean(), fc.nat(4));
+  fc.assert(
+    fc.property(fc.array(change, { size: "medium" }), (steps) => {
+      const group = (names) => ({ ownerId: "m", names, count: 2, tags: [] });
+      const goals = { groups: [group("0 1"), group("2 3")] };
+      const ticks = new Map([["m~0", true]]);
+      const changes = [];
+      const tally = (of, changesOf?) => tallyGroups(of, new Set(), () => ticks, changesOf);
+      for (const [name, ticked, slices] of steps) {
+        const dropped = tally(goals, () => changes);
+        for (let slice = 0; slice < slices; slice++) dropped.next();
+        ticks[ticked ? "set" : "delete"](`m~${name}`, true);
+        changes.push(`m~${name}`);
+      }
+      expect(finish(tally(goals, () => changes))).toEqual(finish(tally({ ...goals })));
+    }),
+  );
+});
+
 function standing(playthrough) {
   return {
     playthrough: { ...NO_PLAYTHROUGH, ...playthrough },

@@ -11,7 +11,7 @@ import { foundWithin, useHasTicks } from "../progress/ticks";
 import { useWork } from "../useWork";
 import { carryOver } from "./carryOver";
 import { useOffTags } from "./stepSettings";
-import { stampOf, useIsTicked } from "./useIsTicked";
+import { changesOf, useIsTicked } from "./useIsTicked";
 
 /** With `onceTicked`, nothing is asked of the server for a game in which nothing is ticked. */
 type When = "always" | "onceTicked";
@@ -48,7 +48,7 @@ function* count(
   goals: Goals | undefined,
   off: OffTags,
 ): Work<{ goals?: Goals; tallies: GroupTally[] }> {
-  return { goals, tallies: goals ? yield* tallyGroups(goals, off, foundWithin, stampOf) : [] };
+  return { goals, tallies: goals ? yield* tallyGroups(goals, off, foundWithin, changesOf) : [] };
 }
 
 /** The game's one figure. Undefined until it is known, and when the game has nothing to tick. */

@@ -3,6 +3,8 @@ import type { IsTicked } from "@ggr/domain/playthrough/tally";
 import { useSyncExternalStore } from "react";
 import { foundWithin, onTicks } from "../progress/ticks";
 
+const CHANGES_KEPT = 2000;
+
 /** Good until the next change. It finds each owner's ticks once, as callers ask about thousands. */
 function tickReader(): IsTicked {
   const byOwner = new Map<string, ReadonlyMap<string, true>>();
@@ -15,12 +17,15 @@ function tickReader(): IsTicked {
 }
 
 let current = tickReader();
-const stamps = new Map<string, object>();
+const changedIds = new Map<string, string[]>();
 
 onTicks((changes) => {
   current = tickReader();
-  if (changes === "all") stamps.clear();
-  else for (const { id } of changes) stamps.delete(ownerOf(id));
+  if (changes === "all") return changedIds.clear();
+  for (const { id } of changes) {
+    const length = changedIds.get(ownerOf(id))?.push(id) ?? 0;
+    if (length > CHANGES_KEPT) changedIds.delete(ownerOf(id));
+  }
 });
 
 /** `isFound`, as a new function after every change of ticks: the dependency of whatever counts them. */
@@ -28,9 +33,9 @@ export function useIsTicked(): IsTicked {
   return useSyncExternalStore(onTicks, () => current);
 }
 
-/** The same object until a tick of this owner changes. */
-export function stampOf(ownerId: string): object {
-  const stamp = stamps.get(ownerId) ?? {};
-  stamps.set(ownerId, stamp);
-  return stamp;
+/** The ids of this owner whose ticks have changed. Another list means that any may differ. */
+export function changesOf(ownerId: string): readonly string[] {
+  const ids = changedIds.get(ownerId) ?? [];
+  changedIds.set(ownerId, ids);
+  return ids;
 }
