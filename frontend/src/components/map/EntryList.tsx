@@ -2,7 +2,15 @@ import type { MapEntry } from "@ggr/domain/mapView/nameSearch";
 import type { Place } from "@ggr/domain/mapView/places";
 import type { Phrase } from "@ggr/domain/text/phrase";
 import type { FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from "react";
+import {
+  memo,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { setFound, useFound } from "../../data/progress/ticks";
@@ -70,7 +78,7 @@ export function EntryList({
   );
 }
 
-export function EntryRow({
+export const EntryRow = memo(function EntryRow({
   entry,
   session,
   phrase,
@@ -112,7 +120,7 @@ export function EntryRow({
       <RowTick id={id} title={title} />
     </Line>
   );
-}
+});
 
 function RowTick({ id, title }: { id: string; title: string }): ReactElement {
   const { t } = useTranslation("map");

@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { COLUMN_WIDTH, GUTTER } from "../../theme/metrics";
 import { RecycledList } from "../shared/RecycledList";
@@ -24,10 +25,20 @@ export function headed(title: string, lines: ListLine[]): ListLine[] {
 }
 
 /** A readable column that draws only the lines in view, as a game may have thousands. */
-export function HeadedList({ lines }: { lines: ListLine[] }): ReactElement {
+export function HeadedList({
+  lines,
+  subject,
+}: {
+  lines: ListLine[];
+  /** When it changes, the list goes back to its top. That costs far less than a new list. */
+  subject?: string;
+}): ReactElement {
   const paddingBottom = useBottomSpace();
+  const list = useRef<FlashListRef<ListLine>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
   return (
     <RecycledList
+      ref={list}
       data={lines}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}

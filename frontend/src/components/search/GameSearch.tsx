@@ -62,7 +62,7 @@ export function GameSearch(props: Props): ReactElement {
     }
     if (count > 0) {
       const remark = error && !data ? t("onlyThisMap") : undefined;
-      return <ResultList key={typed.trim()} groups={groups} remark={remark} />;
+      return <ResultList query={typed.trim()} groups={groups} remark={remark} />;
     }
     if (error && !data) return <Failure error={error} onRetry={() => void refetch()} />;
     if (!data || isPlaceholderData) return <Loading />;

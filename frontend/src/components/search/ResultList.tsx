@@ -43,17 +43,26 @@ function note(key: string, words: string): ListLine {
   return { key, type: "note", draw };
 }
 
-/** Results by kind, with all that lies ahead folded into one line. Give each query its own key. */
+/** Results by kind, with all that lies ahead folded into one line. */
 export function ResultList({
+  query,
   groups,
   remark,
 }: {
+  /** Another one folds the list again, and starts it at its top. */
+  query: string;
   groups: readonly ResultGroup[];
   remark?: string;
 }): ReactElement {
   const { t } = useTranslation("search");
   const [unfolded, setUnfolded] = useState(false);
   const [grown, setGrown] = useState<Record<string, number>>({});
+  const [listed, setListed] = useState(query);
+  if (listed !== query) {
+    setListed(query);
+    setUnfolded(false);
+    setGrown({});
+  }
   const folded = groups.reduce((sum, { ahead }) => sum + sizeOf(ahead), 0);
   const kinds = groups.filter(({ inView }) => sizeOf(inView) > 0).length;
 
@@ -97,5 +106,5 @@ export function ResultList({
       .filter(({ name }) => (name === "achievement") === last)
       .flatMap((group) => linesOf(group, "inView"));
   const lines = [...inView(false), ...(folded > 0 ? ahead : []), ...inView(true)];
-  return <HeadedList lines={remark ? [...lines, note("remark", remark)] : lines} />;
+  return <HeadedList subject={query} lines={remark ? [...lines, note("remark", remark)] : lines} />;
 }
