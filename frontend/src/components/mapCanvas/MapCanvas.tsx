@@ -3,41 +3,16 @@ import type { Move } from "@ggr/domain/map/flight";
 import { type ReactElement, useCallback, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector, type ManualGesture, State } from "react-native-gesture-handler";
 import { scheduleOnUI } from "react-native-worklets";
+import { RawTouches } from "../../platform/RawTouches";
 import { useMouseAndKeys } from "../../platform/useMouseAndKeys";
 import { mapInkFor } from "../../theme/mapInk";
 import { usePalette } from "../../theme/usePalette";
 import type { HitTester } from "./MapPainter";
 import { PainterHost } from "./PainterHost";
-import type { CameraDriver } from "./cameraDriver";
 import type { MapCanvasProps } from "./types";
 import { useCamera } from "./useCamera";
 import { useCameraDriver } from "./useCameraDriver";
-
-function touchesFor({ down, moved, up, cancel }: CameraDriver): ManualGesture {
-  const { ACTIVE } = State;
-  return Gesture.Manual()
-    .withTestId("map-touches")
-    .onTouchesDown((event) => {
-      "worklet";
-      down(event.changedTouches, event.numberOfTouches);
-    })
-    .onTouchesMove((event, gesture) => {
-      "worklet";
-      if (event.state !== ACTIVE) gesture.activate();
-      moved(event.changedTouches);
-    })
-    .onTouchesUp((event, gesture) => {
-      "worklet";
-      up(event.changedTouches);
-      if (event.numberOfTouches === 0) gesture.end();
-    })
-    .onTouchesCancelled(() => {
-      "worklet";
-      cancel();
-    });
-}
 
 /** The map itself. It fills its parent, and renders nothing in React while the camera moves. */
 export function MapCanvas(props: MapCanvasProps): ReactElement {
@@ -54,7 +29,6 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   }, [floor, map.markerCount, width, height, topInset, bottomInset, leftInset, rightInset]);
   const driver = useCameraDriver(props, hitTester);
   useCamera(driver, stage, props);
-  const touches = useMemo(() => touchesFor(driver), [driver]);
   const move = useCallback(
     (asked: Move, animate: boolean) => scheduleOnUI(driver.move, asked, animate),
     [driver],
@@ -68,7 +42,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
 
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: ink.backdrop }]}>
-      <GestureDetector gesture={touches}>
+      <RawTouches view={surface} listener={driver}>
         <View
           ref={surface}
           testID="map-canvas"
@@ -88,7 +62,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
             />
           )}
         </View>
-      </GestureDetector>
+      </RawTouches>
     </View>
   );
 }

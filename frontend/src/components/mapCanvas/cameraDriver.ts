@@ -1,19 +1,18 @@
 import type { Point } from "@ggr/domain/content/map";
 import { type Camera, confine, opening, type Stage, type View } from "@ggr/domain/map/camera";
 import { cameraAt, type Flight, type Move, plan } from "@ggr/domain/map/flight";
-
 import {
   follow,
   isLongPress,
   mayLongPress,
   NO_GESTURE,
-  type Touch,
   touchDown,
   touchMove,
   touchUp,
 } from "@ggr/domain/map/touch";
 import { makeMutable, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import type { TouchListener } from "../../platform/rawTouchesProps";
 
 export interface Frame extends View {
   moving: boolean;
@@ -28,17 +27,13 @@ export interface CameraEvents {
 }
 
 /** The camera and what drives it. Every function is a worklet, to be called on the UI thread. */
-export interface CameraDriver {
+export interface CameraDriver extends TouchListener {
   /** Set once for each frame to be drawn, and never while the map is at rest. */
   frame: SharedValue<Frame | null>;
   /** Only the first call reads `initial`. */
   setStage(stage: Stage, initial: Camera | null): void;
   move(move: Move, animate: boolean): void;
   redraw(): void;
-  down(touches: Touch[], fingers: number): void;
-  moved(touches: Touch[]): void;
-  up(touches: Touch[]): void;
-  cancel(): void;
 }
 
 export function createCameraDriver(
