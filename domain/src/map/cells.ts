@@ -1,5 +1,5 @@
 import { type View, visibleBounds } from "./camera";
-import type { MarkerTable } from "./markerTable";
+import { type MarkerTable, UNITS } from "./markerTable";
 
 /** The markers to draw. */
 export interface Selection {
@@ -31,18 +31,22 @@ export class Cells {
   readonly at: (x: number, y: number) => number;
 
   constructor({ table, markers }: Selection, view: View, margin: number) {
-    const across = 2 ** Math.ceil(view.camera.zoom - Math.log2(CELL_POINTS));
+    const { camera, stage } = view;
     const bounds = visibleBounds(view, margin);
-    const perX = across * view.stage.spanX;
-    const perY = across * view.stage.spanY;
-    const left = Math.floor(bounds.left * perX);
-    const top = Math.floor(bounds.top * perY);
-    const columns = Math.ceil(bounds.right * perX) - left;
-    const rows = Math.ceil(bounds.bottom * perY) - top;
+    // A cell's side is a power of two in the table's units, so that a shift finds a marker's cell.
+    const bitsOf = (span: number): number =>
+      Math.max(0, Math.floor(Math.log2((CELL_POINTS * UNITS) / span) - camera.zoom));
+    const [bitsX, bitsY] = [bitsOf(stage.spanX), bitsOf(stage.spanY)];
+    const columnAt = (x: number): number => Math.floor(Math.round(x * UNITS) / 2 ** bitsX);
+    const rowAt = (y: number): number => Math.floor(Math.round(y * UNITS) / 2 ** bitsY);
+    const left = columnAt(bounds.left);
+    const top = rowAt(bounds.top);
+    const columns = columnAt(bounds.right) + 1 - left;
+    const rows = rowAt(bounds.bottom) + 1 - top;
     const grid = new Uint32Array(columns * rows);
     this.at = (atX, atY) => {
-      const column = Math.floor(atX * perX - left);
-      const row = Math.floor(atY * perY - top);
+      const column = columnAt(atX) - left;
+      const row = rowAt(atY) - top;
       return column >= 0 && column < columns ? (grid[row * columns + column] ?? 0) : 0;
     };
 
@@ -55,11 +59,11 @@ export class Cells {
     // Without calls or property reads, which an engine with no JIT pays for at every marker.
     for (let place = 0, end = markers.length; place < end; place++) {
       const marker = markers[place]!;
-      const column = x[marker]! * perX - left;
+      const column = (x[marker]! >> bitsX) - left;
       if (column < 0 || column >= columns) continue;
-      const row = y[marker]! * perY - top;
+      const row = (y[marker]! >> bitsY) - top;
       if (row < 0 || row >= rows) continue;
-      const square = (row | 0) * columns + (column | 0);
+      const square = row * columns + column;
       let cell = grid[square]!;
       if (cell === 0) first[(cell = grid[square] = ++count)] = marker;
       total[(ofMarker[place] = cell)]!++;

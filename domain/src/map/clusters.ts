@@ -1,6 +1,6 @@
 import { matrixOf, type View } from "./camera";
 import { Cells, type Selection } from "./cells";
-import type { MarkerTable } from "./markerTable";
+import { type MarkerTable, UNITS } from "./markerTable";
 
 /** A marker on its own when `total` is 1, and otherwise a cluster. */
 export interface Pin {
@@ -51,8 +51,8 @@ export class Clusters {
     const { largestFirst, gather } = onScreen(table, cells, view, margin, pinOfCell);
     const addPin = (cell: number): Pin => {
       const marker = cells.marker[cell]!;
-      const x = table.x[marker]!;
-      const y = table.y[marker]!;
+      const x = table.x[marker]! / UNITS;
+      const y = table.y[marker]! / UNITS;
       const category = table.category[marker]!;
       const pin = { x, y, total: cells.total[cell]!, found: 0, left: 0, category, marker };
       pinOfCell[cell] = pins.push(pin);
@@ -161,8 +161,8 @@ function onScreen(
   const ranks = new Float64Array(count);
   let seen = 0;
   for (let cell = 1; cell <= count; cell++) {
-    const u = floorX[marker[cell]!]!;
-    const v = floorY[marker[cell]!]!;
+    const u = floorX[marker[cell]!]! / UNITS;
+    const v = floorY[marker[cell]!]! / UNITS;
     const far = depthX * u + depthY * v + depth;
     const x = (xs[cell] = (acrossX * u + acrossY * v + across) / far + margin);
     const y = (ys[cell] = (downX * u + downY * v + down) / far + margin);

@@ -34,7 +34,7 @@ export function distanceToSegment(point: Point, from: Point, to: Point): number 
   return Math.hypot(right - share * wayX, down - share * wayY);
 }
 
-/** The table keeps positions in single precision, so a marker on an edge may be this far past it. */
+/** The table rounds its positions, so a marker on an edge may be this far past it. */
 const EDGE_SLACK = 1e-7;
 
 export function isWithin({ left, top, right, bottom }: Bounds, x: number, y: number): boolean {

@@ -3,8 +3,10 @@ import { finish, inChunks, type Work } from "../chunks";
 import type { GameMap, Marker, Point } from "../content/map";
 import { hashPart, hashText } from "../hash";
 import { childId, nameOf, ownerOf } from "../ids";
+import { type Bounds, isWithin } from "./geometry";
 
-const UNITS = 10_000_000;
+/** A position is a whole number of these across its floor. */
+export const UNITS = 10_000_000;
 
 export type TableRow = Pick<Marker, "id" | "title" | "floorId" | "categoryId" | "x" | "y">;
 
@@ -75,12 +77,6 @@ function runningTotals(lengths: readonly number[]): Uint32Array {
   return totals;
 }
 
-function fractions(units: readonly number[]): Float32Array {
-  const column = new Float32Array(units.length);
-  for (let index = 0; index < units.length; index++) column[index] = units[index]! / UNITS;
-  return column;
-}
-
 /** A map's markers by index, from 0 to `count`, in the editor's order. An index lasts as long as its table. */
 export class MarkerTable {
   readonly mapId: string;
@@ -88,9 +84,9 @@ export class MarkerTable {
   readonly includesExtras: boolean;
   readonly floorIds: readonly string[];
   readonly categoryIds: readonly string[];
-  /** From 0 to 1 across the floor. */
-  readonly x: Float32Array;
-  readonly y: Float32Array;
+  /** In `UNITS`. Until a loop is compiled, an engine makes an object for every fraction in it. */
+  readonly x: Int32Array;
+  readonly y: Int32Array;
   /** Places in `floorIds` and `categoryIds`. */
   readonly floor: Uint16Array;
   readonly category: Uint16Array;
@@ -106,8 +102,8 @@ export class MarkerTable {
     this.includesExtras = packed.includesExtras;
     this.floorIds = packed.floorIds;
     this.categoryIds = packed.categoryIds;
-    this.x = fractions(packed.x);
-    this.y = fractions(packed.y);
+    this.x = new Int32Array(packed.x);
+    this.y = new Int32Array(packed.y);
     this.floor = new Uint16Array(packed.floor);
     this.category = new Uint16Array(packed.category);
     this.slots = new Uint32Array(this.count * 2 + 1);
@@ -131,8 +127,13 @@ export class MarkerTable {
     return this.categoryIds[this.category[index]!]!;
   }
 
+  /** From 0 to 1 across the floor. */
   point(index: number): Point {
-    return [this.x[index]!, this.y[index]!];
+    return [this.x[index]! / UNITS, this.y[index]! / UNITS];
+  }
+
+  isWithin(index: number, bounds: Bounds): boolean {
+    return isWithin(bounds, this.x[index]! / UNITS, this.y[index]! / UNITS);
   }
 
   /** -1 for a marker that is not in the table. */

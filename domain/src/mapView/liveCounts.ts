@@ -1,5 +1,5 @@
 import { inChunks, type Work } from "../chunks";
-import { type Bounds, isWithin } from "../map/geometry";
+import type { Bounds } from "../map/geometry";
 import type { MarkerTable } from "../map/markerTable";
 import type { FoundMode } from "./view";
 
@@ -80,11 +80,12 @@ export class LiveCounts {
 
   /** Each category's tally in one part of a floor. It reads the whole table. */
   within(floorId: string, bounds: Bounds): Map<string, Tally> {
-    const { x, y, floor, category, count, floorIds, categoryIds } = this.table;
+    const { table } = this;
+    const { floor, category, count, floorIds, categoryIds } = table;
     const tallies = categoryIds.map(() => ({ found: 0, total: 0 }));
     const wanted = floorIds.indexOf(floorId);
     for (let index = 0; index < count; index++) {
-      if (floor[index] !== wanted || !isWithin(bounds, x[index]!, y[index]!)) continue;
+      if (floor[index] !== wanted || !table.isWithin(index, bounds)) continue;
       const tally = tallies[category[index]!]!;
       tally.total++;
       tally.found += this.ticked[index]!;

@@ -1,6 +1,6 @@
 import type { Floor } from "../content/map";
-import { type Bounds, boundsOf } from "../map/geometry";
-import type { MarkerTable } from "../map/markerTable";
+import type { Bounds } from "../map/geometry";
+import { type MarkerTable, UNITS } from "../map/markerTable";
 
 /** With fewer markers, the whole floor reads well enough. */
 const DENSE_FROM = 150;
@@ -13,6 +13,8 @@ const STRAY = 0.25;
 const MAIN_SHARE = 0.4;
 /** A crowd that covers this share of the floor's area is as good as the whole floor. */
 const MOST_OF_THE_FLOOR = 0.45;
+/** A spare column keeps the end of one row from neighbouring the start of the next. */
+const ROW = SQUARES + 2;
 
 /** Where a dense floor's markers gather, or null when the whole floor shows them as well. */
 export function mainCrowd(
@@ -21,34 +23,55 @@ export function mainCrowd(
   { width, height }: Pick<Floor, "width" | "height">,
 ): Bounds | null {
   if (markers.length < DENSE_FROM) return null;
-  const perPixel = SQUARES / Math.max(width, height);
-  // A spare column keeps the end of one row from neighbouring the start of the next.
-  const row = SQUARES + 2;
-  const squares = new Map<number, number[]>();
+  const { x, y } = table;
+  const side = (UNITS * Math.max(width, height)) / SQUARES;
   const size = Math.min(SAMPLE, markers.length);
+  const sample = new Uint32Array(size);
+  const squareOf = new Uint16Array(size);
+  const counts = new Uint16Array(ROW * ROW);
+  let taken = 0;
   for (let draw = 0; draw < size; draw++) {
-    const marker = markers[Math.floor((draw * markers.length) / size)]!;
-    const across = Math.floor(table.x[marker]! * width * perPixel);
-    const square = Math.floor(table.y[marker]! * height * perPixel) * row + across;
-    if (!squares.get(square)?.push(marker)) squares.set(square, [marker]);
+    const marker = (sample[draw] = markers[((draw * markers.length) / size) | 0]!);
+    const square = (((y[marker]! * height) / side) | 0) * ROW + (((x[marker]! * width) / side) | 0);
+    if (counts[(squareOf[draw] = square)]!++ === 0) taken++;
   }
 
-  const least = (STRAY * size) / squares.size;
-  const open = new Set([...squares.keys()].filter((key) => squares.get(key)!.length >= least));
-  const crowds: number[][] = [];
-  for (const first of open) {
-    open.delete(first);
-    const joined = [first];
-    for (const square of joined) {
-      joined.push(
-        ...[-1, 1, -row, row].map((step) => square + step).filter((next) => open.delete(next)),
-      );
-    }
-    crowds.push(joined.flatMap((square) => squares.get(square)!));
+  const { crowdOf, sizes } = crowdsIn(counts, (STRAY * size) / taken);
+  const most = Math.max(...sizes);
+  const main = most >= MAIN_SHARE * size ? sizes.indexOf(most) : undefined;
+  let [left, top, right, bottom] = [UNITS, UNITS, 0, 0];
+  for (let draw = 0; draw < size; draw++) {
+    const crowd = crowdOf[squareOf[draw]!];
+    if (main ? crowd !== main : !crowd) continue;
+    const across = x[sample[draw]!]!;
+    const down = y[sample[draw]!]!;
+    if (across < left) left = across;
+    if (across > right) right = across;
+    if (down < top) top = down;
+    if (down > bottom) bottom = down;
   }
-  const [largest = []] = crowds.sort((a, b) => b.length - a.length);
-  const crowd = largest.length >= MAIN_SHARE * size ? largest : crowds.flat();
-  const bounds = boundsOf(crowd.map((marker) => table.point(marker)));
-  const area = (bounds.right - bounds.left) * (bounds.bottom - bounds.top);
-  return area < MOST_OF_THE_FLOOR ? bounds : null;
+  if ((right - left) * (bottom - top) >= MOST_OF_THE_FLOOR * UNITS ** 2) return null;
+  return { left: left / UNITS, top: top / UNITS, right: right / UNITS, bottom: bottom / UNITS };
+}
+
+/** Joins the neighbouring squares that hold at least `least` markers. Crowds are numbered from 1. */
+function crowdsIn(counts: Uint16Array, least: number): { crowdOf: Uint16Array; sizes: number[] } {
+  const crowdOf = new Uint16Array(counts.length);
+  const sizes = [0];
+  const join = (square: number): number => {
+    if (crowdOf[square] !== 0 || counts[square]! < least) return 0;
+    crowdOf[square] = sizes.length;
+    return (
+      counts[square]! +
+      join(square - 1) +
+      join(square + 1) +
+      join(square - ROW) +
+      join(square + ROW)
+    );
+  };
+  for (let square = 0; square < counts.length; square++) {
+    const size = join(square);
+    if (size > 0) sizes.push(size);
+  }
+  return { crowdOf, sizes };
 }

@@ -1,7 +1,7 @@
-import { isWithin } from "@ggr/domain/map/geometry";
 import { touches } from "@ggr/domain/mapView/places";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useLive } from "../../data/mapView/useLiveMarkers";
 import { Button } from "../shared/Button";
 import { Choices } from "../shared/Choices";
 import { Sheet } from "../shared/Sheet";
@@ -15,14 +15,13 @@ import type { LoadedSession } from "./session";
 export function ListSheet({ session }: { session: LoadedSession }): ReactElement {
   const { t } = useTranslation("map", { keyPrefix: "list" });
   const { live, floor, region, places: allPlaces, close, showRegion } = session;
+  const filter = useLive(live, () => live.filter);
   // A row that is ticked stays until the list is opened again, so that focus is not lost.
   const markers = useMemo(() => {
-    const { x, y } = live.table;
     const shown = live.shown();
-    return region
-      ? shown.filter((marker) => isWithin(region.bounds, x[marker]!, y[marker]!))
-      : shown;
-  }, [live, region]);
+    return region ? shown.filter((marker) => live.table.isWithin(marker, region.bounds)) : shown;
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `filter` decides what is shown
+  }, [live, filter, region]);
   const places = useMemo(
     () =>
       allPlaces.filter(
