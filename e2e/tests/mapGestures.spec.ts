@@ -1,6 +1,6 @@
 import type { Point } from "@ggr/domain/content/map";
 import { between, distance } from "@ggr/domain/map/geometry";
-import type { Page } from "@playwright/test";
+import type { Page, Route } from "@playwright/test";
 import sharp from "sharp";
 import { Fingers, pinsOf, Shot } from "../support/map";
 import { sheetAtRest } from "../support/sheet";
@@ -201,4 +201,24 @@ test("a coarse tile stands in until a failed one is fetched again", async ({ pag
   expect(distance(await pin(page, POND), red)).toBeLessThan(3);
   failing = false;
   await expect.poll(() => answered.has(url)).toBe(true);
+});
+
+test.describe(() => {
+  test.use({ serviceWorkers: "block" });
+
+  test("the canvas takes over just where the floor's picture was, however it was turned", async ({
+    page,
+  }) => {
+    const asked = new Promise<Route>((resolve) => void page.route("**/*.wasm", resolve));
+    await page.goto("/maps/field~green");
+    const graphics = await asked;
+    await page.getByTestId("map-canvas").press("Shift+ArrowRight");
+    await page.getByRole("button", { name: "Tilt into 3D" }).tap();
+    await page.getByRole("button", { name: "Flatten to 2D" }).waitFor();
+    const pictured = await pin(page, POND);
+
+    await graphics.continue();
+    await pin(page, RED);
+    expect(distance(await pin(page, POND), pictured)).toBeLessThan(3);
+  });
 });

@@ -79,7 +79,7 @@ export function stageFor(floor: Floor, markerCount: number, screen: Screen): Sta
 }
 
 /** The eye's distance from the floor, in points. It keeps the horizon well off the screen. */
-function eyeDistance(stage: Stage): number {
+export function eyeDistance(stage: Stage): number {
   "worklet";
   return 1.5 * Math.max(stage.height, 640);
 }

@@ -1,43 +1,66 @@
 import type { Floor } from "@ggr/domain/content/map";
-import type { Stage } from "@ggr/domain/map/camera";
-import { childrenOf, ROOT_TILE, type Tile, tileBounds, tileUrl } from "@ggr/domain/map/tiles";
+import { eyeDistance } from "@ggr/domain/map/camera";
+import { patchFor, toPlane } from "@ggr/domain/map/plane";
+import { type Tile, tileBounds, tilesInView, tileUrl } from "@ggr/domain/map/tiles";
 import { Image } from "expo-image";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useAnimatedReaction } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 import { usePrivateSource } from "../../data/forms/photos";
+import type { CameraDriver, Frame } from "./cameraDriver";
+
+/** A few coarse tiles come quickly on any connection, and finer ones follow the first of them. */
+const COARSE = { margin: 0, density: 0.25, most: 6 };
+const FINE = { margin: 0, density: 1, most: 9 };
 
 interface Props {
   floor: Floor;
   template: string;
-  stage: Stage;
-  /** The coarsest tile has arrived, or will not. */
+  frame: CameraDriver["frame"];
+  /** A first tile has arrived, or will not. */
   onSettled: () => void;
 }
 
-/** The whole floor from plain pictures, which need no Skia. Finer tiles follow the first. */
-export function FloorPreview({ floor, template, stage, onSettled }: Props): ReactElement {
+/** The floor from plain pictures, which need no Skia, just where the canvas will draw it. */
+export function FloorPreview({ floor, template, frame, onSettled }: Props): ReactElement | null {
   const [settled, setSettled] = useState(false);
-  const side = Math.min(stage.width / stage.spanX, stage.height / stage.spanY);
-  const size = { width: side * stage.spanX, height: side * stage.spanY };
-  const tiles = [ROOT_TILE, ...(settled ? childrenOf(floor, ROOT_TILE) : [])];
+  const [view, setView] = useState<Frame | null>(null);
+  useAnimatedReaction(
+    () => frame.get(),
+    (now) => scheduleOnRN(setView, now),
+  );
+  if (!view) return null;
 
   function settle(): void {
     setSettled(true);
     onSettled();
   }
 
+  const { camera, stage } = view;
+  const plane = patchFor(view, 0);
   const placeOf = (tile: Tile): TilePlace => {
-    const { left, top, right, bottom } = tileBounds(floor, tile);
-    const [width, height] = [(right - left) * size.width, (bottom - top) * size.height];
-    return { left: left * size.width, top: top * size.height, width, height };
+    const bounds = tileBounds(floor, tile);
+    const [left, top] = toPlane(plane, [bounds.left, bounds.top]);
+    const [right, bottom] = toPlane(plane, [bounds.right, bounds.bottom]);
+    const [width, height] = [right - left, bottom - top];
+    return { left: left + stage.width / 2, top: top + stage.height / 2, width, height };
   };
+  const tiles = (settled ? [COARSE, FINE] : [COARSE]).flatMap((budget) =>
+    tilesInView(floor, view, budget),
+  );
+  const places = new Map(tiles.map((tile) => [tileUrl(template, tile), placeOf(tile)]));
+  const transform = [
+    { perspective: eyeDistance(stage) },
+    { rotateX: `${camera.pitch}rad` },
+    { rotate: `${camera.bearing}rad` },
+  ];
   return (
-    <View aria-hidden style={styles.middle}>
-      <View testID="floor-preview" style={[styles.floor, size]}>
-        {tiles.map((tile) => {
-          const url = tileUrl(template, tile);
-          return <TilePicture key={url} url={url} place={placeOf(tile)} onSettled={settle} />;
-        })}
+    <View aria-hidden style={styles.window}>
+      <View testID="floor-preview" style={[StyleSheet.absoluteFill, { transform }]}>
+        {[...places].map(([url, place]) => (
+          <TilePicture key={url} url={url} place={place} onSettled={settle} />
+        ))}
       </View>
     </View>
   );
@@ -65,7 +88,6 @@ export function TilePicture(props: {
 }
 
 const styles = StyleSheet.create({
-  middle: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
-  floor: { overflow: "hidden" },
+  window: { position: "absolute", inset: 0, overflow: "hidden", pointerEvents: "none" },
   tile: { position: "absolute" },
 });

@@ -41,7 +41,7 @@ export function PainterHost({
   ...props
 }: PainterProps & { onShowList?: () => void }): ReactElement {
   const { t } = useTranslation("mapCanvas");
-  const { stage, content } = props;
+  const { stage, content, driver } = props;
   const template = content.floor.tileUrlTemplate;
   const online = useOnline();
   const [attempt, setAttempt] = useState(0);
@@ -75,7 +75,7 @@ export function PainterHost({
           key={template}
           floor={content.floor}
           template={template}
-          stage={stage}
+          frame={driver.frame}
           onSettled={() => setMayLoad(true)}
         />
       )}
