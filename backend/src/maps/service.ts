@@ -28,7 +28,7 @@ export async function getMap(db: Db, id: string): Promise<GameMap> {
   return fromJson(row.record);
 }
 
-/** Routes pass over the markers of `withheld` categories. */
+/** Routes pass over the markers of `withheld` categories, and say only which steps those are. */
 export async function getShapes(db: Db, mapId: string, withheld: string[]): Promise<MapShapes> {
   const row = await db
     .selectFrom("maps")
@@ -55,6 +55,9 @@ export async function getShapes(db: Db, mapId: string, withheld: string[]): Prom
         order: place + 1,
         arrowTo: steps[place + 1]?.markerId ?? null,
       })),
+    lockedSteps: route.steps.flatMap(({ markerId }, place) =>
+      hidden.has(markerId) ? place + 1 : [],
+    ),
   }));
   return { ...shapes, routes: routes.filter(({ steps }) => steps.length > 0) };
 }

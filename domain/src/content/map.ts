@@ -144,6 +144,8 @@ export const Route = z.object({
       text: z.string(),
     }),
   ),
+  /** The editor's numbers, rising from 1, of the steps that are left out as extras. */
+  lockedSteps: z.array(z.int()).optional(),
 });
 export type Route = z.infer<typeof Route>;
 

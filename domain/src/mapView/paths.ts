@@ -1,6 +1,6 @@
 import type { ChecklistSummary } from "../api/checklists";
 import type { Route } from "../content/map";
-import { ownerOf } from "../ids";
+import { childId, ownerOf } from "../ids";
 import type { MarkerTable } from "../map/markerTable";
 import { checklistRowsOf } from "../progress/tickIds";
 import type { Following } from "./view";
@@ -28,14 +28,19 @@ export function pathsOn(
   routes: readonly Route[],
   checklists: readonly ChecklistSummary[],
 ): MapPath[] {
-  const ofRoute = ({ id, name, steps }: Route): MapPath => ({
-    kind: "route",
-    id,
-    name,
-    steps: steps
-      .filter(({ markerId }) => table.indexOf(markerId) >= 0)
-      .map(({ markerId, text }) => ({ id: markerId, where: "here", text })),
-  });
+  const ofRoute = ({ id, name, steps: open, lockedSteps = [] }: Route): MapPath => {
+    const steps = open.map(({ markerId, text }): PathStep => ({
+      id: markerId,
+      where: "here",
+      text,
+    }));
+    // The server does not name a locked step's marker.
+    for (const number of lockedSteps) {
+      steps.splice(number - 1, 0, { id: childId(id, `${number}`), where: "locked" });
+    }
+    const known = steps.filter((step) => step.where === "locked" || table.indexOf(step.id) >= 0);
+    return { kind: "route", id, name, steps: known };
+  };
   const ofChecklist = ({
     id,
     guideId,

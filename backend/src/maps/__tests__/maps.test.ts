@@ -118,6 +118,7 @@ describe("without a pass", () => {
       { markerId: "ember~vale~bell", order: 1, arrowTo: "ember~vale~gong" },
       { markerId: "ember~vale~gong", order: 2, arrowTo: null },
     ]);
+    expect(routes[0].lockedSteps).toEqual([2]);
   });
 
   it.each(MAP_READS)("%s refuses an extra map to guests and members", async (key) => {

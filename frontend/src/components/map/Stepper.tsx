@@ -16,6 +16,7 @@ import { Text } from "../shared/Text";
 import { Toggle } from "../shared/Toggle";
 import { Touch } from "../shared/Touch";
 import { useDockWidth } from "../shared/useDockWidth";
+import { useVeiledTitles } from "../spoilers/useVeiledTitles";
 import { describeMarker, joined } from "./describeMarker";
 import { FoundButton } from "./FoundButton";
 import { MapButton } from "./MapButton";
@@ -38,6 +39,7 @@ export function Stepper({ session, path, step, onHeight }: Props): ReactElement 
   const { markers, remembered, change, goToStep, flyToMarker, open } = session;
   const { name, steps } = path;
   const skipFound = useViewPart(remembered, "skipFound");
+  const titles = useVeiledTitles(session.map.gameId);
   const counted = useMemo(() => countedIds(path), [path]);
   const tally = { found: useFoundCount(counted), total: counted.length };
   const locations = useChecklist(path.id, path.kind === "checklist").data?.locations;
@@ -47,8 +49,10 @@ export function Stepper({ session, path, step, onHeight }: Props): ReactElement 
   const { id, where } = steps[step]!;
   const marker = describeMarker(session, markers?.indexOf(id) ?? -1);
   const location = locationAt(step);
-  const title = marker?.title || location?.title || t("marker.untitled");
-  const text = steps[step]!.text || location?.text;
+  const title =
+    marker?.title || location?.title || t(where === "locked" ? "paths.extra" : "marker.untitled");
+  const isVeiled = titles.hidesMarker(id);
+  const text = isVeiled ? undefined : steps[step]!.text || location?.text;
   const onward = where === "elsewhere" ? null : stepOnward(steps, isFound);
 
   const towards = (direction: 1 | -1): number | null =>
@@ -88,6 +92,7 @@ export function Stepper({ session, path, step, onHeight }: Props): ReactElement 
         <Touch
           style={styles.grow}
           onPress={() => {
+            if (!marker && path.kind === "route") return open({ kind: "locked" });
             if (!marker) return navigation.navigate("Checklist", { id: path.id, marker: id });
             open({ kind: "marker", id });
             flyToMarker(id);
@@ -95,7 +100,7 @@ export function Stepper({ session, path, step, onHeight }: Props): ReactElement 
         >
           <MarkerHeading
             announced
-            title={title}
+            title={isVeiled ? titles.standIn : title}
             detail={joined(t("paths.step", { step: step + 1, total: steps.length }), name)}
             category={marker?.category}
           />

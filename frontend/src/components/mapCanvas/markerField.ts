@@ -10,12 +10,14 @@ import {
 } from "@ggr/domain/map/layering";
 import type { MarkerTable } from "@ggr/domain/map/markerTable";
 import type { LiveMarkers } from "@ggr/domain/mapView/liveMarkers";
+import type { Hindrance } from "@ggr/domain/mapView/visibility";
 import { Kept } from "./kept";
 import { SCENE_MARGIN } from "./scene";
 import type { MapContent } from "./types";
 
 /** This many of a path's steps to each side of the current one are kept out of clusters. */
 const STEPS_LIFTED = 60;
+const OFF_THE_PATH: (Hindrance | null)[] = ["found", "veiled"];
 
 /** A marker that is drawn apart from the rest, with its number if it is a step of the path. */
 export type LiftedPin = Pin & { step?: number };
@@ -42,10 +44,13 @@ export class MarkerField {
     this.table = markers.table;
   }
 
-  /** Where the path's steps are, with null for those that are not on this floor. */
+  /** Where the path's steps are, with null for those on another floor, and the veiled but the current. */
   stops({ path, floor }: MapContent): (Point | null)[] {
-    return this.stepsOf(path).map((marker) =>
-      this.isOn(floor.id, marker) ? this.table.point(marker) : null,
+    const hindranceOf = this.markers.rule();
+    return this.stepsOf(path).map((marker, step) =>
+      this.isOn(floor.id, marker) && (step === path?.current || hindranceOf(marker) !== "veiled")
+        ? this.table.point(marker)
+        : null,
     );
   }
 
@@ -115,7 +120,7 @@ export class MarkerField {
     const hindranceOf = markers.rule();
     return {
       onPath: pinsOf(numbers.keys()).filter(
-        ({ marker }) => !chosen.has(marker) && hindranceOf(marker) !== "found",
+        ({ marker }) => !chosen.has(marker) && !OFF_THE_PATH.includes(hindranceOf(marker)),
       ),
       selected: pinsOf(chosen),
     };

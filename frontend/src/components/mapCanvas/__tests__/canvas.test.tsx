@@ -116,7 +116,7 @@ test("draws each layer, follows ticks and filters, and rests when nothing change
   await shows(100 + RIM, 100, [255, 0, 0]);
   await shows(90, 190, [255, 255, 0]);
   expect(pixel(240, 360)).not.toEqual(pixel(20, 20));
-  expect(pixel(350, 350)).toEqual(pixel(20, 20));
+  await shows(350, 350, [0, 64, 0]);
   await shows(40, 370, [0, 0, 255]);
   // Two markers on one spot keep their colour, under a dark plate with their number.
   await shows(100 - RIM, 300, [255, 0, 0]);
@@ -138,6 +138,8 @@ test("draws each layer, follows ticks and filters, and rests when nothing change
   const steps = ["a", "b"].map((name) => ({ id: `layers~vale~${name}`, where: "here" as const }));
   change({ path: { kind: "route", steps, current: 0 } });
   await shows(140, 100, [143, 245, 255]);
+  filter({ veiled: new Set(["layers~vale~b"]) });
+  await shows(140, 100, [0, 64, 0]);
   filter({ floorId: "cave", hiddenCategories: new Set() });
   change({ floor: map.floors[1] });
   await shows(200 + RIM, 200, [255, 0, 0]);

@@ -24,20 +24,23 @@ function arrowsOn(leg: [Point, Point], { frame, boldness }: Patch): Point[][] {
 
 /**
  * A route is drawn whole. A checklist's order is no way to walk, so only the legs to and from its
- * current step are. A stop is null when it is not on this floor.
+ * current step are. A stop is null when it is not drawn. The way passes over a locked step.
  */
 export function drawPath(
   canvas: SkCanvas,
   stops: readonly (Point | null)[],
-  { kind, current }: DrawnPath,
+  { kind, current, steps }: DrawnPath,
   patch: Patch,
   ink: MapInk,
 ): void {
   const done: Point[][] = [];
   const ahead: Point[][] = [];
+  let before = -1;
   stops.forEach((to, place) => {
-    const from = stops[place - 1];
-    const isNear = place === current || place === current + 1;
+    if (steps[place]!.where === "locked") return;
+    const from = stops[before];
+    const isNear = before <= current && current <= place;
+    before = place;
     if (!from || !to || (kind === "checklist" && !isNear)) return;
     const leg: [Point, Point] = [toPlane(patch, from), toPlane(patch, to)];
     const lines = place <= current ? done : ahead;

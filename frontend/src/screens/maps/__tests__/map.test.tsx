@@ -2,6 +2,7 @@ import { MAPPED_GUIDE } from "@ggr/backend/testing/mappedGuide";
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { impactAsync } from "expo-haptics";
 import { refreshMaps } from "../../../data/maps/maps";
+import { setHidesAhead } from "../../../data/spoilers/horizon";
 import { launch } from "../../../testing/launch";
 import { withStandIn } from "../../../testing/standIn";
 
@@ -139,6 +140,30 @@ test("a route ticks, skips what is found and changes floor", async () => {
   await find("button", "Floor: Caves");
   await press("button", "Stop following Shard run");
   expect(screen.queryByRole("button", { name: "Next step" })).toBeNull();
+});
+
+test("a route keeps the number of a locked step, and veils one that lies ahead", async () => {
+  await backend.publish("veil", {
+    ...MAPPED_GUIDE,
+    "pages/crypt.md": "# The Crypt\n\nTake [the last shard](marker:shard-6).",
+    "maps/vale/map.yaml": MAPPED_GUIDE["maps/vale/map.yaml"]
+      .toString()
+      .replace("shard-2, shard-3, shard-6", "secret-1, { marker: shard-6, text: Dive. }"),
+  });
+  await launch("/maps/veil~vale");
+  await act(() => setHidesAhead("veil", true));
+  await press("button", "Routes and checklists");
+  await press("button", /Shard run/);
+  await press("button", "Next step");
+  expect(screen.getByText("Step 2 of 3 · Shard run")).toBeOnTheScreen();
+  expect(screen.getByText("0 of 2 found")).toBeOnTheScreen();
+  await find("button", "Unlock this step");
+  await press("button", "Next step");
+  await find("heading", "Further on");
+  expect(screen.queryByText(/Émile|Dive/)).toBeNull();
+  await press("checkbox", "Found");
+  await find("heading", "Émile's Shard");
+  expect(screen.getByText("Dive.")).toBeOnTheScreen();
 });
 
 test("a region narrows the list, and neither it nor a sheet outlasts its floor", async () => {
