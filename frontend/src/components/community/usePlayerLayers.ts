@@ -1,6 +1,6 @@
 import type { Point } from "@ggr/domain/content/map";
 import { useNavigation } from "@react-navigation/native";
-import { useMemo } from "react";
+import { useCallback, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { randomId } from "../../data/randomId";
 import { notesShown, useNotes } from "../../data/community/notes";
@@ -52,7 +52,10 @@ export function usePlayerLayers({
     [shown, notes, pending, reviewed, placed, floor.id],
   );
 
-  const place = ([x, y]: Point): void => open({ kind: "placing", point: [onFloor(x), onFloor(y)] });
+  const place = useCallback(
+    ([x, y]: Point) => open({ kind: "placing", point: [onFloor(x), onFloor(y)] }),
+    [open],
+  );
 
   return {
     pins,
@@ -77,7 +80,7 @@ export function usePlayerLayers({
       };
       showNotice({ message: t("note.needsAccount"), action: signIn });
     },
-    startMarker: () => place(canvas.current?.centre() ?? [0.5, 0.5]),
+    startMarker: useCallback(() => place(canvas.current?.centre() ?? [0.5, 0.5]), [place, canvas]),
   };
 }
 

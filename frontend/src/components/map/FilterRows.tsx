@@ -199,7 +199,7 @@ export function EdgeButton(props: Parameters<typeof Button>[0]): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", borderBottomWidth: 1 },
+  row: { flexDirection: "row", alignItems: "center", borderBottomWidth: 1, userSelect: "none" },
   tick: { flex: 1, marginLeft: -10, paddingVertical: 6 },
   box: { marginLeft: -10 },
   lock: { width: 34 },

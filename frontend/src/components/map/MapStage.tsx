@@ -130,7 +130,9 @@ export function MapStage(props: Props): ReactElement {
               onHeight={(measured) => measured > 0 && setChipsHeight(measured)}
             />
             <MapTools
-              session={session}
+              canvas={canvas}
+              open={session.open}
+              hasPaths={session.paths.length > 0}
               layout={layout}
               bearing={bearing}
               tilted={tilted}

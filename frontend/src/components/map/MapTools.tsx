@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
@@ -27,8 +27,8 @@ export function toolLayoutIn(room: { width: number; height: number }): ToolLayou
   return room.width >= length + CHIP_ROOM ? "row" : "compass";
 }
 
-interface Props {
-  session: MapSession;
+interface Props extends Pick<MapSession, "canvas" | "open"> {
+  hasPaths: boolean;
   layout: ToolLayout;
   bearing: SharedValue<number>;
   tilted: boolean;
@@ -38,10 +38,9 @@ interface Props {
 }
 
 /** Fingers zoom and turn the map by themselves, so only a mouse gets buttons for that. */
-export function MapTools(props: Props): ReactElement {
-  const { session, layout, bearing, tilted, onAddMarker, children } = props;
+export const MapTools = memo(function MapTools(props: Props): ReactElement {
+  const { canvas, open, hasPaths, layout, bearing, tilted, onAddMarker, children } = props;
   const { t } = useTranslation(["map", "community"]);
-  const { canvas, paths, open } = session;
   const along = { flexDirection: layout === "row" ? "row" : "column" } as const;
   const turn = (radians: number) => () => canvas.current?.rotateBy(radians);
   const zoom = (levels: number) => () => canvas.current?.zoomBy(levels);
@@ -79,18 +78,15 @@ export function MapTools(props: Props): ReactElement {
         </>
       )}
       <MapButton icon="add-location-alt" label={t("community:marker.add")} onPress={onAddMarker} />
-      {paths.length > 0 && (
+      {hasPaths && (
         <MapButton icon="route" label={t("paths.title")} onPress={() => open({ kind: "paths" })} />
       )}
     </View>
   );
-}
+});
 
 /** Its needle points to the top of the floor. */
-function Compass({
-  canvas,
-  bearing,
-}: Pick<MapSession, "canvas"> & Pick<Props, "bearing">): ReactElement {
+function Compass({ canvas, bearing }: Pick<Props, "canvas" | "bearing">): ReactElement {
   const { t } = useTranslation("map");
   const palette = usePalette();
   const turned = useAnimatedStyle(() => ({ transform: [{ rotate: `${bearing.get()}rad` }] }));

@@ -2,7 +2,7 @@ import type { MarkerDetail } from "@ggr/domain/api/maps";
 import { gameOf } from "@ggr/domain/ids";
 import { isCollectible } from "@ggr/domain/playthrough/collectibles";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { isLocked, useMarkerDetail } from "../../data/maps/maps";
@@ -41,12 +41,8 @@ export function MarkerSheet({ session, id, stack, beside, onHeight }: Props): Re
   const { t } = useTranslation("map");
   const { map, markers, live, open, close } = session;
   const { data: detail, error } = useMarkerDetail(id);
-  useLive(live, () => live?.tickRevision);
   const marker = describeMarker(session, markers?.indexOf(id) ?? -1);
   const title = marker?.title || detail?.title || t("marker.untitled");
-  const category = marker?.category;
-  const tally = category && isCollectible(category) && live?.counts.ofCategory(category.id);
-  const summary = joined(category?.name, tally && t("foundOf", { ...tally }));
   const details = [
     { key: t("region"), value: marker?.regionName ?? "" },
     { key: t("marker.position"), value: marker?.position ?? "" },
@@ -58,10 +54,10 @@ export function MarkerSheet({ session, id, stack, beside, onHeight }: Props): Re
       seeThrough
       title={title}
       heading={
-        <MarkerHeading
+        <CountedHeading
+          live={live}
           title={title}
-          detail={summary}
-          category={category}
+          category={marker?.category}
           sharedId={detail?.status === "pending" ? undefined : id}
         />
       }
@@ -89,6 +85,19 @@ export function MarkerSheet({ session, id, stack, beside, onHeight }: Props): Re
       )}
     </Sheet>
   );
+}
+
+/** It listens by itself, so that a tick does not draw the whole sheet again. */
+function CountedHeading({
+  live,
+  ...heading
+}: Pick<MapSession, "live"> & Omit<ComponentProps<typeof MarkerHeading>, "detail">): ReactElement {
+  const { t } = useTranslation("map");
+  const { category } = heading;
+  useLive(live, () => live?.tickRevision);
+  const tally = category && isCollectible(category) && live?.counts.ofCategory(category.id);
+  const detail = joined(category?.name, tally && t("foundOf", { ...tally }));
+  return <MarkerHeading {...heading} detail={detail} />;
 }
 
 function Details({ details }: Pick<MarkerDetail, "details">): ReactElement {

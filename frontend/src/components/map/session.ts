@@ -94,8 +94,13 @@ export function useMapSession(
 
   useFocusEffect(useCallback(() => dismissTickNotice, []));
 
+  const open = useCallback((next: Panel) => {
+    dismissTickNotice();
+    setPanel(next);
+  }, []);
+
   const leaveSpot = (): void =>
-    setPanel((open) => (open && OF_A_SPOT.includes(open.kind) ? null : open));
+    setPanel((was) => (was && OF_A_SPOT.includes(was.kind) ? null : was));
 
   const flyToMarker: MapSession["flyToMarker"] = (id, options) => {
     const index = markers?.indexOf(id) ?? -1;
@@ -127,10 +132,7 @@ export function useMapSession(
     canvas,
     panel,
     change,
-    open(next) {
-      dismissTickNotice();
-      setPanel(next);
-    },
+    open,
     close: () => setPanel(null),
     flyToMarker,
     showFloor(floorId) {

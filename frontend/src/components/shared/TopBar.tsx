@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -17,7 +17,7 @@ export interface TopBarProps {
   actions?: ReactNode;
 }
 
-export function TopBar({ title, leading, actions }: TopBarProps): ReactElement {
+export const TopBar = memo(function TopBar({ title, leading, actions }: TopBarProps): ReactElement {
   const { t } = useTranslation();
   const { top, left, right } = useSafeAreaInsets();
   const palette = usePalette();
@@ -49,7 +49,7 @@ export function TopBar({ title, leading, actions }: TopBarProps): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { zIndex: 1 },

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { BackToReading } from "../../components/map/BackToReading";
 import { type AdmittedMap, MapGate } from "../../components/map/MapGate";
@@ -44,16 +44,19 @@ function OpenMap({ map, remembered, link }: AdmittedMap & { link: Link }): React
   useOpeningView(session, !!(link.marker ?? link.checklist));
   useChosenView(session);
 
-  const actions = (
-    <>
-      <BackToReading gameId={map.gameId} />
-      <IconButton icon="list" label={t("list.title")} onPress={() => open({ kind: "list" })} />
-      <IconButton
-        icon="search"
-        label={t("search.title")}
-        onPress={() => open({ kind: "search" })}
-      />
-    </>
+  const actions = useMemo(
+    () => (
+      <>
+        <BackToReading gameId={map.gameId} />
+        <IconButton icon="list" label={t("list.title")} onPress={() => open({ kind: "list" })} />
+        <IconButton
+          icon="search"
+          label={t("search.title")}
+          onPress={() => open({ kind: "search" })}
+        />
+      </>
+    ),
+    [map.gameId, open, t],
   );
   return (
     <Pane>
