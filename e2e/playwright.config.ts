@@ -3,6 +3,8 @@ import { browserOptions, findHeadlessShell } from "./support/browser";
 import { PHONE } from "./support/devices";
 
 const browser = browserOptions();
+/** A test's page is gone before optimising its code would pay. */
+const SHORT_LIVED = "--no-maglev --no-turbofan --single-threaded-gc --min-semi-space-size=32";
 
 export default defineConfig({
   testDir: "tests",
@@ -14,7 +16,10 @@ export default defineConfig({
   reporter: "list",
   use: {
     ...PHONE,
-    launchOptions: { ...browser, executablePath: findHeadlessShell() ?? browser.executablePath },
+    launchOptions: {
+      executablePath: findHeadlessShell() ?? browser.executablePath,
+      args: [...(browser.args ?? []), `--js-flags=${SHORT_LIVED}`],
+    },
     // It starts at a moment of its own. The tests of offline use turn it on.
     serviceWorkers: "block",
     screenshot: "only-on-failure",

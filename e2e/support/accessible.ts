@@ -1,6 +1,10 @@
-import AxeBuilder from "@axe-core/playwright";
+import { readFileSync } from "node:fs";
+import { fileURLToPath } from "node:url";
 import { expect, type Page } from "@playwright/test";
 
+declare const axe: typeof import("axe-core");
+
+const AXE = readFileSync(fileURLToPath(import.meta.resolve("axe-core/axe.min.js")), "utf8");
 const CONTROLS =
   "[role=button],[role=tab],[role=checkbox],[role=radio],[role=switch],[role=slider],[role=link],[role=combobox],button,input,textarea";
 const PAGE_COLORS = { dark: "rgb(14, 14, 19)", light: "rgb(245, 236, 215)" };
@@ -35,18 +39,29 @@ function smallTargets(page: Page): Promise<string[]> {
   );
 }
 
+/** Starting axe costs as much as running it, so each frame gets it once. */
+async function violationsOf(page: Page, rules: string[]): Promise<string[]> {
+  const start = `${AXE}; axe.configure({ allowedOrigins: ["<unsafe_all_origins>"] })`;
+  for (const frame of page.frames()) {
+    // A frame that goes meanwhile needs no check.
+    await frame
+      .evaluate(() => "axe" in globalThis)
+      .then((started) => started || frame.evaluate(start))
+      .catch((error: Error) => expect(frame.isDetached(), error.message).toBe(true));
+  }
+  return page.evaluate(async (runOnly) => {
+    const { violations } = await axe.run({ runOnly, resultTypes: ["violations"] });
+    return violations.flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`),
+    );
+  }, rules);
+}
+
 /** What is on screen passes axe in both themes, and every control is at least 44 px. */
 export async function expectAccessible(page: Page): Promise<void> {
   for (const theme of ["light", "dark"] as const) {
     await setTheme(page, theme);
-    const axe = new AxeBuilder({ page })
-      .options({ runOnly: AXE_RULES[theme], resultTypes: ["violations"] })
-      .setLegacyMode();
-    const { violations } = await axe.analyze();
-    const found = violations.flatMap(({ id, nodes }) =>
-      nodes.map(({ html }) => `${theme}, ${id}: ${html.slice(0, 300)}`),
-    );
-    expect(found).toEqual([]);
+    expect(await violationsOf(page, AXE_RULES[theme]), theme).toEqual([]);
   }
   expect(await smallTargets(page)).toEqual([]);
 }

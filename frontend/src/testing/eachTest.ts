@@ -6,16 +6,17 @@ import "../i18n/i18n";
 
 fc.configureGlobal({ seed: 20270106 });
 configure({ asyncUtilTimeout: 10_000 });
-// React reads the clock for every component and takes a stack trace for every element. The
-// preset's clock is a mock that remembers each call, and Jest's traces are 100 frames deep.
+const react = Reflect.get(React, "__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE");
+// React reads the clock for every component, and the preset's is a mock that remembers each call.
 performance.now = Date.now;
+// It also takes a stack trace for every element, until it has taken too many.
+Object.defineProperty(react, "recentlyCreatedOwnerStacks", { get: () => Infinity, set() {} });
 Error.stackTraceLimit = 12;
 // It would load screens that the test never opens, in the middle of the test.
 jest.mock("../navigation/useWarmUp", () => ({ useWarmUp() {} }));
 
 // These tests drive the whole app against a server that answers when it likes, and wait for what
 // the screen shows. So React is told to expect `act` only while one is running.
-const react = Reflect.get(React, "__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE");
 Object.defineProperty(globalThis, "IS_REACT_ACT_ENVIRONMENT", {
   get: () => react.actQueue !== null,
   set() {},
