@@ -1,7 +1,8 @@
 import { MAPPED_GUIDE } from "@ggr/backend/testing/mappedGuide";
-import { act, screen, userEvent, within } from "@testing-library/react-native";
+import { act, screen, waitFor, within } from "@testing-library/react-native";
 import { progress } from "../../../data/progress/progress";
 import { launch } from "../../../testing/launch";
+import { press } from "../../../testing/press";
 import { withStandIn } from "../../../testing/standIn";
 
 const mockFiles = new Map<string, string>();
@@ -26,28 +27,26 @@ jest.mock("expo-document-picker", () => ({
 }));
 
 const backend = withStandIn();
-const press = async (role: string, name: string | RegExp) =>
-  userEvent.press(await screen.findByRole(role, { name }));
 
 test("a checklist ticks, hides what is found, and resets with undo", async () => {
   await backend.publish("lists", MAPPED_GUIDE);
   await launch("/guides/lists/checklists");
-  await press("button", /Shards/);
+  await press(/Shards/);
   const [shared] = await screen.findAllByTestId("checklist-card");
   expect(within(shared!).getAllByRole("checkbox")).toHaveLength(3);
 
-  await press("checkbox", "Shard 1");
-  await press("checkbox", "Shard 4");
-  await press("switch", "Hide found");
+  await press("Shard 1", "checkbox");
+  await press("Shard 4", "checkbox");
+  await press("Hide found", "switch");
   expect(screen.queryByRole("checkbox", { name: /Shard [14]/ })).toBeNull();
   expect(screen.getByText("2 of 5 found · 1 locked")).toBeOnTheScreen();
 
-  await press("button", "Reset checklist");
+  await press("Reset checklist");
   expect(screen.getByText("2 of 5 found")).toBeOnTheScreen();
-  await press("button", "Reset Shards");
+  await press("Reset Shards");
   expect(screen.getByText("0 of 5 found")).toBeOnTheScreen();
-  await press("button", "Undo reset of Shards");
-  await press("button", "Close");
+  await press("Undo reset of Shards");
+  await press("Close");
   expect(screen.getByText("2 of 5 found · 1 locked")).toBeOnTheScreen();
 });
 
@@ -55,19 +54,21 @@ test("a backup restores ticks that were cleared after it, once the player says s
   const ids = ["file~map~a", "file~map~b"];
   await progress().set("found", ids, true);
   await launch("/settings/progress");
-  await press("button", "Export progress");
-  expect(jest.requireMock("expo-sharing").shareAsync).toHaveBeenCalledWith(
-    expect.stringMatching(/game-guide-progress-.*\.json$/),
-    expect.anything(),
+  await press("Export progress");
+  await waitFor(() =>
+    expect(jest.requireMock("expo-sharing").shareAsync).toHaveBeenCalledWith(
+      expect.stringMatching(/game-guide-progress-.*\.json$/),
+      expect.anything(),
+    ),
   );
 
   await act(() => progress().set("found", ids, null));
-  await press("button", "Import progress");
-  await press("button", "Restore from the file");
-  expect(screen.getByText("Imported 2 ticks.")).toBeOnTheScreen();
+  await press("Import progress");
+  await press("Restore from the file");
+  expect(await screen.findByText("Imported 2 ticks.")).toBeOnTheScreen();
   expect([...progress().within("found", "file~map").keys()]).toEqual(ids);
 
   mockFiles.set("file:///notes.txt", "Buy milk");
-  await press("button", "Import progress");
+  await press("Import progress");
   expect(await screen.findByText(/isn't a progress file/)).toBeOnTheScreen();
 });

@@ -1,9 +1,10 @@
 import { MAPPED_GUIDE } from "@ggr/backend/testing/mappedGuide";
-import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { impactAsync } from "expo-haptics";
 import { refreshMaps } from "../../../data/maps/maps";
 import { setHidesAhead } from "../../../data/spoilers/horizon";
 import { launch } from "../../../testing/launch";
+import { press } from "../../../testing/press";
 import { withStandIn } from "../../../testing/standIn";
 
 jest.mock("expo-haptics", () => ({
@@ -13,8 +14,6 @@ jest.mock("expo-haptics", () => ({
 
 const backend = withStandIn();
 const find = (role: string, name: string | RegExp) => screen.findByRole(role, { name });
-const press = async (role: string, name: string | RegExp) =>
-  userEvent.press(await find(role, name));
 
 const pick = async (name: RegExp, actionName: string) =>
   fireEvent(await find("button", name), "accessibilityAction", { nativeEvent: { actionName } });
@@ -34,53 +33,53 @@ test("a linked marker opens with its links, and its tick is felt and can be undo
   expect(await screen.findByText("Behind the broken pew.")).toBeOnTheScreen();
   for (const name of ["Item", "Checklist", "Page 1 · The Belfry"]) await find("button", name);
 
-  await press("checkbox", "Found");
+  await press("Found", "checkbox");
   expect(screen.getByText("Shards · 1 of 6 found")).toBeOnTheScreen();
   expect(impactAsync).toHaveBeenCalledWith("medium");
-  await press("button", "Undo");
+  await press("Undo");
   expect(await find("checkbox", "Found")).not.toBeChecked();
 
-  await press("button", "Checklist");
-  await press("button", "Show on map: Émile's Shard");
+  await press("Checklist");
+  await press("Show on map: Émile's Shard");
   expect(await screen.findByText("Under the falls.")).toBeOnTheScreen();
-  await press("button", "Close");
+  await press("Close");
   expect(await screen.findByText("Step 5 of 6 · Shards")).toBeOnTheScreen();
   await find("button", "Floor: Caves");
-  await press("button", "Next step");
-  await press("button", "Unlock this step");
+  await press("Next step");
+  await press("Unlock this step");
   expect(await screen.findByText("This is a map extra")).toBeOnTheScreen();
 });
 
 test("counts follow the floor, the filters and the found mode, and a reset can be undone", async () => {
   await openMap("counts");
-  await press("button", "List view");
-  await press("checkbox", "Found: Shard 2");
-  await press("checkbox", "Found: Upper chest");
-  await press("button", "Close");
-  await press("button", "Filters, 7 shown");
+  await press("List view");
+  await press("Found: Shard 2", "checkbox");
+  await press("Found: Upper chest", "checkbox");
+  await press("Close");
+  await press("Filters, 7 shown");
   await find("checkbox", "Shards, 5, 1 of 6 found · 1 left on Caves");
-  await press("radio", "Hide");
+  await press("Hide", "radio");
   await find("checkbox", "Shards, 4, 1 of 6 found · 1 left on Caves");
-  await press("button", "Only Chests");
+  await press("Only Chests");
   expectShown(1);
   expect(await find("checkbox", "All of Collectibles")).toBePartiallyChecked();
-  await press("checkbox", "All of Collectibles");
+  await press("All of Collectibles", "checkbox");
   expectShown(5);
-  await press("button", "Collectibles, 2 of 8");
+  await press("Collectibles, 2 of 8");
   expect(screen.queryByRole("checkbox", { name: /^Shards/ })).toBeNull();
   fireEvent.changeText(await find("searchbox", "Find a category"), "chest");
-  await press("checkbox", /^Chests/);
+  await press(/^Chests/, "checkbox");
   expect(screen.queryByText("Secrets")).toBeNull();
-  await press("button", "Clear search");
+  await press("Clear search");
   expectShown(4);
 
-  await press("button", "Reset progress");
-  await press("button", "Reset Shards");
+  await press("Reset progress");
+  await press("Reset Shards");
   expectShown(5);
   expect(screen.getByText("1 of 2 found")).toBeOnTheScreen();
-  await press("button", "Undo reset of Shards");
+  await press("Undo reset of Shards");
   expectShown(4);
-  await press("button", "Close");
+  await press("Close");
 
   const floors = await find("button", "Floor: Surface");
   expect(floors.props.accessibilityActions).toMatchObject([
@@ -93,41 +92,38 @@ test("counts follow the floor, the filters and the found mode, and a reset can b
 
 test("search reaches a filtered marker on another floor, and a zone", async () => {
   await openMap("search");
-  await press("button", /^Filters/);
-  await press("button", "None");
-  await press("button", "Close");
-  await press("button", "Search the map");
+  await press(/^Filters/);
+  await press("None");
+  await press("Close");
+  await press("Search the map");
   fireEvent.changeText(await find("searchbox", "Search by name"), "EMILES");
-  await press(
-    "button",
-    "Émile's Shard, Shards · Caves · Deep Hollow · 500, 500 · Hidden by filters",
-  );
+  await press("Émile's Shard, Shards · Caves · Deep Hollow · 500, 500 · Hidden by filters");
   expect(await screen.findByText("Under the falls.")).toBeOnTheScreen();
   await find("button", "Floor: Caves");
 
-  await press("button", "Search the map");
+  await press("Search the map");
   fireEvent.changeText(await find("searchbox", "Search by name"), "marsh");
-  await press("button", "Salt Marsh, Zone · Surface");
+  await press("Salt Marsh, Zone · Surface");
   expect(await screen.findByText("Slow going.")).toBeOnTheScreen();
   await find("button", "Floor: Surface");
 });
 
 test("a route ticks, skips what is found and changes floor", async () => {
   await openMap("route");
-  await press("button", "Routes and checklists");
-  await press("button", /Shard run/);
+  await press("Routes and checklists");
+  await press(/Shard run/);
   expect(screen.getByText("Start at the gate.")).toBeOnTheScreen();
-  await press("button", "Next step");
-  await press("checkbox", "Found");
-  await press("button", "Previous step");
-  await press("switch", "Skip found");
-  await press("checkbox", "Found");
+  await press("Next step");
+  await press("Found", "checkbox");
+  await press("Previous step");
+  await press("Skip found", "switch");
+  await press("Found", "checkbox");
   expect(screen.getByText("Step 3 of 4 · Shard run")).toBeOnTheScreen();
   expect(await find("button", "Previous step")).toBeDisabled();
   expect(screen.getByText("Found Shard 1")).toBeOnTheScreen();
-  await press("button", "Undo");
+  await press("Undo");
   expect(screen.getByText("Step 1 of 4 · Shard run")).toBeOnTheScreen();
-  await press("button", "Next step");
+  await press("Next step");
 
   const yaml = MAPPED_GUIDE["maps/vale/map.yaml"]
     .toString()
@@ -136,9 +132,9 @@ test("a route ticks, skips what is found and changes floor", async () => {
   await act(refreshMaps);
   expect(await screen.findByText("Step 4 of 5 · Shard run")).toBeOnTheScreen();
   await find("heading", "Shard 3");
-  await press("button", "Next step");
+  await press("Next step");
   await find("button", "Floor: Caves");
-  await press("button", "Stop following Shard run");
+  await press("Stop following Shard run");
   expect(screen.queryByRole("button", { name: "Next step" })).toBeNull();
 });
 
@@ -152,16 +148,16 @@ test("a route keeps the number of a locked step, and veils one that lies ahead",
   });
   await launch("/maps/veil~vale");
   await act(() => setHidesAhead("veil", true));
-  await press("button", "Routes and checklists");
-  await press("button", /Shard run/);
-  await press("button", "Next step");
+  await press("Routes and checklists");
+  await press(/Shard run/);
+  await press("Next step");
   expect(screen.getByText("Step 2 of 3 · Shard run")).toBeOnTheScreen();
   expect(screen.getByText("0 of 2 found")).toBeOnTheScreen();
   await find("button", "Unlock this step");
-  await press("button", "Next step");
+  await press("Next step");
   await find("heading", "Further on");
   expect(screen.queryByText(/Émile|Dive/)).toBeNull();
-  await press("checkbox", "Found");
+  await press("Found", "checkbox");
   await find("heading", "Émile's Shard");
   expect(screen.getByText("Dive.")).toBeOnTheScreen();
 });
@@ -178,12 +174,12 @@ test("a region narrows the list, and neither it nor a sheet outlasts its floor",
   expect(screen.queryByText("-40 m")).toBeNull();
 
   await pick(/^Region/, "Deep Hollow");
-  await press("button", "Filters, 2 shown");
+  await press("Filters, 2 shown");
   await find("checkbox", /^Chests, 1, 0 of 0 in Deep Hollow/);
-  await press("button", "List view");
+  await press("List view");
   expect(screen.getByText("1 in Deep Hollow")).toBeOnTheScreen();
   expect(screen.getAllByRole("checkbox")).toHaveLength(1);
-  await press("button", "Close");
+  await press("Close");
   await pick(/^Floor/, "Surface");
   await pick(/^Floor/, "Caves");
   await find("button", "Region");
@@ -202,22 +198,22 @@ test("a checklist leads from map to map, and Back retraces the way", async () =>
     "checklists/keys.csv": "marker,text\neast,Under the mat.\nwest,\n,Wave to the guard",
   });
   await launch("/checklists/two~keys");
-  await press("checkbox", "Wave to the guard");
-  await press("button", "Show on map: east key");
-  await press("checkbox", "Found");
+  await press("Wave to the guard", "checkbox");
+  await press("Show on map: east key");
+  await press("Found", "checkbox");
   await find("button", "Also on Another");
-  await press("button", "Checklist");
+  await press("Checklist");
   await find("heading", "Keys");
-  await press("button", "Back");
-  await press("button", "Close");
+  await press("Back");
+  await press("Close");
 
   expect(await screen.findByText("Under the mat.")).toBeOnTheScreen();
   expect(screen.getByText("2 of 3 found")).toBeOnTheScreen();
-  await press("button", "Continue on West");
+  await press("Continue on West");
   expect(await screen.findByText("Step 2 of 3 · Keys")).toBeOnTheScreen();
-  await press("button", "Back");
+  await press("Back");
   await find("heading", "East");
-  await press("button", "Back");
+  await press("Back");
   await find("button", "Draw on map");
 });
 
@@ -233,9 +229,9 @@ test.each([
 test("a marker can be ticked offline", async () => {
   await openMap("offline");
   backend.switches.networkError = true;
-  await press("button", "List view");
-  await press("button", /^Shard 3/);
-  await press("checkbox", "Found");
+  await press("List view");
+  await press(/^Shard 3/);
+  await press("Found", "checkbox");
   expect(await screen.findByText(/Connect to see/)).toBeOnTheScreen();
   expect(await find("checkbox", "Found")).toBeChecked();
 });
@@ -260,9 +256,9 @@ test.each([
       "d,Salt key,90,10",
     ]);
     await launch(`/maps/${game}~all`);
-    await press("button", "List view");
-    await press("checkbox", "Found: Iron key");
-    await press("checkbox", "Found: Brass kye");
+    await press("List view");
+    await press("Found: Iron key", "checkbox");
+    await press("Found: Brass kye", "checkbox");
 
     await publish(["e,New key,10,90", "d,Salt key,90,10", "b,Brass key,50,50", "a,Iron key,12,11"]);
     await act(refreshMaps);
