@@ -3,6 +3,7 @@ import type { Page, Route } from "@playwright/test";
 import { expectAccessible } from "../support/accessible";
 import { SMALL_PHONE } from "../support/devices";
 import { Fingers, pinsOf, Shot } from "../support/map";
+import { sheetAtRest } from "../support/sheet";
 import { expect, test, withSite } from "../support/test";
 
 const site = withSite();
@@ -171,6 +172,19 @@ test("on a small phone, a tapped pin comes out from under its sheet", async ({ p
       .filter(({ at, width, height }) => at[1] < top && Math.min(width, height) > 30);
     expect(whole).toHaveLength(1);
   }).toPass();
+});
+
+test("on a phone on its side, a notice lies beside the sheet and under the title", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 568, height: 320 });
+  await page.goto("/maps/ember~vale?marker=shard-1");
+  await sheetAtRest(page);
+  await foundTick(page).click();
+  const notice = (await page.getByText("Found Shard 1").boundingBox())!;
+  const sheet = (await page.getByRole("dialog").boundingBox())!;
+  expect(notice.x).toBeGreaterThan(sheet.x + sheet.width);
+  expect(notice.y).toBeGreaterThan(160);
 });
 
 test.describe(() => {

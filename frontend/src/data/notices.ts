@@ -9,8 +9,8 @@ let current: Notice | null = null;
 /** Counts notices, so that the same words twice are announced twice. */
 export const noticeCount$ = observable(0);
 
-/** How far up from the foot of the screen each of its open sheets and panels reaches. */
-export const noticeClearances$ = observable<Record<string, number>>({});
+/** How far each open sheet or panel reaches from the foot of the screen, or from its left side. */
+export const noticeClearances$ = observable<Record<string, Record<"bottom" | "left", number>>>({});
 
 /** Shows a short message over any screen, with an action such as Undo. Null takes it away. */
 export function showNotice(notice: Notice | null): void {

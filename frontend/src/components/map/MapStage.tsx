@@ -77,7 +77,7 @@ export function MapStage(props: Props): ReactElement {
     width: width - docked,
     height: height - Math.max(covered, bottom + TAB_BAR_HEIGHT) - NOTICE_ROOM,
   });
-  useNoticeClearance(stepping && dockWidth === null ? stepperHeight : 0);
+  useNoticeClearance(stepping ? stepperHeight : 0, stepping ? dockWidth : null);
 
   function onTap(tap: MapTap): void {
     if ("point" in tap) noteMapTap(floor, tap.point);

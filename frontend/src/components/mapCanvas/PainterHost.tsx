@@ -80,12 +80,7 @@ export function PainterHost({
         />
       )}
       {(fault || outcome === "slow") && (
-        <PainterWait
-          fault={fault}
-          onRetry={onRetry}
-          onShowList={onShowList}
-          bottom={stage.bottomInset}
-        />
+        <PainterWait fault={fault} onRetry={onRetry} onShowList={onShowList} stage={stage} />
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import type { Stage } from "@ggr/domain/map/camera";
 import { useSelector } from "@legendapp/state/react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,18 +15,19 @@ interface Props {
   fault?: string;
   onRetry: () => void;
   onShowList?: () => void;
-  /** Points of the foot that something covers. */
-  bottom: number;
+  /** It keeps clear of the insets. */
+  stage: Stage;
 }
 
 /** Says why there is no map to touch yet, and offers the list in the meantime. */
-export function PainterWait({ fault, onRetry, onShowList, bottom }: Props): ReactElement {
+export function PainterWait({ fault, onRetry, onShowList, stage }: Props): ReactElement {
   const { t } = useTranslation(["mapCanvas", "common"]);
   const { surface: backgroundColor, border: borderColor } = usePalette();
   const share = useSelector(loadedShare$);
   const percent = Math.floor(share * 100);
+  const clear = { left: (stage.leftInset ?? 0) + GUTTER, bottom: stage.bottomInset + GUTTER };
   return (
-    <View style={[styles.foot, { bottom: bottom + GUTTER }]}>
+    <View style={[styles.foot, clear]}>
       <View style={[styles.card, { backgroundColor, borderColor }]}>
         {fault ? (
           <>
@@ -50,7 +52,7 @@ export function PainterWait({ fault, onRetry, onShowList, bottom }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  foot: { position: "absolute", left: GUTTER, right: GUTTER, alignItems: "center" },
+  foot: { position: "absolute", right: GUTTER, alignItems: "center" },
   card: {
     width: "100%",
     maxWidth: 400,

@@ -70,7 +70,7 @@ export function Sheet({
   useDismiss(onClose);
   useCoverScreen(!seeThrough);
   const [covered, setCovered] = useState(0);
-  useNoticeClearance(covered);
+  useNoticeClearance(covered, docked ? dockWidth : null);
   const [overflows, setOverflows] = useState(false);
   const [atEnd, setAtEnd] = useState(false);
 

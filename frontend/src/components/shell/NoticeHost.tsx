@@ -1,10 +1,10 @@
 import { useSelector } from "@legendapp/state/react";
 import { type ReactElement, useEffect } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { currentNotice, noticeClearances$, noticeCount$, showNotice } from "../../data/notices";
 import { announce } from "../../platform/announce";
-import { GUTTER, RADIUS, TAB_BAR_HEIGHT } from "../../theme/metrics";
+import { GUTTER, RADIUS, TAB_BAR_HEIGHT, TOP_BAR_HEIGHT } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 import { Button } from "../shared/Button";
 import { Text } from "../shared/Text";
@@ -12,6 +12,12 @@ import { Text } from "../shared/Text";
 const SHOWN_MS = { plain: 4000, withAction: 8000 };
 const HEIGHT = 48;
 const GAP = 8;
+
+function useCovered(side: "bottom" | "left"): number {
+  return useSelector(() =>
+    Math.max(0, ...Object.values(noticeClearances$.get()).map((each) => each[side])),
+  );
+}
 
 /**
  * Draws the current notice near the thumb: above the tab bar, the reader's bar or an open sheet.
@@ -21,8 +27,12 @@ export function NoticeHost(): ReactElement {
   useSelector(noticeCount$);
   const notice = currentNotice();
   const palette = usePalette();
-  const bars = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT;
-  const covered = useSelector(() => Math.max(bars, ...Object.values(noticeClearances$.get())));
+  const insets = useSafeAreaInsets();
+  const docked = useCovered("left");
+  // Where something is docked, there is no tab bar and no height to spare.
+  const covered = Math.max(useCovered("bottom"), insets.bottom + (docked ? 0 : TAB_BAR_HEIGHT));
+  const highest = useWindowDimensions().height - insets.top - TOP_BAR_HEIGHT - HEIGHT - GAP;
+  const place = { left: docked + GAP, bottom: Math.min(covered + GAP, highest) };
 
   useEffect(() => {
     if (!notice) return;
@@ -40,7 +50,7 @@ export function NoticeHost(): ReactElement {
   }
 
   return (
-    <View role="status" style={[styles.layer, { bottom: covered + GAP }]}>
+    <View role="status" style={[styles.layer, place]}>
       {notice && (
         <View
           style={[styles.notice, { backgroundColor: palette.card, borderColor: palette.cyanText }]}
@@ -63,7 +73,6 @@ export function NoticeHost(): ReactElement {
 const styles = StyleSheet.create({
   layer: {
     position: "absolute",
-    left: GAP,
     right: GAP,
     flexDirection: "row",
     justifyContent: "center",
