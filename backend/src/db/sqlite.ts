@@ -82,6 +82,8 @@ export function sqliteDialect(file: string): Dialect {
   database.pragma("synchronous = FULL");
   database.pragma("foreign_keys = ON");
   database.pragma("busy_timeout = 0");
+  // The system caches the file as well, so a larger cache here would only hold it twice.
+  database.pragma("cache_size = -2000");
   return new (class extends SqliteDialect {
     override createDriver(): Driver {
       return new WaitingDriver(database);

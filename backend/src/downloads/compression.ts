@@ -5,6 +5,7 @@ import { gunzip, gzip } from "node:zlib";
 
 export const inflate: (bytes: Buffer) => Promise<Buffer> = promisify(gunzip);
 
-export function deflate(bytes: Buffer): Promise<Buffer> {
-  return promisify(gzip)(bytes, { level: 3 });
+/** Gives a copy, as zlib's own buffer is part of a larger one. */
+export async function deflate(bytes: Buffer): Promise<Buffer> {
+  return Buffer.from(await promisify(gzip)(bytes, { level: 3 }));
 }

@@ -1,21 +1,20 @@
 import type { Layer } from "@ggr/domain/api/downloads";
 import { endpoints } from "@ggr/domain/api/index";
 import type { GameMap } from "@ggr/domain/content/map";
-import { shardOf, type StoredRoute } from "@ggr/domain/downloads/storedRoutes";
+import type { StoredRoute } from "@ggr/domain/downloads/storedRoutes";
 import { cached } from "../cache/contentCache";
 import type { Context } from "../context";
-import { giveWay, mapInTurns } from "../giveWay";
+import { giveWay } from "../giveWay";
 import { getGuide } from "../guides/service";
 import { declaredPart, jsonText } from "../http/jsonReply";
 import { listMaps } from "../maps/service";
 import { countSubmitted } from "../maps/submittedMarkers";
 import { contentHash, type MediaStore } from "../media/mediaStore";
+import { AnswerShards } from "./answerShards";
 import { deflate } from "./compression";
 import { BYTES_PER_ENTRY, type Edition, pictureFiles } from "./editions";
 import { gameAnswers } from "./gameAnswers";
 
-/** What a phone parses to open one marker or item. */
-const SHARD_CHARACTERS = 128_000;
 const BYTES_PER_TILE = 60;
 /** A field's whole value. Quotes in anyone's words are escaped, so words cannot match. */
 const PICTURE_FIELD = /Url":"(\/media\/[0-9a-f]{32}\.webp)"/g;
@@ -45,36 +44,25 @@ async function tilesOf(media: MediaStore, template: string): Promise<Tiles> {
 /** Gathers answers as text, and then writes them into files. */
 class LayerDraft {
   readonly pictures = new Set<string>();
-  private readonly routes = new Map<StoredRoute, { size: number; rows: [string, string][] }>();
+  private readonly routes = new Map<StoredRoute, AnswerShards>();
 
-  add(route: StoredRoute, id: string, json: string): void {
-    const answers = this.routes.get(route) ?? { size: 0, rows: [] };
-    answers.size += json.length;
-    answers.rows.push([id, json]);
-    this.routes.set(route, answers);
+  add(route: StoredRoute, id: string, json: string): Promise<void> {
     for (const [, url] of json.matchAll(PICTURE_FIELD)) this.pictures.add(url!);
+    const shards = this.routes.get(route) ?? new AnswerShards();
+    this.routes.set(route, shards);
+    return shards.add(id, json);
   }
 
   async finish(media: MediaStore, maps: GameMap[]): Promise<BuiltLayer> {
     const answers: Layer["answers"] = {};
     const files: Edition["files"] = new Map();
-    for (const [route, { size, rows }] of this.routes) {
-      // A power of two, so that a small edit leaves the other answers in the files they were in.
-      const length = 2 ** Math.max(0, Math.ceil(Math.log2(size / SHARD_CHARACTERS)));
-      const shards = Array.from({ length }, (): string[] => []);
-      await mapInTurns(rows, ([id, json]) =>
-        shards[shardOf(id, length)]!.push(`${JSON.stringify(id)}:${json}`),
-      );
+    for (const [route, shards] of this.routes) {
       const names: string[] = (answers[route] = []);
-      for (const shard of shards) {
-        await giveWay();
-        const bytes = Buffer.from(`{${shard.join()}}`);
+      for await (const [place, bytes] of shards.files()) {
         await giveWay();
         const name = `${contentHash(bytes)}.json`;
-        names.push(name);
-        // A copy, as zlib's own buffer is part of a larger one.
-        const gzipped = Buffer.from(await deflate(bytes));
-        files.set(name, { name, bytes: bytes.length, gzipped });
+        names[place] = name;
+        files.set(name, { name, bytes: bytes.length, gzipped: await deflate(bytes) });
       }
     }
     for (const file of await pictureFiles(media, this.pictures)) files.set(file.name, file);
@@ -103,8 +91,8 @@ async function readLayers({ db, media }: Context, gameId: string): Promise<Layer
       jsonText(value && declaredPart(endpoints[route].response, value));
     const freeText = free === undefined ? undefined : await textOf(free);
     const extraText = extra === undefined ? undefined : await textOf(extra);
-    if (freeText) game.add(route, id, freeText);
-    if (extraText && extraText !== freeText) extras.add(route, id, extraText);
+    if (freeText) await game.add(route, id, freeText);
+    if (extraText && extraText !== freeText) await extras.add(route, id, extraText);
   }
 
   const hasExtras = maps.some((map) => [map, ...map.categories].some(({ isExtra }) => isExtra));

@@ -36,23 +36,30 @@ export function downloadRoutes(router: Router, context: Context): void {
     asker: Asker,
     names: string[],
     type: string,
-    bodyOf: (files: EditionFile[]) => Promise<Buffer | null | undefined>,
+    bodyOf: (files: EditionFile[], gzipped: boolean) => Promise<Buffer>,
   ): Promise<void> {
     const { viewer, reply } = asker;
     await requirePremium(context, viewer, "downloads");
     const offered = Object.values(await offerTo(asker)).flatMap((part) => part?.files ?? []);
-    const gzipped = reply.request.headers["accept-encoding"]?.includes("gzip");
-    const body = await fewAtOnce(async () => {
-      const bytes = await bodyOf(findFiles(offered, names));
-      if (!bytes) throw notFound("picture");
-      return gzipped ? deflate(bytes) : bytes;
-    });
+    const gzipped = !!reply.request.headers["accept-encoding"]?.includes("gzip");
+    const body = await fewAtOnce(() => bodyOf(findFiles(offered, names), gzipped));
     if (gzipped) reply.header("content-encoding", "gzip");
     await reply.type(type).header("cache-control", "private, no-store").send(body);
   }
 
   const sendPart = (asker: Asker, names: string[]): Promise<void> =>
-    send(asker, names, "application/zip", (files) => zipPart(context, files));
+    send(asker, names, "application/zip", async (files, gzipped) => {
+      const zip = await zipPart(context, files);
+      return gzipped ? deflate(zip) : zip;
+    });
+
+  async function oneFile(files: EditionFile[], gzipped: boolean): Promise<Buffer> {
+    const file = files[0]!;
+    if (gzipped && "gzipped" in file) return file.gzipped;
+    const [bytes] = await readFiles(context, files);
+    if (!bytes) throw notFound("picture");
+    return gzipped ? deflate(bytes) : bytes;
+  }
 
   router.handle("GET /api/guides/:id/download", async (call) => {
     await requirePremium(context, call.viewer, "downloads");
@@ -80,9 +87,7 @@ export function downloadRoutes(router: Router, context: Context): void {
   router.handle("POST /api/guides/:id/download/part", (call) => sendPart(call, call.body.names));
 
   router.handle("GET /api/guides/:id/download/files/:name", (call) =>
-    send(call, [call.params.name], "application/octet-stream", async (files) =>
-      (await readFiles(context, files)).pop(),
-    ),
+    send(call, [call.params.name], "application/octet-stream", oneFile),
   );
 
   router.handle("GET /api/guides/:id/download/edition", async (call) => {
