@@ -1,5 +1,5 @@
 import type { GameHit, GameSearchResults, HitKind } from "../api/search";
-import { inChunks, type Work } from "../chunks";
+import type { Work } from "../chunks";
 import type { Concordance } from "../reader/concordance";
 import {
   type IndexedPage,
@@ -94,12 +94,9 @@ function* findSteps(
   const found = new Shortlist<[IndexedPage, IndexedStep]>();
   for (const page of pages) {
     const isAhead = horizon.hidesPage(page.id);
-    yield* inChunks(page.steps.length, (start, end) => {
-      for (const step of page.steps.slice(start, end)) {
-        const closeness = phrase.closeness(step.key);
-        if (closeness >= 0) found.add([page, step], closeness, isAhead);
-      }
-    });
+    yield* eachMatch(page.stepKeys, phrase, (step, closeness) =>
+      found.add([page, page.steps[step]!], closeness, isAhead),
+    );
   }
   return found;
 }

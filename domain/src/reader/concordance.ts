@@ -1,5 +1,5 @@
 import type { Work } from "../chunks";
-import { eachMatch, type KeyList, listKeys } from "../text/keyList";
+import { eachMatchIn, type KeyList, listKeys } from "../text/keyList";
 import { Phrase } from "../text/phrase";
 
 /** A shorter or commoner term is met so soon on each page that reading the page is quicker. */
@@ -9,6 +9,8 @@ const MOST_PER_PAGE = 16;
 /** Where every word of a guide is, so that a rare term is found without reading all of its text. */
 export interface Concordance {
   words: KeyList;
+  /** The same words. */
+  spelled: { has(word: string): boolean };
   pageCount: number;
   /** By word: how many uses it has, and the last of them. */
   counts: number[];
@@ -46,7 +48,7 @@ export function* concordanceOf(keys: readonly string[]): Work<Concordance> {
     yield;
   }
   const words = yield* listKeys([...numbers.keys()]);
-  return { words, pageCount: keys.length, counts, lasts, pages, places, earlier };
+  return { words, spelled: numbers, pageCount: keys.length, counts, lasts, pages, places, earlier };
 }
 
 /** For each page, every place of the term in its key, in order. Undefined for a common term. */
@@ -54,9 +56,16 @@ export function* placesOf(index: Concordance, term: string): Work<number[][] | u
   if (term.length < SHORTEST_TERM) return undefined;
   const { words, pageCount, counts, lasts, pages, places, earlier } = index;
   const holding: number[] = [];
-  yield* eachMatch(words, new Phrase(term), (word) => holding.push(word));
-  const uses = holding.reduce((sum, word) => sum + counts[word]!, 0);
-  if (uses > MOST_PER_PAGE * pageCount) return undefined;
+  const phrase = new Phrase(term);
+  let uses = 0;
+  for (const block of words.blocks) {
+    eachMatchIn(block, phrase, (word) => {
+      holding.push(word);
+      uses += counts[word]!;
+    });
+    if (uses > MOST_PER_PAGE * pageCount) return undefined;
+    yield;
+  }
 
   const found = Array.from({ length: pageCount }, (): number[] => []);
   for (const word of holding) {

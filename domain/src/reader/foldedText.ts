@@ -91,10 +91,13 @@ export class FoldedText {
     const [start, startInKey] = this.starts[run] ?? [0, 0];
     // The longest beginning of the run that folds to nothing past `at`.
     let [low, high] = [start, this.starts[run + 1]?.[0] ?? this.text.length];
-    while (high - low > 1) {
-      const middle = (low + high) >> 1;
-      if (startInKey + fold(this.text.slice(start, middle)).length <= at) low = middle;
-      else high = middle;
+    // Most characters fold to one, so the gap that is left in the key is a close guess at the text's.
+    for (let guess = start + at - startInKey; high - low > 1;) {
+      const tried = Math.max(low + 1, Math.min(high - 1, guess));
+      const gap = at - startInKey - fold(this.text.slice(start, tried)).length;
+      if (gap >= 0) low = tried;
+      else high = tried;
+      guess = tried + gap;
     }
     return low;
   }

@@ -1,6 +1,7 @@
 import { finish, type Work } from "../chunks";
 import type { Page } from "../content/page";
 import { fold } from "../text/fold";
+import { type KeyList, listKeys } from "../text/keyList";
 import { CLOSENESS, Phrase, wordFit } from "../text/phrase";
 import type { TextRange } from "../text/search";
 import { type Concordance, placesOf } from "./concordance";
@@ -22,8 +23,7 @@ export interface SearchResults {
   total: number;
 }
 
-/** Its `key` has none of its spoilers. */
-export type IndexedStep = PageText["steps"][number] & { key: string };
+export type IndexedStep = PageText["steps"][number];
 
 export interface IndexedPage {
   id: string;
@@ -31,6 +31,8 @@ export interface IndexedPage {
   body: FoldedText;
   spoilers: TextRange[];
   steps: IndexedStep[];
+  /** Without their spoilers. */
+  stepKeys: KeyList;
 }
 
 const MAX_HITS = 50;
@@ -49,7 +51,8 @@ export function indexPage({ id, title, html }: Pick<Page, "id" | "title" | "html
     title: new FoldedText(title),
     body: new FoldedText(text, spoilers),
     spoilers,
-    steps: steps.map((step) => ({ ...step, key: fold(wordsInView(text, spoilers, step.range)) })),
+    steps,
+    stepKeys: finish(listKeys(steps.map(({ range }) => fold(wordsInView(text, spoilers, range))))),
   };
 }
 
@@ -84,12 +87,15 @@ export function* rankPages(
 ): Work<IndexedPage[]> {
   const known: (number[][] | undefined)[] = [];
   for (const term of phrase.terms) known.push(concordance && (yield* placesOf(concordance, term)));
+  // While its last word is half typed, no page need be read to the end for the whole phrase.
+  const mostFit = phrase.endings.some((word) => concordance?.spelled.has(word) ?? true) ? 2 : 1;
   const found: Scored[] = [];
   for (const [index, page] of pages.entries()) {
     const scored = scoreOf(
       page,
       phrase,
       known.map((places) => places?.[index]),
+      mostFit,
     );
     if (scored) found.push(scored);
     if (index % PAGES_AT_ONCE === 0) yield;
@@ -109,6 +115,7 @@ function scoreOf(
   page: IndexedPage,
   phrase: Phrase,
   known: (number[] | undefined)[],
+  mostFit: number,
 ): Scored | undefined {
   const { title, body } = page;
   if (phrase.terms.length === 0) return undefined;
@@ -128,7 +135,7 @@ function scoreOf(
   }
   const isTitle = phrase.closeness(title.key.trim()) === CLOSENESS.name;
   // The phrase can only be where each term is, so a rare term saves reading the page again.
-  const inBody = rare ? phrase.fitAround(body.key, rare) : phrase.fitIn(body.key);
+  const inBody = rare ? phrase.fitAround(body.key, rare) : phrase.fitIn(body.key, mostFit);
   const fit = Math.max(inBody, phrase.fitIn(title.key));
   return { page, fit, score: isTitle ? score + WEIGHT.wholeTitle : score };
 }

@@ -1,5 +1,6 @@
 import { inChunks, type Work } from "../chunks";
-import { closenessAt, type Phrase } from "./phrase";
+import { CLOSENESS, closenessAt, type Phrase } from "./phrase";
+import type { TextRange } from "./search";
 
 /** Some keys end to end, which is searched far faster than each on its own. */
 interface Block {
@@ -26,25 +27,40 @@ export function* listKeys(keys: readonly string[]): Work<KeyList> {
   return { keys, blocks };
 }
 
-/** Calls `each` in order, for every key that has all the words. */
-export function* eachMatch(
-  { blocks }: KeyList,
-  phrase: Phrase,
-  each: (place: number, closeness: number) => void,
-): Work {
-  const [longest] = phrase.terms;
-  if (!longest) return;
-  for (const { first, text, starts } of blocks) {
-    let row = 0;
-    for (let at = text.indexOf(longest); at >= 0; at = text.indexOf(longest, starts[row + 1])) {
-      while (starts[row + 1]! <= at) row++;
-      const start = starts[row]!;
-      const end = starts[row + 1]! - 1;
-      const closeness = phrase.isOneWord
-        ? closenessAt(text, at, at + longest.length, end - start)
-        : phrase.closeness(text.slice(start, end));
-      if (closeness >= 0) each(first + row, closeness);
-    }
+type OnMatch = (place: number, closeness: number) => void;
+
+/** Calls `each` in order, for every key that has all the words, with its `Phrase.closeness`. */
+export function* eachMatch({ blocks }: KeyList, phrase: Phrase, each: OnMatch): Work {
+  for (const block of blocks) {
+    eachMatchIn(block, phrase, each);
     yield;
+  }
+}
+
+/** Each word, and the whole phrase, is sought from where it was last seen, so no key is read twice. */
+export function eachMatchIn({ first, text, starts }: Block, phrase: Phrase, each: OnMatch): void {
+  const { terms, isOneWord } = phrase;
+  if (terms.length === 0) return;
+  const seen = terms.map(() => -1);
+  let whole: TextRange | undefined = [-1, -1];
+  keys: for (let row = 0; ;) {
+    const start = starts[row]!;
+    for (let term = 0; term < terms.length; term++) {
+      if (seen[term]! < start) seen[term] = text.indexOf(terms[term]!, start);
+      const at = seen[term]!;
+      if (at < 0) return;
+      if (at < starts[row + 1]!) continue;
+      while (starts[row + 1]! <= at) row++;
+      continue keys;
+    }
+    const end = starts[row + 1]! - 1;
+    let closeness = CLOSENESS.anywhere;
+    if (isOneWord) {
+      closeness = closenessAt(text, seen[0]!, seen[0]! + terms[0]!.length, end - start);
+    } else {
+      if (whole && whole[0] < start) whole = phrase.nextIn(text, start);
+      if (whole && whole[0] < end) closeness = closenessAt(text, whole[0], whole[1], end - start);
+    }
+    each(first + row++, closeness);
   }
 }

@@ -1,15 +1,15 @@
 import { fold } from "./fold";
 import { matchRanges, searchTerms, type TextRange, wordsOf } from "./search";
 
-const WORD_CHARACTER = /[\p{L}\p{N}]/u;
+const SPACE = /\s/;
 
 /** How well a name answers a query that it matches. Best first. */
 export const CLOSENESS = { name: 0, words: 1, beginning: 2, anywhere: 3 };
 
 function isInWord(key: string, at: number): boolean {
   const code = key.charCodeAt(at);
-  // Folded ASCII has only white space below its digits and letters.
-  return code < 128 ? code > 32 : WORD_CHARACTER.test(key[at]!);
+  // Folding leaves only words and white space.
+  return code < 128 ? code > 32 : !SPACE.test(key[at]!);
 }
 
 /** How much of a word a part of a key is: 0 inside one, 1 its start, 2 whole words. */
@@ -30,6 +30,8 @@ export function closenessAt(key: string, start: number, end: number, length: num
 export class Phrase {
   /** Each word once, the longest first, as the likeliest to be lacking. */
   readonly terms: readonly string[];
+  /** The words that a text may end the phrase with: its last word, alone or touching those before. */
+  readonly endings: readonly string[];
   /** Null for fewer than two words. */
   private readonly pattern: RegExp | null;
   /** How far from any of its words the phrase can reach, with room for gaps. */
@@ -38,6 +40,7 @@ export class Phrase {
   constructor(query: string) {
     const words = wordsOf(query);
     this.terms = searchTerms(query).sort((a, b) => b.length - a.length);
+    this.endings = words.map((_, from) => words.slice(from).join(""));
     this.reach = words.join("    ").length;
     this.pattern = words.length > 1 ? new RegExp(words.join("[^\\S\\n]*"), "g") : null;
   }
@@ -46,13 +49,13 @@ export class Phrase {
     return !this.pattern;
   }
 
-  /** The best `wordFit` of the whole phrase in a key; 0 without it, and for a single word. */
-  fitIn(key: string): number {
+  /** The best `wordFit` of the whole phrase in a key; 0 without it, and for a single word. It stops at `most`. */
+  fitIn(key: string, most = 2): number {
     const { pattern } = this;
     if (!pattern) return 0;
     let best = 0;
     pattern.lastIndex = 0;
-    for (let found; best < 2 && (found = pattern.exec(key));) {
+    for (let found; best < most && (found = pattern.exec(key));) {
       best = Math.max(best, wordFit(key, found.index, pattern.lastIndex));
     }
     return best;
@@ -79,22 +82,24 @@ export class Phrase {
     return matchRanges(text, this.soughtIn(fold(text)));
   }
 
+  /** Where the whole phrase next stands in a key. */
+  nextIn(key: string, from = 0): TextRange | undefined {
+    const { terms, pattern } = this;
+    if (!pattern) {
+      const at = key.indexOf(terms[0]!, from);
+      return at < 0 ? undefined : [at, at + terms[0]!.length];
+    }
+    pattern.lastIndex = from;
+    const found = pattern.exec(key);
+    return found ? [found.index, pattern.lastIndex] : undefined;
+  }
+
   /** One of `CLOSENESS`, or -1 for a key that lacks a word. */
   closeness(key: string): number {
-    const { terms, pattern } = this;
+    const { terms } = this;
     for (let term = 0; term < terms.length; term++) if (!key.includes(terms[term]!)) return -1;
     if (terms.length === 0) return -1;
-    let start: number;
-    let end: number;
-    if (pattern) {
-      pattern.lastIndex = 0;
-      start = pattern.exec(key)?.index ?? -1;
-      end = pattern.lastIndex;
-    } else {
-      start = key.indexOf(terms[0]!);
-      end = start + terms[0]!.length;
-    }
-    if (start < 0) return CLOSENESS.anywhere;
-    return closenessAt(key, start, end, key.length);
+    const whole = this.nextIn(key);
+    return whole ? closenessAt(key, whole[0], whole[1], key.length) : CLOSENESS.anywhere;
   }
 }
