@@ -26,7 +26,7 @@ const WELL = "/guides/well/read/well~1";
 test.beforeAll(async () => {
   await site.publish("ember", MAPPED_GUIDE);
   await site.publish("well", {
-    "achievements.csv": "id,name,secret\nend,Drown the gardener,yes",
+    "achievements.csv": "name,secret\nDrown the gardener,yes",
     ...chapters(`'${TITLE}'`, 2),
     "pages/1.md": `# Chapter 1\n\nThe thief is ||the gardener||.\n\n- [ ] Draw water.\n\n::: spoiler Ending\nEveryone drowns.\n:::\n\n${paragraphs("Chapter 1", 30)}`,
   });
@@ -63,6 +63,7 @@ test("each address describes itself, and gives away nothing hidden", async () =>
   expect(await marker("secret-1")).not.toContain("False wall");
   const { items } = JSON.parse((await read("/api/games/well/achievements")).text);
   const secret = `/achievements/${items[0].id}`;
+  expect(secret).not.toContain("gardener");
   expect((await read(secret)).text).toContain("<title>A secret achievement");
   expect((await read("/sitemap.xml")).text).not.toContain(secret);
   expect((await read("/account")).text).toContain('content="noindex"');
@@ -100,6 +101,20 @@ test("rows lead to a page before the app starts, which then keeps the tick and t
   await expect.poll(() => topParagraph(page)).toBe(top);
   await expect(openLeaf(page).getByRole("checkbox", { name: /Draw water/ })).toBeChecked();
   await expect(openLeaf(page)).toContainText("the gardener");
+});
+
+test("a tick outlives a tab that closes before the app starts", async ({ page, context }) => {
+  const tick = { name: /Draw water/ };
+  const closed = await context.newPage();
+  await beforeTheApp(closed, WELL);
+  await openLeaf(closed).getByRole("checkbox", tick).click();
+  await expect.poll(() => closed.evaluate("firstPage.events.length")).toBeGreaterThan(0);
+  await closed.close();
+
+  await (await beforeTheApp(page, "/guides"))();
+  await expect(page.getByRole("button", { name: /Well.* done/ })).toBeVisible();
+  await page.goto(WELL);
+  await expect(openLeaf(page).getByRole("checkbox", tick)).toBeChecked();
 });
 
 test("a search typed before the app starts is answered", async ({ page }) => {

@@ -4,7 +4,7 @@ import type { FrameCommand, FrameEvent, FrameFont } from "@ggr/domain/reader/fra
 import { parseLink } from "@ggr/domain/reader/links";
 import { anchorAt, entryAddress, markerAddress, pageAddress } from "@ggr/domain/site/addresses";
 import { PALETTES } from "../theme/palettes";
-import { BUTTONS, type FirstPage, nameOf } from "./firstPageApi";
+import { BUTTONS, earlyTicks, type FirstPage, nameOf } from "./firstPageApi";
 
 /** The Latin letters of the faces that a page is set in by default. */
 declare const PAGE_FONTS: { family: string; weight: string; url: string }[];
@@ -60,16 +60,15 @@ function addressOf(href: string): string | undefined {
   return link?.kind === "page" && link.pageId ? pageAddress(link.pageId) : undefined;
 }
 
-/** Leaving would lose a tick that the app has yet to save, so links then wait for the app. */
-const mayLeave = ({ events }: FirstPage): boolean => !events.some(({ type }) => type === "tick");
-
 /** Does for the page's frame the little of the app's job that reading needs. */
 function hostFrame(first: FirstPage, frame: HTMLIFrameElement): void {
   const send = (command: FrameCommand): void => frame.contentWindow?.postMessage(command, "*");
   const at = new URLSearchParams(location.search).get("at");
   const commands = JSON.parse(frame.dataset.commands ?? "[]") as FrameCommand[];
   for (const command of commands) {
-    if (command.type === "show" && at) command.target.anchor = anchorAt(at);
+    if (command.type !== "show") continue;
+    if (at) command.target.anchor = anchorAt(at);
+    command.found = Object.entries(earlyTicks.read()).flatMap(([id, found]) => (found ? id : []));
   }
   let shown = false;
   function show(): void {
@@ -84,9 +83,10 @@ function hostFrame(first: FirstPage, frame: HTMLIFrameElement): void {
       if (data.byHand) first.anchor = data.anchor;
       return;
     }
-    const address = data.type === "link" && mayLeave(first) && addressOf(data.href);
+    const address = data.type === "link" && addressOf(data.href);
     if (address) location.assign(address);
     else first.events.push(data);
+    if (data.type === "tick") earlyTicks.add(data.id, data.found);
   });
   frame.srcdoc = frame.dataset.document ?? "";
 
@@ -115,7 +115,7 @@ else if (element) {
   element.querySelector("article")?.remove();
   element.addEventListener("click", (event) => {
     const button = (event.target as Element).closest(BUTTONS);
-    if (!button || (button.hasAttribute("href") && mayLeave(first))) return;
+    if (!button || button.hasAttribute("href")) return;
     event.preventDefault();
     first.pressed = nameOf(button);
   });

@@ -1,4 +1,4 @@
-import { BUTTONS, type FirstPage, nameOf } from "./firstPageApi";
+import { BUTTONS, earlyTicks, type FirstPage, nameOf, type Successor } from "./firstPageApi";
 
 /** Frames in which nothing is left to wait for. A page is painted by another process, and later. */
 const CALM_FRAMES = { screen: 2, page: 4 };
@@ -52,11 +52,18 @@ function reveal({ element, anchor, events, pressed }: FirstPage, root: HTMLEleme
   buttons.findLast((button) => nameOf(button) === pressed)?.click();
 }
 
+/** They may be from another page, or from a tab that was closed before the app started. */
+function handOverTicks({ saveTicks }: Successor): void {
+  const ticks = earlyTicks.read();
+  if (Object.keys(ticks).length > 0) void saveTicks(ticks).then(earlyTicks.clear);
+}
+
 /** Replaces the server's drawing with the app under it, once that looks the same. */
-export function takeOver(isLoading: (scrolled: boolean) => boolean): void {
+export function takeOver(app: Successor): void {
   const first = globalThis.firstPage;
   const root = document.getElementById("root");
-  if (!first || !root || takingOver) return;
+  if (!first) return handOverTicks(app);
+  if (!root || takingOver) return;
   takingOver = true;
   const { element } = first;
   const hasPage = !!element.querySelector("iframe");
@@ -64,13 +71,14 @@ export function takeOver(isLoading: (scrolled: boolean) => boolean): void {
   let [calm, waited] = [0, 0];
   function check(): void {
     const offset = scroller?.scrollTop ?? 0;
-    const loaded = !isLoading(offset > 0);
+    const loaded = !app.isLoading(offset > 0);
     const alike = loaded && (hasPage ? pageShown : catchUp(root!, offset));
     calm = alike ? calm + 1 : 0;
     if (loaded) waited++;
     if (calm < CALM_FRAMES[hasPage ? "page" : "screen"] && waited < PATIENT_FRAMES)
-      requestAnimationFrame(check);
-    else reveal(first!, root!);
+      return void requestAnimationFrame(check);
+    reveal(first!, root!);
+    handOverTicks(app);
   }
   // A test id names one element, which from here on is the app's.
   for (const each of element.querySelectorAll("[data-testid]")) each.removeAttribute("data-testid");

@@ -13,6 +13,12 @@ export interface FirstPage {
   fonts: FrameFont[];
 }
 
+/** What the app gives for taking over. */
+export interface Successor {
+  isLoading(scrolled: boolean): boolean;
+  saveTicks(ticks: Ticks): Promise<void>;
+}
+
 declare global {
   var firstPage: FirstPage | undefined;
 }
@@ -22,3 +28,23 @@ export const BUTTONS = "button, a, [role=tab]";
 export function nameOf(control: Element): string {
   return control.getAttribute("aria-label") ?? control.textContent ?? "";
 }
+
+export type Ticks = Record<string, boolean>;
+
+/** Outside the app's own keys, whose presence says that it has run. */
+const EARLY_TICKS = "early-ticks";
+
+/** Ticks and unticks made on a drawing, by id, which wait on the device for the app to save them. */
+export const earlyTicks = {
+  read(): Ticks {
+    try {
+      return Object(JSON.parse(localStorage.getItem(EARLY_TICKS) ?? "{}")) as never;
+    } catch {
+      return {};
+    }
+  },
+  add(id: string, found: boolean): void {
+    localStorage.setItem(EARLY_TICKS, JSON.stringify({ ...earlyTicks.read(), [id]: found }));
+  },
+  clear: (): void => localStorage.removeItem(EARLY_TICKS),
+};

@@ -5,7 +5,7 @@ import * as field from "../folder/fields";
 import type { Row } from "../folder/row";
 import { rowIds } from "../identity/editorIds";
 import { namedTraits, ROW_RULES } from "../identity/namedRules";
-import { slug } from "../names";
+import { shortHash, slug } from "../names";
 import { parseAddress } from "../pages/addresses";
 import type { SiteMap } from "../pages/siteMap";
 import { Fault, type Place, quote } from "../problems";
@@ -47,6 +47,7 @@ export async function readAchievements(
     const [id, name, platform] = [row.text("id"), row.required("name"), platformIn(row)];
     const requirement = proseIn(row, "requirement");
     const own = idOf(row);
+    const secret = isSecret(build, row);
     const tracked = row.text("tracks") ? findTracked(row.text("tracks")) : undefined;
     if (tracked && "cause" in tracked)
       problems.warn(row, `Broken link. ${tracked.cause}`, BROKEN_LINK);
@@ -54,7 +55,8 @@ export async function readAchievements(
       editorId: id ? `${platform} ${id}` : undefined,
       idFile: own?.idFile,
       traits: namedTraits(platform, name, "", requirement),
-      wanted: () => own?.wanted() ?? slug(name),
+      // An id is part of the address that players share.
+      wanted: () => own?.wanted() ?? (secret ? shortHash(name, 8) : slug(name)),
       achievement: {
         platform,
         name,
@@ -62,7 +64,7 @@ export async function readAchievements(
         ...effortIn(row),
         guidePageId: pageAt(build, siteMap, row.text("page"), row),
         tracks: tracked?.value,
-        isSecret: isSecret(build, row) || undefined,
+        isSecret: secret || undefined,
       },
     };
   });

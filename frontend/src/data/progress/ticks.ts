@@ -49,6 +49,13 @@ export async function carryTicks(moves: readonly TickMove[]): Promise<void> {
   await book.store.merge(carried);
 }
 
+/** Stores ticks and unticks that were made before the app started. */
+export async function saveTicks(ticks: Record<string, boolean>): Promise<void> {
+  const book = progress();
+  await book.store.loaded;
+  for (const [id, found] of Object.entries(ticks)) await book.set("found", id, found || null);
+}
+
 export interface TickChange {
   id: string;
   found: boolean;
