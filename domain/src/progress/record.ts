@@ -26,8 +26,8 @@ export interface Run {
 export interface ProgressValues {
   /** By the id of anything that can be ticked: a marker, step, checklist row, item or creature. */
   found: true;
-  /** By page id, with the paragraph unless it is the page's top. */
-  bookmark: true | { anchor: string };
+  /** By page id. Unless it is the page's top: the paragraph, and the page's number and revision then. */
+  bookmark: true | { anchor: string; order?: number; revision?: string };
   /** By page id: the revision that was read. */
   read: string;
   /** By page id: the anchor at which reading stopped on that page. */

@@ -8,7 +8,7 @@ import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStepTallies } from "../../data/playthrough/steps";
-import { bookmarkedAnchor, useBookmarkedPages } from "../../data/reader/bookmarks";
+import { useBookmarks } from "../../data/reader/bookmarks";
 import { TOP_BAR_HEIGHT } from "../../theme/metrics";
 import { ChosenTheme } from "../../theme/usePalette";
 import { Choices } from "../shared/Choices";
@@ -110,7 +110,8 @@ function Pages(props: Props & { scrubbedId?: string }): ReactElement {
   const { guideId, contents, pageId, scrubbedId, html, onOpen } = props;
   const { t } = useTranslation("reader");
   const [onlyBookmarks, setOnlyBookmarks] = useState(false);
-  const bookmarked = useBookmarkedPages(contents);
+  const bookmarks = useBookmarks(guideId);
+  const bookmarked = useMemo(() => Array.from(bookmarks.values(), ({ page }) => page), [bookmarks]);
   const tallies = useStepTallies(guideId);
   const titles = useVeiledTitles(guideId);
   const veiled = useMemo(
@@ -146,13 +147,14 @@ function Pages(props: Props & { scrubbedId?: string }): ReactElement {
           key={String(onlyBookmarks)}
           pages={pages}
           tallies={tallies}
+          bookmarks={bookmarks}
           highlightedId={scrubbedId ?? pageId}
           openId={pageId}
           headings={headings}
           onOpen={(entry) =>
             onOpen(
               contents.find(({ id }) => id === entry.id) ?? entry,
-              onlyBookmarks ? { anchor: bookmarkedAnchor(entry.id) } : undefined,
+              onlyBookmarks ? { anchor: bookmarks.get(entry.id)?.anchor } : undefined,
             )
           }
           onOpenHeading={({ fragment }) => openPage && onOpen(openPage, { fragment })}

@@ -32,6 +32,7 @@ interface Props {
   pages: readonly PageEntry[];
   /** Of steps, by page id. Empty in a guide that has none. */
   tallies: ReadonlyMap<string, PageTallies>;
+  bookmarks: ReadonlyMap<string, unknown>;
   /** The list follows this page. */
   highlightedId: string | undefined;
   /** The open page, and the headings that are listed under it. */
@@ -42,7 +43,8 @@ interface Props {
 }
 
 export function ContentsList(props: Props): ReactElement {
-  const { pages, tallies, highlightedId, openId, headings, onOpen, onOpenHeading } = props;
+  const { pages, tallies, bookmarks, highlightedId, openId, headings } = props;
+  const { onOpen, onOpenHeading } = props;
   const lines = useMemo(
     () => pages.flatMap((page): Line[] => (page.id === openId ? [page, ...headings] : [page])),
     [pages, openId, headings],
@@ -113,6 +115,7 @@ export function ContentsList(props: Props): ReactElement {
             <ContentsRow
               entry={item}
               highlighted={item.id === highlightedId}
+              bookmarked={bookmarks.has(item.id)}
               heads={heads.has(item)}
               {...tallies.get(item.id)?.section}
               inGuideWithSteps={tallies.size > 0}

@@ -5,7 +5,6 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useProgress } from "../../data/progress/useProgress";
-import { useIsBookmarked } from "../../data/reader/bookmarks";
 import { RADIUS } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 import { Icon } from "../shared/Icon";
@@ -23,6 +22,7 @@ interface Props {
   entry: PageEntry;
   /** The open page, or the one under the scrubber. */
   highlighted: boolean;
+  bookmarked: boolean;
   /** It has pages nested under it. */
   heads: boolean;
   /** The steps of the page, with those of the pages under it. */
@@ -35,10 +35,10 @@ interface Props {
 }
 
 export const ContentsRow = memo(function ContentsRow(props: Props): ReactElement {
-  const { entry, highlighted, heads, done, total, inGuideWithSteps, height, onOpen } = props;
+  const { entry, highlighted, bookmarked, heads, done, total, inGuideWithSteps } = props;
+  const { height, onOpen } = props;
   const { t } = useTranslation("reader");
   const { selected } = usePalette();
-  const bookmarked = useIsBookmarked(entry.id);
   const state = useProgress((book) => readState(entry, book.within("read", ownerOf(entry.id))));
   const finished = inGuideWithSteps ? !!total && done === total : state === "read";
   const marks = [

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { setBookmark, useIsBookmarked } from "../../data/reader/bookmarks";
+import { addBookmark, removeBookmark, useBookmarks } from "../../data/reader/bookmarks";
 import { GUTTER, TARGET, TOP_BAR_HEIGHT } from "../../theme/metrics";
 import { IconButton } from "../shared/IconButton";
 import { usePaneSize } from "../shared/Pane";
@@ -18,6 +18,7 @@ const TITLE_BETWEEN_FROM = 375;
 const LARGEST_TEXT = 1.4;
 
 interface Props {
+  guideId: string;
   guideTitle: string | undefined;
   entry: PageEntry | undefined;
   /** The paragraph at the top of the window. */
@@ -28,13 +29,13 @@ interface Props {
 
 /** The reader's title bar. It takes the paper's colours, so that only the page stands out. */
 export function ReaderBar(props: Props): ReactElement {
-  const { guideTitle, entry, anchor, onSearch, onPreferences } = props;
+  const { guideId, guideTitle, entry, anchor, onSearch, onPreferences } = props;
   const { t } = useTranslation(["reader", "common"]);
   const navigation = useNavigation();
   const goBack = useGoBack();
   const { top } = useSafeAreaInsets();
   const { ink, muted, link, rule } = usePaper();
-  const bookmarked = useIsBookmarked(entry?.id);
+  const bookmark = useBookmarks(guideId).get(entry?.id ?? "");
   const { fontScale } = useWindowDimensions();
   const { width } = usePaneSize();
   const short = useIsShort();
@@ -73,11 +74,11 @@ export function ReaderBar(props: Props): ReactElement {
         </View>
         <IconButton icon="search" tint={ink} label={t("search.title")} onPress={onSearch} />
         <IconButton
-          icon={bookmarked ? "bookmark" : "bookmark-border"}
-          tint={bookmarked ? link : ink}
-          label={t(bookmarked ? "bookmarks.remove" : "bookmarks.add")}
+          icon={bookmark ? "bookmark" : "bookmark-border"}
+          tint={bookmark ? link : ink}
+          label={t(bookmark ? "bookmarks.remove" : "bookmarks.add")}
           disabled={!entry}
-          onPress={() => entry && setBookmark(entry.id, bookmarked ? null : anchor())}
+          onPress={() => (bookmark ? removeBookmark(bookmark) : entry && addBookmark(entry, anchor()))}
         />
         <IconButton
           icon="chat-bubble-outline"

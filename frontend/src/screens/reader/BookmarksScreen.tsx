@@ -12,7 +12,7 @@ import { Text } from "../../components/shared/Text";
 import { Touch } from "../../components/shared/Touch";
 import { useBottomSpace } from "../../components/shared/useBottomSpace";
 import { showNotice } from "../../data/notices";
-import { bookmarkedAnchor, setBookmark, useBookmarkedPages } from "../../data/reader/bookmarks";
+import { type Bookmark, removeBookmark, useBookmarks } from "../../data/reader/bookmarks";
 import { useContents } from "../../data/reader/contents";
 import { readFrom } from "../../data/reader/placeKeeper";
 import type { RouteProps } from "../../navigation/screenTable";
@@ -39,24 +39,20 @@ function BookmarkList({
 }): ReactElement {
   const { t } = useTranslation(["reader", "common"]);
   const navigation = useNavigation();
-  const pages = useBookmarkedPages(contents);
+  const bookmarks = [...useBookmarks(guideId).values()];
   const paddingBottom = useBottomSpace();
 
-  function read(page?: PageEntry): void {
-    if (page) readFrom(contents, page, { anchor: bookmarkedAnchor(page.id) });
+  function read(bookmark?: Bookmark): void {
+    if (bookmark) readFrom(contents, bookmark.page, bookmark);
     navigation.navigate("Reader", { id: guideId });
   }
 
-  function remove(pageId: string): void {
-    const anchor = bookmarkedAnchor(pageId);
-    setBookmark(pageId, null);
-    showNotice({
-      message: t("bookmarks.removed"),
-      action: { label: t("common:undo"), run: () => setBookmark(pageId, anchor) },
-    });
+  function remove(bookmark: Bookmark): void {
+    const run = removeBookmark(bookmark);
+    showNotice({ message: t("bookmarks.removed"), action: { label: t("common:undo"), run } });
   }
 
-  if (pages.length === 0) {
+  if (bookmarks.length === 0) {
     return (
       <Empty
         icon="bookmark-border"
@@ -69,8 +65,8 @@ function BookmarkList({
   }
   return (
     <RecycledList
-      data={pages}
-      keyExtractor={({ id }) => id}
+      data={bookmarks}
+      keyExtractor={({ page }) => page.id}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
       renderItem={({ item }) => (
         <Row
@@ -81,17 +77,17 @@ function BookmarkList({
           borderColor="border"
         >
           <Touch onPress={() => read(item)} style={{ flex: 1, paddingVertical: 12 }}>
-            <Text type="strong">{item.title}</Text>
+            <Text type="strong">{item.page.title}</Text>
             <Text type="caption" color="muted">
-              {t("bookmarks.page", item)}
+              {t("bookmarks.page", item.page)}
             </Text>
           </Touch>
           <IconButton
             icon="bookmark-remove"
-            subject={item.id}
+            subject={item.page.id}
             color="cyanText"
-            label={t("bookmarks.removeNamed", item)}
-            onPress={() => remove(item.id)}
+            label={t("bookmarks.removeNamed", item.page)}
+            onPress={() => remove(item)}
           />
         </Row>
       )}

@@ -1,3 +1,4 @@
+import { anchorOf } from "@ggr/domain/reader/anchor";
 import { StackActions } from "@react-navigation/native";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
@@ -7,6 +8,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { api } from "../../../data/api/client";
 import { queryClient } from "../../../data/api/queryClient";
 import { setPrefs } from "../../../data/prefs/prefs";
+import { addBookmark } from "../../../data/reader/bookmarks";
 import { progress } from "../../../data/progress/progress";
 import { setFound } from "../../../data/progress/ticks";
 import { navigator } from "../../../navigation/RootNavigator";
@@ -244,6 +246,28 @@ test("after a new edition, a page that is gone gives way and a changed one is ma
   expect(await screen.findByText("No bookmarks yet")).toBeOnTheScreen();
   await press("Undo");
   expect(await screen.findByText("Page 2")).toBeOnTheScreen();
+});
+
+test("a bookmark goes with its paragraph when pages are split and joined", async () => {
+  const ids = await publish("splits");
+  const { body } = await standIn.server.call("GET /api/pages/:id", { params: { id: ids[2] } });
+  const texts = ["Crypt", "Dark and cold.", "Altar", "The last ember."];
+  addBookmark(body, anchorOf(texts, { index: 3, share: 0 }));
+  const [crypt, altar] = PAGES["pages/3.md"].split("\n\n#");
+  await publish("splits", { ...PAGES, "pages/3.md": crypt, "pages/3b.md": altar });
+  await launch("/guides/splits/bookmarks");
+  await press(/^Altar/);
+  await shown("Altar");
+  await press("Remove bookmark");
+  await screen.findByRole("button", { name: "Bookmark this page" });
+  expect(progress().within("bookmark", "splits").size).toBe(0);
+
+  addBookmark(body, anchorOf(texts, { index: 3, share: 0 }));
+  const { "pages/3.md": joined, ...rest } = PAGES;
+  await publish("splits", { ...rest, "pages/4.md": `${PAGES["pages/4.md"]}\n\n#${joined}` });
+  act(() => void navigator.navigate("Bookmarks", { id: "splits" }));
+  await act(() => queryClient.invalidateQueries());
+  await screen.findByRole("button", { name: "Remove bookmark from Tower" });
 });
 
 test("row, card and overview name the place as it is in today's contents", async () => {
