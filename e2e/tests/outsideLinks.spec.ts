@@ -111,7 +111,9 @@ test("a tick outlives a tab that closes before the app starts", async ({ page, c
   await expect.poll(() => closed.evaluate("firstPage.events.length")).toBeGreaterThan(0);
   await closed.close();
 
-  await (await beforeTheApp(page, "/guides"))();
+  await (
+    await beforeTheApp(page, "/guides")
+  )();
   await expect(page.getByRole("button", { name: /Well.* done/ })).toBeVisible();
   await page.goto(WELL);
   await expect(openLeaf(page).getByRole("checkbox", tick)).toBeChecked();

@@ -17,8 +17,17 @@ export function tell(event: FrameEvent): void {
 
 export function connect(obey: (command: FrameCommand) => void): void {
   if (framed) {
-    window.addEventListener("message", ({ source, data }) => {
-      if (source === window.parent) obey(data as FrameCommand);
+    // A frame that was started ahead hears of its page before it has a size to place it in.
+    let early: FrameCommand[] | null = innerHeight === 0 ? [] : null;
+    window.addEventListener("message", ({ source, data }: MessageEvent<FrameCommand>) => {
+      if (source !== window.parent) return;
+      if (early) early.push(data);
+      else obey(data);
+    });
+    window.addEventListener("resize", () => {
+      const waiting = early ?? [];
+      early = null;
+      for (const command of waiting) obey(command);
     });
   } else {
     window.obey = obey;

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
-import { startFrameAhead } from "../platform/startFrameAhead";
 import { preload } from "./lazyScreen";
 import { SCREENS } from "./routes";
+import type { ScreenEntry } from "./screenTable";
 
 /** Long enough for the first rows and their covers to be on screen. */
 const AFTER_FIRST_SCREEN_MS = 600;
@@ -16,13 +16,17 @@ const LIKELY = [
   "MyGames",
 ] as const;
 
+async function warmUp(entry: ScreenEntry): Promise<void> {
+  await preload(entry);
+  (await entry.load()).warmUp?.();
+}
+
 /** Loads, once the first screen has settled, the code that the next taps will need. */
 export function useWarmUp(): void {
   useEffect(() => {
     const timer = setTimeout(async () => {
-      startFrameAhead();
       // Offline this fails, and the screen tries again when it is opened.
-      for (const name of LIKELY) await preload(SCREENS[name]).catch(() => {});
+      for (const name of LIKELY) await warmUp(SCREENS[name]).catch(() => {});
     }, AFTER_FIRST_SCREEN_MS);
     return () => clearTimeout(timer);
   }, []);

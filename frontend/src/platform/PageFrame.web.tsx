@@ -9,9 +9,8 @@ import {
 import { flushSync } from "react-dom";
 import { continuePage } from "./firstPage.web";
 import type { PageFrameProps } from "./pageFrameProps";
+import { frameIn, startFrameAhead } from "./startFrameAhead.web";
 
-/** Without `allow-same-origin`, nothing in the frame can reach the site or its storage. */
-export const FRAME_SANDBOX = "allow-scripts";
 export const FRAME_FILL = {
   position: "absolute",
   width: "100%",
@@ -20,6 +19,7 @@ export const FRAME_FILL = {
 } as const;
 
 export function PageFrame({ ref, html, label, onEvent }: PageFrameProps): ReactElement {
+  const holder = useRef<HTMLDivElement>(null);
   const frame = useRef<HTMLIFrameElement>(null);
   useImperativeHandle(
     ref,
@@ -38,18 +38,24 @@ export function PageFrame({ ref, html, label, onEvent }: PageFrameProps): ReactE
     [],
   );
 
-  const hear = useEffectEvent(({ source, data }: MessageEvent<FrameEvent>) => {
-    if (!source || source !== frame.current?.contentWindow) return;
-    // As React treats a click: drawn before the next one, so that quick turns all count.
-    flushSync(() => onEvent(data));
-  });
+  const hear = useEffectEvent(onEvent);
   useLayoutEffect(() => {
-    const listener = (message: MessageEvent<FrameEvent>): void => hear(message);
+    const { element, isReady } = frameIn(holder.current!, html);
+    Object.assign(element.style, FRAME_FILL);
+    frame.current = element;
+    function listener({ source, data }: MessageEvent<FrameEvent>): void {
+      // As React treats a click: drawn before the next one, so that quick turns all count.
+      if (source && source === element.contentWindow) flushSync(() => hear(data));
+    }
     window.addEventListener("message", listener);
-    return () => window.removeEventListener("message", listener);
-  }, []);
+    if (isReady) hear({ type: "ready" });
+    return () => {
+      window.removeEventListener("message", listener);
+      startFrameAhead(html);
+      element.remove();
+    };
+  }, [html]);
+  useLayoutEffect(() => frame.current?.setAttribute("title", label), [html, label]);
 
-  return (
-    <iframe ref={frame} title={label} sandbox={FRAME_SANDBOX} srcDoc={html} style={FRAME_FILL} />
-  );
+  return <div ref={holder} style={FRAME_FILL} />;
 }

@@ -1,13 +1,46 @@
-/**
- * A browser runs sandboxed frames in a process of their own, which is slow to start. An empty one
- * keeps that process ready for the reader's.
- */
-export function startFrameAhead(): void {
-  const frame = document.createElement("iframe");
-  frame.setAttribute("sandbox", "allow-scripts");
-  frame.srcdoc = "<!doctype html>";
+import type { FrameEvent } from "@ggr/domain/reader/frameMessages";
+
+/** Without `allow-same-origin`, nothing in the frame can reach the site or its storage. */
+export const FRAME_SANDBOX = "allow-scripts";
+
+export interface StartedFrame {
+  element: HTMLIFrameElement;
+  /** It has said so already, and will not again. */
+  isReady: boolean;
+}
+
+let spare: StartedFrame | undefined;
+let hidden: ShadowRoot | undefined;
+
+function startFrame(parent: ParentNode, html: string): StartedFrame {
+  const element = document.createElement("iframe");
+  element.setAttribute("sandbox", FRAME_SANDBOX);
+  element.srcdoc = html;
+  parent.append(element);
+  return { element, isReady: false };
+}
+
+function hiddenPlace(): ShadowRoot {
   const holder = document.createElement("div");
   holder.hidden = true;
-  holder.attachShadow({ mode: "closed" }).append(frame);
   document.body.append(holder);
+  addEventListener("message", ({ source, data }: MessageEvent<FrameEvent>) => {
+    if (spare && source === spare.element.contentWindow && data.type === "ready")
+      spare.isReady = true;
+  });
+  return holder.attachShadow({ mode: "closed" });
+}
+
+/** A sandboxed frame needs a process of its own, and is slow to start. So one waits, unseen. */
+export function startFrameAhead(html: string): void {
+  spare ??= startFrame((hidden ??= hiddenPlace()), html);
+}
+
+/** The waiting frame, where the browser can move one without loading it again, or else a new one. */
+export function frameIn(parent: HTMLElement, html: string): StartedFrame {
+  const taken = spare;
+  if (taken?.element.srcdoc !== html || !("moveBefore" in parent)) return startFrame(parent, html);
+  spare = undefined;
+  parent.moveBefore(taken.element, null);
+  return taken;
 }

@@ -78,7 +78,9 @@ export function ReaderBar(props: Props): ReactElement {
           tint={bookmark ? link : ink}
           label={t(bookmark ? "bookmarks.remove" : "bookmarks.add")}
           disabled={!entry}
-          onPress={() => (bookmark ? removeBookmark(bookmark) : entry && addBookmark(entry, anchor()))}
+          onPress={() =>
+            bookmark ? removeBookmark(bookmark) : entry && addBookmark(entry, anchor())
+          }
         />
         <IconButton
           icon="chat-bubble-outline"

@@ -30,6 +30,10 @@ function withFontFile(asset: number, take: (file: FontFile) => void): void {
   );
 }
 
+export function readFontsAhead(): void {
+  for (const { asset } of TYPEFACES[prefs.get().typeface].files) withFontFile(asset, () => {});
+}
+
 export function useLookCommand(paper: Paper, turns: boolean): FrameCommand {
   const { t } = useTranslation("reader");
   const { typeface, textSize, navMode } = prefs.useValue();

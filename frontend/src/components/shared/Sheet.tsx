@@ -6,6 +6,7 @@ import BottomSheet, {
 import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { Easing, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useHeldFocus } from "../../platform/useHeldFocus";
 import { useDismiss } from "../../platform/useDismiss";
@@ -36,7 +37,8 @@ interface Props {
 /** The most that it covers of its pane. */
 const SHARE = { modal: 0.85, seeThrough: 0.6 };
 const GRIP_HEIGHT = 20;
-const SLIDE = { duration: 180 };
+const SLIDE = { duration: 180, easing: Easing.out(Easing.cubic) };
+const NO_OFFSET = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /**
  * The app's one bottom sheet. It is open while it is rendered; put it in a screen's `overlay`.
@@ -58,6 +60,8 @@ export function Sheet({
   const docked = seeThrough && dockWidth !== null;
   const tallest = height * SHARE[seeThrough && !docked ? "seeThrough" : "modal"];
   const snapPoints = useMemo(() => [tallest], [tallest]);
+  // The sheet corrects this by measuring, and would otherwise wait a frame for that.
+  const container = useSharedValue({ height: height - insets.top, offset: NO_OFFSET });
   const margins = docked
     ? { marginLeft: insets.left, marginRight: width - dockWidth }
     : { marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2) };
@@ -112,6 +116,7 @@ export function Sheet({
         enablePanDownToClose
         // Otherwise the sheet takes the drags that should scroll a plain list.
         enableContentPanningGesture={!tall}
+        containerLayoutState={container}
         topInset={insets.top}
         keyboardBlurBehavior="restore"
         animationConfigs={SLIDE}

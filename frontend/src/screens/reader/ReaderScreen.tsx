@@ -14,6 +14,7 @@ import { ChangesStrip } from "../../components/reader/ChangesStrip";
 import { ContentsPanel, ContentsSheet } from "../../components/reader/Contents";
 import { FindStrip } from "../../components/reader/FindStrip";
 import { MapSide } from "../../components/reader/MapSide";
+import { PAGE_DOCUMENT } from "../../components/reader/pageDocument";
 import { PlaceStrip } from "../../components/reader/PlaceStrip";
 import { PreferencesForm } from "../../components/reader/PreferencesForm";
 import { ReaderBar } from "../../components/reader/ReaderBar";
@@ -22,6 +23,7 @@ import { isPlainText, ReadingPage } from "../../components/reader/ReadingPage";
 import { SearchSheet } from "../../components/reader/SearchSheet";
 import { StepsSheet } from "../../components/reader/StepsSheet";
 import { useFinding } from "../../components/reader/useFinding";
+import { readFontsAhead } from "../../components/reader/useFrameLook";
 import { usePageMap } from "../../components/reader/usePageMap";
 import { usePageTurn } from "../../components/reader/usePageTurn";
 import { usePaper } from "../../components/reader/usePaper";
@@ -36,10 +38,16 @@ import { usePageChanges } from "../../data/reader/pageChanges";
 import type { RouteProps } from "../../navigation/screenTable";
 import { announce } from "../../platform/announce";
 import type { PageFrameHandle } from "../../platform/pageFrameProps";
+import { startFrameAhead } from "../../platform/startFrameAhead";
 import { useReaderKeys } from "../../platform/useReaderKeys";
 import { useAddressedReading } from "./useAddressedReading";
 
 type SheetName = "contents" | "search" | "preferences" | "steps";
+
+export function warmUp(): void {
+  startFrameAhead(PAGE_DOCUMENT);
+  readFontsAhead();
+}
 
 export default function ReaderScreen({ route }: RouteProps<"Reader">): ReactElement {
   return <Reader key={route.params.id} route={route} />;
@@ -131,6 +139,7 @@ function Reader({ route: { params } }: RouteProps<"Reader">): ReactElement {
           {panels.contents && <ContentsPanel {...list} scrubbed$={scrubbed$} />}
           <View style={styles.fill}>
             <ReaderBar
+              guideId={params.id}
               guideTitle={guideTitle}
               entry={entry}
               anchor={anchor}

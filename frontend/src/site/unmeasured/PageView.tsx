@@ -4,7 +4,8 @@ import type { ComponentProps, ReactElement } from "react";
 import { pageDocument } from "../../components/reader/pageDocument";
 import type { PageView as AppPageView } from "../../components/reader/PageView";
 import { useLookCommand } from "../../components/reader/useFrameLook";
-import { FRAME_FILL, FRAME_SANDBOX } from "../../platform/PageFrame.web";
+import { FRAME_FILL } from "../../platform/PageFrame.web";
+import { FRAME_SANDBOX } from "../../platform/startFrameAhead.web";
 import { TYPE } from "../../theme/typography";
 
 /** The website's own policy, which the frame inherits, allows only the website's pictures. */
@@ -12,8 +13,8 @@ const DOCUMENT = pageDocument("* data:");
 
 /**
  * The app sends a page to its frame from effects. Here the frame carries its document and those
- * commands, and
- * `beforeApp.web.ts` sends them. Outside the sandbox, the editor's words are only ever text.
+ * commands, and `beforeApp.web.ts` sends them. Outside the sandbox, the editor's words are only
+ * ever text.
  */
 export function PageView({
   page,
