@@ -21,7 +21,7 @@ export function connect(obey: (command: FrameCommand) => void): void {
     let early: FrameCommand[] | null = innerHeight === 0 ? [] : null;
     window.addEventListener("message", ({ source, data }: MessageEvent<FrameCommand>) => {
       if (source !== window.parent) return;
-      if (early) early.push(data);
+      if (early && data.type !== "font") early.push(data);
       else obey(data);
     });
     window.addEventListener("resize", () => {

@@ -9,7 +9,7 @@ import {
 import { flushSync } from "react-dom";
 import { continuePage } from "./firstPage.web";
 import type { PageFrameProps } from "./pageFrameProps";
-import { frameIn, startFrameAhead } from "./startFrameAhead.web";
+import { frameIn, keepFrameWaiting } from "./startFrameAhead.web";
 
 export const FRAME_FILL = {
   position: "absolute",
@@ -51,7 +51,7 @@ export function PageFrame({ ref, html, label, onEvent }: PageFrameProps): ReactE
     if (isReady) hear({ type: "ready" });
     return () => {
       window.removeEventListener("message", listener);
-      startFrameAhead(html);
+      keepFrameWaiting(html);
       element.remove();
     };
   }, [html]);

@@ -1,4 +1,4 @@
-import type { FrameEvent } from "@ggr/domain/reader/frameMessages";
+import type { FrameCommand, FrameEvent, FrameFont } from "@ggr/domain/reader/frameMessages";
 
 /** Without `allow-same-origin`, nothing in the frame can reach the site or its storage. */
 export const FRAME_SANDBOX = "allow-scripts";
@@ -11,6 +11,7 @@ export interface StartedFrame {
 
 let spare: StartedFrame | undefined;
 let hidden: ShadowRoot | undefined;
+let fonts: FrameFont[] = [];
 
 function startFrame(parent: ParentNode, html: string): StartedFrame {
   const element = document.createElement("iframe");
@@ -25,15 +26,25 @@ function hiddenPlace(): ShadowRoot {
   holder.hidden = true;
   document.body.append(holder);
   addEventListener("message", ({ source, data }: MessageEvent<FrameEvent>) => {
-    if (spare && source === spare.element.contentWindow && data.type === "ready")
-      spare.isReady = true;
+    const frame = spare?.element.contentWindow;
+    if (!spare || !frame || source !== frame || data.type !== "ready") return;
+    spare.isReady = true;
+    for (const font of fonts) frame.postMessage({ type: "font", font } satisfies FrameCommand, "*");
   });
   return holder.attachShadow({ mode: "closed" });
 }
 
 /** A sandboxed frame needs a process of its own, and is slow to start. So one waits, unseen. */
-export function startFrameAhead(html: string): void {
+export function keepFrameWaiting(html: string): void {
   spare ??= startFrame((hidden ??= hiddenPlace()), html);
+}
+
+export async function startFrameAhead(
+  html: string,
+  readFonts: () => Promise<FrameFont[]>,
+): Promise<void> {
+  fonts = await readFonts();
+  keepFrameWaiting(html);
 }
 
 /** The waiting frame, where the browser can move one without loading it again, or else a new one. */

@@ -4,6 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useReadingPosition } from "../../data/guides/reading";
+import { usePageAhead } from "../../data/reader/pages";
 import { useContents } from "../../data/reader/contents";
 import { readFrom } from "../../data/reader/placeKeeper";
 import { RunNote } from "../runs/RunNote";
@@ -16,6 +17,7 @@ export function ReadButtons({ guide: { id, pageCount } }: { guide: Guide }): Rea
   const { t } = useTranslation("guides");
   const navigation = useNavigation();
   const page = useReadingPosition(id);
+  usePageAhead(id, page);
   const contents = useContents(id).data ?? [];
   const [first] = contents;
 

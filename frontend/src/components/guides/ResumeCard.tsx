@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { isGone } from "../../data/api/client";
 import { useGuide } from "../../data/guides/guide";
 import { useLastGuideRead, useReadingPosition } from "../../data/guides/reading";
+import { usePageAhead } from "../../data/reader/pages";
 import { runName, useRunNote, useRuns } from "../../data/progress/useRuns";
 import { RADIUS, TARGET } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
@@ -30,6 +31,7 @@ function ResumeGuide({ id, onGone }: { id: string; onGone: () => void }): ReactE
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const position = useReadingPosition(id);
+  usePageAhead(id, position);
   const { data: guide, error } = useGuide(id);
   const note = useRunNote(id);
   const { runs, current } = useRuns(id);

@@ -13,25 +13,29 @@ export type Send = (command: FrameCommand) => void;
 
 type FontFile = FrameFont["source"];
 
-const fontFiles = new Map<number, FontFile | Promise<FontFile>>();
+const fontFiles = new Map<number, FontFile | Promise<FontFile | undefined>>();
 
-/** Calls back at once when it can, so that a page is not laid out in another face first. */
-function withFontFile(asset: number, take: (file: FontFile) => void): void {
-  const file = fontFiles.get(asset) ?? readFont(asset);
-  if (typeof file === "string" || file instanceof ArrayBuffer) return take(file);
+/** At once when it can, so that a page is not laid out in another face first. */
+function fontFile(asset: number): FontFile | Promise<FontFile | undefined> {
+  const file =
+    fontFiles.get(asset) ??
+    readFont(asset).then(
+      (read) => (fontFiles.set(asset, read), read),
+      // The system's face stands in, and the website tries again when it is back online.
+      () => void fontFiles.delete(asset),
+    );
   fontFiles.set(asset, file);
-  file.then(
-    (read) => {
-      fontFiles.set(asset, read);
-      take(read);
-    },
-    // The system's face stands in, and the website tries again when it is back online.
-    () => fontFiles.delete(asset),
-  );
+  return file;
 }
 
-export function readFontsAhead(): void {
-  for (const { asset } of TYPEFACES[prefs.get().typeface].files) withFontFile(asset, () => {});
+/** Those of the preferred typeface that can be read. */
+export async function readPageFonts(): Promise<FrameFont[]> {
+  const fonts: FrameFont[] = [];
+  for (const { asset, ...face } of TYPEFACES[prefs.get().typeface].files) {
+    const source = await fontFile(asset);
+    if (source) fonts.push({ ...face, source });
+  }
+  return fonts;
 }
 
 export function useLookCommand(paper: Paper, turns: boolean): FrameCommand {
@@ -58,11 +62,14 @@ export function useFrameLook(send: Send | null, paper: Paper, turns: boolean): v
   const frame = useMemo(() => ({ send, hasFonts: new Set<number>() }), [send]);
   useLayoutEffect(() => {
     for (const { asset, ...face } of TYPEFACES[typeface].files) {
-      withFontFile(asset, (source) => {
-        if (frame.hasFonts.has(asset)) return;
+      const take = (source: FontFile | undefined): void => {
+        if (!source || frame.hasFonts.has(asset)) return;
         frame.hasFonts.add(asset);
         frame.send?.({ type: "font", font: { ...face, source } });
-      });
+      };
+      const file = fontFile(asset);
+      if (typeof file === "object" && "then" in file) void file.then(take);
+      else take(file);
     }
   }, [frame, typeface, online]);
 }

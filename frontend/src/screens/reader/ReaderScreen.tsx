@@ -23,7 +23,7 @@ import { isPlainText, ReadingPage } from "../../components/reader/ReadingPage";
 import { SearchSheet } from "../../components/reader/SearchSheet";
 import { StepsSheet } from "../../components/reader/StepsSheet";
 import { useFinding } from "../../components/reader/useFinding";
-import { readFontsAhead } from "../../components/reader/useFrameLook";
+import { readPageFonts } from "../../components/reader/useFrameLook";
 import { usePageMap } from "../../components/reader/usePageMap";
 import { usePageTurn } from "../../components/reader/usePageTurn";
 import { usePaper } from "../../components/reader/usePaper";
@@ -45,8 +45,7 @@ import { useAddressedReading } from "./useAddressedReading";
 type SheetName = "contents" | "search" | "preferences" | "steps";
 
 export function warmUp(): void {
-  startFrameAhead(PAGE_DOCUMENT);
-  readFontsAhead();
+  void startFrameAhead(PAGE_DOCUMENT, readPageFonts);
 }
 
 export default function ReaderScreen({ route }: RouteProps<"Reader">): ReactElement {
