@@ -1,16 +1,11 @@
 import { expect, type Page } from "@playwright/test";
 
-/** Waits until the open sheet has slid in. A tap aimed before that lands where its button was. */
-export async function sheetAtRest(page: Page): Promise<void> {
-  const sheet = page.getByRole("dialog");
-  await expect(sheet).toBeInViewport();
-  await sheet.evaluate(async (element) => {
-    let top = NaN;
-    for (let stillFrames = 0; stillFrames < 5;) {
-      await new Promise(requestAnimationFrame);
-      const now = element.getBoundingClientRect().top;
-      stillFrames = now === top ? stillFrames + 1 : 0;
-      top = now;
-    }
-  });
+/** A tap aimed at a sheet that is sliding in lands where its button was, so every step waits. */
+export function waitOutSlides(page: Page): Promise<void> {
+  return page.addLocatorHandler(page.getByTestId("sliding-sheet").first(), async () => {});
+}
+
+/** For a step that names no element, such as a touch at a point. */
+export function sheetAtRest(page: Page): Promise<void> {
+  return expect(page.getByTestId("sheet")).toBeVisible();
 }

@@ -1,4 +1,5 @@
 import { test as base, expect } from "@playwright/test";
+import { waitOutSlides } from "./sheet";
 import { type Site, type SiteOptions, startSite } from "./site";
 
 /**
@@ -25,6 +26,7 @@ export const test = base.extend({
     page.on("console", (line) => {
       if (line.text().includes("Content Security Policy")) faults.push(line.text());
     });
+    await waitOutSlides(page);
     await use(page);
     expect(faults).toEqual([]);
   },

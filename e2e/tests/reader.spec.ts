@@ -10,7 +10,6 @@ import {
   swipe,
   topParagraph,
 } from "../support/reader";
-import { sheetAtRest } from "../support/sheet";
 import { expect, test, withSite } from "../support/test";
 
 const site = withSite();
@@ -66,7 +65,6 @@ test("8: Sepia, OpenDyslexic, 20 pt and no animation are kept @acceptance", asyn
   expect(await turnIsAnimated(page, "Chapter 2")).toBe(true);
 
   await button(page, "Reader preferences").tap();
-  await sheetAtRest(page);
   await page.getByRole("radio", { name: "Sepia" }).tap();
   await page.getByRole("radio", { name: "OpenDyslexic" }).tap();
   await button(page, "Larger text").tap();
@@ -118,7 +116,6 @@ test("the paragraph holds through sizes, rotations and a new edition", async ({ 
   const [before, saved] = [await offset(), await savedPlaces(page)];
 
   await button(page, "Reader preferences").tap();
-  await sheetAtRest(page);
   for (const [name, size] of Object.entries({ "Larger text": 26, "Smaller text": 18 })) {
     for (let step = 0; step < 4; step++) await button(page, name).tap();
     await expect(openLeaf(page)).toHaveCSS("font-size", `${size}px`);
@@ -151,7 +148,6 @@ test("a search opens at its match, steps on, and leaves the place alone", async 
   await readTo(page, "Chapter 5 step 9");
   const saved = await savedPlaces(page);
   await button(page, "Search this guide").tap();
-  await sheetAtRest(page);
   await page.getByRole("searchbox").fill("chapter 41 step 2");
   await expect(page.getByText("1 result", { exact: true })).toBeVisible();
   await expectAccessible(page);
@@ -178,7 +174,6 @@ test.describe("on a tablet", () => {
     await page.clock.setFixedTime(0);
     await page.goto("/guides/vale/read");
     await button(page, "Contents").tap();
-    await sheetAtRest(page);
     const keepOpen = page.getByRole("switch", { name: "Keep open" });
     await keepOpen.tap();
     const contents = page.getByRole("navigation", { name: "Contents" });

@@ -2,7 +2,6 @@ import { plainPicture } from "@ggr/backend/testing/guideFolder";
 import { expectAccessible } from "../support/accessible";
 import { signInAsPremium } from "../support/downloads";
 import { openLeaf, pageAddresses, paragraphs, swipe } from "../support/reader";
-import { sheetAtRest } from "../support/sheet";
 import { expect, test, withSite } from "../support/test";
 
 const site = withSite();
@@ -128,7 +127,6 @@ test("a step is a large checkbox that never turns the page, and works from a dow
   const box = (name) => leaf.getByRole("checkbox", { name });
   expect(await box("Buy here").boundingBox()).toMatchObject({ width: 44, height: 44 });
   await leaf.getByRole("button", { name: "Steps" }).click();
-  await sheetAtRest(page);
   await page.getByRole("radio", { name: "Hide" }).tap();
   await page.getByRole("button", { name: "Close" }).tap();
   // The second half lands on the step that slid under the finger.
@@ -178,7 +176,6 @@ test("offline, a page that is not here says so, and opens on reconnecting", asyn
   await page.getByRole("button", { name: "Contents" }).tap();
   await expect(page.getByRole("button", { name: "1 Gate, Read, Bookmarked" })).toBeVisible();
   await context.setOffline(true);
-  await sheetAtRest(page);
   await page.getByRole("button", { name: "3 Crypt" }).tap();
   await expect(page.getByText("Not downloaded – connect to read")).toBeVisible();
   await expectAccessible(page);

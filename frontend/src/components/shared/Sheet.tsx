@@ -77,6 +77,7 @@ export function Sheet({
   useNoticeClearance(covered, docked ? dockWidth : null);
   const [overflows, setOverflows] = useState(false);
   const [atEnd, setAtEnd] = useState(false);
+  const [arrived, setArrived] = useState(false);
 
   const backdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -105,7 +106,7 @@ export function Sheet({
   );
 
   return (
-    <View accessibilityViewIsModal={!seeThrough} style={styles.layer}>
+    <View testID={arrived ? "sheet" : "sliding-sheet"} accessibilityViewIsModal={!seeThrough} style={styles.layer}>
       <BottomSheet
         accessible={false}
         accessibilityRole="none"
@@ -120,6 +121,7 @@ export function Sheet({
         topInset={insets.top}
         keyboardBlurBehavior="restore"
         animationConfigs={SLIDE}
+        onChange={() => setArrived(true)}
         onClose={onClose}
         backdropComponent={seeThrough ? undefined : backdrop}
         backgroundComponent={null}
