@@ -106,7 +106,11 @@ export function Sheet({
   );
 
   return (
-    <View testID={arrived ? "sheet" : "sliding-sheet"} accessibilityViewIsModal={!seeThrough} style={styles.layer}>
+    <View
+      testID={arrived ? "sheet" : "sliding-sheet"}
+      accessibilityViewIsModal={!seeThrough}
+      style={styles.layer}
+    >
       <BottomSheet
         accessible={false}
         accessibilityRole="none"

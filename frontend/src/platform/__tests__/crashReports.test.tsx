@@ -19,7 +19,7 @@ test("without Firebase's files nothing is sent", () => {
 
 test("with them, a screen that throws is reported and can be tried again", async () => {
   Constants.expoConfig.extra.hasFirebase = true;
-  startCrashReports();
+  require("../startUp");
   jest.spyOn(console, "error").mockImplementation(() => {});
   const fault = new Error("broken screen");
   let broken = true;
