@@ -154,7 +154,7 @@ test("clusters part when tapped, and markers on one spot can each be reached", a
   expect(distance(twins[0]!.at, twins[1]!.at)).toBeGreaterThan(100);
 });
 
-test("a double tap, the wheel and the keys move the map, which cannot be lost", async ({
+test("a double tap, the mouse and the keys move the map, which cannot be lost", async ({
   page,
 }) => {
   await page.goto("/maps/field~green");
@@ -165,6 +165,16 @@ test("a double tap, the wheel and the keys move the map, which cannot be lost", 
     const { red, blue } = await corners(page);
     return distance(red, blue) / side;
   };
+
+  // There and back, and lifted only once it is still, so that it is no flick.
+  await page.mouse.move(...start.red);
+  await Promise.all([page.mouse.down(), page.mouse.move(...moved(start.red, 20, 0))]);
+  for (const to of [moved(start.red, 40, 30), start.red]) {
+    await page.mouse.move(...to);
+    await expect.poll(async () => distance(await pin(page, RED), to)).toBeLessThan(2);
+  }
+  await page.waitForTimeout(150);
+  await page.mouse.up();
 
   await fingers.tap(between(start.blue, start.yellow, 0.5), 2);
   await expect.poll(sideNow).toBeCloseTo(2, 1);
