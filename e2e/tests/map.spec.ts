@@ -156,6 +156,19 @@ test("the list view of a crowded map draws only the rows in sight, and reaches t
     await page.mouse.wheel(0, 20_000);
     await expect(page.getByText("Seed 450")).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0], timeout: 30_000 });
+
+  // A search goes back to its top at the next letter, and keeps the keyboard.
+  await closeSheet(page);
+  await press(page, "Search the map");
+  await sheetAtRest(page);
+  await page.getByRole("searchbox").fill("4");
+  const best = page.getByRole("button", { name: /^Seed 4,/ });
+  await best.hover();
+  await page.mouse.wheel(0, 1500);
+  await expect(best).not.toBeInViewport();
+  await page.keyboard.type("4");
+  await expect(page.getByRole("button", { name: /^Seed 44,/ })).toBeInViewport();
+  await expect(page.getByRole("searchbox")).toBeFocused();
 });
 
 test("on a small phone, a tapped pin comes out from under its sheet", async ({ page }) => {

@@ -1,10 +1,15 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type Ref, useImperativeHandle, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, Platform, StyleSheet, View } from "react-native";
 import { cellMark, sortCells } from "../../platform/readingOrder";
 
 /** A changed list shows its new first rows, instead of holding the old ones in place. */
 const NO_ANCHORING = { disabled: true };
+/** On the web "on-drag" goes by any scroll, also the one back to the top while the player types. */
+const DISMISS_BY_TOUCH = {
+  keyboardDismissMode: "none",
+  onTouchMove: () => Keyboard.dismiss(),
+} as const;
 
 interface Props<Row> extends Omit<FlashListProps<Row>, "onCommitLayoutEffect"> {
   ref?: Ref<FlashListRef<Row>>;
@@ -28,6 +33,7 @@ export function RecycledList<Row>({ ref, renderItem, ...rest }: Props<Row>): Rea
         queueMicrotask(() => sortCells(list.current?.getNativeScrollRef()?.getScrollableNode()))
       }
       {...rest}
+      {...(Platform.OS === "web" && rest.keyboardDismissMode === "on-drag" && DISMISS_BY_TOUCH)}
     />
   );
 }
