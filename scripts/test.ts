@@ -1,3 +1,4 @@
+import { spawnSync } from "node:child_process";
 import { FIRST_BUNDLE_BUDGET, firstBundleBytes } from "./firstBundle";
 import { installBrowser } from "./installBrowser";
 import { checkPhoneBundles } from "./phoneBundles";
@@ -48,6 +49,13 @@ function onSqlite(check: Check): Check {
   return (options) => check({ ...options, env: { TEST_DATABASE_URL: "" } });
 }
 
+/** Where it has to be compiled, full optimisation takes longer than it saves the tests. */
+const installSqlite: Check = async (options) => {
+  const tried = spawnSync(process.execPath, ["-e", 'require("better-sqlite3")(":memory:")']);
+  const env = { CFLAGS: "-Og", CXXFLAGS: "-O0" };
+  if (tried.status !== 0) await run("npm", ["rebuild", "better-sqlite3"], { ...options, env });
+};
+
 const testsWithDatabase: Check = (options) =>
   run("vitest", ["related", "--run", "backend/src/testing/scratchDatabase.ts"], options);
 
@@ -58,6 +66,7 @@ const others = [
   behind("Types", npm("typecheck")),
 ];
 
+await inFront("SQLite", installSqlite);
 await inFront("Domain, backend and tools", onSqlite(npm("test:server", "--coverage")));
 if (process.env.TEST_DATABASE_URL) await inFront("Backend on PostgreSQL", testsWithDatabase);
 else outcomes.push("skipped Backend on PostgreSQL");

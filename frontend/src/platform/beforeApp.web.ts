@@ -4,7 +4,8 @@ import type { FrameCommand, FrameEvent, FrameFont } from "@ggr/domain/reader/fra
 import { parseLink } from "@ggr/domain/reader/links";
 import { anchorAt, entryAddress, markerAddress, pageAddress } from "@ggr/domain/site/addresses";
 import { PALETTES } from "../theme/palettes";
-import { BUTTONS, earlyTicks, type FirstPage, nameOf } from "./firstPageApi";
+import { earlyTicks } from "./earlyTicks.web";
+import { BUTTONS, type FirstPage, nameOf } from "./firstPageApi";
 
 /** The Latin letters of the faces that a page is set in by default. */
 declare const PAGE_FONTS: { family: string; weight: string; url: string }[];

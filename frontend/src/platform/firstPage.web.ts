@@ -1,4 +1,5 @@
-import { BUTTONS, earlyTicks, type FirstPage, nameOf, type Successor } from "./firstPageApi";
+import { earlyTicks } from "./earlyTicks.web";
+import { BUTTONS, type FirstPage, nameOf, type Successor } from "./firstPageApi";
 
 /** Frames in which nothing is left to wait for. A page is painted by another process, and later. */
 const CALM_FRAMES = { screen: 2, page: 4 };
