@@ -90,7 +90,7 @@ export function* findMarkers(
     for (const names of [index.byStem, index.byTitle]) {
       const { keys, firsts, earliest } = names;
       yield* eachMatch(names, phrase, (name, closeness) => {
-        if (matchedStems.has(index.stems[firsts[name]!])) return;
+        if (matchedStems.size > 0 && matchedStems.has(index.stems[firsts[name]!])) return;
         if (names === index.byStem) matchedStems.add(keys[name]);
         found.add([index, names, name], closeness, horizon.isPast(earliest[name]));
       });

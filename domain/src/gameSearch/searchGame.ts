@@ -60,15 +60,16 @@ export function* searchGame(
   yield* listEntries("item");
   yield* listEntries("creature");
 
-  const ranked = yield* rankPages(pages, phrase, concordance);
+  const ahead = new Set(pages.filter(({ id }) => horizon.hidesPage(id)));
+  const ranked = yield* rankPages(pages, phrase, concordance, (page) => ahead.has(page));
   const matching = new Set(ranked);
   const inOrder = pages.filter((page) => matching.has(page));
-  yield* list("step", yield* findSteps(inOrder, phrase, horizon), ([page, step], isAhead) => {
+  yield* list("step", yield* findSteps(inOrder, phrase, ahead), ([page, step], isAhead) => {
     const words = { title: page.title.text, snippet: stepSnippet(page, step, phrase) };
     return { kind: "step", id: step.id, tickId: step.tickId, pageId: page.id, ...words, isAhead };
   });
   const best = new Shortlist<IndexedPage>();
-  for (const page of ranked) best.add(page, CLOSENESS.name, horizon.hidesPage(page.id));
+  for (const page of ranked) best.add(page, CLOSENESS.name, ahead.has(page));
   yield* list("page", best, (page, isAhead) => {
     return { kind: "page", id: page.id, ...pageHit(page, phrase), isAhead };
   });
@@ -89,11 +90,11 @@ function* findEntries(list: EntryList, phrase: Phrase, horizon: Horizon): Work<S
 function* findSteps(
   pages: readonly IndexedPage[],
   phrase: Phrase,
-  horizon: Horizon,
+  ahead: ReadonlySet<IndexedPage>,
 ): Work<Shortlist<[IndexedPage, IndexedStep]>> {
   const found = new Shortlist<[IndexedPage, IndexedStep]>();
   for (const page of pages) {
-    const isAhead = horizon.hidesPage(page.id);
+    const isAhead = ahead.has(page);
     yield* eachMatch(page.stepKeys, phrase, (step, closeness) =>
       found.add([page, page.steps[step]!], closeness, isAhead),
     );

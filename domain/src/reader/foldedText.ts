@@ -1,4 +1,4 @@
-import { fold } from "../text/fold";
+import { fold, joinKeys } from "../text/fold";
 import { type Phrase, wordFit } from "../text/phrase";
 import type { TextRange } from "../text/search";
 
@@ -29,7 +29,7 @@ export class FoldedText {
       folded.push(piece);
       length += piece.length;
     }
-    this.key = folded.join("");
+    this.key = joinKeys(folded);
     let run = 0;
     const edges = spoilers.flat().map((at) => {
       while ((this.starts[run + 1]?.[0] ?? Infinity) <= at) run++;

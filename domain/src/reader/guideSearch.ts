@@ -78,66 +78,84 @@ export function searchPages(pages: readonly IndexedPage[], query: string): Searc
 
 /**
  * The pages that hold every word, best first; equals stay in reading order. Those with the exact
- * phrase come before all others. A concordance of the same pages only makes it faster.
+ * phrase come before all others. Only the best `MAX_HITS` to each side of `isApart` are sure to be
+ * in order. A concordance of the same pages only makes it faster.
  */
 export function* rankPages(
   pages: readonly IndexedPage[],
   phrase: Phrase,
   concordance?: Concordance,
+  isApart: (page: IndexedPage) => boolean = () => false,
 ): Work<IndexedPage[]> {
   const known: (number[][] | undefined)[] = [];
   for (const term of phrase.terms) known.push(concordance && (yield* placesOf(concordance, term)));
-  // While its last word is half typed, no page need be read to the end for the whole phrase.
-  const mostFit = phrase.endings.some((word) => concordance?.spelled.has(word) ?? true) ? 2 : 1;
   const found: Scored[] = [];
-  for (const [index, page] of pages.entries()) {
-    const scored = scoreOf(
-      page,
-      phrase,
-      known.map((places) => places?.[index]),
-      mostFit,
-    );
+  for (let index = 0; index < pages.length; index++) {
+    const scored = scoreOf(pages[index]!, phrase, (term) => known[term]?.[index]);
     if (scored) found.push(scored);
     if (index % PAGES_AT_ONCE === 0) yield;
   }
-  return found.sort((a, b) => b.fit - a.fit || b.score - a.score).map(({ page }) => page);
+  found.sort((a, b) => b.score - a.score);
+  if (phrase.isOneWord) return found.map(({ page }) => page);
+
+  // While its last word is half typed, no page need be read to the end for the whole phrase.
+  const mostFit = phrase.endings.some((word) => concordance?.spelled.has(word) ?? true) ? 2 : 1;
+  const byFit: IndexedPage[][] = [[], [], []];
+  const unbeaten = [0, 0];
+  for (const [index, scored] of found.entries()) {
+    const side = Number(isApart(scored.page));
+    const inBody = unbeaten[side]! < MAX_HITS ? fitInBody(scored, phrase, mostFit) : 0;
+    const fit = Math.max(inBody, phrase.fitIn(scored.page.title.key));
+    if (fit >= mostFit) unbeaten[side]!++;
+    byFit[fit]!.push(scored.page);
+    if (index % PAGES_AT_ONCE === 0) yield;
+  }
+  return byFit.reverse().flat();
 }
 
 interface Scored {
   page: IndexedPage;
-  /** Of the whole phrase. */
-  fit: number;
   score: number;
+  /** Every place of one of the terms, where they are few or at hand. */
+  rare: number[] | undefined;
 }
 
-/** Undefined for a page that lacks a term. `known` has all of each term's places, where they are at hand. */
+/** The phrase can only be where each term is, so a rare term saves reading the page again. */
+function fitInBody({ page: { body }, rare }: Scored, phrase: Phrase, mostFit: number): number {
+  return rare ? phrase.fitAround(body.key, rare) : phrase.fitIn(body.key, mostFit);
+}
+
+function bestFit({ key }: FoldedText, places: number[], term: string): number {
+  let best = 0;
+  for (const at of places) best = Math.max(best, wordFit(key, at, at + term.length));
+  return best;
+}
+
+/** Undefined for a page that lacks a term. `knownPlaces` has all of a term's places, where they are at hand. */
 function scoreOf(
   page: IndexedPage,
   phrase: Phrase,
-  known: (number[] | undefined)[],
-  mostFit: number,
+  knownPlaces: (term: number) => number[] | undefined,
 ): Scored | undefined {
   const { title, body } = page;
-  if (phrase.terms.length === 0) return undefined;
-  const bestFit = ({ key }: FoldedText, places: number[], term: string): number =>
-    Math.max(0, ...places.map((at) => wordFit(key, at, at + term.length)));
+  const { terms } = phrase;
+  if (terms.length === 0) return undefined;
   let score = 0;
   let rare: number[] | undefined;
-  for (const [index, term] of phrase.terms.entries()) {
+  for (let index = 0; index < terms.length; index++) {
+    const term = terms[index]!;
+    const known = knownPlaces(index);
     const inTitle = title.occurrences(term, COUNTED);
-    const inBody = known[index]?.slice(0, COUNTED) ?? body.occurrences(term, COUNTED);
+    const inBody = known?.slice(0, COUNTED) ?? body.occurrences(term, COUNTED);
     if (inTitle.length + inBody.length === 0) return undefined;
     if (inTitle.length > 0) score += 1 + WEIGHT.title * bestFit(title, inTitle, term);
     score += WEIGHT.word * bestFit(body, inBody, term);
     const damping = 0.5 + body.key.length / USUAL_LENGTH;
     score += (WEIGHT.repeats * inBody.length) / (inBody.length + damping);
-    rare ??= inBody.length < COUNTED ? inBody : known[index];
+    rare ??= inBody.length < COUNTED ? inBody : known;
   }
   const isTitle = phrase.closeness(title.key.trim()) === CLOSENESS.name;
-  // The phrase can only be where each term is, so a rare term saves reading the page again.
-  const inBody = rare ? phrase.fitAround(body.key, rare) : phrase.fitIn(body.key, mostFit);
-  const fit = Math.max(inBody, phrase.fitIn(title.key));
-  return { page, fit, score: isTitle ? score + WEIGHT.wholeTitle : score };
+  return { page, rare, score: isTitle ? score + WEIGHT.wholeTitle : score };
 }
 
 /** A short step whole, and of a long one the words around the match. */

@@ -34,3 +34,11 @@ export function foldLetters(text: string): string {
 export function fold(text: string): string {
   return foldLetters(text).replace(NOT_WORD_OR_SPACE, "");
 }
+
+/**
+ * Joins folded pieces that are to be kept. One accent or curly quote in the source leaves them at
+ * two bytes a character, and parsing is what makes an engine see that one will do.
+ */
+export function joinKeys(keys: readonly string[], between = ""): string {
+  return JSON.parse(JSON.stringify(keys.join(between))) as string;
+}

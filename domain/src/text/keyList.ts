@@ -1,4 +1,5 @@
 import { inChunks, type Work } from "../chunks";
+import { joinKeys } from "./fold";
 import { CLOSENESS, closenessAt, type Phrase } from "./phrase";
 import type { TextRange } from "./search";
 
@@ -22,7 +23,7 @@ export function* listKeys(keys: readonly string[]): Work<KeyList> {
     const own = keys.slice(first, end);
     const starts = new Uint32Array(own.length + 1);
     own.forEach((key, at) => void (starts[at + 1] = starts[at]! + key.length + 1));
-    blocks.push({ first, text: own.join("\n"), starts });
+    blocks.push({ first, text: joinKeys(own, "\n"), starts });
   });
   return { keys, blocks };
 }
@@ -46,7 +47,7 @@ export function eachMatchIn({ first, text, starts }: Block, phrase: Phrase, each
   keys: for (let row = 0; ;) {
     const start = starts[row]!;
     for (let term = 0; term < terms.length; term++) {
-      if (seen[term]! < start) seen[term] = text.indexOf(terms[term]!, start);
+      if (seen[term]! < start) seen[term] = phrase.nextTerm(term, text, start);
       const at = seen[term]!;
       if (at < 0) return;
       if (at < starts[row + 1]!) continue;

@@ -34,6 +34,8 @@ export class Phrase {
   readonly endings: readonly string[];
   /** Null for fewer than two words. */
   private readonly pattern: RegExp | null;
+  /** By term. Where a term is common, these find it sooner than `indexOf`. */
+  private readonly termPatterns: RegExp[];
   /** How far from any of its words the phrase can reach, with room for gaps. */
   private readonly reach: number;
 
@@ -41,6 +43,7 @@ export class Phrase {
     const words = wordsOf(query);
     this.terms = searchTerms(query).sort((a, b) => b.length - a.length);
     this.endings = words.map((_, from) => words.slice(from).join(""));
+    this.termPatterns = words.length > 0 ? this.terms.map((term) => new RegExp(term, "g")) : [];
     this.reach = words.join("    ").length;
     this.pattern = words.length > 1 ? new RegExp(words.join("[^\\S\\n]*"), "g") : null;
   }
@@ -80,6 +83,14 @@ export class Phrase {
   /** Where to highlight it in a short text. */
   rangesIn(text: string): TextRange[] {
     return matchRanges(text, this.soughtIn(fold(text)));
+  }
+
+  /** Where one of `terms` next starts in a key, or -1. */
+  nextTerm(term: number, key: string, from: number): number {
+    const pattern = this.termPatterns[term];
+    if (!pattern) return -1;
+    pattern.lastIndex = from;
+    return pattern.test(key) ? pattern.lastIndex - this.terms[term]!.length : -1;
   }
 
   /** Where the whole phrase next stands in a key. */

@@ -129,6 +129,21 @@ test("a concordance changes no result", () => {
   );
 });
 
+test("the exact phrase ranks first among any number of pages, to each side", () => {
+  const page = (id, html) => indexPage({ id, title: "Page", html });
+  const pages = [
+    ...Array.from({ length: 80 }, (_, n) => page(`apart ${n}`, "iron, iron and sky, sky")),
+    ...Array.from({ length: 80 }, (_, n) => page(`exact ${n}`, "sky iron")),
+    page("ahead, apart", "iron, iron and sky, sky"),
+    page("ahead, exact", `sky iron${" and so on".repeat(500)}`),
+  ];
+  const isAhead = ({ id }) => id.startsWith("ahead");
+  const ranked = finish(rankPages(pages, new Phrase("sky iron"), undefined, isAhead));
+  expect(ranked).toHaveLength(pages.length);
+  expect(ranked.slice(0, 50)).toEqual(pages.slice(80, 130));
+  expect(ranked.filter(isAhead).map(({ id }) => id)).toEqual(["ahead, exact", "ahead, apart"]);
+});
+
 test("a match in view is shown before any number in spoilers", () => {
   const hidden = '<p>It’s <span class="spoiler">the abbot</span>.</p>'.repeat(60);
   const html = `${hidden}<p>Two abbots pray.</p>`;
