@@ -16,6 +16,8 @@ interface Props {
   phrase?: Phrase;
   /** The title is a sentence, and the detail only says where it is. */
   isProse?: boolean;
+  /** The detail is our own words, in which nothing was sought. */
+  isSummary?: boolean;
   badge?: ReactNode;
   /** A control of its own, in place of the chevron. */
   trailing?: ReactNode;
@@ -23,7 +25,7 @@ interface Props {
 }
 
 export function ResultRow(props: Props): ReactElement {
-  const { title, detail, phrase, isProse, badge, trailing, onPress } = props;
+  const { title, detail, phrase, isProse, isSummary, badge, trailing, onPress } = props;
   const marked = (text: string): ReactNode => (
     <Marked text={text} ranges={phrase?.rangesIn(text) ?? []} />
   );
@@ -43,7 +45,7 @@ export function ResultRow(props: Props): ReactElement {
               <Text type={isProse ? "body" : "strong"}>{marked(title)}</Text>
               {!!detail && (
                 <Text type="caption" color="muted">
-                  {isProse ? detail : marked(detail)}
+                  {isProse || isSummary ? detail : marked(detail)}
                 </Text>
               )}
             </Column>
@@ -83,6 +85,7 @@ export function NamesakesRow({
   return (
     <ResultRow
       {...row}
+      isSummary
       detail={facts.filter(Boolean).join(" · ")}
       trailing={<Button label={t("showAll")} aria-label={label} onPress={row.onPress} />}
     />
