@@ -244,11 +244,11 @@ test("a tap while the code that screens share is still on its way waits for it",
   const released = new Promise<void>((resolve) => (release = resolve));
   await page.route("**/shared-*", (route) => released.then(() => route.continue()));
   const ownCode = page.waitForEvent("requestfinished", (request) =>
-    request.url().includes("PickerMenu"),
+    request.url().includes("GuideOverviewScreen"),
   );
   await page.goto("/");
   await Promise.all([shared, ownCode]);
-  await page.getByRole("button", { name: /^Sort/ }).click();
+  await page.getByTestId("guide-row").first().click();
   release();
-  await expect(page.getByRole("radio", { name: "Title" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Search this guide" })).toBeVisible();
 });

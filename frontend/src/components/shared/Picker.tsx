@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { loadAhead } from "../../data/api/loadAhead";
 import { RADIUS } from "../../theme/metrics";
 import { usePalette } from "../../theme/usePalette";
 import type { ChoiceProps } from "./Choices";
@@ -9,7 +10,7 @@ import { Touch } from "./Touch";
 
 // The drop-down library brings all of lodash, so no screen waits for it.
 const loadMenu = (): Promise<typeof import("./PickerMenu")> => import("./PickerMenu");
-/** Soon enough to have the menu before the player goes offline. */
+/** After the likely screens, and soon enough to have the menu before the player goes offline. */
 const LOAD_AFTER_MS = 600;
 
 /** A pill that names the chosen option and drops down the rest. Its name is "label: option". */
@@ -21,7 +22,7 @@ export function Picker<Value>(props: ChoiceProps<Value>): ReactElement {
   const chosen = options[index]?.label;
 
   useEffect(() => {
-    const timer = setTimeout(() => loadMenu().catch(() => {}), LOAD_AFTER_MS);
+    const timer = setTimeout(loadAhead, LOAD_AFTER_MS, loadMenu);
     return () => clearTimeout(timer);
   }, []);
 
