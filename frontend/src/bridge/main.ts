@@ -2,7 +2,7 @@
  * The one script that runs beside a page, in the WebView on phones and in a sandboxed frame on the
  * web. `buildBridge.js` turns it into the string that the page's document holds.
  */
-import type { FrameCommand, FrameFont } from "@ggr/domain/reader/frameMessages";
+import type { FrameCommand } from "@ggr/domain/reader/frameMessages";
 import { connect, tell } from "./channel";
 import { watchInput } from "./input";
 import { Leaves } from "./leaves";
@@ -11,18 +11,6 @@ import { settings } from "./settings";
 import { found } from "./steps";
 
 const leaves = new Leaves();
-const fonts = new Set<string>();
-
-/** A frame that was started ahead is sent its fonts twice. */
-function addFont({ family, source, weight, style }: FrameFont): void {
-  const size = typeof source === "string" ? source.length : source.byteLength;
-  const key = [family, weight, style, size].join();
-  if (fonts.has(key)) return;
-  fonts.add(key);
-  leaves.relayout(() =>
-    document.fonts.add(new FontFace(family, source, { weight, style, display: "swap" })),
-  );
-}
 
 function obey(command: FrameCommand): void {
   switch (command.type) {
@@ -33,8 +21,12 @@ function obey(command: FrameCommand): void {
           document.documentElement.style.setProperty(name, value);
         }
       });
-    case "font":
-      return addFont(command.font);
+    case "font": {
+      const { family, source, weight, style } = command.font;
+      return leaves.relayout(() =>
+        document.fonts.add(new FontFace(family, source, { weight, style, display: "swap" })),
+      );
+    }
     case "show":
       found.clear();
       for (const id of command.found) found.add(id);

@@ -9,7 +9,7 @@ import {
 import { flushSync } from "react-dom";
 import { continuePage } from "./firstPage.web";
 import type { PageFrameProps } from "./pageFrameProps";
-import { frameIn, keepFrameWaiting } from "./startFrameAhead.web";
+import { frameIn, keepFrameWaiting, type StartedFrame } from "./startFrameAhead.web";
 
 export const FRAME_FILL = {
   position: "absolute",
@@ -20,29 +20,30 @@ export const FRAME_FILL = {
 
 export function PageFrame({ ref, html, label, onEvent }: PageFrameProps): ReactElement {
   const holder = useRef<HTMLDivElement>(null);
-  const frame = useRef<HTMLIFrameElement>(null);
+  const frame = useRef<StartedFrame>(null);
   useImperativeHandle(
     ref,
     () => ({
       send(command) {
         const post = (each: FrameCommand): void =>
-          frame.current?.contentWindow?.postMessage(each, "*");
+          frame.current?.element.contentWindow?.postMessage(each, "*");
+        const file = command.type === "font" && command.font.source;
+        if (frame.current?.fonts.some(({ source }) => source === file)) return;
         const first = command.type === "show" && continuePage();
         if (!first) return post(command);
         const { fonts, anchor = command.target.anchor } = first;
         for (const font of fonts) post({ type: "font", font });
         post({ ...command, target: { ...command.target, anchor } });
       },
-      focus: () => frame.current?.contentWindow?.focus(),
+      focus: () => frame.current?.element.contentWindow?.focus(),
     }),
     [],
   );
 
   const hear = useEffectEvent(onEvent);
   useLayoutEffect(() => {
-    const { element, isReady } = frameIn(holder.current!, html);
+    const { element, isReady } = (frame.current = frameIn(holder.current!, html));
     Object.assign(element.style, FRAME_FILL);
-    frame.current = element;
     function listener({ source, data }: MessageEvent<FrameEvent>): void {
       // As React treats a click: drawn before the next one, so that quick turns all count.
       if (source && source === element.contentWindow) flushSync(() => hear(data));
@@ -55,7 +56,7 @@ export function PageFrame({ ref, html, label, onEvent }: PageFrameProps): ReactE
       element.remove();
     };
   }, [html]);
-  useLayoutEffect(() => frame.current?.setAttribute("title", label), [html, label]);
+  useLayoutEffect(() => frame.current?.element.setAttribute("title", label), [html, label]);
 
   return <div ref={holder} style={FRAME_FILL} />;
 }

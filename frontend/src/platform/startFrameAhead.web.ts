@@ -7,6 +7,8 @@ export interface StartedFrame {
   element: HTMLIFrameElement;
   /** It has said so already, and will not again. */
   isReady: boolean;
+  /** What it was sent while it waited. */
+  fonts: FrameFont[];
 }
 
 let spare: StartedFrame | undefined;
@@ -18,7 +20,7 @@ function startFrame(parent: ParentNode, html: string): StartedFrame {
   element.setAttribute("sandbox", FRAME_SANDBOX);
   element.srcdoc = html;
   parent.append(element);
-  return { element, isReady: false };
+  return { element, isReady: false, fonts: [] };
 }
 
 function hiddenPlace(): ShadowRoot {
@@ -28,7 +30,7 @@ function hiddenPlace(): ShadowRoot {
   addEventListener("message", ({ source, data }: MessageEvent<FrameEvent>) => {
     const frame = spare?.element.contentWindow;
     if (!spare || !frame || source !== frame || data.type !== "ready") return;
-    spare.isReady = true;
+    Object.assign(spare, { isReady: true, fonts });
     for (const font of fonts) frame.postMessage({ type: "font", font } satisfies FrameCommand, "*");
   });
   return holder.attachShadow({ mode: "closed" });
