@@ -17,7 +17,11 @@ function resumeNext(): void {
  * event loop, so however many long requests there are, a short one waits for a single slice.
  */
 export function giveWay(): Promise<void> | undefined {
-  if (performance.now() < sliceEnd) return undefined;
+  return performance.now() < sliceEnd ? undefined : nextTurn();
+}
+
+/** Waits in line for a turn of the event loop of one's own. */
+export function nextTurn(): Promise<void> {
   return new Promise((resume) => {
     if (waiting.push(resume) === 1) setImmediate(resumeNext);
   });

@@ -1,7 +1,7 @@
 import { LRUCache } from "lru-cache";
 import { currentRevisions } from "../db/catalogueRevision";
 import type { Db } from "../db/database";
-import { giveWay } from "../giveWay";
+import { giveWay, nextTurn } from "../giveWay";
 
 /** For replies and games' values together. The least recently used go first. */
 const BUDGET_BYTES = 48 * 1024 * 1024;
@@ -23,6 +23,7 @@ export interface Cacheable<Value> {
 interface Held {
   revision: number;
   value: Promise<unknown>;
+  isLoaded?: true;
 }
 
 interface Store {
@@ -59,7 +60,11 @@ export async function cached<Value>(db: Db, wanted: Cacheable<Value>): Promise<V
   const key = `${gameId ?? ""}\n${name}`;
   const revision = await revisionOf(db, gameId);
   const held = pinned.get(key) ?? recent.get(key);
-  if (held?.revision === revision) return held.value as Promise<Value>;
+  if (held?.revision === revision) {
+    // Otherwise all who waited for one value would go on with their work in the same turn.
+    if (!held.isLoaded) await held.value.then(nextTurn);
+    return held.value as Promise<Value>;
+  }
 
   const loading: Held = { revision, value: loadWhole() };
   recent.delete(key);
@@ -76,6 +81,7 @@ export async function cached<Value>(db: Db, wanted: Cacheable<Value>): Promise<V
         unpin();
         return await cached(db, wanted);
       }
+      loading.isLoaded = true;
       if (bytesOf && unpin()) {
         recent.set(key, loading, { size: Math.ceil(bytesOf(value)) + key.length + ENTRY_BYTES });
       }

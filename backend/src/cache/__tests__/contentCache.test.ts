@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, it, vi } from "vitest";
-import { raiseCatalogueRevision } from "../../db/catalogueRevision";
+import { currentRevisions, raiseCatalogueRevision } from "../../db/catalogueRevision";
 import { giveWay } from "../../giveWay";
 import { encodeJson } from "../../http/jsonReply";
 import { MAPPED_GUIDE } from "../../testing/mappedGuide";
@@ -85,4 +85,21 @@ it("runs one slice of long work in a turn of the event loop, however much is wai
   await new Promise((resolve) => setTimeout(resolve, 10));
   await Promise.all(["a", "b", "c"].map(work));
   expect(order.join(" ")).toMatch(/other.* c/);
+});
+
+it("lets those who waited for one value go on in turns of their own", async () => {
+  let finish;
+  const loaded = new Promise((resolve) => (finish = resolve));
+  const value = perCatalogue(() => loaded);
+  let turn = 0;
+  const askers = Array.from({ length: 5 }, () => value(server.context.db).then(() => turn));
+  // A database on a socket answers after any number of turns.
+  await currentRevisions(server.context.db);
+  let counting = setImmediate(function count() {
+    if (++turn === 50) finish();
+    counting = setImmediate(count);
+  });
+  const turns = await Promise.all(askers);
+  clearImmediate(counting);
+  expect(new Set(turns).size).toBe(5);
 });
