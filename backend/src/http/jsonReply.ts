@@ -4,6 +4,7 @@ import { buffer } from "node:stream/consumers";
 import { promisify } from "node:util";
 import { createGunzip, createGzip, gzip } from "node:zlib";
 import type { FastifyReply } from "fastify";
+import pLimit from "p-limit";
 import type { z } from "zod";
 import { giveWay } from "../giveWay";
 
@@ -22,7 +23,9 @@ const COMPRESS_FROM_BYTES = 1024;
 const COMPRESSION = { level: 4 };
 /** A longer list is written in pieces of this length, giving way in between. */
 const LONG_LIST = 500;
-const compress = promisify(gzip);
+/** Each takes a quarter of a megabyte from the moment it is asked for. */
+const fewAtOnce = pLimit(4);
+const compress = (bytes: Buffer): Promise<Buffer> => fewAtOnce(promisify(gzip), bytes, COMPRESSION);
 
 type LongList = unknown[] | AsyncIterable<unknown[]>;
 
@@ -108,7 +111,7 @@ export async function encodeJson(value: unknown): Promise<Encoded> {
   }
   const plain = Buffer.from(JSON.stringify(value));
   hash.update(plain);
-  const gzipped = plain.length < COMPRESS_FROM_BYTES ? null : await compress(plain, COMPRESSION);
+  const gzipped = plain.length < COMPRESS_FROM_BYTES ? null : await compress(plain);
   return { etag: etag(), plain, gzipped };
 }
 
