@@ -14,7 +14,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-config.resolver.resolveRequest = require("./bundling/trimWebExport")();
+config.resolver.resolveRequest = require("./bundling/trimBundles")();
 
 // Set by `npm test`, which checks that both phones bundle.
 if (process.env.BOTH_PHONES) config.transformerPath = require.resolve("./bundling/transformOnce");

@@ -4,7 +4,7 @@ import { ROOT } from "../run";
 
 test("a build fails, naming each trim that has matched nothing", () => {
   const build = `
-    const resolve = require("./frontend/bundling/trimWebExport.js")();
+    const resolve = require("./frontend/bundling/trimBundles.js")();
     const context = { originModulePath: "/node_modules/zod/v4/index.js" };
     console.log(resolve(context, "../locales/index.js", "web").type);`;
   const { status, stdout, stderr } = spawnSync(process.execPath, ["-e", build], {

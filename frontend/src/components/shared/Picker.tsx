@@ -8,7 +8,7 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
 
-// The drop-down library brings all of lodash, so no screen waits for it.
+// The drop-down library is large, so no screen waits for it.
 const loadMenu = (): Promise<typeof import("./PickerMenu")> => import("./PickerMenu");
 /** After the likely screens, and soon enough to have the menu before the player goes offline. */
 const LOAD_AFTER_MS = 600;
