@@ -3,6 +3,7 @@ import { defineConfig } from "vitest/config";
 export default defineConfig({
   test: {
     include: ["{domain/src,backend/src,scripts}/**/__tests__/*.test.ts"],
+    globalSetup: "backend/src/testing/migrateOnce.ts",
     setupFiles: ["backend/src/testing/seedProperties.ts"],
     coverage: {
       include: ["{domain,backend}/src/**/*.ts"],

@@ -56,8 +56,8 @@ const installSqlite: Check = async (options) => {
   if (tried.status !== 0) await run("npm", ["rebuild", "better-sqlite3"], { ...options, env });
 };
 
-const testsWithDatabase: Check = (options) =>
-  run("vitest", ["related", "--run", "backend/src/testing/scratchDatabase.ts"], options);
+/** These open no database, or only SQLite's file. */
+const NOT_ON_POSTGRES = "**/{commands,stepIds,dialects,rules}.test.ts";
 
 const build = behind("Build", npm("build"));
 const others = [
@@ -68,11 +68,18 @@ const others = [
 
 await inFront("SQLite", installSqlite);
 await inFront("Domain, backend and tools", onSqlite(npm("test:server", "--coverage")));
-if (process.env.TEST_DATABASE_URL) await inFront("Backend on PostgreSQL", testsWithDatabase);
+if (process.env.TEST_DATABASE_URL)
+  await inFront(
+    "Backend on PostgreSQL",
+    npm("test:server", "backend", "--exclude", NOT_ON_POSTGRES),
+  );
 else outcomes.push("skipped Backend on PostgreSQL");
 await inFront("App as iOS and Android", onSqlite(npm("test:app", "--coverage")));
 console.log(await build);
 await inFront("First bundle", checkFirstBundle);
-await inFront("Browser", (options) => installBrowser().then(() => npm("test:browser")(options)));
+await inFront("Browser", async (options) => {
+  await installBrowser();
+  await run("playwright", ["test", "-c", "e2e"], options);
+});
 
 console.log([...(await Promise.all(others)), "", ...outcomes].join("\n"));

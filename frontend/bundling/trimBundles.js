@@ -2,7 +2,11 @@
 const EVERYWHERE = [
   { from: "/zod/", name: "../locales/index.js" },
   // It takes the whole of lodash for one function.
-  { from: "/react-native-element-dropdown/", name: "lodash", to: require.resolve("./onlyDebounce") },
+  {
+    from: "/react-native-element-dropdown/",
+    name: "lodash",
+    to: require.resolve("./onlyDebounce"),
+  },
 ];
 
 const ON_THE_WEB = [

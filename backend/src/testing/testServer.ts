@@ -38,7 +38,7 @@ export async function startTestServer(
   options: { env?: Environment; demo?: boolean } = {},
 ): Promise<TestServer> {
   const dataDir = await mkdtemp(join(tmpdir(), "guide-test-"));
-  const scratch = await scratchDatabase();
+  const scratch = await scratchDatabase(process.env.TEST_MIGRATED_DATABASE);
   let skipped = 0;
   const context = await openContext(
     { DATA_DIR: dataDir, DATABASE_URL: scratch.url, ...options.env },
